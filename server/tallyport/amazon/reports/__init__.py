@@ -1,0 +1,1 @@
+"""Parsers for the flat-file reports that the sync downloads and sellers upload."""

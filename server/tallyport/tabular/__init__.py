@@ -1,0 +1,1 @@
+"""Reading and writing of tables as Amazon, spreadsheets and people save them."""

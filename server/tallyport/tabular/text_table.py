@@ -1,0 +1,89 @@
+"""Reads tab-, comma-, semicolon- and pipe-separated text."""
+
+import csv
+import io
+import re
+from collections.abc import Iterator
+from functools import partial
+
+import charset_normalizer
+
+from tallyport.tabular.errors import TableError, TableErrorCode
+from tallyport.tabular.table import Table
+
+_MAX_LINE_LENGTH = 1_000_000
+_ENCODINGS = ["utf_8", "utf_16", "cp1252", "cp932"]
+"""What Amazon's reports and spreadsheets' text exports use."""
+
+_OPEN_QUOTED_CELL = re.compile(r'"(?:[^"]|"")*')
+_QUOTED_CELL = re.compile(r'"(?:[^"]|"")*"')
+
+
+def read_text_table(content: bytes, encoding: str | None = None) -> Table:
+    """Open `content` as a table. Without `encoding`, charset-normalizer determines it."""
+    if encoding is None:
+        match = charset_normalizer.from_bytes(content, cp_isolation=_ENCODINGS, threshold=1).best()
+        if match is None:
+            raise TableError(TableErrorCode.UNREADABLE_FILE)
+        encoding = match.encoding
+    return Table(
+        partial(_read_tab_separated_rows, content, encoding),
+        *(partial(_read_csv_rows, content, encoding, separator) for separator in ",;|"),
+    )
+
+
+def _read_lines(content: bytes, encoding: str) -> Iterator[str]:
+    stream = io.TextIOWrapper(io.BytesIO(content), encoding)
+    try:
+        line = stream.readline(_MAX_LINE_LENGTH).removeprefix("\ufeff")
+        while line:
+            if "\0" in line or len(line) == _MAX_LINE_LENGTH:
+                raise TableError(TableErrorCode.UNREADABLE_FILE)
+            yield line
+            line = stream.readline(_MAX_LINE_LENGTH)
+    except UnicodeError as error:
+        raise TableError(TableErrorCode.UNREADABLE_FILE) from error
+
+
+def _read_csv_rows(
+    content: bytes, encoding: str, separator: str
+) -> Iterator[tuple[int, list[str]]]:
+    lines = _read_lines(content, encoding)
+    reader = csv.reader(lines, delimiter=separator, skipinitialspace=True, strict=True)
+    line_number = 1
+    try:
+        for cells in reader:
+            yield line_number, cells
+            line_number = reader.line_num + 1
+    except csv.Error as error:
+        raise TableError(TableErrorCode.MALFORMED_ROW, line_number=line_number) from error
+
+
+def _read_tab_separated_rows(content: bytes, encoding: str) -> Iterator[tuple[int, list[str]]]:
+    """Split on tabs, because Amazon does not escape quotes and a CSV reader would merge rows."""
+    numbered_lines = enumerate(_read_lines(content, encoding), start=1)
+    max_cell_count = 0
+    is_always_quoted = False
+    for line_number, line in numbered_lines:
+        cells = line.rstrip("\n").split("\t")
+        if '"' in line:
+            # A spreadsheet quotes a cell that contains a line break.
+            while len(cells) < max_cell_count and _OPEN_QUOTED_CELL.fullmatch(cells[-1]):
+                _, continuation = next(numbered_lines, (0, ""))
+                line += continuation
+                if not continuation or len(line) > csv.field_size_limit():
+                    raise TableError(TableErrorCode.MALFORMED_ROW, line_number=line_number)
+                cells = line.rstrip("\n").split("\t")
+            if len(cells) > max_cell_count:
+                is_always_quoted = all(_QUOTED_CELL.fullmatch(cell) for cell in cells)
+            cells = [_unquote_cell(cell, is_always_quoted) for cell in cells]
+        max_cell_count = max(max_cell_count, len(cells))
+        yield line_number, cells
+
+
+def _unquote_cell(cell: str, is_always_quoted: bool) -> str:
+    if len(cell) < 2 or cell[0] != '"' or cell[-1] != '"':
+        return cell
+    if _QUOTED_CELL.fullmatch(cell):
+        return cell[1:-1].replace('""', '"')
+    return cell[1:-1] if is_always_quoted else cell
