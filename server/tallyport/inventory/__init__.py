@@ -1,0 +1,1 @@
+"""Stock positions, the stock-out forecast, lost sales and asset value."""

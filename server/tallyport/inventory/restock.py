@@ -1,0 +1,105 @@
+"""The restock rules. Rates are exact fractions, so no rounding error adds a unit."""
+
+import math
+from dataclasses import dataclass
+from datetime import date, timedelta
+from enum import StrEnum
+from fractions import Fraction
+
+BUFFER_DAYS = 14
+OVERSTOCK_DAYS = 180
+MAX_ORDER_BY_DAYS = 3650
+
+
+class Urgency(StrEnum):
+    """The groups of the inventory list, in display order."""
+
+    ORDER_NOW = "order_now"
+    ORDER_SOON = "order_soon"
+    ENOUGH = "enough"
+    OVERSTOCK = "overstock"
+    DISCONTINUED = "discontinued"
+
+
+@dataclass(frozen=True, slots=True)
+class LeadTime:
+    production_days: int
+    lead_days: int
+    is_set: bool
+    """False when neither the SKU nor its supplier has a value for either part."""
+
+    @property
+    def total_days(self) -> int:
+        return self.production_days + self.lead_days
+
+
+@dataclass(frozen=True, slots=True)
+class RestockAdvice:
+    days_left: Fraction | None
+    """Unrounded. None when the SKU has no sales, which the app shows as "∞"."""
+    is_at_risk: bool
+    target_quantity: int
+    """The demand over production, lead and buffer days, rounded up."""
+    restock_quantity: int
+    order_by_date: date | None
+    urgency: Urgency
+
+
+def resolve_lead_time(
+    production_days: int | None,
+    lead_days: int | None,
+    supplier_production_days: int | None = None,
+    supplier_lead_days: int | None = None,
+) -> LeadTime:
+    """Take each part from the SKU, else from its supplier, else count it as 0."""
+    production = supplier_production_days if production_days is None else production_days
+    lead = supplier_lead_days if lead_days is None else lead_days
+    return LeadTime(production or 0, lead or 0, is_set=production is not None or lead is not None)
+
+
+def compute_order_by_date(
+    stock_quantity: int, daily_units: Fraction, lead_time: LeadTime, today: date
+) -> date | None:
+    """Return the day on which `stock_quantity` will cover only the production and lead days.
+
+    An overdue order is due `today`. None means no sales or more than `MAX_ORDER_BY_DAYS` ahead.
+    """
+    if not daily_units:
+        return None
+    slack_days = stock_quantity // daily_units - lead_time.total_days
+    return None if slack_days > MAX_ORDER_BY_DAYS else today + timedelta(days=max(slack_days, 0))
+
+
+def classify_urgency(
+    days_left: Fraction | None, available: int, restock_quantity: int, is_at_risk: bool
+) -> Urgency:
+    if restock_quantity > 0:
+        return Urgency.ORDER_NOW if is_at_risk else Urgency.ORDER_SOON
+    is_overstock = available > 0 if days_left is None else days_left > OVERSTOCK_DAYS
+    return Urgency.OVERSTOCK if is_overstock else Urgency.ENOUGH
+
+
+def compute_restock_advice(
+    *,
+    available: int,
+    inbound: int,
+    daily_units: Fraction,
+    lead_time: LeadTime,
+    today: date,
+    is_discontinued: bool = False,
+) -> RestockAdvice:
+    """Apply the restock rules to one SKU in one pool. `inbound` includes ordered plans."""
+    days_left = available / daily_units if daily_units else None
+    if is_discontinued:
+        return RestockAdvice(days_left, False, 0, 0, None, Urgency.DISCONTINUED)
+    is_at_risk = days_left is not None and days_left <= lead_time.total_days
+    target_quantity = math.ceil(daily_units * (lead_time.total_days + BUFFER_DAYS))
+    restock_quantity = max(target_quantity - available - inbound, 0)
+    return RestockAdvice(
+        days_left=days_left,
+        is_at_risk=is_at_risk,
+        target_quantity=target_quantity,
+        restock_quantity=restock_quantity,
+        order_by_date=compute_order_by_date(available + inbound, daily_units, lead_time, today),
+        urgency=classify_urgency(days_left, available, restock_quantity, is_at_risk),
+    )
