@@ -1,0 +1,42 @@
+import { StyleSheet } from 'react-native';
+
+import type { Tone } from '@/constants/colors';
+import { radius, spacing } from '@/constants/spacing';
+import { useTheme } from '@/hooks/useTheme';
+
+import { AppText } from './AppText';
+import type { Action } from './controlTypes';
+import { Fill } from './Fill';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Row';
+import { TextLink } from './TextLink';
+
+const DEFAULT_ICONS: Partial<Record<Tone, IconName>> = {
+  warning: 'alert-circle-outline',
+  negative: 'warning-outline',
+  positive: 'checkmark-circle-outline',
+};
+
+type Props = { message: string; title?: string; tone?: Tone; icon?: IconName; action?: Action };
+
+export function Banner({ message, title, tone = 'warning', icon, action }: Props) {
+  const { colors } = useTheme();
+  return (
+    <Row role={tone === 'negative' ? 'alert' : undefined} aria-live="polite" gap="md" style={[styles.banner, { backgroundColor: colors.tones[tone].tint }]}>
+      <Icon name={icon ?? DEFAULT_ICONS[tone] ?? 'information-circle-outline'} color={tone} />
+      <Fill>
+        {title !== undefined && (
+          <AppText variant="label" weight="semibold" color={tone}>
+            {title}
+          </AppText>
+        )}
+        <AppText variant="caption" color={tone}>
+          {message}
+        </AppText>
+      </Fill>
+      {action && <TextLink {...action} color={tone} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ banner: { padding: spacing.md, borderRadius: radius.control } });

@@ -1,0 +1,21 @@
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { spacing } from '@/constants/spacing';
+
+import { ScreenContent } from './ScreenContent';
+import { ScreenFrame } from './ScreenFrame';
+import type { ScreenProps } from './screenTypes';
+import { useRefreshControl } from './useRefreshControl';
+
+export function Screen(props: ScreenProps) {
+  const refreshControl = useRefreshControl(props.onRefresh);
+  return (
+    <ScreenFrame {...props}>
+      <ScrollView refreshControl={refreshControl} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScreenContent {...props} />
+      </ScrollView>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingBottom: spacing.xl } });

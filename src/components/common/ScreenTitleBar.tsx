@@ -1,0 +1,48 @@
+import { NavigationContext, useLinkTo } from '@react-navigation/native';
+import { use } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { MAX_CHROME_FONT_SCALE } from '@/constants/fonts';
+import { MIN_TOUCH_SIZE } from '@/constants/spacing';
+import { useIsWide } from '@/hooks/useIsWide';
+
+import { AppText } from './AppText';
+import { Fill } from './Fill';
+import { IconButton } from './IconButton';
+import { Logo } from './Logo';
+import { Row } from './Row';
+import type { ScreenProps } from './screenTypes';
+
+function BackButton({ onBack }: Pick<ScreenProps, 'onBack'>) {
+  const { t } = useTranslation('common');
+  const navigation = use(NavigationContext);
+  const linkTo = useLinkTo();
+  // A screen opened by URL has no history.
+  const goBack = () => (navigation?.canGoBack() ? navigation.goBack() : linkTo('/'));
+  return <IconButton variant="header" icon="arrow-back" label={t('actions.back')} onPress={onBack ?? goBack} />;
+}
+
+export function ScreenTitleBar({ title, subtitle, level = 'detail', onBack, actions, headerContent }: ScreenProps) {
+  const isWide = useIsWide();
+  const hasBackButton = level === 'detail' || (level === 'section' && !isWide);
+  return (
+    <Row gap="md" wrap={isWide} style={styles.bar}>
+      {hasBackButton ? <BackButton onBack={onBack} /> : !isWide && <Logo />}
+      <Fill style={isWide && styles.wideTitle}>
+        <AppText role="heading" variant={isWide ? 'title' : 'heading'} weight="semibold" color="onHeader" numberOfLines={1} maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="caption" color="onHeaderSecondary" numberOfLines={2} maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </Fill>
+      {isWide && headerContent}
+      {actions ? <Row>{actions}</Row> : null}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { minHeight: MIN_TOUCH_SIZE }, wideTitle: { minWidth: 200 } });

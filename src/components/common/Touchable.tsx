@@ -1,0 +1,25 @@
+import { useState } from 'react';
+import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+type Props = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+
+/** A `Pressable` with hover, pressed and disabled feedback. Browsers draw the keyboard focus ring. */
+export function Touchable({ style, disabled, ...pressableProps }: Props) {
+  const [isHovered, setIsHovered] = useState(false);
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      onHoverIn={() => setIsHovered(true)}
+      onHoverOut={() => setIsHovered(false)}
+      {...pressableProps}
+      style={({ pressed }) => [style, isHovered && styles.hovered, pressed && styles.pressed, disabled && styles.disabled]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  hovered: { opacity: 0.88 },
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.45 },
+});

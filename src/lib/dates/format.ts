@@ -1,0 +1,43 @@
+import { format } from 'date-fns/format';
+
+import { getZonedDate, getZonedTime, type Instant, type IsoDate, toLocalDate } from './calendar';
+import { type DateRange, getLastDate } from './periods';
+
+const DATE_PATTERNS = {
+  short: 'MMM d',
+  medium: 'MMM d, yyyy',
+  weekday: 'EEE, MMM d',
+  weekdayOnly: 'EEE',
+  dayOnly: 'd',
+  month: 'MMM yyyy',
+  monthOnly: 'MMM',
+};
+
+export function formatDate(date: IsoDate, style: keyof typeof DATE_PATTERNS = 'short'): string {
+  return format(toLocalDate(date), DATE_PATTERNS[style]);
+}
+
+/** Shows the last included day. The year is shown when the range ends outside the year of `today`. */
+export function formatDateRange(range: DateRange, today?: IsoDate): string {
+  const lastDate = getLastDate(range);
+  const year = lastDate.slice(0, 4);
+  const yearSuffix = today !== undefined && !today.startsWith(year) ? `, ${year}` : '';
+  if (range.start === lastDate) return formatDate(lastDate) + yearSuffix;
+
+  const startStyle = yearSuffix && !range.start.startsWith(year) ? 'medium' : 'short';
+  const endStyle = range.start.slice(0, 7) === lastDate.slice(0, 7) ? 'dayOnly' : 'short';
+  return `${formatDate(range.start, startStyle)} – ${formatDate(lastDate, endStyle)}${yearSuffix}`;
+}
+
+export function formatHour(hour: number): string {
+  return format(new Date(2000, 0, 1, hour), 'h a');
+}
+
+export function formatTime(instant: Instant, timeZone?: string): string {
+  const { hour, minute } = getZonedTime(instant, timeZone);
+  return format(new Date(2000, 0, 1, hour, minute), 'h:mm a');
+}
+
+export function formatDateTime(instant: Instant, timeZone?: string): string {
+  return `${formatDate(getZonedDate(instant, timeZone))}, ${formatTime(instant, timeZone)}`;
+}
