@@ -1,0 +1,1 @@
+"""The Amazon client and its parsers. Nothing here imports the database."""

@@ -1,0 +1,28 @@
+"""Settings of the Selling Partner API application (`AMAZON_*` environment variables)."""
+
+from pydantic import SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+from tallyport.enums import Region
+
+
+class AmazonSettings(BaseSettings):
+    """Without the three credentials, stores can be fed only by report upload."""
+
+    model_config = SettingsConfigDict(env_prefix="AMAZON_")
+
+    application_id: str = ""
+    client_id: str = ""
+    client_secret: SecretStr = SecretStr("")
+    is_draft_application: bool = False
+
+    token_url: str = "https://api.amazon.com/auth/o2/token"
+    api_base_urls: dict[Region, str] = {
+        region: f"https://sellingpartnerapi-{region}.amazon.com" for region in Region
+    }
+    consent_base_url: str | None = None
+    """Replaces the Seller Central origin of every marketplace."""
+
+    @property
+    def is_configured(self) -> bool:
+        return all([self.application_id, self.client_id, self.client_secret.get_secret_value()])
