@@ -1,0 +1,1 @@
+"""An HTTP server that implements the parts of Amazon's protocol that Tallyport calls."""

@@ -1,0 +1,1 @@
+"""A seeded generator of a believable store at any size."""

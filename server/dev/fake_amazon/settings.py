@@ -1,0 +1,20 @@
+"""The settings that point the production client at the fake."""
+
+from pydantic import SecretStr
+
+from dev.fake_amazon.routers.authorization import TOKEN_PATH
+from dev.fake_amazon.state import APPLICATION_ID, CLIENT_ID, CLIENT_SECRET
+from tallyport.enums import Region
+from tallyport.settings.amazon import AmazonSettings
+
+
+def create_amazon_settings(base_url: str, browser_base_url: str | None = None) -> AmazonSettings:
+    """`browser_base_url` is the fake's address for the seller's device, if it differs."""
+    return AmazonSettings(
+        application_id=APPLICATION_ID,
+        client_id=CLIENT_ID,
+        client_secret=SecretStr(CLIENT_SECRET),
+        token_url=base_url + TOKEN_PATH,
+        api_base_urls=dict.fromkeys(Region, base_url),
+        consent_base_url=browser_base_url or base_url,
+    )
