@@ -80,6 +80,7 @@ class ListingRecord:
     condition: str | None = None
     """Amazon's condition type, for example `new_new` or `used_good`."""
     is_active: bool | None = None
+    listed_on: date | None = None
 
 
 @dataclass(slots=True)

@@ -29,8 +29,9 @@ class Header:
     duplicate_columns: list[str]
 
     @property
-    def score(self) -> tuple[int, int]:
-        return -len(self.missing_columns), len(self.indexes)
+    def score(self) -> tuple[int, int, int]:
+        filled_cell_count = sum(1 for cell in self.cells if cell.strip())
+        return -len(self.missing_columns), len(self.indexes), filled_cell_count
 
     def validate(self) -> None:
         if self.missing_columns:

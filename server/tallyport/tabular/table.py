@@ -37,12 +37,13 @@ class Table:
         """`row_sources` are alternative readings of one file. The best header match is used."""
         self._row_sources = row_sources
 
-    def count_matching_columns(self, columns: Sequence[Column]) -> int:
-        return len(self._select_source(columns)[1].indexes)
+    def read_header(self, columns: Sequence[Column]) -> Header:
+        """Return the row that matches `columns` best, even if it lacks required ones."""
+        return self._select_source(columns)[1]
 
     def has_columns(self, columns: Sequence[Column]) -> bool:
         """Return whether the header has all the required ones of `columns`."""
-        return not self._select_source(columns)[1].missing_columns
+        return not self.read_header(columns).missing_columns
 
     def iterate_rows(
         self, columns: Sequence[Column], *, rejects_truncation: bool = False

@@ -52,8 +52,11 @@ def _parse_spelled_time(text: str, is_day_first: bool | None) -> datetime:
     elif is_day_first is None and int(match[1]) != int(match[3]):
         raise AmbiguousValueError(f"text={text!r} needs is_day_first")
     # dateutil fills absent fields from `default`, so a partial date gives two results.
+    first: datetime
     first, second = (
-        parser.parse(text, default, dayfirst=bool(is_day_first), tzinfos=_UTC_OFFSET_SECONDS)
+        parser.parse(
+            text, default=default, dayfirst=bool(is_day_first), tzinfos=_UTC_OFFSET_SECONDS
+        )
         for default in _PROBE_DATES
     )
     if first != second:

@@ -1,12 +1,13 @@
 """Parses the two snapshot reports: All Listings and FBA inventory."""
 
 from collections.abc import Callable, Iterable
+from datetime import date
 
 from tallyport.amazon.records import InventorySnapshot, ListingRecord, StockRecord
 from tallyport.amazon.reports.documents import read_asin, read_price, read_title
 from tallyport.enums import Channel
 from tallyport.marketplaces import Marketplace
-from tallyport.tabular.errors import TableErrorCode
+from tallyport.tabular.errors import TableError, TableErrorCode
 from tallyport.tabular.table import Column, Row, Table
 
 LISTING_COLUMNS = (
@@ -32,6 +33,7 @@ LISTING_COLUMNS = (
     Column("item-condition", is_text=True),
     Column("fulfillment-channel", ("fulfilment-channel", "配送渠道"), is_text=True),
     Column("status", is_text=True),
+    Column("open-date"),
 )
 
 _INBOUND_COLUMNS = (
@@ -111,10 +113,19 @@ def _read_listing(row: Row, marketplace: Marketplace) -> _Item:
         channel=channel,
         condition=_CONDITIONS_BY_CODE.get(row.get_text("item-condition")),
         is_active=status == "active" if status else None,
+        listed_on=_read_open_date(row),
     )
     if channel is Channel.FBM and quantity is not None:
         return listing, StockRecord(sku, Channel.FBM, quantity)
     return listing, None
+
+
+def _read_open_date(row: Row) -> date | None:
+    """Return the listing's opening date. It is optional, so an unreadable one is unknown."""
+    try:
+        return row.parse_date("open-date")
+    except TableError:
+        return None
 
 
 def _read_listing_channel(row: Row, quantity: int | None) -> Channel | None:
