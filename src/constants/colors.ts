@@ -1,4 +1,5 @@
-export type Tone = 'neutral' | 'brand' | 'accent' | 'positive' | 'negative' | 'warning' | 'info' | 'violet';
+export type Tone =
+  'neutral' | 'brand' | 'accent' | 'positive' | 'negative' | 'warning' | 'info' | 'violet';
 
 /** `text` has a contrast of at least 4.5:1 on `tint`, card and page. `graphic` is for bars and lines. */
 type ToneColors = { text: string; tint: string; graphic: string };
@@ -73,6 +74,6 @@ export const darkColors: Colors = {
   accent: '#FB923C',
   accentText: '#FB923C',
   onAccent: '#0D1126',
-  tooltip: '#36428A',
+  tooltip: '#2C3672',
   tones: darkTones,
 };

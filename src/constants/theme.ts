@@ -9,7 +9,10 @@ export type Theme = {
 export const lightTheme: Theme = {
   isDark: false,
   colors: lightColors,
-  shadows: { card: '0 2px 6px rgba(21, 29, 79, 0.05)', raised: '0 10px 30px rgba(21, 29, 79, 0.22)' },
+  shadows: {
+    card: '0 2px 6px rgba(21, 29, 79, 0.05)',
+    raised: '0 10px 30px rgba(21, 29, 79, 0.22)',
+  },
 };
 
 export const darkTheme: Theme = {

@@ -1,6 +1,12 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { fontFamilies, type FontWeight, MAX_FONT_SCALE, type TextVariant, typography } from '@/constants/fonts';
+import {
+  fontFamilies,
+  type FontWeight,
+  MAX_FONT_SCALE,
+  type TextVariant,
+  typography,
+} from '@/constants/fonts';
 import { useTheme } from '@/hooks/useTheme';
 
 import { resolveTextColor, type TextColor } from './textColor';
@@ -12,7 +18,14 @@ type Props = TextProps & {
   align?: 'left' | 'center' | 'right';
 };
 
-export function AppText({ variant = 'body', weight, color = 'primary', align, style, ...textProps }: Props) {
+export function AppText({
+  variant = 'body',
+  weight,
+  color = 'primary',
+  align,
+  style,
+  ...textProps
+}: Props) {
   const { colors } = useTheme();
   return (
     <Text

@@ -26,6 +26,11 @@ export function Badge({ label, tone = 'neutral', icon }: Props) {
 }
 
 const styles = StyleSheet.create({
-  badge: { flexShrink: 1, paddingHorizontal: spacing.sm, paddingVertical: 3, borderRadius: radius.pill },
+  badge: {
+    flexShrink: 1,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 3,
+    borderRadius: radius.pill,
+  },
   label: { flexShrink: 1 },
 });

@@ -22,7 +22,12 @@ type Props = { message: string; title?: string; tone?: Tone; icon?: IconName; ac
 export function Banner({ message, title, tone = 'warning', icon, action }: Props) {
   const { colors } = useTheme();
   return (
-    <Row role={tone === 'negative' ? 'alert' : undefined} aria-live="polite" gap="md" style={[styles.banner, { backgroundColor: colors.tones[tone].tint }]}>
+    <Row
+      role={tone === 'negative' ? 'alert' : undefined}
+      aria-live="polite"
+      gap="md"
+      style={[styles.banner, { backgroundColor: colors.tones[tone].tint }]}
+    >
       <Icon name={icon ?? DEFAULT_ICONS[tone] ?? 'information-circle-outline'} color={tone} />
       <Fill>
         {title !== undefined && (

@@ -10,7 +10,12 @@ import { Icon, type IconName } from './Icon';
 import { resolveTextColor } from './textColor';
 import { Touchable } from './Touchable';
 
-const LABEL_COLORS = { primary: 'onAccent', secondary: 'brand', ghost: 'brand', danger: 'onAccent' } as const;
+const LABEL_COLORS = {
+  primary: 'onAccent',
+  secondary: 'brand',
+  ghost: 'brand',
+  danger: 'onAccent',
+} as const;
 
 type Props = {
   label: string;
@@ -23,7 +28,16 @@ type Props = {
   accessibilityLabel?: string;
 };
 
-export function Button({ label, onPress, variant = 'primary', size = 'regular', icon, isLoading = false, disabled = false, accessibilityLabel }: Props) {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  size = 'regular',
+  icon,
+  isLoading = false,
+  disabled = false,
+  accessibilityLabel,
+}: Props) {
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
   const color = LABEL_COLORS[variant];
@@ -35,8 +49,18 @@ export function Button({ label, onPress, variant = 'primary', size = 'regular', 
       onPress={() => onPress()}
       style={[styles.button, styles[variant], styles[size]]}
     >
-      {isLoading ? <ActivityIndicator color={resolveTextColor(color, colors)} /> : icon && <Icon name={icon} size={18} color={color} />}
-      <AppText variant={size === 'small' ? 'label' : 'subheading'} weight="semibold" color={color} align="center" style={styles.label}>
+      {isLoading ? (
+        <ActivityIndicator color={resolveTextColor(color, colors)} />
+      ) : (
+        icon && <Icon name={icon} size={18} color={color} />
+      )}
+      <AppText
+        variant={size === 'small' ? 'label' : 'subheading'}
+        weight="semibold"
+        color={color}
+        align="center"
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -21,7 +21,17 @@ type Props = {
   children?: ReactNode;
 };
 
-export function Card({ title, detail, action, tone, onPress, accessibilityLabel, style, testID, children }: Props) {
+export function Card({
+  title,
+  detail,
+  action,
+  tone,
+  onPress,
+  accessibilityLabel,
+  style,
+  testID,
+  children,
+}: Props) {
   const theme = useTheme();
   const tint = tone && theme.colors.tones[tone].tint;
   const Container = onPress ? Touchable : View;
@@ -30,7 +40,12 @@ export function Card({ title, detail, action, tone, onPress, accessibilityLabel,
       testID={testID}
       aria-label={accessibilityLabel}
       {...(onPress && { onPress })}
-      style={[getCardSurface(theme), styles.card, tone && { backgroundColor: tint, borderColor: tint }, style]}
+      style={[
+        getCardSurface(theme),
+        styles.card,
+        tone && { backgroundColor: tint, borderColor: tint },
+        style,
+      ]}
     >
       {title !== undefined && <SectionHeader title={title} detail={detail} action={action} />}
       {children}

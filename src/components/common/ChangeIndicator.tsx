@@ -25,7 +25,9 @@ function formatMagnitude({ kind, value }: Change, currency: string | undefined):
   const magnitude = Math.abs(value);
   if (kind === 'percent') return formatPercent(magnitude, magnitude >= 10 ? 0 : 1);
   if (kind === 'points') return formatDecimal(magnitude * 100);
-  return currency ? formatMoney(magnitude, currency, { isWhole: magnitude >= 10_000 }) : formatInteger(magnitude);
+  return currency
+    ? formatMoney(magnitude, currency, { isWhole: magnitude >= 10_000 })
+    : formatInteger(magnitude);
 }
 
 export function ChangeIndicator({ change, currency, isInverted = false, variant = 'text' }: Props) {
@@ -39,7 +41,9 @@ export function ChangeIndicator({ change, currency, isInverted = false, variant 
   const direction = change.value > 0 ? 'up' : 'down';
   const isFavorable = (direction === 'up') !== isInverted;
   const changeTone = isFavorable ? 'positive' : 'negative';
-  const { text, tint } = (variant === 'header' ? darkColors : colors).tones[hasChanged ? changeTone : 'neutral'];
+  const { text, tint } = (variant === 'header' ? darkColors : colors).tones[
+    hasChanged ? changeTone : 'neutral'
+  ];
 
   return (
     <Row

@@ -19,15 +19,40 @@ type Props = {
   accessibilityLabel?: string;
 };
 
-export function Chip({ label, onPress, isSelected, icon, trailingIcon, tone, disabled, accessibilityLabel }: Props) {
+export function Chip({
+  label,
+  onPress,
+  isSelected,
+  icon,
+  trailingIcon,
+  tone,
+  disabled,
+  accessibilityLabel,
+}: Props) {
   const { colors } = useTheme();
   const fill = isSelected ? colors.selection : tone && colors.tones[tone].tint;
   const color = isSelected ? 'onSelection' : (tone ?? 'brand');
   return (
-    <Touchable aria-label={accessibilityLabel ?? label} aria-selected={isSelected} disabled={disabled} onPress={() => onPress()} style={styles.target}>
-      <View style={[styles.chip, { backgroundColor: fill ?? colors.card, borderColor: fill ?? colors.border }]}>
+    <Touchable
+      aria-label={accessibilityLabel ?? label}
+      aria-selected={isSelected}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
+      <View
+        style={[
+          styles.chip,
+          { backgroundColor: fill ?? colors.card, borderColor: fill ?? colors.border },
+        ]}
+      >
         {icon && <Icon name={icon} size={14} color={color} />}
-        <AppText variant="caption" weight={fill ? 'semibold' : 'medium'} color={color} style={styles.label}>
+        <AppText
+          variant="caption"
+          weight={fill ? 'semibold' : 'medium'}
+          color={color}
+          style={styles.label}
+        >
           {label}
         </AppText>
         {trailingIcon && <Icon name={trailingIcon} size={13} color={color} />}
@@ -37,7 +62,12 @@ export function Chip({ label, onPress, isSelected, icon, trailingIcon, tone, dis
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', marginVertical: -spacing.xs, justifyContent: 'center' },
+  target: {
+    minHeight: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+    marginVertical: -spacing.xs,
+    justifyContent: 'center',
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

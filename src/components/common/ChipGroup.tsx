@@ -5,7 +5,12 @@ import { playSelectionHaptic } from './haptics';
 import { Row } from './Row';
 import { Stack } from './Stack';
 
-export function ChipGroup<Value extends string | number | null>({ options, value, onChange, label }: SelectionProps<Value>) {
+export function ChipGroup<Value extends string | number | null>({
+  options,
+  value,
+  onChange,
+  label,
+}: SelectionProps<Value>) {
   return (
     <Stack gap="sm">
       {label !== undefined && (

@@ -22,7 +22,17 @@ type Props = {
 export function ChoiceRow({ kind, isSelected, onPress, disabled, ...rowProps }: Props) {
   return (
     <Touchable role={kind} aria-checked={isSelected} disabled={disabled} onPress={() => onPress()}>
-      <ListRow {...rowProps} titleLines={4} trailing={<Icon name={ICONS[kind][isSelected ? 'on' : 'off']} size={24} color={isSelected ? 'brand' : 'secondary'} />} />
+      <ListRow
+        {...rowProps}
+        titleLines={4}
+        trailing={
+          <Icon
+            name={ICONS[kind][isSelected ? 'on' : 'off']}
+            size={24}
+            color={isSelected ? 'brand' : 'secondary'}
+          />
+        }
+      />
     </Touchable>
   );
 }

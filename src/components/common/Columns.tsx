@@ -14,7 +14,10 @@ export function Columns({ weights = [], children }: Props) {
   if (!isWide) return <Stack>{children}</Stack>;
   return (
     <Row gap="lg" align="stretch">
-      {Children.map(children, (child, index) => child && <Fill style={{ flex: weights[index] ?? 1 }}>{child}</Fill>)}
+      {Children.map(
+        children,
+        (child, index) => child && <Fill style={{ flex: weights[index] ?? 1 }}>{child}</Fill>,
+      )}
     </Row>
   );
 }

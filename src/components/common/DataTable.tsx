@@ -17,7 +17,15 @@ type Props<Item> = RowProps<Item> &
   };
 
 /** A short list inside a card. Long lists use `ListScreen`, which virtualizes. */
-export function DataTable<Item>({ items, columns, renderRow, getKey, sort, onSortChange, ...rowProps }: Props<Item>) {
+export function DataTable<Item>({
+  items,
+  columns,
+  renderRow,
+  getKey,
+  sort,
+  onSortChange,
+  ...rowProps
+}: Props<Item>) {
   const isTable = useIsWide() || !renderRow;
   return (
     <View style={styles.table}>

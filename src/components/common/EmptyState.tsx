@@ -23,19 +23,36 @@ type Props = {
   isPlain?: boolean;
 };
 
-export function EmptyState({ icon, badgeIcon, tone = 'brand', title, message, action, secondaryAction, isPlain = false }: Props) {
+export function EmptyState({
+  icon,
+  badgeIcon,
+  tone = 'brand',
+  title,
+  message,
+  action,
+  secondaryAction,
+  isPlain = false,
+}: Props) {
   const theme = useTheme();
   const { colors } = theme;
   const { tint } = colors.tones[tone];
   return (
     <View style={[styles.container, !isPlain && getCardSurface(theme)]}>
       <View style={[styles.circle, styles.illustration]}>
-        <View style={[StyleSheet.absoluteFill, styles.circle, styles.halo, { backgroundColor: tint }]} />
+        <View
+          style={[StyleSheet.absoluteFill, styles.circle, styles.halo, { backgroundColor: tint }]}
+        />
         <View style={[styles.circle, styles.disc, { backgroundColor: tint }]}>
           <Icon name={icon} size={44} color={tone} />
         </View>
         {badgeIcon && (
-          <View style={[styles.circle, styles.badge, { backgroundColor: colors.accent, borderColor: colors.card }]}>
+          <View
+            style={[
+              styles.circle,
+              styles.badge,
+              { backgroundColor: colors.accent, borderColor: colors.card },
+            ]}
+          >
             <Icon name={badgeIcon} color="onAccent" />
           </View>
         )}
@@ -61,7 +78,12 @@ export function EmptyState({ icon, badgeIcon, tone = 'brand', title, message, ac
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', gap: spacing.xl, paddingHorizontal: spacing.xl, paddingVertical: spacing.xxl },
+  container: {
+    alignItems: 'center',
+    gap: spacing.xl,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.xxl,
+  },
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
   illustration: { width: 132, height: 132 },
   halo: { opacity: 0.5 },

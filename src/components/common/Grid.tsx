@@ -15,7 +15,9 @@ export function Grid({ minItemWidth, maxColumns = Infinity, gap = 'sm', children
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const [width, handleLayout] = useLayoutWidth(windowWidth - 2 * spacing.lg);
   const items = Children.toArray(children);
-  const fittingCount = Math.floor((width + spacing[gap]) / (minItemWidth * fontScale + spacing[gap]));
+  const fittingCount = Math.floor(
+    (width + spacing[gap]) / (minItemWidth * fontScale + spacing[gap]),
+  );
   const rowCount = Math.ceil(items.length / Math.max(1, Math.min(fittingCount, maxColumns)));
   const columnCount = Math.ceil(items.length / rowCount);
 
@@ -23,9 +25,11 @@ export function Grid({ minItemWidth, maxColumns = Infinity, gap = 'sm', children
     <Stack gap={gap} onLayout={handleLayout}>
       {Array.from({ length: rowCount }, (_, rowIndex) => (
         <Row key={rowIndex} gap={gap} align="stretch">
-          {items.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount).map((item, columnIndex) => (
-            <Fill key={columnIndex}>{item}</Fill>
-          ))}
+          {items
+            .slice(rowIndex * columnCount, (rowIndex + 1) * columnCount)
+            .map((item, columnIndex) => (
+              <Fill key={columnIndex}>{item}</Fill>
+            ))}
         </Row>
       ))}
     </Stack>

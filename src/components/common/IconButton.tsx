@@ -17,11 +17,28 @@ type Props = {
   disabled?: boolean;
 };
 
-export function IconButton({ icon, label, onPress, variant = 'plain', tone = 'brand', hasDot = false, disabled }: Props) {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'plain',
+  tone = 'brand',
+  hasDot = false,
+  disabled,
+}: Props) {
   const { colors } = useTheme();
-  const backgrounds = { plain: colors.transparent, tinted: colors.tones[tone].tint, header: colors.headerControl };
+  const backgrounds = {
+    plain: colors.transparent,
+    tinted: colors.tones[tone].tint,
+    header: colors.headerControl,
+  };
   return (
-    <Touchable aria-label={label} disabled={disabled} onPress={() => onPress()} style={[styles.button, { backgroundColor: backgrounds[variant] }]}>
+    <Touchable
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[styles.button, { backgroundColor: backgrounds[variant] }]}
+    >
       <Icon name={icon} size={21} color={variant === 'header' ? 'onHeader' : tone} />
       {hasDot && <View style={styles.dot} />}
     </Touchable>
@@ -29,6 +46,20 @@ export function IconButton({ icon, label, onPress, variant = 'plain', tone = 'br
 }
 
 const styles = StyleSheet.create({
-  button: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
-  dot: { position: 'absolute', top: 2, right: 2, width: 10, height: 10, borderRadius: radius.pill, backgroundColor: brandColors.logo },
+  button: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    borderRadius: radius.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  dot: {
+    position: 'absolute',
+    top: 2,
+    right: 2,
+    width: 10,
+    height: 10,
+    borderRadius: radius.pill,
+    backgroundColor: brandColors.logo,
+  },
 });

@@ -11,10 +11,14 @@ type Props = { icon: IconName; tone?: Tone; size?: number };
 export function IconTile({ icon, tone = 'brand', size = 36 }: Props) {
   const { colors } = useTheme();
   return (
-    <View style={[styles.tile, { width: size, height: size, backgroundColor: colors.tones[tone].tint }]}>
+    <View
+      style={[styles.tile, { width: size, height: size, backgroundColor: colors.tones[tone].tint }]}
+    >
       <Icon name={icon} size={Math.round(size * 0.52)} color={tone} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ tile: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.tile } });
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.tile },
+});

@@ -7,15 +7,29 @@ import { Divider } from './Divider';
 import type { RowProps } from './tableTypes';
 import { Touchable } from './Touchable';
 
-type Props<Item> = Omit<RowProps<Item>, 'getKey'> & { item: Item; hasDivider: boolean; children: ReactNode };
+type Props<Item> = Omit<RowProps<Item>, 'getKey'> & {
+  item: Item;
+  hasDivider: boolean;
+  children: ReactNode;
+};
 
 /** The padding, divider and press handling of one item in a list or table. */
-export function ItemRow<Item>({ item, onPressRow, getRowLabel, hasDivider, children }: Props<Item>) {
+export function ItemRow<Item>({
+  item,
+  onPressRow,
+  getRowLabel,
+  hasDivider,
+  children,
+}: Props<Item>) {
   return (
     <>
       {hasDivider && <Divider />}
       {onPressRow ? (
-        <Touchable aria-label={getRowLabel?.(item)} onPress={() => onPressRow(item)} style={styles.row}>
+        <Touchable
+          aria-label={getRowLabel?.(item)}
+          onPress={() => onPressRow(item)}
+          style={styles.row}
+        >
           {children}
         </Touchable>
       ) : (
@@ -25,4 +39,6 @@ export function ItemRow<Item>({ item, onPressRow, getRowLabel, hasDivider, child
   );
 }
 
-const styles = StyleSheet.create({ row: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: spacing.md } });
+const styles = StyleSheet.create({
+  row: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: spacing.md },
+});

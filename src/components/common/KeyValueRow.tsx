@@ -23,12 +23,24 @@ export type KeyValueRowProps = {
   onPress?: () => void;
 };
 
-export function KeyValueRow({ label, value, detail, tone, isTotal = false, action, onPress }: KeyValueRowProps) {
+export function KeyValueRow({
+  label,
+  value,
+  detail,
+  tone,
+  isTotal = false,
+  action,
+  onPress,
+}: KeyValueRowProps) {
   const Container = onPress ? Touchable : View;
   return (
     <Stack>
       {isTotal && <Divider />}
-      <Container accessible={!action} {...(onPress && { onPress })} style={[styles.row, onPress && styles.target]}>
+      <Container
+        accessible={!action}
+        {...(onPress && { onPress })}
+        style={[styles.row, onPress && styles.target]}
+      >
         <Fill>
           <Row>
             <AppText variant="label" weight={isTotal ? 'semibold' : 'regular'} style={styles.label}>

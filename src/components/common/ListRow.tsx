@@ -22,7 +22,18 @@ export type ListRowProps = {
   disabled?: boolean;
 };
 
-export function ListRow({ title, titleColor, titleLines = 2, subtitle, leading, trailing, value, onPress, hasChevron = onPress !== undefined, disabled }: ListRowProps) {
+export function ListRow({
+  title,
+  titleColor,
+  titleLines = 2,
+  subtitle,
+  leading,
+  trailing,
+  value,
+  onPress,
+  hasChevron = onPress !== undefined,
+  disabled,
+}: ListRowProps) {
   const Container = onPress ? Touchable : View;
   return (
     <Container {...(onPress && { onPress: () => onPress(), disabled })} style={styles.row}>

@@ -39,13 +39,27 @@ const SCROLL_ANCHORING = { disabled: true };
 
 /** A screen with a virtualized list, whose sections each look like one card. `children` precede the list. */
 export function ListScreen<Item>(props: Props<Item>) {
-  const { items = [], sections, getKey, renderRow, onPressRow, getRowLabel, sort, onSortChange, isNarrow } = props;
+  const {
+    items = [],
+    sections,
+    getKey,
+    renderRow,
+    onPressRow,
+    getRowLabel,
+    sort,
+    onSortChange,
+    isNarrow,
+  } = props;
   const { t } = useTranslation('common');
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
   const refreshControl = useRefreshControl(props.onRefresh);
   const columns = useIsWide() ? props.columns : undefined;
-  const entries = flattenSections(sections ?? [{ key: 'all', items }], getKey, columns !== undefined);
+  const entries = flattenSections(
+    sections ?? [{ key: 'all', items }],
+    getKey,
+    columns !== undefined,
+  );
 
   const renderEntry = (entry: ListEntry<Item>) => {
     switch (entry.type) {
@@ -66,8 +80,19 @@ export function ListScreen<Item>(props: Props<Item>) {
         );
       case 'item':
         return (
-          <View style={[styles.cell, entry.isFirst && styles.firstCell, entry.isLast && styles.lastCell]}>
-            <ItemRow item={entry.item} hasDivider={!entry.isFirst} onPressRow={onPressRow} getRowLabel={getRowLabel}>
+          <View
+            style={[
+              styles.cell,
+              entry.isFirst && styles.firstCell,
+              entry.isLast && styles.lastCell,
+            ]}
+          >
+            <ItemRow
+              item={entry.item}
+              hasDivider={!entry.isFirst}
+              onPressRow={onPressRow}
+              getRowLabel={getRowLabel}
+            >
               {columns ? <TableRow columns={columns} item={entry.item} /> : renderRow(entry.item)}
             </ItemRow>
           </View>
@@ -82,12 +107,16 @@ export function ListScreen<Item>(props: Props<Item>) {
         data={entries}
         keyExtractor={(entry) => entry.key}
         getItemType={(entry) => entry.type}
-        renderItem={({ item }) => <ScreenColumn isNarrow={isNarrow}>{renderEntry(item)}</ScreenColumn>}
+        renderItem={({ item }) => (
+          <ScreenColumn isNarrow={isNarrow}>{renderEntry(item)}</ScreenColumn>
+        )}
         ListHeaderComponent={<ScreenContent {...props} isListHeader />}
         ListFooterComponent={
           <ScreenColumn isNarrow={isNarrow} style={styles.footer}>
             {entries.length === 0 && props.placeholder}
-            {props.isLoadingMore && <ActivityIndicator aria-label={t('loading')} color={colors.selection} />}
+            {props.isLoadingMore && (
+              <ActivityIndicator aria-label={t('loading')} color={colors.selection} />
+            )}
             {props.listFooter}
           </ScreenColumn>
         }
@@ -105,8 +134,22 @@ const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     section: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
     untitledSection: { height: spacing.md },
-    cell: { paddingHorizontal: spacing.lg, backgroundColor: colors.card, borderColor: colors.border, borderLeftWidth: 1, borderRightWidth: 1 },
-    firstCell: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-    lastCell: { borderBottomWidth: 1, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+    cell: {
+      paddingHorizontal: spacing.lg,
+      backgroundColor: colors.card,
+      borderColor: colors.border,
+      borderLeftWidth: 1,
+      borderRightWidth: 1,
+    },
+    firstCell: {
+      borderTopWidth: 1,
+      borderTopLeftRadius: radius.card,
+      borderTopRightRadius: radius.card,
+    },
+    lastCell: {
+      borderBottomWidth: 1,
+      borderBottomLeftRadius: radius.card,
+      borderBottomRightRadius: radius.card,
+    },
     footer: { gap: spacing.md, paddingTop: spacing.md, paddingBottom: spacing.xl },
   });

@@ -19,7 +19,11 @@ export function Logo({ size = 36, hasName = false, isOnHeader = false }: Props) 
         <Rect x={23} y={8} width={5} height={20} rx={2.5} fill={brandColors.headerStart} />
       </Svg>
       {hasName && (
-        <AppText variant={size >= 40 ? 'title' : 'heading'} weight="bold" color={isOnHeader ? 'onHeader' : 'brand'}>
+        <AppText
+          variant={size >= 40 ? 'title' : 'heading'}
+          weight="bold"
+          color={isOnHeader ? 'onHeader' : 'brand'}
+        >
           {t('appName')}
         </AppText>
       )}

@@ -8,12 +8,18 @@ import { radius } from '@/constants/spacing';
 import { findCategoryIcon } from './categoryIcons';
 import { IconTile } from './IconTile';
 
-type Props = { imageUrl?: string | null; category?: string | null; title?: string | null; size?: number };
+type Props = {
+  imageUrl?: string | null;
+  category?: string | null;
+  title?: string | null;
+  size?: number;
+};
 
 /** The catalog image, or a category icon when there is none or it fails to load. */
 export function ProductTile({ imageUrl, category, title, size = 48 }: Props) {
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
-  if (!imageUrl || imageUrl === failedUrl) return <IconTile {...findCategoryIcon([title, category])} size={size} />;
+  if (!imageUrl || imageUrl === failedUrl)
+    return <IconTile {...findCategoryIcon([title, category])} size={size} />;
   return (
     <Image
       accessibilityLabel=""
@@ -26,4 +32,6 @@ export function ProductTile({ imageUrl, category, title, size = 48 }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ image: { borderRadius: radius.tile, backgroundColor: brandColors.imageBackground } });
+const styles = StyleSheet.create({
+  image: { borderRadius: radius.tile, backgroundColor: brandColors.imageBackground },
+});

@@ -14,9 +14,29 @@ export function ProgressBar({ fraction, label, tone = 'brand', markerFraction }:
   const { colors } = useTheme();
   const percentage = toPercentage(fraction);
   return (
-    <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percentage} style={[styles.bar, { backgroundColor: colors.track }]}>
-      <View style={[styles.bar, { width: `${percentage}%`, backgroundColor: colors.tones[tone].graphic }]} />
-      {markerFraction !== undefined && <View style={[styles.marker, { left: `${toPercentage(markerFraction)}%`, backgroundColor: colors.selection }]} />}
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percentage}
+      style={[styles.bar, { backgroundColor: colors.track }]}
+    >
+      <View
+        style={[
+          styles.bar,
+          { width: `${percentage}%`, backgroundColor: colors.tones[tone].graphic },
+        ]}
+      />
+      {markerFraction !== undefined && (
+        <View
+          style={[
+            styles.marker,
+            { left: `${toPercentage(markerFraction)}%`, backgroundColor: colors.selection },
+          ]}
+        />
+      )}
     </View>
   );
 }

@@ -11,7 +11,12 @@ import { Row } from './Row';
 
 const ICON_COLORS = { done: 'onSelection', current: 'onAccent', upcoming: 'secondary' } as const;
 
-export type ProgressStep = { label: string; detail?: string; icon: IconName; state: keyof typeof ICON_COLORS };
+export type ProgressStep = {
+  label: string;
+  detail?: string;
+  icon: IconName;
+  state: keyof typeof ICON_COLORS;
+};
 
 export function ProgressSteps({ steps }: { steps: ProgressStep[] }) {
   const styles = useThemedStyles(createStyles);
@@ -27,7 +32,11 @@ export function ProgressSteps({ steps }: { steps: ProgressStep[] }) {
           <Row gap="xs" style={styles.track}>
             <View style={getConnectorStyle(steps[index - 1], step)} />
             <View style={[styles.marker, styles[step.state]]}>
-              <Icon name={step.state === 'done' ? 'checkmark' : step.icon} size={17} color={ICON_COLORS[step.state]} />
+              <Icon
+                name={step.state === 'done' ? 'checkmark' : step.icon}
+                size={17}
+                color={ICON_COLORS[step.state]}
+              />
             </View>
             <View style={getConnectorStyle(step, steps[index + 1])} />
           </Row>
@@ -49,7 +58,13 @@ const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     track: { marginBottom: spacing.sm },
     connector: { flex: 1, height: 2 },
-    marker: { width: 32, height: 32, borderRadius: radius.control, alignItems: 'center', justifyContent: 'center' },
+    marker: {
+      width: 32,
+      height: 32,
+      borderRadius: radius.control,
+      alignItems: 'center',
+      justifyContent: 'center',
+    },
     done: { backgroundColor: colors.selection },
     current: { backgroundColor: colors.accentText },
     upcoming: { backgroundColor: colors.track },

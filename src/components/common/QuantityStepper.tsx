@@ -19,15 +19,36 @@ type Props = {
   disabled?: boolean;
 };
 
-export function QuantityStepper({ label, value, onChange, step = 1, min = 0, max = Infinity, formatValue = formatInteger, disabled = false }: Props) {
+export function QuantityStepper({
+  label,
+  value,
+  onChange,
+  step = 1,
+  min = 0,
+  max = Infinity,
+  formatValue = formatInteger,
+  disabled = false,
+}: Props) {
   const { t } = useTranslation('common');
   return (
     <Row gap="xs">
-      <IconButton variant="tinted" icon="remove" label={t('actions.decrease', { label })} disabled={disabled || value <= min} onPress={() => onChange(Math.max(min, value - step))} />
+      <IconButton
+        variant="tinted"
+        icon="remove"
+        label={t('actions.decrease', { label })}
+        disabled={disabled || value <= min}
+        onPress={() => onChange(Math.max(min, value - step))}
+      />
       <AppText aria-live="polite" variant="subheading" align="center" style={styles.value}>
         {formatValue(value)}
       </AppText>
-      <IconButton variant="tinted" icon="add" label={t('actions.increase', { label })} disabled={disabled || value >= max} onPress={() => onChange(Math.min(max, value + step))} />
+      <IconButton
+        variant="tinted"
+        icon="add"
+        label={t('actions.increase', { label })}
+        disabled={disabled || value >= max}
+        onPress={() => onChange(Math.min(max, value + step))}
+      />
     </Row>
   );
 }

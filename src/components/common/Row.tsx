@@ -2,8 +2,19 @@ import { View, type ViewProps } from 'react-native';
 
 import { type Spacing, spacing } from '@/constants/spacing';
 
-const JUSTIFICATIONS = { start: 'flex-start', between: 'space-between', end: 'flex-end', center: 'center' } as const;
-const ALIGNMENTS = { center: 'center', start: 'flex-start', end: 'flex-end', baseline: 'baseline', stretch: 'stretch' } as const;
+const JUSTIFICATIONS = {
+  start: 'flex-start',
+  between: 'space-between',
+  end: 'flex-end',
+  center: 'center',
+} as const;
+const ALIGNMENTS = {
+  center: 'center',
+  start: 'flex-start',
+  end: 'flex-end',
+  baseline: 'baseline',
+  stretch: 'stretch',
+} as const;
 
 type Props = ViewProps & {
   gap?: Spacing;
@@ -12,7 +23,14 @@ type Props = ViewProps & {
   wrap?: boolean;
 };
 
-export function Row({ gap = 'sm', justify = 'start', align = 'center', wrap = false, style, ...viewProps }: Props) {
+export function Row({
+  gap = 'sm',
+  justify = 'start',
+  align = 'center',
+  wrap = false,
+  style,
+  ...viewProps
+}: Props) {
   return (
     <View
       {...viewProps}

@@ -11,7 +11,11 @@ export function Screen(props: ScreenProps) {
   const refreshControl = useRefreshControl(props.onRefresh);
   return (
     <ScreenFrame {...props}>
-      <ScrollView refreshControl={refreshControl} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <ScrollView
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
         <ScreenContent {...props} />
       </ScrollView>
     </ScreenFrame>

@@ -15,13 +15,22 @@ import { getCardSurface } from './surfaces';
 const OVERLAP_HEIGHT = 48;
 
 /** Applies the screen's horizontal margins and maximum width. */
-export function ScreenColumn({ isNarrow = false, style, ...viewProps }: ViewProps & Pick<ScreenProps, 'isNarrow'>) {
+export function ScreenColumn({
+  isNarrow = false,
+  style,
+  ...viewProps
+}: ViewProps & Pick<ScreenProps, 'isNarrow'>) {
   const isWide = useIsWide();
   return (
     <View
       {...viewProps}
       style={[
-        { width: '100%', alignSelf: 'center', maxWidth: isNarrow ? MAX_FORM_WIDTH : MAX_CONTENT_WIDTH, paddingHorizontal: isWide ? spacing.xl : spacing.lg },
+        {
+          width: '100%',
+          alignSelf: 'center',
+          maxWidth: isNarrow ? MAX_FORM_WIDTH : MAX_CONTENT_WIDTH,
+          paddingHorizontal: isWide ? spacing.xl : spacing.lg,
+        },
         style,
       ]}
     />
@@ -29,7 +38,10 @@ export function ScreenColumn({ isNarrow = false, style, ...viewProps }: ViewProp
 }
 
 /** The scrolling part of a screen: the wide header or the hero, the banners, then `children`. */
-export function ScreenContent({ isListHeader = false, ...props }: ScreenProps & { isListHeader?: boolean }) {
+export function ScreenContent({
+  isListHeader = false,
+  ...props
+}: ScreenProps & { isListHeader?: boolean }) {
   const { hero, toolbar, hasOverlap = false, banner, isNarrow, children } = props;
   const styles = useThemedStyles(createStyles);
   const isWide = useIsWide();
@@ -51,8 +63,20 @@ export function ScreenContent({ isListHeader = false, ...props }: ScreenProps & 
   }
   return (
     <>
-      {hero || hasOverlap ? <View style={[styles.hero, Boolean(hero) && styles.filledHero, hasOverlap && styles.overlap]}>{hero}</View> : null}
-      <ScreenColumn style={[styles.column, hasOverlap && styles.overlappingColumn, isListHeader && !children && styles.bannerColumn]}>
+      {hero || hasOverlap ? (
+        <View
+          style={[styles.hero, Boolean(hero) && styles.filledHero, hasOverlap && styles.overlap]}
+        >
+          {hero}
+        </View>
+      ) : null}
+      <ScreenColumn
+        style={[
+          styles.column,
+          hasOverlap && styles.overlappingColumn,
+          isListHeader && !children && styles.bannerColumn,
+        ]}
+      >
         {appBanner}
         {banner}
         {children}
@@ -69,9 +93,16 @@ const createStyles = (theme: Theme) =>
     overlappingColumn: { paddingTop: 0 },
     hero: { paddingHorizontal: spacing.lg, backgroundColor: theme.colors.headerEnd },
     filledHero: { paddingBottom: spacing.md },
-    overlap: { borderBottomWidth: OVERLAP_HEIGHT, borderColor: theme.colors.headerEnd, marginBottom: -OVERLAP_HEIGHT },
+    overlap: {
+      borderBottomWidth: OVERLAP_HEIGHT,
+      borderColor: theme.colors.headerEnd,
+      marginBottom: -OVERLAP_HEIGHT,
+    },
     wideColumn: { paddingTop: spacing.xl, gap: spacing.lg },
     wideHeader: { padding: spacing.xl, gap: spacing.lg, borderRadius: spacing.xl },
-    wideOverlap: { paddingBottom: OVERLAP_HEIGHT + spacing.lg, marginBottom: -OVERLAP_HEIGHT - spacing.lg },
+    wideOverlap: {
+      paddingBottom: OVERLAP_HEIGHT + spacing.lg,
+      marginBottom: -OVERLAP_HEIGHT - spacing.lg,
+    },
     wideToolbar: { ...getCardSurface(theme), overflow: 'hidden' },
   });

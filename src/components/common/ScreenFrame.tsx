@@ -22,7 +22,10 @@ export function ScreenFrame(props: ScreenProps) {
   const bottomInset = hasTabBar ? 0 : insets.bottom;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, isWide && { paddingTop: insets.top }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.screen, isWide && { paddingTop: insets.top }]}
+    >
       {!isWide && (
         <HeaderGradient style={[styles.header, { paddingTop: insets.top + spacing.md }]}>
           <ScreenTitleBar {...props} />
@@ -48,7 +51,13 @@ const createStyles = ({ colors }: Theme) =>
     header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md, gap: spacing.md },
     toolbar: { backgroundColor: colors.card, borderBottomWidth: 1, borderColor: colors.border },
     body: { flex: 1 },
-    footer: { paddingTop: spacing.md, paddingHorizontal: spacing.lg, backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.border },
+    footer: {
+      paddingTop: spacing.md,
+      paddingHorizontal: spacing.lg,
+      backgroundColor: colors.card,
+      borderTopWidth: 1,
+      borderColor: colors.border,
+    },
     footerContent: { gap: spacing.sm },
     wideFooterContent: { alignSelf: 'center', width: 420 },
   });

@@ -20,21 +20,47 @@ function BackButton({ onBack }: Pick<ScreenProps, 'onBack'>) {
   const linkTo = useLinkTo();
   // A screen opened by URL has no history.
   const goBack = () => (navigation?.canGoBack() ? navigation.goBack() : linkTo('/'));
-  return <IconButton variant="header" icon="arrow-back" label={t('actions.back')} onPress={onBack ?? goBack} />;
+  return (
+    <IconButton
+      variant="header"
+      icon="arrow-back"
+      label={t('actions.back')}
+      onPress={onBack ?? goBack}
+    />
+  );
 }
 
-export function ScreenTitleBar({ title, subtitle, level = 'detail', onBack, actions, headerContent }: ScreenProps) {
+export function ScreenTitleBar({
+  title,
+  subtitle,
+  level = 'detail',
+  onBack,
+  actions,
+  headerContent,
+}: ScreenProps) {
   const isWide = useIsWide();
   const hasBackButton = level === 'detail' || (level === 'section' && !isWide);
   return (
     <Row gap="md" wrap={isWide} style={styles.bar}>
       {hasBackButton ? <BackButton onBack={onBack} /> : !isWide && <Logo />}
       <Fill style={isWide && styles.wideTitle}>
-        <AppText role="heading" variant={isWide ? 'title' : 'heading'} weight="semibold" color="onHeader" numberOfLines={1} maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
+        <AppText
+          role="heading"
+          variant={isWide ? 'title' : 'heading'}
+          weight="semibold"
+          color="onHeader"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+        >
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" color="onHeaderSecondary" numberOfLines={2} maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
+          <AppText
+            variant="caption"
+            color="onHeaderSecondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+          >
             {subtitle}
           </AppText>
         ) : null}
@@ -45,4 +71,7 @@ export function ScreenTitleBar({ title, subtitle, level = 'detail', onBack, acti
   );
 }
 
-const styles = StyleSheet.create({ bar: { minHeight: MIN_TOUCH_SIZE }, wideTitle: { minWidth: 200 } });
+const styles = StyleSheet.create({
+  bar: { minHeight: MIN_TOUCH_SIZE },
+  wideTitle: { minWidth: 200 },
+});

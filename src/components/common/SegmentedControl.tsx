@@ -13,12 +13,22 @@ import { Touchable } from './Touchable';
 
 type Props<Value> = SelectionProps<Value> & { variant?: 'page' | 'header' };
 
-export function SegmentedControl<Value extends string | number>({ options, value, onChange, label, variant = 'page' }: Props<Value>) {
+export function SegmentedControl<Value extends string | number>({
+  options,
+  value,
+  onChange,
+  label,
+  variant = 'page',
+}: Props<Value>) {
   const styles = useThemedStyles(createStyles);
   const isWide = useIsWide();
   const isOnHeader = variant === 'header';
   return (
-    <View role="tablist" aria-label={label} style={[styles.track, isOnHeader && styles.headerTrack]}>
+    <View
+      role="tablist"
+      aria-label={label}
+      style={[styles.track, isOnHeader && styles.headerTrack]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -33,7 +43,13 @@ export function SegmentedControl<Value extends string | number>({ options, value
             }}
             style={styles.segment}
           >
-            <View style={[styles.thumb, isWide && styles.wideThumb, isSelected && (isOnHeader ? styles.headerSelection : styles.selection)]}>
+            <View
+              style={[
+                styles.thumb,
+                isWide && styles.wideThumb,
+                isSelected && (isOnHeader ? styles.headerSelection : styles.selection),
+              ]}
+            >
               <AppText
                 variant="label"
                 weight={isSelected ? 'semibold' : 'medium'}
@@ -41,7 +57,9 @@ export function SegmentedControl<Value extends string | number>({ options, value
                 numberOfLines={1}
                 adjustsFontSizeToFit
                 maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-                style={isSelected && (isOnHeader ? styles.headerSelectionText : styles.selectionText)}
+                style={
+                  isSelected && (isOnHeader ? styles.headerSelectionText : styles.selectionText)
+                }
               >
                 {option.label}
               </AppText>
@@ -55,10 +73,21 @@ export function SegmentedControl<Value extends string | number>({ options, value
 
 const createStyles = ({ colors, shadows }: Theme) =>
   StyleSheet.create({
-    track: { flexDirection: 'row', paddingHorizontal: 3, borderRadius: radius.control, backgroundColor: colors.track },
+    track: {
+      flexDirection: 'row',
+      paddingHorizontal: 3,
+      borderRadius: radius.control,
+      backgroundColor: colors.track,
+    },
     headerTrack: { backgroundColor: colors.headerControl },
     segment: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, paddingVertical: 3 },
-    thumb: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.xs, borderRadius: radius.control - 3 },
+    thumb: {
+      flexGrow: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      paddingHorizontal: spacing.xs,
+      borderRadius: radius.control - 3,
+    },
     wideThumb: { paddingHorizontal: spacing.md },
     selection: { backgroundColor: colors.card, boxShadow: shadows.card },
     headerSelection: { backgroundColor: colors.onHeader },

@@ -4,7 +4,11 @@ import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { ListRow, type ListRowProps } from './ListRow';
 
-type Props = Omit<ListRowProps, 'leading' | 'titleColor'> & { icon: IconName; tone?: Tone; isDestructive?: boolean };
+type Props = Omit<ListRowProps, 'leading' | 'titleColor'> & {
+  icon: IconName;
+  tone?: Tone;
+  isDestructive?: boolean;
+};
 
 export function SettingsRow({ icon, tone, isDestructive = false, ...rowProps }: Props) {
   return (

@@ -28,7 +28,18 @@ type Props = {
   testID?: string;
 };
 
-export function StatTile({ label, value, icon, tone, layout = 'stacked', footer, isSelected, onPress, accessibilityHint, testID }: Props) {
+export function StatTile({
+  label,
+  value,
+  icon,
+  tone,
+  layout = 'stacked',
+  footer,
+  isSelected,
+  onPress,
+  accessibilityHint,
+  testID,
+}: Props) {
   const theme = useTheme();
   const Container = onPress ? Touchable : View;
   const labelText = (
@@ -49,7 +60,14 @@ export function StatTile({ label, value, icon, tone, layout = 'stacked', footer,
       aria-selected={isSelected}
       accessibilityHint={accessibilityHint}
       {...(onPress && { onPress })}
-      style={[getCardSurface(theme), styles.tile, isSelected && { borderColor: theme.colors.selection, boxShadow: `0 0 0 1px ${theme.colors.selection}` }]}
+      style={[
+        getCardSurface(theme),
+        styles.tile,
+        isSelected && {
+          borderColor: theme.colors.selection,
+          boxShadow: `0 0 0 1px ${theme.colors.selection}`,
+        },
+      ]}
     >
       {layout === 'inline' ? (
         <Row gap="md">

@@ -6,7 +6,12 @@ import { useTheme } from '@/hooks/useTheme';
 import { playSelectionHaptic } from './haptics';
 import { Touchable } from './Touchable';
 
-type Props = { value: boolean; onChange: (value: boolean) => void; label: string; disabled?: boolean };
+type Props = {
+  value: boolean;
+  onChange: (value: boolean) => void;
+  label: string;
+  disabled?: boolean;
+};
 
 export function Switch({ value, onChange, label, disabled }: Props) {
   const { colors } = useTheme();
@@ -22,8 +27,12 @@ export function Switch({ value, onChange, label, disabled }: Props) {
       }}
       style={styles.target}
     >
-      <View style={[styles.track, { backgroundColor: value ? colors.selection : colors.controlBorder }]}>
-        <View style={[styles.thumb, value && styles.thumbOn, { backgroundColor: colors.onSelection }]} />
+      <View
+        style={[styles.track, { backgroundColor: value ? colors.selection : colors.controlBorder }]}
+      >
+        <View
+          style={[styles.thumb, value && styles.thumbOn, { backgroundColor: colors.onSelection }]}
+        />
       </View>
     </Touchable>
   );

@@ -16,5 +16,12 @@ type Props = {
 };
 
 export function SwitchRow({ title, subtitle, icon, tone, ...switchProps }: Props) {
-  return <ListRow title={title} subtitle={subtitle} leading={icon && <IconTile icon={icon} tone={tone} />} trailing={<Switch label={title} {...switchProps} />} />;
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      leading={icon && <IconTile icon={icon} tone={tone} />}
+      trailing={<Switch label={title} {...switchProps} />}
+    />
+  );
 }

@@ -10,32 +10,60 @@ import type { SortProps, TableColumn, TableSort } from './tableTypes';
 import { Touchable } from './Touchable';
 
 function getCellStyle<Item>({ width, flex = 1, align }: TableColumn<Item>): ViewStyle {
-  return { ...(width === undefined ? { flex, minWidth: 0 } : { width }), alignItems: align === 'right' ? 'flex-end' : 'stretch' };
+  return {
+    ...(width === undefined ? { flex, minWidth: 0 } : { width }),
+    alignItems: align === 'right' ? 'flex-end' : 'stretch',
+  };
 }
 
 /** A second press reverses the order. Numeric (right-aligned) columns start descending. */
-function getNextSort<Item>({ key, align }: TableColumn<Item>, sort: TableSort | undefined): TableSort {
+function getNextSort<Item>(
+  { key, align }: TableColumn<Item>,
+  sort: TableSort | undefined,
+): TableSort {
   if (sort?.key === key) return { key, direction: sort.direction === 'asc' ? 'desc' : 'asc' };
   return { key, direction: align === 'right' ? 'desc' : 'asc' };
 }
 
-export function TableHeaderRow<Item>({ columns, sort, onSortChange }: SortProps & { columns: readonly TableColumn<Item>[] }) {
+export function TableHeaderRow<Item>({
+  columns,
+  sort,
+  onSortChange,
+}: SortProps & { columns: readonly TableColumn<Item>[] }) {
   const { t } = useTranslation('common');
   return (
     <Row gap="lg" style={styles.header}>
       {columns.map((column) => {
         const isSorted = sort?.key === column.key;
         const title = (
-          <AppText variant="caption" weight={isSorted ? 'semibold' : 'regular'} color={isSorted ? 'brand' : 'secondary'} align={column.align}>
+          <AppText
+            variant="caption"
+            weight={isSorted ? 'semibold' : 'regular'}
+            color={isSorted ? 'brand' : 'secondary'}
+            align={column.align}
+          >
             {column.title}
           </AppText>
         );
         return (
           <View key={column.key} style={getCellStyle(column)}>
             {column.isSortable && onSortChange ? (
-              <Touchable aria-label={t('actions.sortBy', { label: column.title })} aria-selected={isSorted} onPress={() => onSortChange(getNextSort(column, sort))} style={styles.sortButton}>
+              <Touchable
+                aria-label={t('actions.sortBy', { label: column.title })}
+                aria-selected={isSorted}
+                onPress={() => onSortChange(getNextSort(column, sort))}
+                style={styles.sortButton}
+              >
                 {title}
-                {isSorted ? <Icon name={sort.direction === 'asc' ? 'arrow-up' : 'arrow-down'} size={13} color="brand" /> : <Icon name="swap-vertical" size={13} />}
+                {isSorted ? (
+                  <Icon
+                    name={sort.direction === 'asc' ? 'arrow-up' : 'arrow-down'}
+                    size={13}
+                    color="brand"
+                  />
+                ) : (
+                  <Icon name="swap-vertical" size={13} />
+                )}
               </Touchable>
             ) : (
               title
@@ -47,7 +75,13 @@ export function TableHeaderRow<Item>({ columns, sort, onSortChange }: SortProps 
   );
 }
 
-export function TableRow<Item>({ columns, item }: { columns: readonly TableColumn<Item>[]; item: Item }) {
+export function TableRow<Item>({
+  columns,
+  item,
+}: {
+  columns: readonly TableColumn<Item>[];
+  item: Item;
+}) {
   return (
     <Row gap="lg">
       {columns.map((column) => {
@@ -70,5 +104,10 @@ export function TableRow<Item>({ columns, item }: { columns: readonly TableColum
 
 const styles = StyleSheet.create({
   header: { minHeight: MIN_TOUCH_SIZE },
-  sortButton: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: MIN_TOUCH_SIZE },
+  sortButton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: MIN_TOUCH_SIZE,
+  },
 });

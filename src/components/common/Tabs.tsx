@@ -7,15 +7,38 @@ import { AppText } from './AppText';
 import type { SelectionProps } from './controlTypes';
 import { Touchable } from './Touchable';
 
-export function Tabs<Value extends string | number>({ options, value, onChange, label }: SelectionProps<Value>) {
+export function Tabs<Value extends string | number>({
+  options,
+  value,
+  onChange,
+  label,
+}: SelectionProps<Value>) {
   const { colors } = useTheme();
   return (
-    <ScrollView horizontal role="tablist" aria-label={label} showsHorizontalScrollIndicator={false} style={styles.scroll} contentContainerStyle={styles.content}>
+    <ScrollView
+      horizontal
+      role="tablist"
+      aria-label={label}
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroll}
+      contentContainerStyle={styles.content}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable key={option.value} role="tab" aria-selected={isSelected} disabled={option.disabled} onPress={() => onChange(option.value)} style={styles.tab}>
-            <AppText variant="label" weight={isSelected ? 'semibold' : 'medium'} color={isSelected ? 'accent' : 'secondary'}>
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            disabled={option.disabled}
+            onPress={() => onChange(option.value)}
+            style={styles.tab}
+          >
+            <AppText
+              variant="label"
+              weight={isSelected ? 'semibold' : 'medium'}
+              color={isSelected ? 'accent' : 'secondary'}
+            >
               {option.label}
             </AppText>
             {isSelected && <View style={[styles.underline, { backgroundColor: colors.accent }]} />}
@@ -29,6 +52,19 @@ export function Tabs<Value extends string | number>({ options, value, onChange, 
 const styles = StyleSheet.create({
   scroll: { flexGrow: 0 },
   content: { paddingHorizontal: spacing.xs },
-  tab: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, paddingHorizontal: spacing.md, alignItems: 'center', justifyContent: 'center' },
-  underline: { position: 'absolute', bottom: 0, left: spacing.md, right: spacing.md, height: 3, borderRadius: radius.pill },
+  tab: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    paddingHorizontal: spacing.md,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  underline: {
+    position: 'absolute',
+    bottom: 0,
+    left: spacing.md,
+    right: spacing.md,
+    height: 3,
+    borderRadius: radius.pill,
+  },
 });

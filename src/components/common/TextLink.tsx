@@ -16,9 +16,21 @@ type Props = {
   accessibilityLabel?: string;
 };
 
-export function TextLink({ label, onPress, hasChevron = false, color = 'accent', disabled, accessibilityLabel }: Props) {
+export function TextLink({
+  label,
+  onPress,
+  hasChevron = false,
+  color = 'accent',
+  disabled,
+  accessibilityLabel,
+}: Props) {
   return (
-    <Touchable aria-label={accessibilityLabel ?? label} disabled={disabled} onPress={() => onPress()} style={styles.link}>
+    <Touchable
+      aria-label={accessibilityLabel ?? label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={styles.link}
+    >
       <AppText variant="label" weight="semibold" color={color} style={styles.label}>
         {label}
       </AppText>
@@ -29,6 +41,13 @@ export function TextLink({ label, onPress, hasChevron = false, color = 'accent',
 
 const styles = StyleSheet.create({
   // The negative margin keeps a full touch target from making the enclosing row taller.
-  link: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, marginVertical: -spacing.md },
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    marginVertical: -spacing.md,
+  },
   label: { flexShrink: 1 },
 });

@@ -13,7 +13,11 @@ import { Row } from './Row';
 import { TextLink } from './TextLink';
 import type { ToastOptions } from './toast';
 
-const ICONS = { positive: 'checkmark-circle', negative: 'warning', neutral: 'information-circle' } as const;
+const ICONS = {
+  positive: 'checkmark-circle',
+  negative: 'warning',
+  neutral: 'information-circle',
+} as const;
 const TAB_BAR_CLEARANCE = 88;
 
 function ToastMessage({ message, tone = 'positive', action }: ToastOptions) {
@@ -41,15 +45,29 @@ function ToastMessage({ message, tone = 'positive', action }: ToastOptions) {
 }
 
 const TOAST_CONFIG = {
-  message: ({ props, isVisible }: ToastConfigParams<ToastOptions>) => (isVisible ? <ToastMessage {...props} /> : null),
+  message: ({ props, isVisible }: ToastConfigParams<ToastOptions>) =>
+    isVisible ? <ToastMessage {...props} /> : null,
 };
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + TAB_BAR_CLEARANCE} />;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={insets.bottom + TAB_BAR_CLEARANCE}
+    />
+  );
 }
 
 const createStyles = ({ colors, shadows }: Theme) =>
   StyleSheet.create({
-    toast: { width: '92%', maxWidth: 480, padding: spacing.lg, borderRadius: radius.control, backgroundColor: colors.tooltip, boxShadow: shadows.raised },
+    toast: {
+      width: '92%',
+      maxWidth: 480,
+      padding: spacing.lg,
+      borderRadius: radius.control,
+      backgroundColor: colors.tooltip,
+      boxShadow: shadows.raised,
+    },
   });

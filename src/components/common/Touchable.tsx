@@ -1,5 +1,11 @@
 import { useState } from 'react';
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 
 type Props = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
 
@@ -13,7 +19,12 @@ export function Touchable({ style, disabled, ...pressableProps }: Props) {
       onHoverIn={() => setIsHovered(true)}
       onHoverOut={() => setIsHovered(false)}
       {...pressableProps}
-      style={({ pressed }) => [style, isHovered && styles.hovered, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [
+        style,
+        isHovered && styles.hovered,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
     />
   );
 }

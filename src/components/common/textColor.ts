@@ -1,6 +1,14 @@
 import type { Colors, Tone } from '@/constants/colors';
 
-export type TextColor = 'primary' | 'secondary' | 'onHeader' | 'onHeaderSecondary' | 'onHeaderAccent' | 'onSelection' | 'onAccent' | Tone;
+export type TextColor =
+  | 'primary'
+  | 'secondary'
+  | 'onHeader'
+  | 'onHeaderSecondary'
+  | 'onHeaderAccent'
+  | 'onSelection'
+  | 'onAccent'
+  | Tone;
 
 export function resolveTextColor(color: TextColor, colors: Colors): string {
   switch (color) {

@@ -14,5 +14,13 @@ export function useRefreshControl(onRefresh: (() => unknown) | undefined) {
     await Promise.allSettled([onRefresh()]);
     setIsRefreshing(false);
   };
-  return <RefreshControl refreshing={isRefreshing} onRefresh={handleRefresh} tintColor={colors.selection} colors={[colors.selection]} progressBackgroundColor={colors.card} />;
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={handleRefresh}
+      tintColor={colors.selection}
+      colors={[colors.selection]}
+      progressBackgroundColor={colors.card}
+    />
+  );
 }

@@ -63,7 +63,10 @@ export function getZonedDate(instant: Instant, timeZone?: string): IsoDate {
 }
 
 /** The time of day of `instant` in `timeZone` (default: the device's). */
-export function getZonedTime(instant: Instant, timeZone?: string): { hour: number; minute: number } {
+export function getZonedTime(
+  instant: Instant,
+  timeZone?: string,
+): { hour: number; minute: number } {
   const { hour, minute } = getZonedFields(instant, timeZone);
   return { hour, minute };
 }

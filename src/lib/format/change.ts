@@ -5,10 +5,15 @@ export type Change = { kind: 'percent' | 'amount' | 'points'; value: number };
 export function computeChange(current: number | null, previous: number | null): Change | null {
   if (current === null || previous === null) return null;
   const difference = current - previous;
-  return previous > 0 ? { kind: 'percent', value: difference / previous } : { kind: 'amount', value: difference };
+  return previous > 0
+    ? { kind: 'percent', value: difference / previous }
+    : { kind: 'amount', value: difference };
 }
 
-export function computePointChange(currentRatio: number | null, previousRatio: number | null): Change | null {
+export function computePointChange(
+  currentRatio: number | null,
+  previousRatio: number | null,
+): Change | null {
   if (currentRatio === null || previousRatio === null) return null;
   return { kind: 'points', value: currentRatio - previousRatio };
 }

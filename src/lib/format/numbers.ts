@@ -30,7 +30,10 @@ export function markEstimate(text: string, isEstimate: boolean): string {
 }
 
 export function formatDecimal(value: number, fractionDigits = 1): string {
-  const formatter = getNumberFormatter({ minimumFractionDigits: fractionDigits, maximumFractionDigits: fractionDigits });
+  const formatter = getNumberFormatter({
+    minimumFractionDigits: fractionDigits,
+    maximumFractionDigits: fractionDigits,
+  });
   return addSign(formatter.format(Math.abs(value)), value);
 }
 

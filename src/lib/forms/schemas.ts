@@ -18,7 +18,10 @@ const MAX_INTEGER = 1_000_000;
 
 const getRequiredMessage = () => getI18n().t('common:validation.required');
 
-function findNumberError(value: number | null, { min, max, format, getInvalidMessage }: NumberRules): string | null {
+function findNumberError(
+  value: number | null,
+  { min, max, format, getInvalidMessage }: NumberRules,
+): string | null {
   if (value === null) return getInvalidMessage();
   if (value < min) return getI18n().t('common:validation.min', { min: format(min) });
   if (value > max) return getI18n().t('common:validation.max', { max: format(max) });
@@ -39,13 +42,17 @@ function createOptionalNumberSchema(rules: NumberRules) {
 }
 
 /** Converts a field's text to minor units, and empty text to null. `min` and `max` are minor units. */
-export function createOptionalMoneySchema(currency: string, { min = 0, max = MAX_MONEY_AMOUNT }: Bounds = {}) {
+export function createOptionalMoneySchema(
+  currency: string,
+  { min = 0, max = MAX_MONEY_AMOUNT }: Bounds = {},
+) {
   return createOptionalNumberSchema({
     min,
     max,
     parse: (text) => parseMoney(text, currency),
     format: (amount) => formatMoney(amount, currency),
-    getInvalidMessage: () => getI18n().t('common:validation.money', { example: formatMoneyInput(550, currency) }),
+    getInvalidMessage: () =>
+      getI18n().t('common:validation.money', { example: formatMoneyInput(550, currency) }),
   });
 }
 
@@ -67,12 +74,20 @@ export function createIntegerSchema(bounds?: Bounds) {
   return createOptionalIntegerSchema(bounds).pipe(z.number({ error: getRequiredMessage }));
 }
 
-export function createTextSchema({ maxLength, isOptional = false }: { maxLength: number; isOptional?: boolean }) {
+export function createTextSchema({
+  maxLength,
+  isOptional = false,
+}: {
+  maxLength: number;
+  isOptional?: boolean;
+}) {
   return z
     .string()
     .trim()
     .min(isOptional ? 0 : 1, { error: getRequiredMessage })
-    .max(maxLength, { error: () => getI18n().t('common:validation.maxLength', { max: formatInteger(maxLength) }) });
+    .max(maxLength, {
+      error: () => getI18n().t('common:validation.maxLength', { max: formatInteger(maxLength) }),
+    });
 }
 
 export function createEmailSchema() {

@@ -1,4 +1,9 @@
-import { addSign, formatCompactNumber, getNumberFormatter, markEstimate } from '@/lib/format/numbers';
+import {
+  addSign,
+  formatCompactNumber,
+  getNumberFormatter,
+  markEstimate,
+} from '@/lib/format/numbers';
 
 const ZERO_DECIMAL_CURRENCIES = new Set(['JPY']);
 
@@ -37,7 +42,10 @@ export function formatMoney(
 export function formatCompactMoney(amount: number, currency: string): string {
   const magnitude = toMajorUnits(Math.abs(amount), currency);
   if (magnitude < 100 && !Number.isInteger(magnitude)) return formatMoney(amount, currency);
-  return addSign(formatMoney(0, currency, { isWhole: true }).replace('0', formatCompactNumber(magnitude)), amount);
+  return addSign(
+    formatMoney(0, currency, { isWhole: true }).replace('0', formatCompactNumber(magnitude)),
+    amount,
+  );
 }
 
 export function getCurrencySymbol(currency: string): string {

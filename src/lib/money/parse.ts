@@ -13,7 +13,10 @@ export function parseMoney(text: string, currency: string): number | null {
   const fractionDigits = getFractionDigits(currency);
   if (!/\d/.test(digits) || (fractionDigits > 0 && AMBIGUOUS_PATTERN.test(digits))) return null;
 
-  const match = UNGROUPED_PATTERN.exec(digits) ?? COMMA_GROUPED_PATTERN.exec(digits) ?? DOT_GROUPED_PATTERN.exec(digits);
+  const match =
+    UNGROUPED_PATTERN.exec(digits) ??
+    COMMA_GROUPED_PATTERN.exec(digits) ??
+    DOT_GROUPED_PATTERN.exec(digits);
   if (!match) return null;
   const [, whole = '', fraction = ''] = match;
   if (fraction.length > fractionDigits) return null;

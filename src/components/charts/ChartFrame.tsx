@@ -1,0 +1,125 @@
+import { bisectCenter } from 'd3-array';
+import type { ReactNode } from 'react';
+import {
+  type GestureResponderEvent,
+  type LayoutChangeEvent,
+  Platform,
+  StyleSheet,
+  View,
+} from 'react-native';
+import Svg from 'react-native-svg';
+
+import { AppText } from '@/components/common/AppText';
+import { MAX_CHROME_FONT_SCALE } from '@/constants/fonts';
+import { radius, spacing } from '@/constants/spacing';
+import { useLayoutWidth } from '@/hooks/useLayoutWidth';
+import { useTheme } from '@/hooks/useTheme';
+
+import { type ChartLayout, READOUT_HEIGHT } from './chartLayout';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+type Props = {
+  layout: ChartLayout;
+  onLayout: (event: LayoutChangeEvent) => void;
+  summary: string;
+  /** Ascending x coordinates that the read-out snaps to. */
+  positions: number[];
+  activeIndex: number | null;
+  onActiveIndexChange: (index: number | null) => void;
+  readout: string | undefined;
+  children: ReactNode;
+};
+
+/** The drawing surface, with a read-out that follows a drag, the mouse or a screen reader's swipes. */
+export function ChartFrame({
+  layout,
+  onLayout,
+  summary,
+  positions,
+  activeIndex,
+  onActiveIndexChange,
+  readout,
+  children,
+}: Props) {
+  const { colors } = useTheme();
+  const [readoutWidth, handleReadoutLayout] = useLayoutWidth(120);
+  const activePosition = activeIndex === null ? undefined : positions[activeIndex];
+
+  const selectNearest = (x: number) => {
+    if (positions.length > 0) onActiveIndexChange(bisectCenter(positions, x));
+  };
+  const handleTouch = (event: GestureResponderEvent) => selectNearest(event.nativeEvent.locationX);
+
+  return (
+    <View
+      accessible
+      accessibilityRole={Platform.OS === 'web' ? 'image' : 'adjustable'}
+      aria-label={summary}
+      accessibilityValue={{ text: readout }}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={({ nativeEvent }) => {
+        const nextIndex = (activeIndex ?? -1) + (nativeEvent.actionName === 'increment' ? 1 : -1);
+        if (nextIndex >= 0 && nextIndex < positions.length) onActiveIndexChange(nextIndex);
+      }}
+      onLayout={onLayout}
+      style={{ height: layout.height }}
+    >
+      <View style={[StyleSheet.absoluteFill, styles.clip]}>
+        <Svg width={layout.width} height={layout.height}>
+          {children}
+        </Svg>
+      </View>
+      {activePosition !== undefined && readout !== undefined && (
+        <View
+          onLayout={handleReadoutLayout}
+          style={[
+            styles.readout,
+            {
+              backgroundColor: colors.tooltip,
+              left: Math.max(
+                0,
+                Math.min(activePosition - readoutWidth / 2, layout.width - readoutWidth - 1),
+              ),
+            },
+          ]}
+        >
+          <AppText
+            variant="micro"
+            weight="medium"
+            color="onHeader"
+            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+            style={styles.readoutText}
+          >
+            {readout}
+          </AppText>
+        </View>
+      )}
+      <View
+        testID="chart-touch-area"
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={handleTouch}
+        onResponderMove={handleTouch}
+        onPointerMove={({ nativeEvent }) => selectNearest(nativeEvent.offsetX)}
+        onPointerLeave={({ nativeEvent }) =>
+          nativeEvent.pointerType === 'mouse' && onActiveIndexChange(null)
+        }
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  clip: { overflow: 'hidden' },
+  readout: {
+    position: 'absolute',
+    top: 0,
+    maxWidth: '100%',
+    minHeight: READOUT_HEIGHT,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.tile,
+  },
+  readoutText: { userSelect: 'none' },
+});
