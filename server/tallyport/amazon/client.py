@@ -11,11 +11,11 @@ import httpx
 from tallyport.amazon.errors import (
     AmazonError,
     InvalidClientError,
-    RateLimitError,
     RequestRejectedError,
+    ThrottledError,
     UnavailableError,
 )
-from tallyport.amazon.rate_limiter import Operation, RateLimiter
+from tallyport.amazon.rate_limiter import MAX_SLEEP_SECONDS, Operation, RateLimiter
 from tallyport.amazon.responses import Model, format_time, parse_error, parse_response
 from tallyport.amazon.retries import REQUEST_TIMEOUT_SECONDS, iterate_attempts
 from tallyport.amazon.tokens import TokenClient
@@ -83,9 +83,9 @@ class SellerClient:
         self, operation: Operation, method: str, url: str, body: object
     ) -> httpx.Response:
         account_key = f"{self.region}/{self.seller_id}"
-        rate_limiter = self.application.rate_limiter
+        clock, rate_limiter = self.application.clock, self.application.rate_limiter
         failure: AmazonError
-        for _ in iterate_attempts(self.application.clock):
+        for _ in iterate_attempts(clock):
             headers = self._create_headers()
             rate_limiter.acquire_token(account_key, operation)
             try:
@@ -97,7 +97,9 @@ class SellerClient:
             else:
                 if response.status_code == HTTPStatus.TOO_MANY_REQUESTS:
                     retry_at = rate_limiter.empty_bucket(account_key, operation)
-                    failure = RateLimitError(operation.name, retry_at)
+                    failure = ThrottledError(operation.name, retry_at)
+                    if (retry_at - clock.get_time()).total_seconds() > MAX_SLEEP_SECONDS:
+                        break
                     continue
                 if not response.is_server_error:
                     return response

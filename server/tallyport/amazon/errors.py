@@ -15,6 +15,10 @@ class RateLimitError(AmazonError):
         self.retry_at = retry_at
 
 
+class ThrottledError(RateLimitError):
+    """Amazon itself answered 429, possibly for a limit that it does not document."""
+
+
 class UnavailableError(AmazonError):
     """A timeout, a network failure or a 5xx status. The request may have had an effect."""
 

@@ -70,12 +70,9 @@ def compute_order_by_date(
     return None if slack_days > MAX_ORDER_BY_DAYS else today + timedelta(days=max(slack_days, 0))
 
 
-def classify_urgency(
-    days_left: Fraction | None, available: int, restock_quantity: int, is_at_risk: bool
-) -> Urgency:
+def classify_urgency(restock_quantity: int, is_at_risk: bool, is_overstock: bool) -> Urgency:
     if restock_quantity > 0:
         return Urgency.ORDER_NOW if is_at_risk else Urgency.ORDER_SOON
-    is_overstock = available > 0 if days_left is None else days_left > OVERSTOCK_DAYS
     return Urgency.OVERSTOCK if is_overstock else Urgency.ENOUGH
 
 
@@ -87,12 +84,14 @@ def compute_restock_advice(
     lead_time: LeadTime,
     today: date,
     is_discontinued: bool = False,
+    has_sales_data: bool = True,
 ) -> RestockAdvice:
     """Apply the restock rules to one SKU in one pool. `inbound` includes ordered plans."""
     days_left = available / daily_units if daily_units else None
     if is_discontinued:
         return RestockAdvice(days_left, False, 0, 0, None, Urgency.DISCONTINUED)
     is_at_risk = days_left is not None and days_left <= lead_time.total_days
+    is_overstock = has_sales_data and available > daily_units * OVERSTOCK_DAYS
     target_quantity = math.ceil(daily_units * (lead_time.total_days + BUFFER_DAYS))
     restock_quantity = max(target_quantity - available - inbound, 0)
     return RestockAdvice(
@@ -101,5 +100,5 @@ def compute_restock_advice(
         target_quantity=target_quantity,
         restock_quantity=restock_quantity,
         order_by_date=compute_order_by_date(available + inbound, daily_units, lead_time, today),
-        urgency=classify_urgency(days_left, available, restock_quantity, is_at_risk),
+        urgency=classify_urgency(restock_quantity, is_at_risk, is_overstock),
     )

@@ -1,0 +1,129 @@
+"""Builds the response of `GET /sync` from one database snapshot."""
+
+from collections import Counter
+from datetime import datetime, timedelta
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from tallyport.account_sync.intraday import load_intraday_totals
+from tallyport.account_sync.schemas import (
+    AccountState,
+    HourlyTotals,
+    MarketplaceState,
+    StoreState,
+    SyncResponse,
+    Totals,
+)
+from tallyport.auth.access import Caller
+from tallyport.marketplaces import MARKETPLACES, MARKETPLACES_BY_ID
+from tallyport.models.accounts import Organization, User
+from tallyport.models.products import Listing
+from tallyport.models.sql import get_table
+from tallyport.models.stores import Store, StoreMarketplace
+from tallyport.models.totals import DailyTotal
+from tallyport.rollups.missing_costs import build_missing_cost_condition
+
+
+def build_snapshot(session: Session, caller: Caller, since_version: int | None) -> SyncResponse:
+    organization = session.get_one(Organization, caller.organization_id)
+    if since_version is not None and not (
+        organization.totals_reset_version <= since_version <= organization.data_version
+    ):
+        since_version = None
+    listings_without_cost = session.execute(
+        select(Listing.product_id, Listing.marketplace_id).where(
+            Listing.organization_id == organization.id, build_missing_cost_condition()
+        )
+    ).all()
+    missing_cost_counts = Counter(marketplace_id for _, marketplace_id in listings_without_cost)
+    marketplaces = [
+        _build_marketplace_state(row, missing_cost_counts[row.marketplace_id], caller.now)
+        for row in _load_marketplaces(session, organization.id)
+    ]
+    partial_day_totals: list[Totals] = []
+    hourly_totals: list[HourlyTotals] = []
+    for state in marketplaces:
+        partial_rows, hourly_rows = load_intraday_totals(
+            session,
+            caller.services.cache,
+            organization.id,
+            MARKETPLACES_BY_ID[state.id],
+            caller.now,
+        )
+        partial_day_totals.extend(partial_rows)
+        hourly_totals.extend(hourly_rows)
+    stores = session.scalars(
+        select(Store).where(Store.organization_id == organization.id).order_by(Store.id)
+    )
+    return SyncResponse(
+        server_time=caller.now,
+        version=organization.data_version,
+        is_incremental=since_version is not None,
+        account=_build_account_state(session, caller, organization),
+        stores=[StoreState.model_validate(store, from_attributes=True) for store in stores],
+        marketplaces=marketplaces,
+        missing_cost_count=len({product_id for product_id, _ in listings_without_cost}),
+        daily_totals=_load_daily_totals(session, organization.id, since_version),
+        partial_day_totals=partial_day_totals,
+        hourly_totals=hourly_totals,
+    )
+
+
+def _build_account_state(
+    session: Session, caller: Caller, organization: Organization
+) -> AccountState:
+    is_subscribed = caller.tier != organization.granted_tier
+    return AccountState(
+        user_id=caller.user_id,
+        email=caller.email,
+        name=session.scalar(select(User.name).where(User.id == caller.user_id)),
+        organization_id=organization.id,
+        organization_name=organization.name,
+        role=caller.role,
+        tier=caller.tier,
+        tier_expires_at=organization.tier_expires_at if is_subscribed else None,
+    )
+
+
+def _load_marketplaces(session: Session, organization_id: int) -> list[StoreMarketplace]:
+    rows = session.scalars(
+        select(StoreMarketplace).where(StoreMarketplace.organization_id == organization_id)
+    )
+    return sorted(rows, key=lambda row: MARKETPLACES.index(MARKETPLACES_BY_ID[row.marketplace_id]))
+
+
+def _build_marketplace_state(
+    row: StoreMarketplace, missing_cost_count: int, now: datetime
+) -> MarketplaceState:
+    marketplace = MARKETPLACES_BY_ID[row.marketplace_id]
+    utc_offset = now.astimezone(marketplace.time_zone).utcoffset() or timedelta()
+    history_end_date = None
+    if row.orders_covered_until is not None:
+        last_covered_time = row.orders_covered_until - timedelta(microseconds=1)
+        history_end_date = marketplace.get_local_date(last_covered_time)
+    return MarketplaceState(
+        id=marketplace.id,
+        store_id=row.store_id,
+        country_code=marketplace.country_code,
+        currency=marketplace.currency,
+        time_zone=marketplace.time_zone_name,
+        utc_offset_minutes=utc_offset // timedelta(minutes=1),
+        today=marketplace.get_local_date(now),
+        history_start_date=row.history_start_date,
+        history_end_date=history_end_date,
+        missing_cost_count=missing_cost_count,
+    )
+
+
+def _load_daily_totals(
+    session: Session, organization_id: int, since_version: int | None
+) -> list[Totals]:
+    table = get_table(DailyTotal)
+    statement = select(*(table.c[name] for name in Totals.model_fields)).where(
+        table.c.organization_id == organization_id
+    )
+    if since_version is not None:
+        statement = statement.where(table.c.version > since_version)
+    rows = [Totals(**row) for row in session.execute(statement).mappings()]
+    return sorted(rows, key=lambda row: (row.date, row.marketplace_id, row.channel))

@@ -1,0 +1,1 @@
+"""Building blocks of the HTTP layer: shared field types, pagination and error responses."""

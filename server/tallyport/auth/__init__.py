@@ -1,0 +1,1 @@
+"""Sign-in by mailed code, sessions, and the access rule of every private route."""

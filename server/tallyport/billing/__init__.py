@@ -1,0 +1,1 @@
+"""Subscriptions: plans, verification with the app stores, and the tier that they grant."""

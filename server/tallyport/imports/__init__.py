@@ -1,0 +1,1 @@
+"""Upload of Seller Central reports, for stores without an Amazon authorization."""

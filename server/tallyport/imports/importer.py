@@ -1,0 +1,163 @@
+"""Validates one uploaded report as a whole, then applies it in short transactions."""
+
+from collections import defaultdict
+from collections.abc import Iterator
+from contextlib import contextmanager
+from datetime import timedelta
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from tallyport.amazon.records import OrderRecord
+from tallyport.amazon.reports.documents import open_report
+from tallyport.amazon.reports.listings import parse_fba_inventory_report, parse_listings_report
+from tallyport.amazon.reports.orders import OrdersReport, parse_orders_report
+from tallyport.enums import Region
+from tallyport.imports.report_kinds import detect_report_kind
+from tallyport.imports.schemas import ImportErrorCode
+from tallyport.jobs.definitions import JobContext
+from tallyport.marketplaces import MARKETPLACES_BY_ID, Marketplace
+from tallyport.models.report_imports import ReportImport, ReportImportStatus, ReportKind
+from tallyport.models.stores import Store, StoreMarketplace, StoreStatus
+from tallyport.store_sync.coverage import record_order_coverage
+from tallyport.store_sync.order_writer import split_into_batches, write_orders
+from tallyport.store_sync.product_writer import write_listings
+from tallyport.store_sync.stock_writer import write_stock_levels
+from tallyport.tabular.table import Table
+
+_VALIDATION_PERCENT = 30
+_SNAPSHOT_BATCH_LENGTH = 2_000
+
+
+class ImportRejectedError(Exception):
+    def __init__(self, code: ImportErrorCode) -> None:
+        super().__init__(code)
+        self.code = code
+
+
+class ReportImporter:
+    """Raises `TableError` or `ImportRejectedError` before it changes any data. Safe to repeat."""
+
+    def __init__(self, job: JobContext, record: ReportImport) -> None:
+        self._job = job
+        self._upload = record
+
+    def import_file(self, content: bytes) -> None:
+        table = open_report(content)
+        kind = detect_report_kind(table)
+        with self._write(is_data_change=False) as (_, record):
+            record.kind = kind
+            record.status = ReportImportStatus.RUNNING
+        if kind is ReportKind.ORDERS:
+            self._import_orders(table, line_count=content.count(b"\n") or len(content))
+        else:
+            self._import_snapshot(table, kind)
+
+    @contextmanager
+    def _write(self, *, is_data_change: bool = True) -> Iterator[tuple[Session, ReportImport]]:
+        with self._job.write(is_data_change=is_data_change) as session:
+            yield session, session.get_one(ReportImport, self._upload.id)
+
+    def _import_orders(self, table: Table, line_count: int) -> None:
+        def report_progress(line_number: int) -> None:
+            with self._write(is_data_change=False) as (_, record):
+                record.progress_percent = _compute_percent(line_number, line_count, 0, _VALIDATION_PERCENT)
+
+        with parse_orders_report(table, report_progress=report_progress) as report:
+            if report.order_count == 0:
+                raise ImportRejectedError("no_rows")
+            marketplaces = report.marketplaces or [self._resolve_marketplace()]
+            report.default_marketplace = marketplaces[0]
+            written_count = 0
+            for batch in split_into_batches(report.iterate_orders()):
+                written_count += len(batch)
+                with self._write() as (session, record):
+                    record.new_order_count += self._write_orders(session, batch)
+                    record.progress_percent = _compute_percent(
+                        written_count, report.order_count, _VALIDATION_PERCENT, 99
+                    )
+            self._finish_orders(report, marketplaces)
+
+    def _write_orders(self, session: Session, orders: list[OrderRecord]) -> int:
+        orders_by_region: dict[Region, list[OrderRecord]] = defaultdict(list)
+        for order in orders:
+            orders_by_region[MARKETPLACES_BY_ID[order.marketplace_id].region].append(order)
+        return sum(
+            len(write_orders(session, self._get_store(session, region), region_orders))
+            for region, region_orders in orders_by_region.items()
+        )
+
+    def _finish_orders(self, report: OrdersReport, marketplaces: list[Marketplace]) -> None:
+        """Record that the orders cover the first order's day to the end of the last one's."""
+        first, last = report.first_purchased_at, report.last_purchased_at
+        assert first is not None
+        assert last is not None
+        with self._write() as (session, record):
+            for marketplace in marketplaces:
+                next_date = marketplace.get_local_date(last) + timedelta(days=1)
+                end = min(marketplace.get_day_start(next_date), max(record.downloaded_at, last))
+                store = self._get_store(session, marketplace.region)
+                record_order_coverage(
+                    session, store, marketplace.id, first, min(end, record.created_at)
+                )
+            record.first_order_date = marketplaces[0].get_local_date(first)
+            record.last_order_date = marketplaces[0].get_local_date(last)
+            _mark_succeeded(record, marketplaces[0], report.order_count)
+
+    def _import_snapshot(self, table: Table, kind: ReportKind) -> None:
+        marketplace = self._resolve_marketplace()
+        parse = parse_listings_report if kind is ReportKind.LISTINGS else parse_fba_inventory_report
+        snapshot = parse(table, marketplace)
+        listings, levels = snapshot.listings, snapshot.stock_levels
+        if not listings:
+            raise ImportRejectedError("no_rows")
+        outdated_count = len(levels)
+        for start in range(0, len(listings), _SNAPSHOT_BATCH_LENGTH):
+            batch = slice(start, start + _SNAPSHOT_BATCH_LENGTH)
+            with self._write() as (session, record):
+                store = self._get_store(session, marketplace.region)
+                write_listings(session, store, marketplace, listings[batch])
+                outdated_count -= write_stock_levels(
+                    session, store, marketplace, levels[batch], record.downloaded_at
+                )
+                record.progress_percent = _compute_percent(batch.stop, len(listings), _VALIDATION_PERCENT, 99)
+        with self._write() as (_, record):
+            record.outdated_stock_count = outdated_count
+            _mark_succeeded(record, marketplace, len({listing.sku for listing in listings}))
+
+    def _resolve_marketplace(self) -> Marketplace:
+        """Return the marketplace that the seller chose, else the organization's only one."""
+        if self._upload.marketplace_id is not None:
+            return MARKETPLACES_BY_ID[self._upload.marketplace_id]
+        query = select(StoreMarketplace.marketplace_id).filter_by(
+            organization_id=self._upload.organization_id
+        )
+        with self._job.services.database.read() as session:
+            marketplace_ids = session.scalars(query).all()
+        if len(marketplace_ids) != 1:
+            raise ImportRejectedError("marketplace_required")
+        return MARKETPLACES_BY_ID[marketplace_ids[0]]
+
+    def _get_store(self, session: Session, region: Region) -> Store:
+        """Return the organization's store in `region`, which the first upload creates."""
+        key = {"organization_id": self._upload.organization_id, "region": region}
+        store = session.scalar(select(Store).filter_by(**key))
+        if store is None:
+            store = Store(**key, status=StoreStatus.UPLOADED, created_at=self._upload.created_at)
+            session.add(store)
+            session.flush()
+        if store.status in (StoreStatus.PENDING, StoreStatus.UPLOADED):
+            store.status = StoreStatus.UPLOADED
+            store.last_sync_at = self._upload.created_at
+        return store
+
+
+def _compute_percent(count: int, total_count: int, start_percent: int, end_percent: int) -> int:
+    return start_percent + (end_percent - start_percent) * min(count, total_count) // total_count
+
+
+def _mark_succeeded(record: ReportImport, marketplace: Marketplace, record_count: int) -> None:
+    record.status = ReportImportStatus.SUCCEEDED
+    record.progress_percent = 100
+    record.marketplace_id = marketplace.id
+    record.record_count = record_count

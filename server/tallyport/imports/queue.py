@@ -1,0 +1,66 @@
+"""Each organization's queue of uploads, which one job works through in order."""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import Select, func, select
+
+from tallyport.auth.access import Caller
+from tallyport.errors import TooManyRequestsError
+from tallyport.imports.schemas import ReportUploadFields
+from tallyport.jobs.scheduling import schedule_job
+from tallyport.models.accounts import Organization
+from tallyport.models.report_imports import ReportImport, ReportImportStatus
+
+IMPORT_JOB_NAME = "import_reports"
+MAX_UNFINISHED_IMPORT_COUNT = 100
+
+_MAX_FILE_NAME_LENGTH = 200
+_MAX_FILE_AGE = timedelta(days=3650)
+_RETRY_AFTER_SECONDS = 60
+
+
+def select_unfinished_imports() -> Select[ReportImport]:
+    statuses = [ReportImportStatus.QUEUED, ReportImportStatus.RUNNING]
+    return select(ReportImport).where(ReportImport.status.in_(statuses))
+
+
+def enqueue_import(
+    caller: Caller, import_id: UUID, file_name: str | None, fields: ReportUploadFields
+) -> ReportImport:
+    with caller.write() as session:
+        unfinished = select_unfinished_imports().filter_by(organization_id=caller.organization_id)
+        unfinished_count = session.scalar(select(func.count()).select_from(unfinished.subquery()))
+        if (unfinished_count or 0) >= MAX_UNFINISHED_IMPORT_COUNT:
+            raise TooManyRequestsError(
+                "too_many_imports",
+                f"{MAX_UNFINISHED_IMPORT_COUNT} imports are unfinished",
+                _RETRY_AFTER_SECONDS,
+            )
+        record = ReportImport(
+            id=import_id,
+            organization_id=caller.organization_id,
+            sequence_number=session.get_one(Organization, caller.organization_id).data_version,
+            file_name="".join(filter(str.isprintable, file_name or ""))[:_MAX_FILE_NAME_LENGTH],
+            created_at=caller.now,
+            downloaded_at=_get_download_time(caller, fields),
+            marketplace_id=fields.marketplace_id,
+            status=ReportImportStatus.QUEUED,
+        )
+        session.add(record)
+        schedule_job(
+            session,
+            IMPORT_JOB_NAME,
+            caller.organization_id,
+            caller.now,
+            organization_id=caller.organization_id,
+        )
+    return record
+
+
+def _get_download_time(caller: Caller, fields: ReportUploadFields) -> datetime:
+    """Return the file's modification time where it is plausible, else the time of the upload."""
+    modified_at = fields.modified_at
+    if modified_at is not None and caller.now - _MAX_FILE_AGE <= modified_at <= caller.now:
+        return modified_at
+    return caller.now

@@ -1,0 +1,164 @@
+"""Revenue lost to stock-outs, at the daily units and average price of each one's start."""
+
+from bisect import bisect_right
+from collections import Counter, defaultdict
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date, timedelta
+
+from tallyport.inventory.demand import DAYS_PER_WEEK
+from tallyport.inventory.paging import SortKey, select_page
+from tallyport.inventory.positions import Inventory, StockPosition
+from tallyport.inventory.rows import build_identity, list_amounts
+from tallyport.inventory.sales_history import SalesBaseline, load_stockout_baselines, load_stockouts
+from tallyport.inventory.schemas import (
+    LostSalesBucket,
+    LostSalesPage,
+    LostSalesPeriod,
+    LostSalesQuery,
+    LostSalesTotal,
+    StockoutRow,
+)
+from tallyport.services import Services
+
+
+@dataclass(frozen=True, slots=True)
+class Stockout:
+    position: StockPosition
+    start_date: date
+    end_date: date | None
+    """The first day with stock or the day of discontinuation. None while losses accrue."""
+    sales: SalesBaseline
+
+    def count_days(self, start_date: date, end_date: date) -> int:
+        """Return the complete days without stock from `start_date` to before `end_date`."""
+        end_date = min(end_date, self.end_date or self.position.pool.today)
+        return max((end_date - max(start_date, self.start_date)).days, 0)
+
+    def estimate_loss(self, start_date: date, end_date: date = date.max) -> dict[str, int]:
+        unit_count = self.count_days(start_date, end_date) * self.sales.rate.daily_units
+        return self.sales.estimate_revenue(unit_count)
+
+
+@dataclass(frozen=True)
+class LostSales:
+    start_date: date
+    stockouts: Sequence[Stockout]
+    totals: list[LostSalesTotal]
+
+
+def get_lost_sales(services: Services, inventory: Inventory, period: LostSalesPeriod) -> LostSales:
+    """Return the stock-outs that overlap the last `period` complete days or are open."""
+    if not inventory.pools:
+        return LostSales(date.min, [], [])
+    key = (services, inventory.pools[0].organization_id, period)
+    return services.cache.get_or_compute(
+        key, inventory, lambda: _load_lost_sales(services, inventory, period)
+    )
+
+
+def build_lost_sales_page(
+    services: Services, inventory: Inventory, query: LostSalesQuery
+) -> LostSalesPage:
+    lost_sales = get_lost_sales(services, inventory, query.day_count)
+    entries = ((_get_sort_key(stockout), stockout) for stockout in lost_sales.stockouts)
+    page, next_cursor = select_page(entries, query)
+    return LostSalesPage(
+        items=[_build_row(inventory, stockout, lost_sales.start_date) for stockout in page],
+        next_cursor=next_cursor,
+        stockout_count=len(lost_sales.stockouts),
+        open_count=sum(stockout.end_date is None for stockout in lost_sales.stockouts),
+        totals=lost_sales.totals,
+    )
+
+
+def _load_lost_sales(
+    services: Services, inventory: Inventory, period: LostSalesPeriod
+) -> LostSales:
+    end_date = max(pool.today for pool in inventory.pools)
+    start_date = end_date - timedelta(days=period)
+    stockouts = []
+    with services.database.read() as session:
+        for pool in inventory.pools:
+            positions = {
+                position.product.id: position
+                for position in inventory.positions
+                if position.pool is pool
+            }
+            rows = load_stockouts(session, pool, start_date)
+            rows = [row for row in rows if row.product_id in positions]
+            for row, sales in load_stockout_baselines(session, pool, rows).items():
+                position = positions[row.product_id]
+                end_dates = (row.end_date, position.product.discontinued_on)
+                accrual_end_date = min(filter(None, end_dates), default=None)
+                stockout = Stockout(position, row.start_date, accrual_end_date, sales)
+                if _is_listed(stockout, start_date):
+                    stockouts.append(stockout)
+    bucket_dates = _list_bucket_dates(start_date, end_date, period)
+    return LostSales(start_date, stockouts, _sum_losses(stockouts, bucket_dates))
+
+
+def _is_listed(stockout: Stockout, start_date: date) -> bool:
+    """Leave out a SKU that was not selling, and a stock-out with no day in the period."""
+    rate = stockout.sales.rate
+    is_rate_unknown = rate.day_count == 0 and stockout.position.daily_units > 0
+    is_in_period = stockout.end_date is None or stockout.count_days(start_date, date.max) > 0
+    return is_in_period and (rate.unit_count > 0 or is_rate_unknown)
+
+
+def _list_bucket_dates(start_date: date, end_date: date, period: LostSalesPeriod) -> list[date]:
+    """Return the first day of each bucket: days, weeks that end yesterday, or months."""
+    days = [start_date + timedelta(days=index) for index in range(1, period)]
+    if period == LostSalesPeriod.QUARTER:
+        days = [day for day in days if (end_date - day).days % DAYS_PER_WEEK == 0]
+    elif period == LostSalesPeriod.YEAR:
+        days = [day for day in days if day.day == 1]
+    return [start_date, *days]
+
+
+def _sum_losses(stockouts: Sequence[Stockout], bucket_dates: list[date]) -> list[LostSalesTotal]:
+    amounts: dict[str, list[int]] = defaultdict(lambda: [0] * len(bucket_dates))
+    end_dates = [*bucket_dates[1:], date.max]
+    for stockout in stockouts:
+        first_index = bisect_right(end_dates, stockout.start_date)
+        end_index = bisect_right(bucket_dates, stockout.end_date or date.max)
+        # Differences of rounded running totals add up to the stock-out's own rounded amount.
+        previous_losses: Counter[str] = Counter()
+        for index in range(first_index, end_index):
+            losses = stockout.estimate_loss(bucket_dates[0], end_dates[index])
+            for currency, amount in losses.items():
+                amounts[currency][index] += amount - previous_losses[currency]
+                previous_losses[currency] = amount
+    totals = [
+        LostSalesTotal(
+            currency=currency,
+            amount=sum(bucket_amounts),
+            buckets=[
+                LostSalesBucket(start_date=start_date, amount=amount)
+                for start_date, amount in zip(bucket_dates, bucket_amounts, strict=True)
+            ],
+        )
+        for currency, bucket_amounts in amounts.items()
+    ]
+    return sorted(totals, key=lambda total: -total.amount)
+
+
+def _get_sort_key(stockout: Stockout) -> SortKey:
+    """Open stock-outs first, fastest seller on top. Then the most recently ended."""
+    position = stockout.position
+    end_ordinal = (stockout.end_date or date.max).toordinal()
+    unit_count, start_ordinal = stockout.sales.rate.unit_count, stockout.start_date.toordinal()
+    return (-end_ordinal, -unit_count, -start_ordinal, "", position.product.id, position.pool.id)
+
+
+def _build_row(inventory: Inventory, stockout: Stockout, start_date: date) -> StockoutRow:
+    rate = stockout.sales.rate
+    return StockoutRow(
+        **dict(build_identity(inventory, stockout.position)),
+        start_date=stockout.start_date,
+        last_date=stockout.end_date - timedelta(days=1) if stockout.end_date else None,
+        day_count=stockout.count_days(start_date, date.max),
+        daily_units=float(rate.daily_units) if rate.day_count else None,
+        lost_amounts=list_amounts(stockout.estimate_loss(start_date)),
+        is_discontinued=stockout.position.product.discontinued_on is not None,
+    )

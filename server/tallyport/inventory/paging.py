@@ -1,0 +1,47 @@
+"""Keyset pagination of lists that are held in memory."""
+
+import base64
+import heapq
+from collections.abc import Iterable
+from operator import itemgetter
+from typing import TypeVar
+
+from pydantic import TypeAdapter
+
+from tallyport.errors import InvalidFieldError
+from tallyport.inventory.schemas import StockPageQuery
+
+Item = TypeVar("Item")
+
+SortKey = tuple[float, float, float, str, int, str]
+"""Three numbers and a text to sort by, then the product id and pool id that make it unique."""
+
+_SORT_KEY_ADAPTER: TypeAdapter[SortKey] = TypeAdapter(SortKey)
+
+
+def select_page(
+    entries: Iterable[tuple[SortKey, Item]], query: StockPageQuery, is_descending: bool = False
+) -> tuple[list[Item], str | None]:
+    """Return the `query.limit` items after `query.cursor`, and the cursor of the next page."""
+    if query.cursor is not None:
+        last_key = _decode_cursor(query.cursor)
+        entries = [
+            entry
+            for entry in entries
+            if (entry[0] < last_key if is_descending else entry[0] > last_key)
+        ]
+    select_first = heapq.nlargest if is_descending else heapq.nsmallest
+    page = select_first(query.limit + 1, entries, key=itemgetter(0))
+    next_cursor = _encode_cursor(page[query.limit - 1][0]) if len(page) > query.limit else None
+    return [item for _, item in page[: query.limit]], next_cursor
+
+
+def _encode_cursor(key: SortKey) -> str:
+    return base64.urlsafe_b64encode(_SORT_KEY_ADAPTER.dump_json(key)).decode()
+
+
+def _decode_cursor(cursor: str) -> SortKey:
+    try:
+        return _SORT_KEY_ADAPTER.validate_json(base64.urlsafe_b64decode(cursor))
+    except ValueError as error:
+        raise InvalidFieldError("cursor", "invalid_cursor", "cursor is malformed") from error

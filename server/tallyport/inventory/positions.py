@@ -1,0 +1,270 @@
+"""The stock position of every SKU in every pool. All stock figures start from these."""
+
+from collections import defaultdict
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
+from datetime import date, datetime, timedelta
+from fractions import Fraction
+from functools import cached_property
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from tallyport.inventory.arrivals import OpenPlanLine, load_open_plan_lines, schedule_arrivals
+from tallyport.inventory.demand import AVERAGE_WINDOW_DAYS
+from tallyport.inventory.pools import Pool, load_pools
+from tallyport.inventory.projection import Arrival
+from tallyport.inventory.restock import (
+    LeadTime,
+    RestockAdvice,
+    compute_restock_advice,
+    resolve_lead_time,
+)
+from tallyport.inventory.sales_history import (
+    SalesBaseline,
+    load_baselines,
+    load_stockout_baselines,
+    load_stockouts,
+)
+from tallyport.marketplaces import MARKETPLACES_BY_ID
+from tallyport.models.accounts import Organization
+from tallyport.models.inventory import StockLevel
+from tallyport.models.products import Listing, Product, ProductCost
+from tallyport.models.stores import StoreMarketplace
+from tallyport.models.suppliers import Supplier
+from tallyport.services import Services
+
+
+class StockedProduct(NamedTuple):
+    """The columns of `Product` that stock figures need."""
+
+    id: int
+    store_id: int
+    sku: str
+    title: str
+    asin: str | None
+    brand: str | None
+    category: str | None
+    image_url: str | None
+    supplier_id: UUID | None
+    production_days: int | None
+    lead_days: int | None
+    case_size: int | None
+    discontinued_on: date | None
+
+
+@dataclass(frozen=True, slots=True)
+class StockPosition:
+    product: StockedProduct
+    pool: Pool
+    available: int
+    taken_at: datetime
+    arrivals: tuple[Arrival, ...]
+    inbound: int
+    """Amazon's inbound units plus those of open purchase plans."""
+    currency: str
+    """The currency of the pool's busiest marketplace that lists the SKU."""
+    unit_cost: int | None
+    lead_time: LeadTime
+    sales: SalesBaseline
+    stockout_start_date: date | None
+    """Set while a stock-out is open."""
+    stockout_sales: SalesBaseline | None
+    """The sales before the latest stock-out of the last 30 days, if there was one."""
+    advice: RestockAdvice
+
+    @property
+    def daily_units(self) -> Fraction:
+        return self.sales.rate.daily_units
+
+    @property
+    def value_amount(self) -> int | None:
+        return None if self.unit_cost is None else self.available * self.unit_cost
+
+    @property
+    def has_lost_sales(self) -> bool:
+        is_selling = self.product.discontinued_on is None
+        return is_selling and bool(self.stockout_sales and self.stockout_sales.rate.unit_count)
+
+
+@dataclass(frozen=True, eq=False)
+class Inventory:
+    """An immutable snapshot that requests share until the data or the date changes."""
+
+    pools: Sequence[Pool]
+    positions: Sequence[StockPosition]
+    supplier_names: Mapping[UUID, str]
+
+    @cached_property
+    def positions_by_product_id(self) -> Mapping[int, Sequence[StockPosition]]:
+        positions = defaultdict(list)
+        for position in self.positions:
+            positions[position.product.id].append(position)
+        return dict(positions)
+
+
+def get_inventory(services: Services, organization_id: int, now: datetime) -> Inventory:
+    """Return the committed stock positions, cached by data version and local date."""
+    with services.database.read() as session:
+        version = tuple(
+            (data_version, MARKETPLACES_BY_ID[marketplace_id].get_local_date(now))
+            for data_version, marketplace_id in session.execute(
+                select(Organization.data_version, StoreMarketplace.marketplace_id)
+                .join(StoreMarketplace, StoreMarketplace.organization_id == Organization.id)
+                .where(Organization.id == organization_id)
+                .order_by(StoreMarketplace.marketplace_id)
+            )
+        )
+        return services.cache.get_or_compute(
+            (database, organization_id),
+            version,
+            lambda: _load_inventory(session, organization_id, now),
+        )
+
+
+class _Catalog(NamedTuple):
+    products: Mapping[int, StockedProduct]
+    suppliers: Mapping[UUID, Supplier]
+    listing_keys: set[tuple[int, str]]
+    plan_lines: Mapping[tuple[int, str], Sequence[OpenPlanLine]]
+
+
+class _Level(NamedTuple):
+    available: int
+    inbound: int
+    taken_at: datetime
+
+
+def _load_inventory(session: Session, organization_id: int, now: datetime) -> Inventory:
+    catalog = _load_catalog(session, organization_id)
+    levels: dict[tuple[int, str], dict[int, _Level]] = defaultdict(dict)
+    for product_id, pool_id, available, inbound, taken_at in session.connection().execute(
+        select(
+            StockLevel.product_id,
+            StockLevel.pool,
+            StockLevel.available,
+            StockLevel.inbound,
+            StockLevel.taken_at,
+        ).where(StockLevel.organization_id == organization_id)
+    ):
+        store_id = catalog.products[product_id].store_id
+        levels[store_id, pool_id][product_id] = _Level(available, inbound, taken_at)
+    pools = [
+        pool
+        for pool in load_pools(session, organization_id, now)
+        if (pool.store_id, pool.id) in levels
+    ]
+    positions = [
+        position
+        for pool in pools
+        for position in _load_positions(session, pool, levels[pool.store_id, pool.id], catalog)
+    ]
+    supplier_names = {supplier.id: supplier.name for supplier in catalog.suppliers.values()}
+    return Inventory(pools, positions, supplier_names)
+
+
+def _load_catalog(session: Session, organization_id: int) -> _Catalog:
+    product_columns = [getattr(Product, name) for name in StockedProduct._fields]
+    products = session.connection().execute(
+        select(*product_columns).where(Product.organization_id == organization_id)
+    )
+    products_by_id = {product.id: product for product in map(StockedProduct._make, products)}
+    listings = session.connection().execute(
+        select(Listing.product_id, Listing.marketplace_id).where(
+            Listing.organization_id == organization_id
+        )
+    )
+    listing_keys = {(product_id, marketplace_id) for product_id, marketplace_id in listings}
+    suppliers = session.scalars(select(Supplier).where(Supplier.organization_id == organization_id))
+    return _Catalog(
+        products=products_by_id,
+        suppliers={supplier.id: supplier for supplier in suppliers},
+        listing_keys=listing_keys,
+        plan_lines=load_open_plan_lines(session, organization_id),
+    )
+
+
+def _load_unit_costs(session: Session, pool: Pool) -> dict[tuple[int, str], int]:
+    """Return today's costs by product id and currency."""
+    rows = session.connection().execute(
+        select(ProductCost.product_id, ProductCost.currency, ProductCost.unit_cost)
+        .where(
+            ProductCost.organization_id == pool.organization_id,
+            ProductCost.currency.in_({marketplace.currency for marketplace in pool.marketplaces}),
+            ProductCost.effective_date <= pool.today,
+        )
+        .order_by(ProductCost.effective_date)
+    )
+    return {(product_id, currency): unit_cost for product_id, currency, unit_cost in rows}
+
+
+def _resolve_product_lead_time(product: StockedProduct, catalog: _Catalog) -> LeadTime:
+    supplier = catalog.suppliers.get(product.supplier_id) if product.supplier_id else None
+    return resolve_lead_time(
+        product.production_days,
+        product.lead_days,
+        supplier.default_production_days if supplier else None,
+        supplier.default_lead_days if supplier else None,
+    )
+
+
+def _select_currency(product_id: int, pool: Pool, catalog: _Catalog) -> str:
+    for marketplace in pool.marketplaces:
+        if (product_id, marketplace.id) in catalog.listing_keys:
+            return marketplace.currency
+    return pool.marketplaces[0].currency
+
+
+def _load_positions(
+    session: Session, pool: Pool, levels: Mapping[int, _Level], catalog: _Catalog
+) -> list[StockPosition]:
+    unit_costs = _load_unit_costs(session, pool)
+    baselines = load_baselines(session, pool, list(levels), pool.history_end_date)
+    window_start_date = pool.history_end_date - timedelta(days=AVERAGE_WINDOW_DAYS)
+    latest_stockouts = {
+        stockout.product_id: stockout
+        for stockout in load_stockouts(session, pool, window_start_date)
+        if stockout.product_id in levels
+    }
+    stockout_baselines = load_stockout_baselines(session, pool, list(latest_stockouts.values()))
+    positions = []
+    for product_id, level in levels.items():
+        product, stockout = catalog.products[product_id], latest_stockouts.get(product_id)
+        stockout_sales = stockout_baselines[stockout] if stockout else None
+        sales = baselines[product_id]
+        if sales.rate.day_count == 0 and stockout_sales:
+            sales = stockout_sales
+        lead_time = _resolve_product_lead_time(product, catalog)
+        plan_lines = catalog.plan_lines.get((product_id, pool.id), ())
+        arrivals = schedule_arrivals(level.inbound, plan_lines, pool.channel, lead_time, pool.today)
+        inbound = sum(arrival.quantity for arrival in arrivals)
+        currency = _select_currency(product_id, pool, catalog)
+        open_stockout = stockout if stockout and stockout.end_date is None else None
+        positions.append(
+            StockPosition(
+                product=product,
+                pool=pool,
+                available=level.available,
+                taken_at=level.taken_at,
+                arrivals=arrivals,
+                inbound=inbound,
+                currency=currency,
+                unit_cost=unit_costs.get((product_id, currency)),
+                lead_time=lead_time,
+                sales=sales,
+                stockout_start_date=open_stockout.start_date if open_stockout else None,
+                stockout_sales=stockout_sales,
+                advice=compute_restock_advice(
+                    available=level.available,
+                    inbound=inbound,
+                    daily_units=sales.rate.daily_units,
+                    lead_time=lead_time,
+                    today=pool.today,
+                    is_discontinued=product.discontinued_on is not None,
+                    has_sales_data=sales.rate.day_count > 0,
+                ),
+            )
+        )
+    return positions

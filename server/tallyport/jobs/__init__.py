@@ -1,0 +1,1 @@
+"""Background jobs whose state and leases are in the database."""

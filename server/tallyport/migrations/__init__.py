@@ -1,0 +1,1 @@
+"""Alembic migrations, which run unchanged on SQLite and PostgreSQL."""

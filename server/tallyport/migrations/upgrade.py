@@ -1,0 +1,20 @@
+"""Runs the migrations without an alembic.ini, so that an installed wheel can migrate."""
+
+from pathlib import Path
+
+from alembic import command
+from alembic.config import Config
+from sqlalchemy import Connection
+
+from tallyport.database import Database
+
+
+def create_alembic_config(connection: Connection) -> Config:
+    config = Config(attributes={"connection": connection})
+    config.set_main_option("script_location", str(Path(__file__).parent).replace("%", "%%"))
+    return config
+
+
+def upgrade_database(database: Database) -> None:
+    with database.write() as session:
+        command.upgrade(create_alembic_config(session.connection()), "head")

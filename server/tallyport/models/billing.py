@@ -1,0 +1,70 @@
+"""App store subscriptions and the organizations that they are bound to."""
+
+from datetime import datetime
+from enum import StrEnum
+
+from sqlalchemy import UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from tallyport.models.accounts import Tier
+from tallyport.models.base import Base, OrganizationId
+
+
+class AppStore(StrEnum):
+    APPLE = "app_store"
+    GOOGLE = "google_play"
+
+
+class SubscriptionState(StrEnum):
+    ACTIVE = "active"
+    GRACE_PERIOD = "grace_period"
+    """A renewal payment failed, and the store keeps access open while it retries."""
+    ON_HOLD = "on_hold"
+    PAUSED = "paused"
+    PENDING = "pending"
+    EXPIRED = "expired"
+    REVOKED = "revoked"
+    REPLACED = "replaced"
+    """A later purchase took over. The state is final, whatever the store reports."""
+
+    @property
+    def grants_access(self) -> bool:
+        return self in (SubscriptionState.ACTIVE, SubscriptionState.GRACE_PERIOD)
+
+
+class Subscription(Base):
+    __tablename__ = "subscriptions"
+    __table_args__ = (UniqueConstraint("app_store", "external_id"),)
+
+    id: Mapped[int] = mapped_column(primary_key=True)
+    organization_id: Mapped[OrganizationId] = mapped_column(index=True)
+    app_store: Mapped[AppStore]
+    external_id: Mapped[str]
+    """Apple's original transaction ID or Google's purchase token."""
+    tier: Mapped[Tier]
+    state: Mapped[SubscriptionState]
+    expires_at: Mapped[datetime | None]
+    auto_renews: Mapped[bool]
+    is_sandbox: Mapped[bool]
+    verified_at: Mapped[datetime]
+    next_verification_at: Mapped[datetime | None] = mapped_column(index=True)
+
+
+class ProcessedNotification(Base):
+    """The ID of an app store notification, kept to recognize a repeated delivery."""
+
+    __tablename__ = "processed_billing_notifications"
+
+    app_store: Mapped[AppStore] = mapped_column(primary_key=True)
+    notification_id: Mapped[str] = mapped_column(primary_key=True)
+    processed_at: Mapped[datetime] = mapped_column(index=True)
+
+
+class RestoreAttempt(Base):
+    """A request to restore purchases. The rate limit counts these rows."""
+
+    __tablename__ = "restore_attempts"
+
+    id: Mapped[int] = mapped_column(primary_key=True)
+    organization_id: Mapped[OrganizationId] = mapped_column(index=True)
+    attempted_at: Mapped[datetime]

@@ -1,0 +1,25 @@
+"""SQL constructs that give the same result on SQLite and PostgreSQL."""
+
+from typing import Any, cast
+
+from sqlalchemy import BigInteger, ColumnElement, SQLColumnExpression, Table, func
+from sqlalchemy.dialects import postgresql, sqlite
+from sqlalchemy.orm import Session
+
+from tallyport.models.base import Base
+
+
+def get_table(model: type[Base]) -> Table:
+    return cast(Table, model.__table__)
+
+
+def build_upsert(session: Session, model: type[Base]) -> sqlite.Insert | postgresql.Insert:
+    """Return a Core INSERT that offers `on_conflict_do_update` and `on_conflict_do_nothing`."""
+    dialect = sqlite if session.get_bind().dialect.name == "sqlite" else postgresql
+    statement: sqlite.Insert | postgresql.Insert = dialect.insert(get_table(model))
+    return statement
+
+
+def sum_integers(expression: SQLColumnExpression[Any]) -> ColumnElement[int]:
+    """Sum to an `int`, 0 for no rows. PostgreSQL's own SUM of BIGINT returns a decimal."""
+    return func.coalesce(func.sum(expression), 0).cast(BigInteger)

@@ -1,0 +1,48 @@
+"""Amazon seller accounts and the marketplaces in which they sell."""
+
+from datetime import date, datetime
+from enum import StrEnum
+
+from sqlalchemy import UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from tallyport.enums import Region
+from tallyport.models.base import Base, OrganizationId, StoreId
+
+
+class StoreStatus(StrEnum):
+    PENDING = "pending"
+    ACTIVE = "active"
+    REVOKED = "revoked"
+    ERROR = "error"
+    UPLOADED = "uploaded"
+    """The store has no Amazon authorization; uploaded reports feed it."""
+
+
+class Store(Base):
+    __tablename__ = "stores"
+    __table_args__ = (UniqueConstraint("organization_id", "region"), {"sqlite_autoincrement": True})
+
+    id: Mapped[int] = mapped_column(primary_key=True)
+    organization_id: Mapped[OrganizationId]
+    region: Mapped[Region]
+    status: Mapped[StoreStatus]
+    created_at: Mapped[datetime]
+    seller_id: Mapped[str | None]
+    encrypted_refresh_token: Mapped[str | None]
+    authorized_at: Mapped[datetime | None]
+    last_sync_at: Mapped[datetime | None]
+    backfill_percent: Mapped[int | None]
+    """Progress of the order backfill from 0 to 100, or None when none is running."""
+
+
+class StoreMarketplace(Base):
+    __tablename__ = "store_marketplaces"
+
+    organization_id: Mapped[OrganizationId] = mapped_column(primary_key=True)
+    marketplace_id: Mapped[str] = mapped_column(primary_key=True)
+    store_id: Mapped[StoreId] = mapped_column(index=True)
+    history_start_date: Mapped[date | None]
+    """The first local date that the imported orders cover."""
+    orders_covered_until: Mapped[datetime | None]
+    """The time up to which the imported orders are complete."""

@@ -1,0 +1,1 @@
+"""Organizations: names, team, invitations, data export and account deletion."""

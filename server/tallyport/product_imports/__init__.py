@@ -1,0 +1,1 @@
+"""Bulk import of costs, suppliers, lead times and price limits from a spreadsheet."""

@@ -1,0 +1,1 @@
+"""Products, their dated costs and their sourcing details."""

@@ -1,0 +1,1 @@
+"""The only code that computes profit, and the daily totals that store it."""

@@ -1,0 +1,57 @@
+"""The profit formula, as SQL over `product_daily_totals` or over entries with a cost."""
+
+from collections.abc import Iterable
+from typing import Any
+
+from sqlalchemy import ColumnElement, FromClause, Label, Subquery, case, literal_column, select
+
+from tallyport.models.sql import sum_integers
+from tallyport.models.totals import BaseMeasures
+from tallyport.rollups.lines import select_entries, select_unit_cost
+
+BASE_MEASURE_NAMES = tuple(BaseMeasures.__annotations__)
+COST_MEASURE_NAMES = (
+    "costed_revenue_amount",
+    "covered_unit_count",
+    "covered_revenue_amount",
+    "covered_fee_amount",
+    "covered_refund_amount",
+    "cost_amount",
+    "profit_amount",
+)
+MEASURE_NAMES = BASE_MEASURE_NAMES + COST_MEASURE_NAMES
+
+
+def build_measure(source: FromClause, name: str) -> ColumnElement[int]:
+    """Return the measure `name` of one row of `source`: `BaseMeasures` plus `unit_cost`."""
+    row = source.c
+    if name in BASE_MEASURE_NAMES:
+        return row[name]
+    cost = row.unit_cost * row.known_fee_unit_count
+    values_with_cost: dict[str, ColumnElement[Any]] = {
+        "costed_revenue_amount": row.revenue_amount,
+        "covered_unit_count": row.known_fee_unit_count,
+        "covered_revenue_amount": row.known_fee_revenue_amount,
+        "covered_fee_amount": row.fee_amount,
+        "covered_refund_amount": row.known_fee_refund_amount,
+        "cost_amount": cost,
+        "profit_amount": (
+            row.known_fee_revenue_amount - row.fee_amount - cost - row.known_fee_refund_amount
+        ),
+    }
+    return case((row.unit_cost.is_not(None), values_with_cost[name]), else_=literal_column("0"))
+
+
+def sum_measures(source: FromClause, names: Iterable[str] = MEASURE_NAMES) -> list[Label[int]]:
+    """Return one labelled SUM over `source` for each of `names`."""
+    return [sum_integers(build_measure(source, name)).label(name) for name in names]
+
+
+def select_costed_entries(
+    line_condition: ColumnElement[bool], refund_condition: ColumnElement[bool]
+) -> Subquery:
+    """Return `select_entries` with each row's `unit_cost`, as a source for `sum_measures`."""
+    entries = select_entries(line_condition, refund_condition)
+    unit_cost = select_unit_cost(entries.c.product_id, entries.c.currency, entries.c.date)
+    # The OFFSET stops both planners from inlining the cost lookup into every measure.
+    return select(entries, unit_cost.label("unit_cost")).offset(0).subquery("costed_entries")

@@ -1,0 +1,194 @@
+"""Keeps the daily totals equal to their inputs.
+
+Call these functions inside `Database.write_organization`, after changing an input.
+"""
+
+from collections.abc import Collection
+from datetime import date
+from functools import cache
+from typing import Any
+
+from sqlalchemy import (
+    ColumnElement,
+    Executable,
+    SQLColumnExpression,
+    and_,
+    bindparam,
+    delete,
+    insert,
+    literal,
+    select,
+    union,
+    update,
+)
+from sqlalchemy.dialects import postgresql, sqlite
+from sqlalchemy.orm import Session
+
+from tallyport.enums import OrderTransactionType
+from tallyport.models.accounts import Organization
+from tallyport.models.finances import OrderTransaction
+from tallyport.models.orders import Order, OrderLine
+from tallyport.models.sql import get_table
+from tallyport.models.totals import DailyTotal, ProductDailyTotal
+from tallyport.rollups.lines import select_entries, select_unit_cost
+from tallyport.rollups.measures import BASE_MEASURE_NAMES, MEASURE_NAMES, sum_measures
+
+_PRODUCT_TOTALS = get_table(ProductDailyTotal)
+_DAILY_TOTALS = get_table(DailyTotal)
+_DAILY_KEY_NAMES = ("organization_id", "date", "marketplace_id", "channel")
+_MAX_FILTERED_PRODUCT_COUNT = 2000
+"""With more products than this, a statement covers all of the organization's products."""
+
+
+def rebuild_daily_totals(
+    session: Session,
+    organization_id: int,
+    *,
+    dates: Collection[date] | None = None,
+    product_ids: Collection[int] | None = None,
+    is_cost_change: bool = False,
+) -> None:
+    """Recompute the totals of `product_ids` on `dates`. None means all.
+
+    With `is_cost_change`, only costs are looked up again, and no order line is read.
+    """
+    if any(scope is not None and not scope for scope in (dates, product_ids)):
+        return
+    if product_ids is not None and len(product_ids) > _MAX_FILTERED_PRODUCT_COUNT:
+        product_ids = None
+    session.flush()
+    statements = _build_statements(
+        session.get_bind().dialect.name, dates is not None, product_ids is not None, is_cost_change
+    )
+    parameters: dict[str, object] = {"scope_organization_id": organization_id}
+    if dates is not None:
+        parameters["scope_dates"] = list(dates)
+    if product_ids is not None:
+        parameters["scope_product_ids"] = list(product_ids)
+    for statement in statements:
+        session.connection().execute(statement, parameters)
+
+
+def find_order_dates(
+    session: Session, store_id: int, amazon_order_ids: Collection[str]
+) -> set[date]:
+    """Return the dates on which the stored orders and their refunds count."""
+    session.flush()
+    purchase_dates = (
+        select(OrderLine.purchase_date)
+        .join(Order, Order.id == OrderLine.order_id)
+        .where(Order.store_id == store_id, Order.amazon_order_id.in_(amazon_order_ids))
+    )
+    refund_dates = select(OrderTransaction.posted_date).where(
+        OrderTransaction.store_id == store_id,
+        OrderTransaction.amazon_order_id.in_(amazon_order_ids),
+        OrderTransaction.type == OrderTransactionType.REFUND,
+    )
+    return set(session.scalars(union(purchase_dates, refund_dates)))
+
+
+def delete_marketplace_totals(
+    session: Session, organization_id: int, marketplace_ids: Collection[str]
+) -> None:
+    """Delete the totals of a store that is being deleted, and make clients fetch all anew."""
+    for model in (ProductDailyTotal, DailyTotal):
+        session.execute(
+            delete(model).where(
+                model.organization_id == organization_id, model.marketplace_id.in_(marketplace_ids)
+            )
+        )
+    session.execute(
+        update(Organization)
+        .where(Organization.id == organization_id)
+        .values(totals_reset_version=Organization.data_version)
+    )
+
+
+class _Scope:
+    """The rows that a rebuild covers, in terms of the `scope_*` bind parameters."""
+
+    def __init__(self, has_dates: bool, has_product_ids: bool) -> None:
+        self._has_dates = has_dates
+        self._has_product_ids = has_product_ids
+
+    def build_condition(
+        self,
+        model: type[OrderLine | OrderTransaction | ProductDailyTotal],
+        date_column: SQLColumnExpression[date],
+    ) -> ColumnElement[bool]:
+        organization_id: SQLColumnExpression[int] = model.organization_id
+        if self._has_product_ids and not self._has_dates:
+            # As an expression, the column cannot use its index, so the product index applies.
+            organization_id = organization_id + 0
+        conditions = [organization_id == bindparam("scope_organization_id")]
+        if self._has_dates:
+            conditions.append(date_column.in_(bindparam("scope_dates", expanding=True)))
+        if self._has_product_ids:
+            conditions.append(model.product_id.in_(bindparam("scope_product_ids", expanding=True)))
+        return and_(*conditions)
+
+
+@cache
+def _build_statements(
+    dialect_name: str, has_dates: bool, has_product_ids: bool, is_cost_change: bool
+) -> list[Executable]:
+    """Subtract the scope from `daily_totals`, recompute its product rows, and add them back."""
+    scope = _Scope(has_dates, has_product_ids)
+    totals = ProductDailyTotal
+    in_scope = scope.build_condition(totals, totals.date)
+    recomputation: list[Executable]
+    if is_cost_change:
+        unit_cost = select_unit_cost(totals.product_id, totals.currency, totals.date)
+        recomputation = [update(_PRODUCT_TOTALS).where(in_scope).values(unit_cost=unit_cost)]
+    else:
+        recomputation = [delete(_PRODUCT_TOTALS).where(in_scope), _insert_product_totals(scope)]
+    return [
+        _add_to_daily_totals(dialect_name, in_scope, sign=-1),
+        *recomputation,
+        _add_to_daily_totals(dialect_name, in_scope, sign=1),
+    ]
+
+
+def _insert_product_totals(scope: _Scope) -> Executable:
+    entries = select_entries(
+        scope.build_condition(OrderLine, OrderLine.purchase_date),
+        scope.build_condition(OrderTransaction, OrderTransaction.posted_date),
+    )
+    group_names = [*_DAILY_KEY_NAMES, "product_id", "currency"]
+    group_columns = [entries.c[name] for name in group_names]
+    rows = select(
+        *group_columns,
+        select_unit_cost(entries.c.product_id, entries.c.currency, entries.c.date),
+        *sum_measures(entries, BASE_MEASURE_NAMES),
+    ).group_by(*group_columns)
+    return insert(_PRODUCT_TOTALS).from_select(
+        [*group_names, "unit_cost", *BASE_MEASURE_NAMES], rows
+    )
+
+
+def _add_to_daily_totals(dialect_name: str, in_scope: ColumnElement[bool], sign: int) -> Executable:
+    group_names = [*_DAILY_KEY_NAMES, "currency"]
+    group_columns = [_PRODUCT_TOTALS.c[name] for name in group_names]
+    data_version = (
+        select(Organization.data_version)
+        .where(Organization.id == bindparam("scope_organization_id"))
+        .scalar_subquery()
+    )
+    rows = (
+        select(
+            *group_columns,
+            data_version,
+            *(total * literal(sign) for total in sum_measures(_PRODUCT_TOTALS)),
+        )
+        .where(in_scope)
+        .group_by(*group_columns)
+    )
+    dialect: Any = sqlite if dialect_name == "sqlite" else postgresql
+    statement = dialect.insert(_DAILY_TOTALS).from_select(
+        [*group_names, "version", *MEASURE_NAMES], rows
+    )
+    sums = {name: _DAILY_TOTALS.c[name] + statement.excluded[name] for name in MEASURE_NAMES}
+    upsert: Executable = statement.on_conflict_do_update(
+        index_elements=_DAILY_KEY_NAMES, set_={"version": statement.excluded.version, **sums}
+    )
+    return upsert

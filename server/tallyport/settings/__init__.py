@@ -1,0 +1,1 @@
+"""Server settings, one module a domain. Each is read from environment variables."""

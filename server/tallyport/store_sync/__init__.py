@@ -1,0 +1,1 @@
+"""Writes data from Amazon and from uploaded reports into the tables."""

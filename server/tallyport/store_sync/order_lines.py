@@ -1,0 +1,103 @@
+"""Turns an order record's lines into the rows that are stored for it."""
+
+from collections.abc import Mapping
+from typing import NamedTuple
+
+from tallyport.amazon.records import LineAmounts, OrderLineRecord, OrderRecord
+from tallyport.enums import OrderStatus
+from tallyport.models.orders import LineKind
+
+_ZERO_AMOUNTS = LineAmounts(0, 0, 0)
+
+
+class ListingTerms(NamedTuple):
+    price: int | None
+    estimated_unit_fee: int | None
+
+
+class LineValues(NamedTuple):
+    """The columns of an order line that do not repeat its order's."""
+
+    product_id: int
+    kind: LineKind
+    quantity: int
+    sales_amount: int | None
+    revenue_amount: int | None
+    tax_amount: int | None
+    is_price_estimated: bool
+    estimated_fee_amount: int | None
+
+
+def build_line_values(
+    order: OrderRecord,
+    product_ids: Mapping[str, int],
+    terms_by_product_id: Mapping[int, ListingTerms],
+    stored_lines: list[LineValues],
+) -> list[LineValues]:
+    """Return one line per product and kind, sales first, keeping earlier estimates."""
+    groups: dict[tuple[int, LineKind], list[OrderLineRecord]] = {}
+    for line in order.lines:
+        groups.setdefault((product_ids[line.sku], _get_line_kind(order, line)), []).append(line)
+    stored_sales = {line.product_id: line for line in stored_lines if line.kind is LineKind.SALE}
+    values = [
+        _build_sale(
+            order, product_id, lines, terms_by_product_id[product_id], stored_sales.get(product_id)
+        )
+        if kind is LineKind.SALE
+        else _build_uncounted_line(product_id, kind, lines)
+        for (product_id, kind), lines in groups.items()
+    ]
+    return sorted(values, key=lambda line: line.kind is not LineKind.SALE)
+
+
+def _get_line_kind(order: OrderRecord, line: OrderLineRecord) -> LineKind:
+    if order.status is OrderStatus.CANCELED or line.is_canceled or line.quantity == 0:
+        return LineKind.CANCELED
+    return LineKind.MULTI_CHANNEL if order.is_multi_channel else LineKind.SALE
+
+
+def _sum_amounts(lines: list[OrderLineRecord]) -> LineAmounts | None:
+    if len(lines) == 1:
+        return lines[0].amounts
+    known_amounts = [line.amounts for line in lines if line.amounts is not None]
+    return LineAmounts(*map(sum, zip(*known_amounts, strict=True))) if known_amounts else None
+
+
+def _build_uncounted_line(
+    product_id: int, kind: LineKind, lines: list[OrderLineRecord]
+) -> LineValues:
+    sales, revenue, tax = _sum_amounts(lines) or (None, None, None)
+    quantity = sum(line.quantity for line in lines)
+    return LineValues(product_id, kind, quantity, sales, revenue, tax, False, None)
+
+
+def _build_sale(
+    order: OrderRecord,
+    product_id: int,
+    lines: list[OrderLineRecord],
+    terms: ListingTerms,
+    stored: LineValues | None,
+) -> LineValues:
+    quantity = sum(line.quantity for line in lines)
+    if stored is not None and stored.quantity != quantity:
+        stored = None
+    fee = _estimate_fee(order, quantity, terms, stored)
+    amounts = _sum_amounts(lines) or (_ZERO_AMOUNTS if order.is_replacement else None)
+    if amounts is not None:
+        return LineValues(product_id, LineKind.SALE, quantity, *amounts, False, fee)
+    if stored is not None and stored.sales_amount is not None:
+        return stored._replace(estimated_fee_amount=fee)
+    if order.status is OrderStatus.PENDING and terms.price is not None:
+        estimate = terms.price * quantity
+        return LineValues(product_id, LineKind.SALE, quantity, estimate, estimate, None, True, fee)
+    return LineValues(product_id, LineKind.SALE, quantity, None, None, None, False, fee)
+
+
+def _estimate_fee(
+    order: OrderRecord, quantity: int, terms: ListingTerms, stored: LineValues | None
+) -> int | None:
+    if order.is_replacement:
+        return 0
+    if stored is not None and stored.estimated_fee_amount is not None:
+        return stored.estimated_fee_amount
+    return None if terms.estimated_unit_fee is None else terms.estimated_unit_fee * quantity

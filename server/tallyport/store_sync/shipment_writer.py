@@ -1,0 +1,64 @@
+"""Adds the buyer key, shipment time and delivery estimate of FBA orders."""
+
+import hmac
+from collections.abc import Iterable, Sequence
+from datetime import datetime
+
+from sqlalchemy import bindparam, func, update
+from sqlalchemy.orm import Session
+
+from tallyport.amazon.records import ShipmentRecord
+from tallyport.models.accounts import Organization
+from tallyport.models.orders import Order
+from tallyport.models.sql import get_table
+from tallyport.models.stores import Store
+
+_BUYER_KEY_LENGTH = 24
+
+
+def derive_buyer_key(secret: str, buyer_email: str) -> str:
+    digest = hmac.digest(secret.encode(), buyer_email.strip().lower().encode(), "sha256")
+    return digest.hex()[:_BUYER_KEY_LENGTH]
+
+
+def merge_shipments(shipments: Iterable[ShipmentRecord]) -> list[ShipmentRecord]:
+    """Return one record for each order, with the times of its last shipment."""
+    merged: dict[str, ShipmentRecord] = {}
+    for shipment in shipments:
+        order = merged.setdefault(shipment.amazon_order_id, shipment)
+        order.buyer_email = order.buyer_email or shipment.buyer_email
+        order.shipped_at = _get_latest_time(order.shipped_at, shipment.shipped_at)
+        order.estimated_delivery_at = _get_latest_time(
+            order.estimated_delivery_at, shipment.estimated_delivery_at
+        )
+    return list(merged.values())
+
+
+def write_shipments(session: Session, store: Store, shipments: Sequence[ShipmentRecord]) -> None:
+    """Update the orders that the store has. A value that a record lacks stays as it is."""
+    secret = session.get_one(Organization, store.organization_id).buyer_key_secret
+    table = get_table(Order)
+    values = {
+        name: func.coalesce(bindparam(f"new_{name}", type_=table.c[name].type), table.c[name])
+        for name in ("buyer_key", "shipped_at", "estimated_delivery_at")
+    }
+    session.execute(
+        update(table)
+        .where(Order.store_id == store.id, Order.amazon_order_id == bindparam("target_id"))
+        .values(values),
+        [
+            {
+                "target_id": shipment.amazon_order_id,
+                "new_buyer_key": (
+                    derive_buyer_key(secret, shipment.buyer_email) if shipment.buyer_email else None
+                ),
+                "new_shipped_at": shipment.shipped_at,
+                "new_estimated_delivery_at": shipment.estimated_delivery_at,
+            }
+            for shipment in shipments
+        ],
+    )
+
+
+def _get_latest_time(*times: datetime | None) -> datetime | None:
+    return max(filter(None, times), default=None)

@@ -1,0 +1,124 @@
+"""Stores stock levels per inventory pool, and opens and closes stock-out periods."""
+
+from collections.abc import Sequence
+from datetime import date, datetime
+
+from sqlalchemy import or_, select
+from sqlalchemy.orm import Session
+
+from tallyport.amazon.records import ListingRecord, StockRecord
+from tallyport.marketplaces import Marketplace, get_inventory_pool
+from tallyport.models.inventory import StockLevel, StockoutPeriod
+from tallyport.models.sql import build_upsert
+from tallyport.models.stores import Store
+from tallyport.store_sync.product_writer import add_listings, add_products
+
+_BATCH_LENGTH = 5_000
+
+_StockKey = tuple[int, str]
+"""A product id and a pool."""
+
+
+def write_stock_levels(
+    session: Session,
+    store: Store,
+    marketplace: Marketplace,
+    levels: Sequence[StockRecord],
+    taken_at: datetime,
+) -> int:
+    """Apply a complete read of `levels`, and return how many were not older than the stored ones.
+
+    A SKU that `levels` omits keeps its stock.
+    """
+    return sum(
+        _write_batch(session, store, marketplace, levels[start : start + _BATCH_LENGTH], taken_at)
+        for start in range(0, len(levels), _BATCH_LENGTH)
+    )
+
+
+def _write_batch(
+    session: Session,
+    store: Store,
+    marketplace: Marketplace,
+    levels: Sequence[StockRecord],
+    taken_at: datetime,
+) -> int:
+    product_ids = add_products(session, store, [ListingRecord(level.sku) for level in levels])
+    add_listings(
+        session, store, marketplace, {product_ids[level.sku]: level.channel for level in levels}
+    )
+    levels_by_key = {
+        (product_ids[level.sku], get_inventory_pool(marketplace.id, level.channel)): level
+        for level in levels
+    }
+    newer_keys = select(StockLevel.product_id, StockLevel.pool).where(
+        StockLevel.product_id.in_(product_ids.values()), StockLevel.taken_at > taken_at
+    )
+    for product_id, pool in session.execute(newer_keys):
+        levels_by_key.pop((product_id, pool), None)
+    if levels_by_key:
+        _upsert_levels(session, store, levels_by_key, taken_at)
+        _update_stockout_periods(session, store, levels_by_key, marketplace.get_local_date(taken_at))
+    return len(levels_by_key)
+
+
+def _upsert_levels(
+    session: Session, store: Store, levels_by_key: dict[_StockKey, StockRecord], taken_at: datetime
+) -> None:
+    upsert = build_upsert(session, StockLevel)
+    session.execute(
+        upsert.on_conflict_do_update(
+            index_elements=["product_id", "pool"],
+            set_={name: upsert.excluded[name] for name in ("available", "inbound", "taken_at")},
+        ),
+        [
+            {
+                "product_id": product_id,
+                "pool": pool,
+                "organization_id": store.organization_id,
+                "channel": level.channel,
+                "available": level.available_quantity,
+                "inbound": level.inbound_quantity,
+                "taken_at": taken_at,
+            }
+            for (product_id, pool), level in levels_by_key.items()
+        ],
+    )
+
+
+def _update_stockout_periods(
+    session: Session, store: Store, levels_by_key: dict[_StockKey, StockRecord], local_date: date
+) -> None:
+    query = (
+        select(StockoutPeriod)
+        .where(
+            StockoutPeriod.product_id.in_({product_id for product_id, _ in levels_by_key}),
+            or_(StockoutPeriod.end_date.is_(None), StockoutPeriod.end_date >= local_date),
+        )
+        .order_by(StockoutPeriod.start_date)
+    )
+    latest_periods = {(period.product_id, period.pool): period for period in session.scalars(query)}
+    for (product_id, pool), level in levels_by_key.items():
+        period = latest_periods.get((product_id, pool))
+        if level.available_quantity > 0:
+            if period is not None and period.end_date is None:
+                _close_period(session, period, local_date)
+        elif period is not None:
+            period.end_date = None
+        else:
+            session.add(
+                StockoutPeriod(
+                    product_id=product_id,
+                    pool=pool,
+                    start_date=local_date,
+                    organization_id=store.organization_id,
+                )
+            )
+    session.flush()
+
+
+def _close_period(session: Session, period: StockoutPeriod, local_date: date) -> None:
+    if period.start_date >= local_date:
+        session.delete(period)
+    else:
+        period.end_date = local_date

@@ -1,0 +1,1 @@
+"""Suppliers and the products linked to them."""
