@@ -204,27 +204,6 @@ def upgrade() -> None:
         "ix_daily_totals_version", "daily_totals", ["organization_id", "version"], unique=False
     )
     op.create_table(
-        "invitation_mails",
-        sa.Column("id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False),
-        sa.Column(
-            "organization_id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
-        ),
-        sa.Column("sent_at", sa.DateTime(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["organization_id"],
-            ["organizations.id"],
-            name=op.f("fk_invitation_mails_organization_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_invitation_mails")),
-    )
-    op.create_index(
-        op.f("ix_invitation_mails_organization_id"),
-        "invitation_mails",
-        ["organization_id"],
-        unique=False,
-    )
-    op.create_table(
         "invitations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -296,23 +275,93 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
-        "restore_attempts",
+        "rate_limit_events",
         sa.Column("id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False),
         sa.Column(
             "organization_id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
         ),
-        sa.Column("attempted_at", sa.DateTime(), nullable=False),
+        sa.Column("limit_name", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
         sa.ForeignKeyConstraint(
             ["organization_id"],
             ["organizations.id"],
-            name=op.f("fk_restore_attempts_organization_id"),
+            name=op.f("fk_rate_limit_events_organization_id"),
             ondelete="CASCADE",
         ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_restore_attempts")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_rate_limit_events")),
     )
     op.create_index(
-        op.f("ix_restore_attempts_organization_id"),
-        "restore_attempts",
+        op.f("ix_rate_limit_events_organization_id"),
+        "rate_limit_events",
+        ["organization_id"],
+        unique=False,
+    )
+    op.create_table(
+        "report_imports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "organization_id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
+        ),
+        sa.Column(
+            "sequence_number", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
+        ),
+        sa.Column("file_name", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("downloaded_at", sa.DateTime(), nullable=False),
+        sa.Column("marketplace_id", sa.String(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "queued",
+                "running",
+                "succeeded",
+                "failed",
+                name="reportimportstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "progress_percent", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
+        ),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "orders",
+                "listings",
+                "fba_inventory",
+                name="reportkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "record_count", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
+        ),
+        sa.Column(
+            "new_order_count", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
+        ),
+        sa.Column(
+            "outdated_stock_count",
+            sa.BigInteger().with_variant(sa.Integer(), "sqlite"),
+            nullable=False,
+        ),
+        sa.Column("first_order_date", sa.Date(), nullable=True),
+        sa.Column("last_order_date", sa.Date(), nullable=True),
+        sa.Column("error", sa.JSON(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["organization_id"],
+            ["organizations.id"],
+            name=op.f("fk_report_imports_organization_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_report_imports")),
+    )
+    op.create_index(
+        op.f("ix_report_imports_organization_id"),
+        "report_imports",
         ["organization_id"],
         unique=False,
     )
@@ -590,6 +639,12 @@ def upgrade() -> None:
         sa.Column("store_id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False),
         sa.Column("marketplace_id", sa.String(), nullable=False),
         sa.Column("amazon_order_id", sa.String(), nullable=False),
+        sa.Column(
+            "amazon_order_id_suffix",
+            sa.String(),
+            sa.Computed("substr(amazon_order_id, 13)", persisted=True),
+            nullable=False,
+        ),
         sa.Column("purchased_at", sa.DateTime(), nullable=False),
         sa.Column("updated_at", sa.DateTime(), nullable=False),
         sa.Column(
@@ -637,6 +692,9 @@ def upgrade() -> None:
         unique=False,
         sqlite_where=sa.text("buyer_key IS NOT NULL"),
         postgresql_where=sa.text("buyer_key IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_orders_id_suffix", "orders", ["store_id", "amazon_order_id_suffix"], unique=False
     )
     op.create_index(
         "ix_orders_purchased_at", "orders", ["organization_id", "purchased_at", "id"], unique=False
