@@ -84,7 +84,7 @@ def _check_application(call: Call) -> None:
 
 
 def _get_account_labels(amazon: FakeAmazon) -> dict[str, str]:
-    """With factories, the page offers new accounts and only those sellers that need reconnecting."""
+    """With factories, list new accounts and only those sellers that were once revoked."""
     labels = {label: label for label in amazon.seller_factories}
     for seller in amazon.sellers.values():
         if seller.token_version > 0 or not amazon.seller_factories:
