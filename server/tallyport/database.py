@@ -20,8 +20,10 @@ class Database:
         self.is_sqlite = make_url(url).get_backend_name() == "sqlite"
         if self.is_sqlite:
             self.engine = _create_sqlite_engine(url)
-            self._read_engine = self.engine
-            self._write_engine = self.engine.execution_options(begin_statement="BEGIN IMMEDIATE")
+            self._read_engine: Engine = self.engine
+            self._write_engine: Engine = self.engine.execution_options(
+                begin_statement="BEGIN IMMEDIATE"
+            )
         else:
             self.engine = _create_postgresql_engine(url)
             self._read_engine = self.engine.execution_options(isolation_level="REPEATABLE READ")

@@ -27,7 +27,9 @@ def describe_upload(fields_model: type[BaseModel]) -> dict[str, Any]:
     schema = fields_model.model_json_schema()
     schema["properties"]["file"] = {"type": "string", "format": "binary"}
     schema["required"] = [*schema.get("required", []), "file"]
-    return {"requestBody": {"required": True, "content": {"multipart/form-data": {"schema": schema}}}}
+    return {
+        "requestBody": {"required": True, "content": {"multipart/form-data": {"schema": schema}}}
+    }
 
 
 @asynccontextmanager

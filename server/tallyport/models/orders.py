@@ -3,7 +3,7 @@
 from datetime import date, datetime
 from enum import StrEnum
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import Computed, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tallyport.enums import Channel, OrderStatus
@@ -23,6 +23,7 @@ class Order(Base):
     __table_args__ = (
         UniqueConstraint("store_id", "amazon_order_id"),
         Index("ix_orders_purchased_at", "organization_id", "purchased_at", "id"),
+        Index("ix_orders_id_suffix", "store_id", "amazon_order_id_suffix"),
         Index("ix_orders_status", "organization_id", "status", "purchased_at", "id"),
         Index(
             "ix_orders_buyer_key",
@@ -38,6 +39,10 @@ class Order(Base):
     store_id: Mapped[StoreId]
     marketplace_id: Mapped[str]
     amazon_order_id: Mapped[str]
+    amazon_order_id_suffix: Mapped[str] = mapped_column(
+        Computed("substr(amazon_order_id, 13)", persisted=True)
+    )
+    """The id's last group of digits, by which sellers search."""
     purchased_at: Mapped[datetime]
     updated_at: Mapped[datetime]
     """Amazon's last update time. The import with the newer value wins."""

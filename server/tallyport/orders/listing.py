@@ -1,0 +1,38 @@
+"""Pages of orders, newest first."""
+
+from typing import Annotated
+
+from pydantic import AwareDatetime, Field, TypeAdapter
+from sqlalchemy import literal, select, tuple_
+from sqlalchemy.orm import Session
+
+from tallyport.api.fields import RecordId
+from tallyport.api.pagination import decode_cursor, encode_cursor
+from tallyport.models.orders import Order
+from tallyport.orders.filters import build_order_conditions
+from tallyport.orders.schemas import OrderFilters
+
+_SORT_KEY = TypeAdapter(
+    tuple[Annotated[AwareDatetime, Field(gt="1900-01-01T00:00Z", lt="9000-01-01T00:00Z")], RecordId]
+)
+
+
+def load_orders(
+    session: Session, organization_id: int, filters: OrderFilters, cursor: str | None, limit: int
+) -> tuple[list[Order], str | None]:
+    """Return up to `limit` orders after `cursor`, and the cursor of the next page."""
+    statement = (
+        select(Order)
+        .where(*build_order_conditions(session, organization_id, filters))
+        .order_by(Order.purchased_at.desc(), Order.id.desc())
+        .limit(limit + 1)
+    )
+    if cursor is not None:
+        purchased_at, order_id = decode_cursor(cursor, _SORT_KEY)
+        last_key = tuple_(literal(purchased_at, Order.purchased_at.type), literal(order_id))
+        statement = statement.where(tuple_(Order.purchased_at, Order.id) < last_key)
+    orders = list(session.scalars(statement))
+    if len(orders) <= limit:
+        return orders, None
+    last_order = orders[limit - 1]
+    return orders[:limit], encode_cursor((last_order.purchased_at, last_order.id))

@@ -1,0 +1,27 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from tallyport.api.fields import RecordId
+from tallyport.auth.access import Viewer
+from tallyport.models.orders import Order
+from tallyport.orders.figures import load_order_figures
+from tallyport.orders.listing import load_orders
+from tallyport.orders.schemas import OrderDetail, OrderPage, OrderPageQuery
+
+router = APIRouter(prefix="/orders", tags=["orders"])
+
+
+@router.get("")
+def list_orders(caller: Viewer, query: Annotated[OrderPageQuery, Query()]) -> OrderPage:
+    with caller.read() as session:
+        orders, next_cursor = load_orders(
+            session, caller.organization_id, query, query.cursor, query.limit
+        )
+        return OrderPage(items=[*load_order_figures(session, orders)], next_cursor=next_cursor)
+
+
+@router.get("/{order_id}")
+def get_order(caller: Viewer, order_id: RecordId) -> OrderDetail:
+    with caller.read() as session:
+        return load_order_figures(session, [caller.get_record(session, Order, order_id)])[0]
