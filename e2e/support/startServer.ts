@@ -1,0 +1,4 @@
+import { startTestServer } from '../../scripts/dev-server';
+
+// Playwright calls the function that global setup resolves to as its teardown.
+export default startTestServer;

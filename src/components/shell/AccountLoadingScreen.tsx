@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/common/Button';
+import { Screen } from '@/components/common/Screen';
+import { SkeletonCard } from '@/components/common/SkeletonCard';
+import { SkeletonTiles } from '@/components/common/SkeletonTiles';
+import { useAppDispatch } from '@/store/hooks';
+import { signOut } from '@/store/sessionThunks';
+
+import { ErrorState } from './ErrorState';
+import type { QueryState } from './RefreshErrorBanner';
+
+/** Shown until the first sync of a session has succeeded. */
+export function AccountLoadingScreen({ query }: { query: QueryState<unknown> }) {
+  const { t } = useTranslation(['states', 'navigation']);
+  const dispatch = useAppDispatch();
+
+  return (
+    <Screen level="tab" title={t('navigation:appName')}>
+      {query.error && !query.isFetching ? (
+        <>
+          <ErrorState error={query.error} onRetry={query.refetch} />
+          <Button variant="ghost" label={t('signOut')} onPress={() => void dispatch(signOut())} />
+        </>
+      ) : (
+        <>
+          <SkeletonCard height={220} />
+          <SkeletonTiles />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ScreenBannerContext } from '@/components/common/ScreenBannerContext';
+import { Sidebar } from '@/components/web/Sidebar';
+import { useAccountSync } from '@/hooks/useAccountSync';
+import { useIsWide } from '@/hooks/useIsWide';
+import { useOnboardingRedirect } from '@/navigation/useOnboardingRedirect';
+
+import { AccountBanners } from './AccountBanners';
+import { AccountLoadingScreen } from './AccountLoadingScreen';
+
+function LoadedAccountShell({ children }: { children: ReactNode }) {
+  const isWide = useIsWide();
+  useOnboardingRedirect();
+
+  return (
+    <ScreenBannerContext value={<AccountBanners />}>
+      <View style={styles.shell}>
+        {isWide && <Sidebar />}
+        <View role="main" style={styles.content}>
+          {children}
+        </View>
+      </View>
+    </ScreenBannerContext>
+  );
+}
+
+/** Surrounds every signed-in screen. It renders `children` only once the account is loaded. */
+export function AccountShell({ children }: { children: ReactNode }) {
+  const query = useAccountSync();
+
+  if (!query.currentData) return <AccountLoadingScreen query={query} />;
+  return <LoadedAccountShell>{children}</LoadedAccountShell>;
+}
+
+const styles = StyleSheet.create({
+  shell: { flex: 1, flexDirection: 'row' },
+  content: { flex: 1 },
+});

@@ -1,0 +1,27 @@
+import type { ApiRequest } from '@/lib/api/transport';
+import { useServices } from '@/services/ServicesContext';
+import { fetchFile, uploadFile, type UploadOptions } from '@/store/fileThunks';
+import { useAppDispatch } from '@/store/hooks';
+
+interface DownloadOptions {
+  path: string;
+  /** Query parameters under the server's snake_case names. */
+  params?: ApiRequest['params'];
+  fileName: string;
+  mimeType?: string;
+}
+
+/** Authenticated file transfers without a timeout. A failed transfer rejects with an ApiError. */
+export function useFiles() {
+  const { files } = useServices();
+  const dispatch = useAppDispatch();
+
+  return {
+    pickFile: () => files.pickFile(),
+    uploadFile: <Response>(options: UploadOptions) => dispatch(uploadFile<Response>(options)),
+    downloadFile: async ({ path, params, fileName, mimeType }: DownloadOptions) => {
+      const content = await dispatch(fetchFile(path, params));
+      await files.saveFile({ name: fileName, mimeType: mimeType ?? 'text/csv', content });
+    },
+  };
+}

@@ -1,0 +1,54 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+
+import type { StoreDependencies } from '@/store/dependencies';
+import { organizationSelected, sessionExpired, type SessionState } from '@/store/sessionSlice';
+
+import type { ApiError } from './apiError';
+import type { ApiRequest, ApiResult } from './transport';
+
+/** The tag that every query provides, so one invalidation refreshes everything on screen. */
+export const SERVER_DATA_TAG = 'ServerData';
+
+interface RequestEnvironment {
+  dispatch: (action: UnknownAction) => unknown;
+  getState: () => unknown;
+  extra: unknown;
+  signal?: AbortSignal;
+}
+
+/** Sends a request through the store's transport with the session's credentials. */
+export async function sendRequest(
+  request: ApiRequest,
+  { dispatch, getState, extra, signal }: RequestEnvironment,
+): Promise<ApiResult> {
+  const getSession = () => (getState() as { session: SessionState }).session;
+  const { token, organizationId } = getSession();
+  const { transport } = extra as StoreDependencies;
+  const result = await transport(request, { token, organizationId, signal });
+
+  // A late response for a previous session or organization must not end the current one.
+  const session = getSession();
+  if (token !== null && token === session.token && organizationId === session.organizationId) {
+    if (result.error?.status === 401) dispatch(sessionExpired());
+    else if (result.error?.code === 'organization_not_found' && organizationId !== null) {
+      dispatch(organizationSelected(null));
+    }
+  }
+  return result;
+}
+
+const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = sendRequest;
+
+export const baseApi = createApi({
+  baseQuery,
+  tagTypes: [SERVER_DATA_TAG],
+  keepUnusedDataFor: 300,
+  refetchOnReconnect: true,
+  endpoints: () => ({}),
+});
+
+/** Refetches the queries that are on screen and discards the other cached responses. */
+export function invalidateServerData() {
+  return baseApi.util.invalidateTags([SERVER_DATA_TAG]);
+}

@@ -1,0 +1,66 @@
+import { create, isAxiosError } from 'axios';
+
+import type { ApiError } from './apiError';
+import type { ErrorResponse } from './generated';
+import type { Transport } from './transport';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+
+function isErrorResponse(body: unknown): body is ErrorResponse {
+  return typeof body === 'object' && body !== null && 'code' in body;
+}
+
+/** A failed download carries its JSON error body as bytes. */
+function decodeErrorBody(body: unknown, responseType: string | undefined): unknown {
+  if (responseType !== 'arraybuffer') return body;
+  try {
+    return JSON.parse(new TextDecoder().decode(new Uint8Array(body as ArrayBuffer)));
+  } catch {
+    return undefined;
+  }
+}
+
+function convertToApiError(error: unknown): ApiError {
+  if (!isAxiosError(error)) return { status: null, code: 'unknown_error' };
+  if (!error.response) {
+    return { status: null, code: error.code === 'ETIMEDOUT' ? 'timeout' : 'network_error' };
+  }
+  const { status, data, config } = error.response;
+  const body = decodeErrorBody(data, config.responseType);
+  return isErrorResponse(body)
+    ? { status, code: body.code, body }
+    : { status, code: 'unknown_error' };
+}
+
+export function createHttpTransport(apiUrl: string): Transport {
+  const client = create({
+    baseURL: apiUrl,
+    // FastAPI reads a list from a repeated key without brackets.
+    paramsSerializer: { indexes: null },
+    transitional: { clarifyTimeoutError: true },
+  });
+
+  return async (request, { token, organizationId, signal }) => {
+    const { onUploadProgress } = request;
+    try {
+      const response = await client.request({
+        url: request.url,
+        method: request.method,
+        params: request.params,
+        data: request.body,
+        headers: {
+          ...request.headers,
+          ...(token && { Authorization: `Bearer ${token}` }),
+          ...(organizationId && { 'X-Organization-Id': organizationId }),
+        },
+        responseType: request.responseType,
+        timeout: request.isFileTransfer ? 0 : REQUEST_TIMEOUT_MS,
+        onUploadProgress: onUploadProgress && ((event) => onUploadProgress(event.progress ?? 0)),
+        signal,
+      });
+      return { data: response.data };
+    } catch (error) {
+      return { error: convertToApiError(error) };
+    }
+  };
+}

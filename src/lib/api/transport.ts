@@ -1,0 +1,25 @@
+import type { ApiError } from './apiError';
+
+export interface ApiRequest {
+  url: string;
+  method?: string;
+  params?: Record<string, unknown>;
+  body?: unknown;
+  headers?: Record<string, string | null | undefined>;
+  /** Marks an upload or download, which is exempt from the request timeout. */
+  isFileTransfer?: boolean;
+  responseType?: 'arraybuffer';
+  onUploadProgress?: (fraction: number) => void;
+}
+
+export interface RequestContext {
+  token: string | null;
+  organizationId: number | null;
+  signal?: AbortSignal;
+}
+
+export type ApiResult =
+  { data: unknown; error?: undefined } | { error: ApiError; data?: undefined };
+
+/** Answers one request. It reports a failure in its result and never rejects. */
+export type Transport = (request: ApiRequest, context: RequestContext) => Promise<ApiResult>;

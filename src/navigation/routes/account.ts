@@ -1,0 +1,5 @@
+import type { RouteDefinitions } from '../routeDefinition';
+
+export type AccountParamList = Record<never, never>;
+
+export const accountRoutes: RouteDefinitions<AccountParamList> = {};

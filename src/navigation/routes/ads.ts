@@ -1,0 +1,5 @@
+import type { RouteDefinitions } from '../routeDefinition';
+
+export type AdsParamList = Record<never, never>;
+
+export const adsRoutes: RouteDefinitions<AdsParamList> = {};

@@ -1,0 +1,5 @@
+import type { RouteDefinitions } from '../routeDefinition';
+
+export type AnalyticsParamList = Record<never, never>;
+
+export const analyticsRoutes: RouteDefinitions<AnalyticsParamList> = {};

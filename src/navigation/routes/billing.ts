@@ -1,0 +1,5 @@
+import type { RouteDefinitions } from '../routeDefinition';
+
+export type BillingParamList = Record<never, never>;
+
+export const billingRoutes: RouteDefinitions<BillingParamList> = {};

@@ -1,0 +1,5 @@
+import type { RouteDefinitions } from '../routeDefinition';
+
+export type CostsParamList = Record<never, never>;
+
+export const costsRoutes: RouteDefinitions<CostsParamList> = {};

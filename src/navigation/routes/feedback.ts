@@ -1,0 +1,5 @@
+import type { RouteDefinitions } from '../routeDefinition';
+
+export type FeedbackParamList = Record<never, never>;
+
+export const feedbackRoutes: RouteDefinitions<FeedbackParamList> = {};

@@ -1,0 +1,5 @@
+import type { RouteDefinitions } from '../routeDefinition';
+
+export type OrdersParamList = Record<never, never>;
+
+export const ordersRoutes: RouteDefinitions<OrdersParamList> = {};

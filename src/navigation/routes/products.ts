@@ -1,0 +1,5 @@
+import type { RouteDefinitions } from '../routeDefinition';
+
+export type ProductsParamList = Record<never, never>;
+
+export const productsRoutes: RouteDefinitions<ProductsParamList> = {};

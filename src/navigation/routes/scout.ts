@@ -1,0 +1,5 @@
+import type { RouteDefinitions } from '../routeDefinition';
+
+export type ScoutParamList = Record<never, never>;
+
+export const scoutRoutes: RouteDefinitions<ScoutParamList> = {};

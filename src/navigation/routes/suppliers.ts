@@ -1,0 +1,5 @@
+import type { RouteDefinitions } from '../routeDefinition';
+
+export type SuppliersParamList = Record<never, never>;
+
+export const suppliersRoutes: RouteDefinitions<SuppliersParamList> = {};

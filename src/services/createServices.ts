@@ -1,0 +1,8 @@
+import { fileService } from './fileService';
+import { tokenStorage } from './tokenStorage';
+import type { Services } from './types';
+
+/** The production adapters for the server at `apiUrl`. */
+export function createServices(apiUrl: string): Services {
+  return { apiUrl, tokenStorage, files: fileService };
+}

@@ -1,0 +1,33 @@
+/** Keeps the session token between launches. */
+export interface TokenStorage {
+  getToken(): Promise<string | null>;
+  setToken(token: string): Promise<void>;
+  removeToken(): Promise<void>;
+}
+
+export interface PickedFile {
+  name: string;
+  byteCount: number;
+  /** The value for a FormData field: a Blob, or React Native's reference to a file on disk. */
+  formPart: Blob | { uri: string; name: string; type: string };
+}
+
+export interface SavedFile {
+  name: string;
+  mimeType: string;
+  content: Uint8Array<ArrayBuffer>;
+}
+
+export interface FileService {
+  /** Opens the system's file picker. Resolves to null when the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
+  /** Opens the share sheet on a phone, and downloads the file in a browser. */
+  saveFile(file: SavedFile): Promise<void>;
+}
+
+/** Everything that an entry point provides to the app. */
+export interface Services {
+  apiUrl: string;
+  tokenStorage: TokenStorage;
+  files: FileService;
+}

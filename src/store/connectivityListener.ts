@@ -1,0 +1,20 @@
+import NetInfo from '@react-native-community/netinfo';
+import { setupListeners } from '@reduxjs/toolkit/query';
+
+import { connectivityChanged } from './connectivitySlice';
+import type { AppStore } from './createStore';
+
+/** Mirrors the device's network state into `store`. Returns the function that unsubscribes. */
+export function subscribeToConnectivity(store: AppStore): () => void {
+  // The account sync shows whether the server is reachable; NetInfo's own probe calls a third party.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+
+  return setupListeners(store.dispatch, (dispatch, { onOnline, onOffline }) =>
+    NetInfo.addEventListener(({ isConnected }) => {
+      const isOnline = isConnected !== false;
+      if (isOnline === store.getState().connectivity.isDeviceOnline) return;
+      dispatch(connectivityChanged(isOnline));
+      dispatch(isOnline ? onOnline() : onOffline());
+    }),
+  );
+}

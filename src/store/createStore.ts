@@ -1,0 +1,41 @@
+import { configureStore, createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
+
+import { baseApi } from '@/lib/api/baseApi';
+
+import { cacheMiddleware } from './cacheMiddleware';
+import type { StoreDependencies } from './dependencies';
+import { rootReducer, type RootState } from './rootReducer';
+import { sessionExpired, signedIn, signedOut } from './sessionSlice';
+
+function createTokenListener({ tokenStorage }: StoreDependencies) {
+  const listener = createListenerMiddleware();
+  listener.startListening({
+    actionCreator: signedIn,
+    effect: ({ payload }) => tokenStorage.setToken(payload),
+  });
+  listener.startListening({
+    matcher: isAnyOf(signedOut, sessionExpired),
+    effect: () => tokenStorage.removeToken(),
+  });
+  return listener;
+}
+
+export function createStore(dependencies: StoreDependencies, preloadedState?: Partial<RootState>) {
+  return configureStore({
+    reducer: rootReducer,
+    preloadedState,
+    // The extension would expose the session token in a production browser.
+    devTools: false,
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: dependencies },
+        // Both checks traverse the whole state on every action, and it holds years of daily totals.
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(createTokenListener(dependencies).middleware)
+        .concat(baseApi.middleware, cacheMiddleware),
+  });
+}
+
+export type AppStore = ReturnType<typeof createStore>;

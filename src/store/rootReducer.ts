@@ -1,0 +1,23 @@
+import { combineSlices, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
+
+import { baseApi } from '@/lib/api/baseApi';
+
+import { connectivitySlice } from './connectivitySlice';
+import type { StoreDependencies } from './dependencies';
+import { preferencesSlice } from './preferencesSlice';
+import { sessionSlice } from './sessionSlice';
+
+export const rootReducer = combineSlices(
+  baseApi,
+  sessionSlice,
+  preferencesSlice,
+  connectivitySlice,
+);
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppThunk<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  StoreDependencies,
+  UnknownAction
+>;
