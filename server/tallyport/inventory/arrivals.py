@@ -10,6 +10,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tallyport.enums import Channel
+from tallyport.inventory.pools import Pool
 from tallyport.inventory.projection import Arrival
 from tallyport.inventory.restock import LeadTime
 from tallyport.models.suppliers import PurchasePlan, PurchasePlanLine, PurchasePlanStatus
@@ -22,28 +23,26 @@ class OpenPlanLine:
     quantity: int
 
 
-def load_open_plan_lines(
-    session: Session, organization_id: int
-) -> dict[tuple[int, str], list[OpenPlanLine]]:
-    """Return the lines of ordered and shipped plans by product id and pool id."""
+def load_open_plan_lines(session: Session, pool: Pool) -> dict[int, list[OpenPlanLine]]:
+    """Return the lines of ordered and shipped plans by product id."""
     lines = defaultdict(list)
-    for product_id, pool_id, quantity, status, arrival_date in session.execute(
+    for product_id, quantity, status, arrival_date in session.execute(
         select(
             PurchasePlanLine.product_id,
-            PurchasePlanLine.pool,
             PurchasePlanLine.quantity,
             PurchasePlan.status,
             PurchasePlan.expected_arrival_date,
         )
         .join(PurchasePlan, PurchasePlan.id == PurchasePlanLine.plan_id)
         .where(
-            PurchasePlan.organization_id == organization_id,
+            PurchasePlan.organization_id == pool.organization_id,
+            PurchasePlanLine.pool == pool.id,
             PurchasePlan.status.in_([PurchasePlanStatus.ORDERED, PurchasePlanStatus.SHIPPED]),
         )
         .order_by(PurchasePlan.expected_arrival_date.nulls_last())
     ):
         is_shipped = status == PurchasePlanStatus.SHIPPED
-        lines[product_id, pool_id].append(OpenPlanLine(is_shipped, arrival_date, quantity))
+        lines[product_id].append(OpenPlanLine(is_shipped, arrival_date, quantity))
     return dict(lines)
 
 

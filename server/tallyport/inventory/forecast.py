@@ -110,9 +110,8 @@ def _get_calibration(
 
     # The weekday ratios change when an import fills in complete days, but not with new orders.
     version = (pool.history_start_date, pool.history_end_date, pool.weekday_ratios.tobytes())
-    return services.cache.get_or_compute(
-        (database, pool.store_id, pool.id), version, load_calibration
-    )
+    key = ("calibration", pool.organization_id, pool.store_id, pool.id)
+    return services.cache.get_or_compute(key, version, load_calibration)
 
 
 def _forecast_demand_range(

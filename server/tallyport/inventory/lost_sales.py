@@ -51,7 +51,7 @@ def get_lost_sales(services: Services, inventory: Inventory, period: LostSalesPe
     """Return the stock-outs that overlap the last `period` complete days or are open."""
     if not inventory.pools:
         return LostSales(date.min, [], [])
-    key = (services, inventory.pools[0].organization_id, period)
+    key = ("lost_sales", inventory.pools[0].organization_id, period)
     return services.cache.get_or_compute(
         key, inventory, lambda: _load_lost_sales(services, inventory, period)
     )

@@ -1,6 +1,5 @@
 """Keyset pagination of lists that are held in memory."""
 
-import base64
 import heapq
 from collections.abc import Iterable
 from operator import itemgetter
@@ -8,7 +7,7 @@ from typing import TypeVar
 
 from pydantic import TypeAdapter
 
-from tallyport.errors import InvalidFieldError
+from tallyport.api.pagination import decode_cursor, encode_cursor
 from tallyport.inventory.schemas import StockPageQuery
 
 Item = TypeVar("Item")
@@ -24,7 +23,7 @@ def select_page(
 ) -> tuple[list[Item], str | None]:
     """Return the `query.limit` items after `query.cursor`, and the cursor of the next page."""
     if query.cursor is not None:
-        last_key = _decode_cursor(query.cursor)
+        last_key = decode_cursor(query.cursor, _SORT_KEY_ADAPTER)
         entries = [
             entry
             for entry in entries
@@ -32,16 +31,5 @@ def select_page(
         ]
     select_first = heapq.nlargest if is_descending else heapq.nsmallest
     page = select_first(query.limit + 1, entries, key=itemgetter(0))
-    next_cursor = _encode_cursor(page[query.limit - 1][0]) if len(page) > query.limit else None
+    next_cursor = encode_cursor(page[query.limit - 1][0]) if len(page) > query.limit else None
     return [item for _, item in page[: query.limit]], next_cursor
-
-
-def _encode_cursor(key: SortKey) -> str:
-    return base64.urlsafe_b64encode(_SORT_KEY_ADAPTER.dump_json(key)).decode()
-
-
-def _decode_cursor(cursor: str) -> SortKey:
-    try:
-        return _SORT_KEY_ADAPTER.validate_json(base64.urlsafe_b64decode(cursor))
-    except ValueError as error:
-        raise InvalidFieldError("cursor", "invalid_cursor", "cursor is malformed") from error

@@ -12,7 +12,8 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from tallyport.inventory.arrivals import OpenPlanLine, load_open_plan_lines, schedule_arrivals
+from tallyport.inventory.arrivals import load_open_plan_lines, schedule_arrivals
+from tallyport.inventory.catalog import Catalog, StockedProduct, load_catalog, load_unit_costs
 from tallyport.inventory.demand import AVERAGE_WINDOW_DAYS
 from tallyport.inventory.pools import Pool, load_pools
 from tallyport.inventory.projection import Arrival
@@ -20,7 +21,6 @@ from tallyport.inventory.restock import (
     LeadTime,
     RestockAdvice,
     compute_restock_advice,
-    resolve_lead_time,
 )
 from tallyport.inventory.sales_history import (
     SalesBaseline,
@@ -31,28 +31,8 @@ from tallyport.inventory.sales_history import (
 from tallyport.marketplaces import MARKETPLACES_BY_ID
 from tallyport.models.accounts import Organization
 from tallyport.models.inventory import StockLevel
-from tallyport.models.products import Listing, Product, ProductCost
 from tallyport.models.stores import StoreMarketplace
-from tallyport.models.suppliers import Supplier
 from tallyport.services import Services
-
-
-class StockedProduct(NamedTuple):
-    """The columns of `Product` that stock figures need."""
-
-    id: int
-    store_id: int
-    sku: str
-    title: str
-    asin: str | None
-    brand: str | None
-    category: str | None
-    image_url: str | None
-    supplier_id: UUID | None
-    production_days: int | None
-    lead_days: int | None
-    case_size: int | None
-    discontinued_on: date | None
 
 
 @dataclass(frozen=True, slots=True)
@@ -118,17 +98,10 @@ def get_inventory(services: Services, organization_id: int, now: datetime) -> In
             )
         )
         return services.cache.get_or_compute(
-            (database, organization_id),
+            ("inventory", organization_id),
             version,
             lambda: _load_inventory(session, organization_id, now),
         )
-
-
-class _Catalog(NamedTuple):
-    products: Mapping[int, StockedProduct]
-    suppliers: Mapping[UUID, Supplier]
-    listing_keys: set[tuple[int, str]]
-    plan_lines: Mapping[tuple[int, str], Sequence[OpenPlanLine]]
 
 
 class _Level(NamedTuple):
@@ -138,7 +111,7 @@ class _Level(NamedTuple):
 
 
 def _load_inventory(session: Session, organization_id: int, now: datetime) -> Inventory:
-    catalog = _load_catalog(session, organization_id)
+    catalog = load_catalog(session, organization_id)
     levels: dict[tuple[int, str], dict[int, _Level]] = defaultdict(dict)
     for product_id, pool_id, available, inbound, taken_at in session.connection().execute(
         select(
@@ -165,62 +138,11 @@ def _load_inventory(session: Session, organization_id: int, now: datetime) -> In
     return Inventory(pools, positions, supplier_names)
 
 
-def _load_catalog(session: Session, organization_id: int) -> _Catalog:
-    product_columns = [getattr(Product, name) for name in StockedProduct._fields]
-    products = session.connection().execute(
-        select(*product_columns).where(Product.organization_id == organization_id)
-    )
-    products_by_id = {product.id: product for product in map(StockedProduct._make, products)}
-    listings = session.connection().execute(
-        select(Listing.product_id, Listing.marketplace_id).where(
-            Listing.organization_id == organization_id
-        )
-    )
-    listing_keys = {(product_id, marketplace_id) for product_id, marketplace_id in listings}
-    suppliers = session.scalars(select(Supplier).where(Supplier.organization_id == organization_id))
-    return _Catalog(
-        products=products_by_id,
-        suppliers={supplier.id: supplier for supplier in suppliers},
-        listing_keys=listing_keys,
-        plan_lines=load_open_plan_lines(session, organization_id),
-    )
-
-
-def _load_unit_costs(session: Session, pool: Pool) -> dict[tuple[int, str], int]:
-    """Return today's costs by product id and currency."""
-    rows = session.connection().execute(
-        select(ProductCost.product_id, ProductCost.currency, ProductCost.unit_cost)
-        .where(
-            ProductCost.organization_id == pool.organization_id,
-            ProductCost.currency.in_({marketplace.currency for marketplace in pool.marketplaces}),
-            ProductCost.effective_date <= pool.today,
-        )
-        .order_by(ProductCost.effective_date)
-    )
-    return {(product_id, currency): unit_cost for product_id, currency, unit_cost in rows}
-
-
-def _resolve_product_lead_time(product: StockedProduct, catalog: _Catalog) -> LeadTime:
-    supplier = catalog.suppliers.get(product.supplier_id) if product.supplier_id else None
-    return resolve_lead_time(
-        product.production_days,
-        product.lead_days,
-        supplier.default_production_days if supplier else None,
-        supplier.default_lead_days if supplier else None,
-    )
-
-
-def _select_currency(product_id: int, pool: Pool, catalog: _Catalog) -> str:
-    for marketplace in pool.marketplaces:
-        if (product_id, marketplace.id) in catalog.listing_keys:
-            return marketplace.currency
-    return pool.marketplaces[0].currency
-
-
 def _load_positions(
-    session: Session, pool: Pool, levels: Mapping[int, _Level], catalog: _Catalog
+    session: Session, pool: Pool, levels: Mapping[int, _Level], catalog: Catalog
 ) -> list[StockPosition]:
-    unit_costs = _load_unit_costs(session, pool)
+    plan_lines_by_product_id = load_open_plan_lines(session, pool)
+    unit_costs = load_unit_costs(session, pool)
     baselines = load_baselines(session, pool, list(levels), pool.history_end_date)
     window_start_date = pool.history_end_date - timedelta(days=AVERAGE_WINDOW_DAYS)
     latest_stockouts = {
@@ -236,11 +158,11 @@ def _load_positions(
         sales = baselines[product_id]
         if sales.rate.day_count == 0 and stockout_sales:
             sales = stockout_sales
-        lead_time = _resolve_product_lead_time(product, catalog)
-        plan_lines = catalog.plan_lines.get((product_id, pool.id), ())
+        lead_time = catalog.get_lead_time(product)
+        plan_lines = plan_lines_by_product_id.get(product_id, ())
         arrivals = schedule_arrivals(level.inbound, plan_lines, pool.channel, lead_time, pool.today)
         inbound = sum(arrival.quantity for arrival in arrivals)
-        currency = _select_currency(product_id, pool, catalog)
+        currency = catalog.get_currency(product_id, pool)
         open_stockout = stockout if stockout and stockout.end_date is None else None
         positions.append(
             StockPosition(

@@ -2,17 +2,14 @@
 
 import datetime
 from enum import IntEnum, StrEnum
-from typing import Annotated
 from uuid import UUID
 
 from pydantic import BaseModel, Field
 
+from tallyport.api.fields import MarketplaceId, SearchText
+from tallyport.api.pagination import DEFAULT_PAGE_SIZE, Cursor, PageSize
 from tallyport.enums import Channel
 from tallyport.inventory.restock import Urgency
-
-SalesPercent = Annotated[
-    int, Field(ge=10, le=1000, description="The what-if sales rate, in percent of the real one.")
-]
 
 
 class StockSort(StrEnum):
@@ -32,20 +29,26 @@ class LostSalesPeriod(IntEnum):
     YEAR = 365
 
 
+class ForecastQuery(BaseModel):
+    sales_percent: int = Field(
+        100, ge=10, le=1000, description="The what-if sales rate, in percent of the real one."
+    )
+
+
 class StockFilter(BaseModel):
-    search: str = Field("", max_length=200)
+    search: SearchText = ""
     channel: Channel | None = None
-    marketplace_id: str | None = None
+    marketplace_id: MarketplaceId | None = None
     supplier_id: UUID | None = None
-    brand: str | None = None
+    brand: str | None = Field(None, max_length=1000)
     urgency: Urgency | None = None
     is_at_risk: bool | None = None
     is_lead_time_set: bool | None = None
 
 
 class StockPageQuery(BaseModel):
-    cursor: str | None = Field(None, max_length=4000)
-    limit: int = Field(50, ge=1, le=200)
+    cursor: Cursor | None = None
+    limit: PageSize = DEFAULT_PAGE_SIZE
 
 
 class StockQuery(StockFilter, StockPageQuery):
@@ -53,8 +56,8 @@ class StockQuery(StockFilter, StockPageQuery):
     is_descending: bool = False
 
 
-class RunOutQuery(StockFilter, StockPageQuery):
-    sales_percent: SalesPercent = 100
+class RunOutQuery(StockFilter, StockPageQuery, ForecastQuery):
+    pass
 
 
 class LostSalesQuery(StockPageQuery):

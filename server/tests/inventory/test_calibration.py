@@ -9,7 +9,6 @@ from tallyport.inventory.calibration import calibrate_range, compute_demand_rang
 from tallyport.inventory.demand import DemandHistory, IntArray
 
 START_DATE = date(2026, 1, 5)
-RETAIL_PATH = Path(__file__).parents[4] / "shared" / "data" / "retail-daily-units.csv.gz"
 
 
 def create_history(unit_counts: IntArray) -> DemandHistory:
@@ -71,9 +70,8 @@ def test_benchmark_names_a_missing_column(tmp_path: Path) -> None:
 
 
 @pytest.mark.reference_data
-@pytest.mark.skipif(not RETAIL_PATH.exists(), reason="the retail history is absent")
-def test_forecast_beats_the_30_day_mean_on_a_real_history() -> None:
-    history = read_history(RETAIL_PATH)
+def test_forecast_beats_the_30_day_mean_on_a_real_history(reference_directory: Path) -> None:
+    history = read_history(reference_directory / "data" / "retail-daily-units.csv.gz")
 
     results = run_backtest(create_history(history.unit_counts[::10]))
 

@@ -1,0 +1,84 @@
+from typing import Any
+
+import pytest
+
+from tallyport.models.products import Product
+from tests.factories import Account
+from tests.inventory.stock_factories import (
+    add_sales,
+    add_stocked_product,
+    add_stockout,
+    get_date,
+    get_json,
+)
+
+
+def add_sold_out_product(
+    account: Account, start_offset: int, end_offset: int | None = None, **product_fields: Any
+) -> Product:
+    """Add a SKU that sold 3 a day at 20.00 until `start_offset`."""
+    product = add_stocked_product(account, available=0, sold_unit_count=0, **product_fields)
+    add_sales(account, product, [start_offset - 1], quantity=90)
+    add_stockout(account, product, start_offset, end_offset)
+    return product
+
+
+def get_lost_amount(account: Account, **params: Any) -> int:
+    (total,) = get_json(account, "/inventory/lost-sales", **params)["totals"]
+    return total["amount"]
+
+
+def test_lost_revenue_is_days_times_units_times_price(owner: Account) -> None:
+    add_sold_out_product(owner, -10, -5)
+
+    (row,) = get_json(owner, "/inventory/lost-sales")["items"]
+
+    assert (row["day_count"], row["daily_units"], row["last_date"]) == (5, 3, str(get_date(-6)))
+    assert row["lost_amounts"] == [{"currency": "USD", "amount": 30_000}]
+
+
+def test_sales_after_the_start_do_not_change_the_estimate(owner: Account) -> None:
+    product = add_sold_out_product(owner, -10, -5)
+    add_sales(owner, product, [-2], quantity=500, unit_price=9900)
+
+    assert get_lost_amount(owner) == 30_000
+
+
+def test_open_stock_out_accrues_through_yesterday(owner: Account) -> None:
+    add_sold_out_product(owner, -4)
+
+    (row,) = get_json(owner, "/inventory")["items"]
+
+    assert get_lost_amount(owner) == 24_000
+    assert row["daily_lost_amounts"] == [{"currency": "USD", "amount": 6000}]
+
+
+def test_discontinued_sku_stops_accruing(owner: Account) -> None:
+    add_sold_out_product(owner, -10, discontinued_on=get_date(-8))
+
+    assert get_lost_amount(owner) == 12_000
+
+
+@pytest.mark.parametrize(("day_count", "expected_days"), [(30, 5), (90, 15), (365, 15)])
+def test_total_counts_only_the_days_inside_the_period(
+    owner: Account, day_count: int, expected_days: int
+) -> None:
+    add_sold_out_product(owner, -40, -25)
+
+    assert get_lost_amount(owner, day_count=day_count) == expected_days * 6000
+
+
+def test_total_equals_the_rows_despite_rounding(owner: Account) -> None:
+    product = add_stocked_product(owner, available=0, sold_unit_count=0)
+    add_sales(owner, product, [-20], quantity=1, unit_price=1001)
+    add_stockout(owner, product, -17)
+
+    (row,) = get_json(owner, "/inventory/lost-sales")["items"]
+
+    assert get_lost_amount(owner) == row["lost_amounts"][0]["amount"] == 567
+
+
+def test_sku_that_was_not_selling_lost_nothing(owner: Account) -> None:
+    add_stockout(owner, add_stocked_product(owner, available=0, sold_unit_count=0), -10)
+
+    assert get_json(owner, "/inventory/lost-sales")["items"] == []
