@@ -61,7 +61,9 @@ class ReportImporter:
     def _import_orders(self, table: Table, line_count: int) -> None:
         def report_progress(line_number: int) -> None:
             with self._write(is_data_change=False) as (_, record):
-                record.progress_percent = _compute_percent(line_number, line_count, 0, _VALIDATION_PERCENT)
+                record.progress_percent = _compute_percent(
+                    line_number, line_count, 0, _VALIDATION_PERCENT
+                )
 
         with parse_orders_report(table, report_progress=report_progress) as report:
             if report.order_count == 0:
@@ -120,7 +122,9 @@ class ReportImporter:
                 outdated_count -= write_stock_levels(
                     session, store, marketplace, levels[batch], record.downloaded_at
                 )
-                record.progress_percent = _compute_percent(batch.stop, len(listings), _VALIDATION_PERCENT, 99)
+                record.progress_percent = _compute_percent(
+                    batch.stop, len(listings), _VALIDATION_PERCENT, 99
+                )
         with self._write() as (_, record):
             record.outdated_stock_count = outdated_count
             _mark_succeeded(record, marketplace, len({listing.sku for listing in listings}))

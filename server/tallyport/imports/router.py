@@ -22,7 +22,10 @@ async def upload_report(request: Request, caller: Owner) -> ReportImportResponse
     import_id = uuid4()
     path = get_upload_path(caller.services.settings, import_id)
     try:
-        async with read_upload(request, ReportUploadFields, MAX_REPORT_BYTE_COUNT) as (file, fields):
+        async with read_upload(request, ReportUploadFields, MAX_REPORT_BYTE_COUNT) as (
+            file,
+            fields,
+        ):
             await save_upload(file, path)
         record = await run_in_threadpool(enqueue_import, caller, import_id, file.filename, fields)
     except BaseException:

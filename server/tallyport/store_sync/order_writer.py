@@ -50,9 +50,7 @@ def split_into_batches(orders: Iterable[OrderRecord]) -> Iterator[list[OrderReco
         yield batch
 
 
-def write_orders(
-    session: Session, store: Store, orders: Sequence[OrderRecord], now: datetime
-) -> list[NewOrder]:
+def write_orders(session: Session, store: Store, orders: Sequence[OrderRecord]) -> list[NewOrder]:
     """Upsert `orders`, rebuild the totals that they change, and return the newly seen ones.
 
     An order's lines are replaced as a set, unless the stored order has a later update time.
@@ -154,7 +152,7 @@ def _upsert_orders(session: Session, store: Store, orders: list[OrderRecord]) ->
         Order.store_id == store_id,
         Order.amazon_order_id.in_([order.amazon_order_id for order in orders]),
     )
-    return dict(connection.execute(id_query).tuples().all())
+    return dict(connection.execute(id_query).all())
 
 
 def _replace_lines(

@@ -1,7 +1,6 @@
 """Creates and updates products and their listings."""
 
 from collections.abc import Collection, Sequence
-from datetime import datetime
 from itertools import islice
 from typing import Any
 
@@ -27,7 +26,7 @@ def find_product_ids(session: Session, store: Store, skus: Collection[str]) -> d
         query = select(Product.sku, Product.id).where(
             Product.store_id == store.id, Product.sku.in_(chunk)
         )
-        product_ids.update(session.connection().execute(query).tuples().all())
+        product_ids.update(session.connection().execute(query).all())
     return product_ids
 
 
@@ -73,11 +72,7 @@ def add_listings(
 
 
 def write_listings(
-    session: Session,
-    store: Store,
-    marketplace: Marketplace,
-    listings: Sequence[ListingRecord],
-    now: datetime,
+    session: Session, store: Store, marketplace: Marketplace, listings: Sequence[ListingRecord]
 ) -> dict[str, int]:
     """Apply `listings` and return each SKU's product id. Other SKUs are left as they are."""
     if not listings:

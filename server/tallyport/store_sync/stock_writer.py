@@ -58,7 +58,9 @@ def _write_batch(
         levels_by_key.pop((product_id, pool), None)
     if levels_by_key:
         _upsert_levels(session, store, levels_by_key, taken_at)
-        _update_stockout_periods(session, store, levels_by_key, marketplace.get_local_date(taken_at))
+        _update_stockout_periods(
+            session, store, levels_by_key, marketplace.get_local_date(taken_at)
+        )
     return len(levels_by_key)
 
 
