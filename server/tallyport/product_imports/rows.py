@@ -3,6 +3,9 @@
 import re
 from dataclasses import dataclass
 
+from pydantic import TypeAdapter, ValidationError
+
+from tallyport.api.fields import Name
 from tallyport.marketplaces import MARKETPLACES, Marketplace
 from tallyport.product_imports.columns import (
     AMOUNT_FIELDS,
@@ -12,13 +15,12 @@ from tallyport.product_imports.columns import (
 )
 from tallyport.product_imports.problems import ProblemCode, RowError
 from tallyport.products.limits import MAX_CASE_SIZE, MAX_DAY_COUNT, MAX_UNIT_AMOUNT
-from tallyport.suppliers.schemas import MAX_SUPPLIER_NAME_LENGTH
 from tallyport.tabular.csv_writer import unescape_text
 from tallyport.tabular.errors import TableError, TableErrorCode
 from tallyport.tabular.table import Row
 
-CURRENCIES = frozenset(marketplace.currency for marketplace in MARKETPLACES)
-
+_CURRENCIES = frozenset(marketplace.currency for marketplace in MARKETPLACES)
+_NAME_TYPE = TypeAdapter(Name)
 _BLANK_TEXTS = frozenset({"", "-", "--", "–", "—", "n/a"})
 _ACCEPTED_RANGES = {
     ImportField.UNIT_COST: range(MAX_UNIT_AMOUNT + 1),
@@ -74,24 +76,30 @@ def parse_row(row: Row, mapping: ColumnMapping, default_currency: str) -> Parsed
     """Raises `RowError` for the first invalid cell."""
     marketplace = _parse_marketplace(row, mapping)
     currency = _get_text(row, mapping, ImportField.CURRENCY).upper()
-    if currency and currency not in CURRENCIES:
+    if currency and currency not in _CURRENCIES:
         raise RowError(ProblemCode.UNKNOWN_CURRENCY, mapping[ImportField.CURRENCY], currency)
     currency = currency or (marketplace.currency if marketplace else default_currency)
-    supplier_name = " ".join(unescape_text(_get_text(row, mapping, ImportField.SUPPLIER)).split())
-    if len(supplier_name) > MAX_SUPPLIER_NAME_LENGTH:
-        raise RowError(TableErrorCode.INVALID_VALUE, mapping[ImportField.SUPPLIER], supplier_name)
+    supplier_name = _parse_supplier_name(row, mapping)
     numbers = {
         field: number
         for field in NUMERIC_FIELDS
         if _get_text(row, mapping, field)
         and (number := _parse_number(row, field, mapping[field], currency)) is not None
     }
-    return ParsedRow(currency, marketplace and marketplace.id, supplier_name or None, numbers)
+    return ParsedRow(currency, marketplace.id if marketplace else None, supplier_name, numbers)
 
 
 def _get_text(row: Row, mapping: ColumnMapping, field: ImportField) -> str:
     text = row.get_text(mapping[field]) if field in mapping else ""
     return "" if text.lower() in _BLANK_TEXTS else text
+
+
+def _parse_supplier_name(row: Row, mapping: ColumnMapping) -> str | None:
+    name = " ".join(unescape_text(_get_text(row, mapping, ImportField.SUPPLIER)).split())
+    try:
+        return _NAME_TYPE.validate_python(name) if name else None
+    except ValidationError as error:
+        raise RowError(TableErrorCode.INVALID_VALUE, mapping[ImportField.SUPPLIER], name) from error
 
 
 def _parse_marketplace(row: Row, mapping: ColumnMapping) -> Marketplace | None:

@@ -1,0 +1,72 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from pydantic import BaseModel, ConfigDict
+
+from tallyport.api.fields import RequestModel
+from tallyport.models.product_imports import ProductImportStatus
+from tallyport.product_imports.columns import ImportField
+from tallyport.product_imports.problems import ImportProblem
+
+
+class ImportFieldChange(BaseModel):
+    """A supplier's values are names. `marketplace_id` is set for a price limit."""
+
+    field: ImportField
+    marketplace_id: str | None
+    previous_value: int | str | None
+    value: int | str | None
+
+
+class ImportProductChange(BaseModel):
+    """The changes of one product in one currency. `unit_cost` is the cost after the import."""
+
+    product_id: int
+    sku: str
+    title: str
+    currency: str
+    unit_cost: int | None
+    fields: list[ImportFieldChange]
+
+
+class ImportColumn(BaseModel):
+    field: ImportField
+    header: str
+
+
+class ProductImportPreview(BaseModel):
+    """`errors` lists at most the first 1,000 of `error_count`."""
+
+    id: UUID
+    headers: list[str]
+    columns: list[ImportColumn]
+    changes: list[ImportProductChange]
+    errors: list[ImportProblem]
+    error_count: int
+    unchanged_row_count: int
+    new_supplier_names: list[str]
+
+
+class CostScope(StrEnum):
+    FROM_TODAY = "from_today"
+    ALL_HISTORY = "all_history"
+
+
+class ProductImportApplication(RequestModel):
+    cost_scope: CostScope = CostScope.FROM_TODAY
+
+
+class ProductImportSummary(BaseModel):
+    model_config = ConfigDict(from_attributes=True)
+
+    id: UUID
+    status: ProductImportStatus
+    file_name: str
+    created_at: datetime
+    changed_product_count: int
+    kept_product_count: int
+
+
+class ProductImportList(BaseModel):
+    items: list[ProductImportSummary]

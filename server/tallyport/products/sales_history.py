@@ -1,0 +1,67 @@
+"""One product's daily sales, for each currency."""
+
+from datetime import date, datetime, timedelta
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from tallyport.marketplaces import MARKETPLACES_BY_ID
+from tallyport.models.products import Product
+from tallyport.models.sql import get_table
+from tallyport.models.stores import StoreMarketplace
+from tallyport.models.totals import ProductDailyTotal
+from tallyport.products.costs import get_currency_date
+from tallyport.products.queries import list_currencies, load_listings
+from tallyport.products.schemas import ProductSalesDay, ProductSalesHistory, ProductSalesSeries
+from tallyport.rollups.measures import sum_measures
+
+HISTORY_DAY_COUNT = 365
+
+_TOTALS = get_table(ProductDailyTotal)
+_MEASURE_NAMES = [name for name in ProductSalesDay.model_fields if name != "date"]
+
+
+def load_sales_history(session: Session, product: Product, now: datetime) -> ProductSalesHistory:
+    currencies = list_currencies(load_listings(session, [product.id])[product.id])
+    coverages = session.scalars(select(StoreMarketplace).filter_by(store_id=product.store_id)).all()
+    series = []
+    for currency in currencies:
+        start_date, end_date = _find_covered_range(
+            [
+                row
+                for row in coverages
+                if MARKETPLACES_BY_ID[row.marketplace_id].currency == currency
+            ],
+            currency,
+            now,
+        )
+        rows = session.execute(
+            select(_TOTALS.c.date, *sum_measures(_TOTALS, _MEASURE_NAMES))
+            .where(
+                _TOTALS.c.product_id == product.id,
+                _TOTALS.c.currency == currency,
+                _TOTALS.c.date >= start_date,
+                _TOTALS.c.date < end_date,
+            )
+            .group_by(_TOTALS.c.date)
+            .order_by(_TOTALS.c.date)
+        )
+        days = [ProductSalesDay.model_validate(row) for row in rows.mappings()]
+        series.append(
+            ProductSalesSeries(
+                currency=currency, start_date=start_date, end_date=end_date, days=days
+            )
+        )
+    return ProductSalesHistory(series=series)
+
+
+def _find_covered_range(
+    coverages: list[StoreMarketplace], currency: str, now: datetime
+) -> tuple[date, date]:
+    """Return the last year of imported orders, so that a stale upload shows no empty days."""
+    end_times = [row.orders_covered_until for row in coverages if row.orders_covered_until]
+    last_covered_time = min(max(end_times, default=now), now) - timedelta(microseconds=1)
+    end_date = get_currency_date(currency, last_covered_time) + timedelta(days=1)
+    earliest_date = end_date - timedelta(days=HISTORY_DAY_COUNT)
+    start_dates = [row.history_start_date for row in coverages if row.history_start_date]
+    return max(min(start_dates, default=earliest_date), earliest_date), end_date
