@@ -1,80 +1,129 @@
 """The `tallyport` command."""
 
 import argparse
-import logging
 import signal
+import subprocess
 import sys
 import threading
+from pathlib import Path
 
 import uvicorn
-from pydantic import ValidationError
+from dotenv import load_dotenv
 from sqlalchemy import select
 
+from tallyport.database import Database
 from tallyport.jobs.runner import JobRunner
 from tallyport.jobs.worker import Worker
 from tallyport.main import create_app
-from tallyport.migrations.upgrade import upgrade_database
+from tallyport.migrations.upgrade import is_schema_current, upgrade_database
 from tallyport.models.accounts import Membership, Organization, Role, Tier, User
+from tallyport.operations.backup import create_backup
+from tallyport.operations.logs import configure_logging
 from tallyport.registry import JOB_DEFINITIONS
 from tallyport.services import Services, create_production_adapters
-from tallyport.settings.server import Settings
+from tallyport.settings.loading import InvalidSettingsError, load_settings
+from tallyport.settings.server import DatabaseSettings
+
+MAX_WEBSOCKET_MESSAGE_BYTE_COUNT = 16 * 1024
 
 
-def main() -> None:
-    arguments = _build_parser().parse_args()
-    logging.basicConfig(level=logging.INFO)
-    arguments.run_command(_load_settings(), arguments)
+def main(argv: list[str] | None = None) -> None:
+    arguments = _build_parser().parse_args(argv)
+    if arguments.env_file is not None:
+        if not arguments.env_file.is_file():
+            sys.exit(f"--env-file {arguments.env_file} is not a file")
+        load_dotenv(arguments.env_file)
+    try:
+        arguments.run_command(arguments)
+    except InvalidSettingsError as error:
+        sys.exit(f"invalid settings:\n{error}")
 
 
 def _build_parser() -> argparse.ArgumentParser:
     parser = argparse.ArgumentParser(prog="tallyport")
-    commands = parser.add_subparsers(required=True)
-    serve = commands.add_parser("serve", help="serve the API")
+    parser.add_argument("--env-file", type=Path, help="read settings from this file too")
+    commands = parser.add_subparsers(required=True, metavar="command")
+
+    serve = commands.add_parser("serve", help="serve the API and the web app, and run jobs")
     serve.add_argument("--host", default="127.0.0.1")
     serve.add_argument("--port", type=int, default=8000)
     serve.set_defaults(run_command=_serve_api)
-    commands.add_parser("run-worker", help="run jobs").set_defaults(run_command=_run_worker)
-    commands.add_parser("migrate", help="upgrade the schema").set_defaults(run_command=_migrate)
-    grant = commands.add_parser("grant-tier", help="set a tier without a subscription")
-    grant.add_argument("email", help="the owner's email address")
-    grant.add_argument("tier", type=Tier, choices=list(Tier))
-    grant.set_defaults(run_command=_grant_tier)
+
+    run_worker = commands.add_parser("run-worker", help="run jobs without serving requests")
+    run_worker.set_defaults(run_command=_run_worker)
+
+    migrate = commands.add_parser("migrate", help="create or upgrade the database schema")
+    migrate.set_defaults(run_command=_migrate_database)
+
+    backup = commands.add_parser("backup", help="copy the database, also while the server runs")
+    backup.add_argument("output_path", type=Path)
+    backup.set_defaults(run_command=_back_up_database)
+
+    grant_tier = commands.add_parser("grant-tier", help="set a tier without a subscription")
+    grant_tier.add_argument("email", help="the email address of the organization's owner")
+    grant_tier.add_argument("tier", choices=[tier.value for tier in Tier])
+    grant_tier.set_defaults(run_command=_grant_tier)
     return parser
 
 
-def _load_settings() -> Settings:
-    try:
-        return Settings()
-    except ValidationError as error:
-        problems = [f"{str(issue['loc'][0]).upper()}: {issue['msg']}" for issue in error.errors()]
-        sys.exit("\n".join([f"invalid {error.title}", *problems]))
+def _open_database() -> Database:
+    settings = DatabaseSettings()
+    settings.data_directory.mkdir(parents=True, exist_ok=True)
+    return Database(settings.resolve_database_url())
 
 
-def _create_services(settings: Settings) -> Services:
-    return Services(settings, create_production_adapters(settings))
+def _require_current_schema(database: Database) -> None:
+    if not is_schema_current(database):
+        sys.exit("the database schema does not match this version; run `tallyport migrate`")
 
 
-def _serve_api(settings: Settings, arguments: argparse.Namespace) -> None:
+def _serve_api(arguments: argparse.Namespace) -> None:
+    settings = load_settings()
+    configure_logging()
     app = create_app(settings, create_production_adapters(settings))
-    uvicorn.run(app, host=arguments.host, port=arguments.port)
+    _require_current_schema(app.state.services.database)
+    print(f"Serving on http://{arguments.host}:{arguments.port}", flush=True)
+    uvicorn.run(
+        app,
+        host=arguments.host,
+        port=arguments.port,
+        log_config=None,
+        access_log=False,
+        server_header=False,
+        ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTE_COUNT,
+    )
 
 
-def _run_worker(settings: Settings, _arguments: argparse.Namespace) -> None:
+def _run_worker(_arguments: argparse.Namespace) -> None:
+    settings = load_settings()
+    configure_logging()
+    services = Services(settings, create_production_adapters(settings))
+    _require_current_schema(services.database)
     stop_requested = threading.Event()
     for signal_number in (signal.SIGINT, signal.SIGTERM):
         signal.signal(signal_number, lambda *_: stop_requested.set())
-    worker = Worker(JobRunner(_create_services(settings), JOB_DEFINITIONS))
+    worker = Worker(JobRunner(services, JOB_DEFINITIONS))
     worker.start()
     stop_requested.wait()
     worker.stop()
 
 
-def _migrate(settings: Settings, _arguments: argparse.Namespace) -> None:
-    upgrade_database(_create_services(settings).database)
+def _migrate_database(_arguments: argparse.Namespace) -> None:
+    upgrade_database(_open_database())
+    print("The database schema is current.")
 
 
-def _grant_tier(settings: Settings, arguments: argparse.Namespace) -> None:
-    database = _create_services(settings).database
+def _back_up_database(arguments: argparse.Namespace) -> None:
+    try:
+        create_backup(_open_database(), arguments.output_path)
+    except (OSError, subprocess.CalledProcessError) as error:
+        sys.exit(f"backup failed: {error}")
+    print(f"Wrote {arguments.output_path}.")
+
+
+def _grant_tier(arguments: argparse.Namespace) -> None:
+    database = _open_database()
+    _require_current_schema(database)
     with database.read() as session:
         organization_id = session.scalar(
             select(Membership.organization_id)
@@ -84,4 +133,5 @@ def _grant_tier(settings: Settings, arguments: argparse.Namespace) -> None:
     if organization_id is None:
         sys.exit(f"no organization has the owner {arguments.email}")
     with database.write_organization(organization_id) as session:
-        session.get_one(Organization, organization_id).granted_tier = arguments.tier
+        session.get_one(Organization, organization_id).granted_tier = Tier(arguments.tier)
+    print(f"Granted {arguments.tier} to the organization of {arguments.email}.")

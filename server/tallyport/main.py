@@ -10,16 +10,21 @@ from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 from sqlalchemy import select
 
+from tallyport.api.body_limit import BodyLimitMiddleware
 from tallyport.api.dependencies import ServicesDependency
 from tallyport.api.error_handlers import register_error_handlers
+from tallyport.api.security_headers import SecurityHeadersMiddleware
 from tallyport.errors import ErrorResponse
 from tallyport.jobs.runner import JobRunner
 from tallyport.jobs.worker import Worker
 from tallyport.models.accounts import Organization
+from tallyport.operations.logs import RequestLogMiddleware
 from tallyport.registry import JOB_DEFINITIONS, ROUTERS
 from tallyport.services import Adapters, Services
 from tallyport.settings.server import Settings
 
+_UPLOAD_PATHS = frozenset({"/imports/reports", "/imports/products"})
+"""Routes that enforce their own size limit through `read_upload`."""
 _ERROR_RESPONSES: dict[int | str, dict[str, Any]] = {
     "4XX": {"model": ErrorResponse, "description": "Error"}
 }
@@ -28,6 +33,10 @@ _ERROR_RESPONSES: dict[int | str, dict[str, Any]] = {
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app = create_api()
     app.state.services = Services(settings, adapters)
+    if settings.web_directory is not None:
+        app.frontend("/", directory=settings.web_directory, fallback="index.html")
+    app.add_middleware(BodyLimitMiddleware, upload_paths=_UPLOAD_PATHS)
+    app.add_middleware(SecurityHeadersMiddleware, is_https=settings.public_url.startswith("https"))
     app.add_middleware(GZipMiddleware, minimum_size=2000, compresslevel=3)
     app.add_middleware(
         CORSMiddleware,
@@ -36,6 +45,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         allow_headers=["*"],
         expose_headers=["Content-Disposition", "Retry-After"],
     )
+    app.add_middleware(RequestLogMiddleware)
     return app
 
 

@@ -52,7 +52,9 @@ async def _handle_validation_error(
 
 
 async def _handle_http_exception(_request: Request, error: HTTPException) -> JSONResponse:
-    code = HTTPStatus(error.status_code).name.lower()
+    # Python renames status 413 between versions.
+    is_too_large = error.status_code == 413
+    code = "payload_too_large" if is_too_large else HTTPStatus(error.status_code).name.lower()
     response = _build_response(error.status_code, code, error.detail)
     response.headers.update(error.headers or {})
     return response

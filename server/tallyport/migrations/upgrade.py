@@ -4,6 +4,8 @@ from pathlib import Path
 
 from alembic import command
 from alembic.config import Config
+from alembic.runtime.migration import MigrationContext
+from alembic.script import ScriptDirectory
 from sqlalchemy import Connection
 
 from tallyport.database import Database
@@ -18,3 +20,11 @@ def create_alembic_config(connection: Connection) -> Config:
 def upgrade_database(database: Database) -> None:
     with database.write() as session:
         command.upgrade(create_alembic_config(session.connection()), "head")
+
+
+def is_schema_current(database: Database) -> bool:
+    with database.read() as session:
+        connection = session.connection()
+        scripts = ScriptDirectory.from_config(create_alembic_config(connection))
+        revision = MigrationContext.configure(connection).get_current_revision()
+        return revision == scripts.get_current_head()

@@ -2,7 +2,7 @@
 
 from pathlib import Path
 
-from pydantic import Field, SecretStr
+from pydantic import DirectoryPath, Field, SecretStr
 from pydantic_settings import BaseSettings
 
 from tallyport.settings.amazon import AmazonSettings
@@ -12,17 +12,31 @@ from tallyport.settings.mail import SmtpSettings
 MIN_SECRET_LENGTH = 32
 
 
-class Settings(BaseSettings):
-    session_secret: SecretStr = Field(min_length=MIN_SECRET_LENGTH)
-    """Signs session tokens and hashes sign-in codes."""
-    encryption_key: SecretStr = Field(min_length=MIN_SECRET_LENGTH)
-    """Encrypts Amazon's refresh tokens."""
-    public_url: str
-    """The origin at which browsers and Amazon reach this server, without a trailing slash."""
+class DatabaseSettings(BaseSettings):
+    """All that the commands `migrate`, `backup` and `grant-tier` need."""
 
     data_directory: Path = Path("data")
     database_url: str | None = None
     """A PostgreSQL address. Without it, the database is an SQLite file in `data_directory`."""
+
+    def resolve_web_url(self) -> str:
+        """Return the origin at which people open the web app."""
+        return self.web_origins[0] if self.web_origins else self.public_url
+
+    def resolve_database_url(self) -> str:
+        return self.database_url or f"sqlite:///{self.data_directory.resolve() / 'tallyport.db'}"
+
+
+class Settings(DatabaseSettings):
+    session_secret: SecretStr = Field(min_length=MIN_SECRET_LENGTH)
+    """Signs session tokens and hashes sign-in codes."""
+    encryption_key: SecretStr = Field(min_length=MIN_SECRET_LENGTH)
+    """Encrypts Amazon's refresh tokens."""
+    public_url: str = Field(pattern=r"^https?://[^/]+$")
+    """The origin at which browsers and Amazon reach this server, without a trailing slash."""
+
+    web_directory: DirectoryPath | None = None
+    """The web build to serve, `dist/web`."""
     web_origins: list[str] = []
     """Origins other than `public_url` that serve the web app."""
     run_worker: bool = True
@@ -32,6 +46,3 @@ class Settings(BaseSettings):
     smtp: SmtpSettings = Field(default_factory=lambda: SmtpSettings())
     amazon: AmazonSettings = Field(default_factory=AmazonSettings)
     billing: BillingSettings = Field(default_factory=BillingSettings)
-
-    def resolve_database_url(self) -> str:
-        return self.database_url or f"sqlite:///{self.data_directory.resolve() / 'tallyport.db'}"

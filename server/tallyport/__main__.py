@@ -1,0 +1,3 @@
+from tallyport.cli import main
+
+main()

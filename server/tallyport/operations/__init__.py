@@ -1,0 +1,1 @@
+"""What running a server needs: logs, backups, pruning and the web build."""
