@@ -40,8 +40,6 @@ def open_product_file(content: bytes, currency: str, mapping: ColumnMapping | No
 
     Of a workbook, the first worksheet that has those columns is used, else the first worksheet.
     """
-    if len(content) > MAX_FILE_BYTE_COUNT:
-        raise _build_size_error(f"file is larger than {MAX_FILE_BYTE_COUNT} bytes")
     if not is_workbook(content):
         return _match_columns(read_text_table(content), currency, mapping)
     first_file = None
@@ -72,4 +70,4 @@ def _match_columns(table: Table, currency: str, mapping: ColumnMapping | None) -
 
 
 def _build_size_error(detail: str) -> PayloadTooLargeError:
-    return PayloadTooLargeError("product_file_too_large", detail)
+    return PayloadTooLargeError("file_too_large", detail)

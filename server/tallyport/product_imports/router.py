@@ -1,16 +1,13 @@
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Form, UploadFile
-from pydantic import TypeAdapter, ValidationError
+from fastapi import APIRouter, Request
+from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import select
 
-from tallyport.api.fields import Currency
+from tallyport.api.uploads import describe_upload, read_upload
 from tallyport.auth.access import StarterOperator, StarterViewer
-from tallyport.errors import InvalidFieldError
 from tallyport.models.product_imports import ProductImport, ProductImportStatus
 from tallyport.product_imports.application import apply_import
-from tallyport.product_imports.columns import ColumnMapping
 from tallyport.product_imports.files import MAX_FILE_BYTE_COUNT
 from tallyport.product_imports.preview import create_preview
 from tallyport.product_imports.schemas import (
@@ -18,26 +15,28 @@ from tallyport.product_imports.schemas import (
     ProductImportList,
     ProductImportPreview,
     ProductImportSummary,
+    ProductUploadFields,
 )
 from tallyport.product_imports.undo import undo_import
 
 router = APIRouter(tags=["products"])
 
 _LISTED_IMPORT_COUNT = 10
-_COLUMN_MAPPING_TYPE = TypeAdapter(ColumnMapping)
 
 
-@router.post("/imports/products")
-def preview_product_import(
-    caller: StarterOperator,
-    file: UploadFile,
-    currency: Annotated[Currency, Form()],
-    column_mapping: Annotated[str | None, Form(max_length=10_000)] = None,
-) -> ProductImportPreview:
-    """`column_mapping` is a JSON object from field to header text. It replaces recognition."""
-    mapping = None if column_mapping is None else _parse_column_mapping(column_mapping)
-    content = file.file.read(MAX_FILE_BYTE_COUNT + 1)
-    return create_preview(caller, file.filename or "", content, currency, mapping)
+@router.post("/imports/products", openapi_extra=describe_upload(ProductUploadFields))
+async def upload_product_file(request: Request, caller: StarterOperator) -> ProductImportPreview:
+    """Preview a CSV, TSV or XLSX file of at most 20 MB and 100,000 rows."""
+    async with read_upload(request, ProductUploadFields, MAX_FILE_BYTE_COUNT) as (file, fields):
+        content = await file.read()
+    return await run_in_threadpool(
+        create_preview,
+        caller,
+        file.filename or "",
+        content,
+        fields.currency,
+        fields.parse_mapping(),
+    )
 
 
 @router.get("/product-imports")
@@ -73,17 +72,3 @@ def undo_product_import(caller: StarterOperator, product_import_id: UUID) -> Pro
         product_import = caller.get_record(session, ProductImport, product_import_id)
         undo_import(session, product_import)
         return ProductImportSummary.model_validate(product_import)
-
-
-def _parse_column_mapping(text: str) -> ColumnMapping:
-    try:
-        mapping = _COLUMN_MAPPING_TYPE.validate_json(text)
-    except ValidationError as error:
-        raise _build_mapping_error("column_mapping must map field names to headers") from error
-    if len(set(mapping.values())) < len(mapping):
-        raise _build_mapping_error("column_mapping uses one header for several fields")
-    return mapping
-
-
-def _build_mapping_error(detail: str) -> InvalidFieldError:
-    return InvalidFieldError("column_mapping", "invalid_column_mapping", detail)

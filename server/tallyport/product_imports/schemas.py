@@ -2,12 +2,38 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from pydantic import BaseModel, ConfigDict
+from pydantic import BaseModel, ConfigDict, Field, TypeAdapter, ValidationError
 
-from tallyport.api.fields import RequestModel
+from tallyport.api.fields import Currency, RequestModel
+from tallyport.errors import InvalidFieldError
 from tallyport.models.product_imports import ProductImportStatus
-from tallyport.product_imports.columns import ImportField
+from tallyport.product_imports.columns import ColumnMapping, ImportField
 from tallyport.product_imports.problems import ImportProblem
+
+_COLUMN_MAPPING_TYPE = TypeAdapter(ColumnMapping)
+
+
+class ProductUploadFields(BaseModel):
+    """`column_mapping` is a JSON object from field to header text. It replaces recognition."""
+
+    currency: Currency
+    column_mapping: str | None = Field(None, max_length=10_000)
+
+    def parse_mapping(self) -> ColumnMapping | None:
+        if self.column_mapping is None:
+            return None
+        error = InvalidFieldError(
+            "column_mapping",
+            "invalid_column_mapping",
+            "column_mapping must map field names to distinct headers",
+        )
+        try:
+            mapping = _COLUMN_MAPPING_TYPE.validate_json(self.column_mapping)
+        except ValidationError as cause:
+            raise error from cause
+        if len(set(mapping.values())) < len(mapping):
+            raise error
+        return mapping
 
 
 class ImportFieldChange(BaseModel):

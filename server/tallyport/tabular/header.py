@@ -6,6 +6,7 @@ from dataclasses import dataclass
 
 from tallyport.tabular.errors import TableError, TableErrorCode
 
+_DIGIT = re.compile(r"\d")
 _IGNORED_CHARACTERS = re.compile(r"[\W_]+")
 
 
@@ -30,8 +31,8 @@ class Header:
 
     @property
     def score(self) -> tuple[int, int, int]:
-        filled_cell_count = sum(1 for cell in self.cells if cell.strip())
-        return -len(self.missing_columns), len(self.indexes), filled_cell_count
+        label_count = sum(1 for cell in self.cells if cell.strip() and not _DIGIT.search(cell))
+        return -len(self.missing_columns), len(self.indexes), label_count
 
     def validate(self) -> None:
         if self.missing_columns:
