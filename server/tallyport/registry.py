@@ -4,19 +4,29 @@ from fastapi import APIRouter
 
 from tallyport.account_sync.router import router as account_sync_router
 from tallyport.auth.router import router as auth_router
+from tallyport.billing.router import router as billing_router
+from tallyport.billing.verification import VERIFY_SUBSCRIPTIONS_JOB
 from tallyport.exports.router import router as exports_router
 from tallyport.imports.jobs import IMPORT_JOBS
 from tallyport.imports.router import router as imports_router
 from tallyport.inventory.router import router as inventory_router
 from tallyport.jobs.definitions import JobDefinition
 from tallyport.orders.router import router as orders_router
+from tallyport.organizations.deletion import PURGE_ORGANIZATION_JOB
+from tallyport.organizations.router import router as organizations_router
 from tallyport.product_imports.router import router as product_imports_router
 from tallyport.products.router import router as products_router
+from tallyport.store_sync.sync_jobs import SYNC_JOBS
+from tallyport.stores.reauthorization import REMINDER_JOB
+from tallyport.stores.router import router as stores_router
 from tallyport.suppliers.router import router as suppliers_router
 
 ROUTERS: list[APIRouter] = [
     account_sync_router,
     auth_router,
+    billing_router,
+    organizations_router,
+    stores_router,
     suppliers_router,
     product_imports_router,
     products_router,
@@ -27,5 +37,9 @@ ROUTERS: list[APIRouter] = [
 ]
 
 JOB_DEFINITIONS: list[JobDefinition] = [
+    PURGE_ORGANIZATION_JOB,
+    VERIFY_SUBSCRIPTIONS_JOB,
     *IMPORT_JOBS,
+    *SYNC_JOBS,
+    REMINDER_JOB,
 ]

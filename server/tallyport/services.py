@@ -7,6 +7,7 @@ from dataclasses import dataclass
 import httpx
 
 from tallyport.amazon.client import AmazonApplication
+from tallyport.app_stores.clients import create_app_store_clients
 from tallyport.cache import VersionedCache
 from tallyport.clock import Clock, SystemClock
 from tallyport.database import Database
@@ -48,6 +49,9 @@ class Services:
         self.http_client = adapters.http_client
         self.generate_sign_in_code = adapters.generate_sign_in_code
         self.database = Database(settings.resolve_database_url())
+        self.app_stores = create_app_store_clients(
+            settings.billing, adapters.http_client, adapters.clock
+        )
         self.cache = VersionedCache()
         self.cipher = SecretCipher(settings.encryption_key.get_secret_value())
         self.amazon = AmazonApplication(settings.amazon, adapters.http_client, adapters.clock)

@@ -31,6 +31,14 @@ class SubscriptionState(StrEnum):
     def grants_access(self) -> bool:
         return self in (SubscriptionState.ACTIVE, SubscriptionState.GRACE_PERIOD)
 
+    @property
+    def has_ended(self) -> bool:
+        return self in (
+            SubscriptionState.EXPIRED,
+            SubscriptionState.REVOKED,
+            SubscriptionState.REPLACED,
+        )
+
 
 class Subscription(Base):
     __tablename__ = "subscriptions"
@@ -58,13 +66,3 @@ class ProcessedNotification(Base):
     app_store: Mapped[AppStore] = mapped_column(primary_key=True)
     notification_id: Mapped[str] = mapped_column(primary_key=True)
     processed_at: Mapped[datetime] = mapped_column(index=True)
-
-
-class RestoreAttempt(Base):
-    """A request to restore purchases. The rate limit counts these rows."""
-
-    __tablename__ = "restore_attempts"
-
-    id: Mapped[int] = mapped_column(primary_key=True)
-    organization_id: Mapped[OrganizationId] = mapped_column(index=True)
-    attempted_at: Mapped[datetime]

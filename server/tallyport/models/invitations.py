@@ -22,13 +22,3 @@ class Invitation(Base):
     role: Mapped[Role]
     sent_at: Mapped[datetime]
     expires_at: Mapped[datetime]
-
-
-class InvitationMail(Base):
-    """A sent invitation. The row outlives the invitation, because the rate limit counts it."""
-
-    __tablename__ = "invitation_mails"
-
-    id: Mapped[int] = mapped_column(primary_key=True)
-    organization_id: Mapped[OrganizationId] = mapped_column(index=True)
-    sent_at: Mapped[datetime]

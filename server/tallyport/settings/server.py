@@ -19,10 +19,6 @@ class DatabaseSettings(BaseSettings):
     database_url: str | None = None
     """A PostgreSQL address. Without it, the database is an SQLite file in `data_directory`."""
 
-    def resolve_web_url(self) -> str:
-        """Return the origin at which people open the web app."""
-        return self.web_origins[0] if self.web_origins else self.public_url
-
     def resolve_database_url(self) -> str:
         return self.database_url or f"sqlite:///{self.data_directory.resolve() / 'tallyport.db'}"
 
@@ -46,3 +42,7 @@ class Settings(DatabaseSettings):
     smtp: SmtpSettings = Field(default_factory=lambda: SmtpSettings())
     amazon: AmazonSettings = Field(default_factory=AmazonSettings)
     billing: BillingSettings = Field(default_factory=BillingSettings)
+
+    def resolve_web_url(self) -> str:
+        """Return the origin at which people open the web app."""
+        return self.web_origins[0] if self.web_origins else self.public_url

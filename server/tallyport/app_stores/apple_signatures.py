@@ -8,7 +8,7 @@ from cryptography import x509
 from cryptography.hazmat.primitives.asymmetric.ec import EllipticCurvePublicKey
 from cryptography.x509 import verification
 
-from tallyport.billing.app_stores.interface import PayloadT, VerificationError
+from tallyport.app_stores.interface import PayloadT, VerificationError
 from tallyport.clock import Clock
 
 RECEIPT_SIGNING_OID = x509.ObjectIdentifier("1.2.840.113635.100.6.11.1")

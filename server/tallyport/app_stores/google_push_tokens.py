@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 import httpx
 import jwt
 
-from tallyport.billing.app_stores.interface import AppStoreUnavailableError, VerificationError
+from tallyport.app_stores.interface import AppStoreUnavailableError, VerificationError
 from tallyport.clock import Clock
 from tallyport.settings.billing import GoogleBillingSettings
 

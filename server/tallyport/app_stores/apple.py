@@ -7,8 +7,8 @@ import httpx
 from cryptography import x509
 from pydantic import AwareDatetime, Field, ValidationError
 
-from tallyport.billing.app_stores.apple_signatures import AppleSignatureVerifier
-from tallyport.billing.app_stores.interface import (
+from tallyport.app_stores.apple_signatures import AppleSignatureVerifier
+from tallyport.app_stores.interface import (
     StoreNotification,
     StorePayload,
     StoreSubscription,

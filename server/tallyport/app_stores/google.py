@@ -5,8 +5,8 @@ from urllib.parse import quote
 import httpx
 from pydantic import AwareDatetime, Base64Bytes, Field, ValidationError
 
-from tallyport.billing.app_stores.google_push_tokens import PushTokenVerifier
-from tallyport.billing.app_stores.interface import (
+from tallyport.app_stores.google_push_tokens import PushTokenVerifier
+from tallyport.app_stores.interface import (
     AppStoreUnavailableError,
     StoreNotification,
     StorePayload,

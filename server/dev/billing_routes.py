@@ -1,0 +1,37 @@
+"""The route through which the app's fake billing service reports a simulated purchase."""
+
+from datetime import timedelta
+
+from fastapi import APIRouter
+from pydantic import BaseModel
+
+from tallyport.app_stores.interface import StoreSubscription
+from tallyport.auth.access import Owner
+from tallyport.billing.binding import save_subscription
+from tallyport.billing.plans import get_plan
+from tallyport.billing.router import get_entitlement
+from tallyport.billing.schemas import Entitlement, PaidTier
+from tallyport.models.billing import AppStore, SubscriptionState
+
+router = APIRouter(include_in_schema=False)
+
+
+class SimulatedPurchase(BaseModel):
+    tier: PaidTier
+    state: SubscriptionState = SubscriptionState.ACTIVE
+    auto_renews: bool = True
+
+
+@router.post("/dev/billing/purchase")
+def simulate_purchase(body: SimulatedPurchase, caller: Owner) -> Entitlement:
+    subscription = StoreSubscription(
+        app_store=AppStore.APPLE,
+        external_id=f"simulated-{caller.organization_id}",
+        product_id=get_plan(caller.services.settings.billing, body.tier).apple_product_id,
+        state=body.state,
+        expires_at=caller.now + timedelta(days=30 if body.state.grants_access else -1),
+        auto_renews=body.auto_renews,
+        is_sandbox=False,
+    )
+    save_subscription(caller.services, caller.organization_id, subscription, caller.now)
+    return get_entitlement(caller)

@@ -1,0 +1,106 @@
+"""A ZIP archive of all of an organization's data, with one CSV file a table."""
+
+import io
+import json
+import re
+import zipfile
+from collections.abc import Iterator
+from datetime import date, datetime
+from decimal import Decimal
+from typing import Any
+
+from sqlalchemy import Column, Executable, Table, select
+
+from tallyport.database import Database
+from tallyport.models.accounts import Membership, Organization, User
+from tallyport.organizations.tables import list_tenant_tables
+from tallyport.tabular.csv_writer import CsvCell, encode_csv
+
+FETCH_SIZE = 2000
+SECRET_COLUMN_PATTERN = re.compile("token|secret|hash|encrypted|password|^external_id$")
+# These tables hold the server's own bookkeeping, in which credentials can occur under any name.
+INTERNAL_TABLE_NAMES = {"jobs", "store_authorizations", "rate_limit_events"}
+README_TEXT = """\
+This archive holds your organization's data in Tallyport, one CSV file for each kind of record.
+
+- Amounts are whole numbers in the currency's smallest unit: 1999 is 19.99 dollars, or 1999 yen.
+- Times are in UTC. Dates are the marketplace's own dates.
+- An empty cell means that the value is not known.
+- A column such as product_id refers to the id column of products.csv.
+- Text that a spreadsheet would run as a formula starts with an added apostrophe.
+- Passwords and access keys, such as your Amazon authorization, are left out.
+"""
+
+
+class ChunkBuffer(io.RawIOBase):
+    """An unseekable file, which makes `zipfile` write strictly in sequence."""
+
+    def __init__(self) -> None:
+        self._chunks: list[bytes] = []
+
+    def write(self, data: Any) -> int:
+        self._chunks.append(bytes(data))
+        return len(data)
+
+    def take_bytes(self) -> bytes:
+        chunks, self._chunks = self._chunks, []
+        return b"".join(chunks)
+
+
+def stream_archive(database: Database, organization_id: int) -> Iterator[bytes]:
+    """Yield the archive in chunks, from one snapshot and in constant memory."""
+    buffer = ChunkBuffer()
+    with (
+        database.read() as session,
+        zipfile.ZipFile(buffer, "w", zipfile.ZIP_DEFLATED, compresslevel=1) as archive,
+    ):
+        archive.writestr("README.txt", README_TEXT)
+        for name, statement in _build_statements(organization_id).items():
+            result = session.connection().execute(
+                statement, execution_options={"yield_per": FETCH_SIZE}
+            )
+            rows = ([_convert_to_cell(value) for value in row] for row in result)
+            with result, archive.open(f"{name}.csv", "w", force_zip64=True) as csv_file:
+                for chunk in encode_csv(list(result.keys()), rows):
+                    csv_file.write(chunk)
+                    yield buffer.take_bytes()
+    yield buffer.take_bytes()
+
+
+def _build_statements(organization_id: int) -> dict[str, Executable]:
+    statements: dict[str, Executable] = {
+        "organization": select(Organization.name, Organization.created_at).where(
+            Organization.id == organization_id
+        ),
+        "users": select(User.id, User.email, User.name)
+        .join(Membership, Membership.user_id == User.id)
+        .where(Membership.organization_id == organization_id),
+    }
+    for table in list_tenant_tables():
+        if table.name not in INTERNAL_TABLE_NAMES:
+            statements[table.name] = select(*_list_exported_columns(table)).where(
+                table.c.organization_id == organization_id
+            )
+    return statements
+
+
+def _list_exported_columns(table: Table) -> list[Column[Any]]:
+    return [
+        column
+        for column in table.columns
+        if column.computed is None
+        and column.name != "organization_id"
+        and not SECRET_COLUMN_PATTERN.search(column.name)
+    ]
+
+
+def _convert_to_cell(value: object) -> CsvCell:
+    if value is None or isinstance(value, int | str | Decimal):
+        return value
+    if isinstance(value, datetime | date):
+        return value.isoformat()
+    if isinstance(value, float):
+        return Decimal(str(value))
+    if isinstance(value, dict | list):
+        return json.dumps(value, ensure_ascii=False)
+    return str(value)

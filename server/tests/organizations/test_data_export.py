@@ -1,0 +1,48 @@
+import csv
+import io
+import re
+import zipfile
+
+from tallyport.organizations.data_export import INTERNAL_TABLE_NAMES
+from tallyport.organizations.tables import list_tenant_tables
+from tests.organizations.sample_rows import fill_all_tables
+
+
+def download_tables(account) -> dict[str, list[dict[str, str]]]:
+    response = account.client.get("/organization/export")
+    archive = zipfile.ZipFile(io.BytesIO(response.content))
+    return {
+        name.removesuffix(".csv"): list(
+            csv.DictReader(io.StringIO(archive.read(name).decode("utf-8-sig"), newline=""))
+        )
+        for name in archive.namelist()
+        if name.endswith(".csv")
+    }
+
+
+def test_export_has_the_rows_of_every_table_and_of_no_other_organization(owner, other_owner):
+    fill_all_tables(owner)
+    fill_all_tables(other_owner)
+
+    row_counts = {name: len(rows) for name, rows in download_tables(owner).items()}
+
+    table_names = {table.name for table in list_tenant_tables()} - INTERNAL_TABLE_NAMES
+    assert row_counts == dict.fromkeys(table_names | {"organization", "users"}, 1)
+
+
+def test_export_contains_no_credential(owner):
+    fill_all_tables(owner)
+
+    content = str(download_tables(owner))
+
+    assert "stores.seller_id" in content
+    assert re.findall(r"\w*(?:token|secret|hash|subscriptions\.external_id)\w*", content) == []
+
+
+def test_text_stays_text(owner):
+    owner.add_product("A", title='=HYPERLINK("x")')
+    owner.add_product("B", title='Größe "L",\nzweite Zeile')
+
+    titles = {row["title"] for row in download_tables(owner)["products"]}
+
+    assert titles == {'\'=HYPERLINK("x")', 'Größe "L",\nzweite Zeile'}
