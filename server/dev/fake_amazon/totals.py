@@ -19,14 +19,17 @@ class Totals:
 
 
 def calculate_totals(
-    seller: Seller, now: datetime, start: datetime = datetime(2000, 1, 1, tzinfo=UTC)
+    seller: Seller,
+    now: datetime,
+    start: datetime = datetime(2000, 1, 1, tzinfo=UTC),
+    end: datetime | None = None,
 ) -> dict[str, Totals]:
-    """Sum the orders purchased since `start` by marketplace id.
+    """Sum the orders purchased from `start` to `end` (default `now`) by marketplace id.
 
     Canceled and multi-channel orders count nowhere.
     """
     totals_by_marketplace: dict[str, Totals] = defaultdict(Totals)
-    for order in seller.iterate_orders(start, now, now):
+    for order in seller.iterate_orders(start, end or now, now):
         if order.status == "CANCELLED" or order.is_multi_channel:
             continue
         totals = totals_by_marketplace[order.marketplace_id]

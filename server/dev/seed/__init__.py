@@ -1,0 +1,1 @@
+"""Sample data for development accounts, with one module for each domain."""

@@ -1,0 +1,31 @@
+"""Connects a fake seller, runs the production sync, and adds what the seller would have typed."""
+
+from sqlalchemy import select
+
+from dev.context import DevContext
+from dev.fake_amazon.generator.options import StoreOptions
+from dev.fake_amazon.generator.products import create_products
+from dev.seed.costs import seed_costs, seed_specified_costs
+from dev.seed.suppliers import seed_suppliers
+from dev.seed.synced_store import SyncedStore
+from dev.seller_repository import SellerSource
+from dev.sync_control import connect_seller, finish_sync
+from tallyport.models.products import Product
+
+_GENERATED_STORE_SEEDERS = [seed_costs, seed_suppliers]
+
+
+def seed_store(context: DevContext, organization_id: int, source: SellerSource) -> SyncedStore:
+    seller = context.sellers.create_seller(source)
+    store_id = connect_seller(context, organization_id, seller)
+    finish_sync(context, organization_id)
+    with context.services.database.read() as session:
+        rows = session.execute(select(Product.sku, Product.id).where(Product.store_id == store_id))
+        store = SyncedStore(organization_id, store_id, seller, {row.sku: row.id for row in rows})
+    if isinstance(source, StoreOptions):
+        products = create_products(source.sku_count)
+        for seed_domain in _GENERATED_STORE_SEEDERS:
+            seed_domain(context, store, products)
+    else:
+        seed_specified_costs(context, store, source)
+    return store
