@@ -32,7 +32,7 @@ function convertToApiError(error: unknown): ApiError {
     : { status, code: 'unknown_error' };
 }
 
-export function createHttpTransport(apiUrl: string): Transport {
+export function createHttpTransport(apiUrl: string, timeoutMs = REQUEST_TIMEOUT_MS): Transport {
   const client = create({
     baseURL: apiUrl,
     // FastAPI reads a list from a repeated key without brackets.
@@ -54,7 +54,7 @@ export function createHttpTransport(apiUrl: string): Transport {
           ...(organizationId && { 'X-Organization-Id': organizationId }),
         },
         responseType: request.responseType,
-        timeout: request.isFileTransfer ? 0 : REQUEST_TIMEOUT_MS,
+        timeout: request.isFileTransfer ? 0 : timeoutMs,
         onUploadProgress: onUploadProgress && ((event) => onUploadProgress(event.progress ?? 0)),
         signal,
       });

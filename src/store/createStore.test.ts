@@ -1,0 +1,120 @@
+import { waitFor } from '@testing-library/react-native';
+
+import { baseApi } from '@/lib/api/baseApi';
+import { api } from '@/lib/api/generated';
+import { pagedListApi } from '@/lib/api/pagedListApi';
+import type { ApiResult, Transport } from '@/lib/api/transport';
+import { createTestServices } from '@test/support/createTestServices';
+
+import { accountSyncApi, refreshAccount, selectIsOnline, selectSync } from './accountSync';
+import { createStore, type AppStore } from './createStore';
+import { signedIn, signedOut } from './sessionSlice';
+
+const transport = jest.fn<ReturnType<Transport>, Parameters<Transport>>();
+let store: AppStore;
+let syncResult: ApiResult;
+
+function createSyncResult(version: number): ApiResult {
+  return { data: { version, account: { organization_id: 7 }, marketplaces: [], daily_totals: [] } };
+}
+
+function listRequests(url: string) {
+  return transport.mock.calls.filter(([request]) => request.url === url);
+}
+
+beforeEach(async () => {
+  syncResult = createSyncResult(1);
+  transport
+    .mockReset()
+    .mockImplementation(async ({ url }) => (url === '/sync' ? syncResult : { data: {} }));
+  store = createStore({ ...createTestServices(null), transport });
+  store.dispatch(signedIn('token'));
+  await store.dispatch(accountSyncApi.endpoints.syncAccount.initiate());
+  await store.dispatch(api.endpoints.checkHealth.initiate());
+});
+
+afterEach(() => {
+  store.dispatch(baseApi.util.resetApiState());
+});
+
+test('a successful mutation refetches the subscribed queries', async () => {
+  await store.dispatch(
+    api.endpoints.requestCode.initiate({ codeRequest: { email: 'a@example.com' } }),
+  );
+
+  await waitFor(() => expect(listRequests('/health')).toHaveLength(2));
+});
+
+test('a later sync asks for changes only, in the organization of the first', async () => {
+  await store.dispatch(refreshAccount());
+
+  expect(transport).toHaveBeenLastCalledWith(
+    { url: '/sync', params: { since_version: 1 } },
+    expect.objectContaining({ organizationId: 7 }),
+  );
+});
+
+test('a sync with the same version refetches nothing else', async () => {
+  await store.dispatch(refreshAccount());
+
+  expect(listRequests('/health')).toHaveLength(1);
+});
+
+test('a sync with a new version refetches the subscribed queries', async () => {
+  syncResult = createSyncResult(2);
+
+  await store.dispatch(refreshAccount());
+
+  await waitFor(() => expect(listRequests('/health')).toHaveLength(2));
+});
+
+test('an unreachable server means offline, and keeps the last sync', async () => {
+  syncResult = { error: { status: null, code: 'network_error' } };
+
+  await store.dispatch(refreshAccount());
+
+  expect(selectIsOnline(store.getState())).toBe(false);
+  expect(selectSync(store.getState())?.version).toBe(1);
+});
+
+test('signing out erases the cache', () => {
+  store.dispatch(signedOut());
+
+  expect(store.getState().api.queries).toEqual({});
+});
+
+test('a late 401 for a previous token keeps the current session', async () => {
+  transport.mockImplementationOnce(async () => {
+    store.dispatch(signedIn('new-token'));
+    return { error: { status: 401, code: 'unauthenticated' } };
+  });
+
+  await store.dispatch(refreshAccount());
+
+  expect(store.getState().session.token).toBe('new-token');
+});
+
+test('leaving the organization falls back to the default one', async () => {
+  syncResult = { error: { status: 404, code: 'organization_not_found' } };
+
+  await store.dispatch(refreshAccount());
+
+  expect(store.getState().session).toMatchObject({ status: 'signedIn', organizationId: null });
+});
+
+test('a paged list requests each page with the previous page’s cursor', async () => {
+  transport.mockImplementation(async ({ params }) => ({
+    data:
+      params?.cursor === 'page-2'
+        ? { items: [2], next_cursor: null }
+        : { items: [1], next_cursor: 'page-2' },
+  }));
+  const { initiate } = pagedListApi.endpoints.getPagedList;
+  const list = { endpointName: api.endpoints.listOrders.name, filters: {} };
+
+  await store.dispatch(initiate(list));
+  const { data, hasNextPage } = await store.dispatch(initiate(list, { direction: 'forward' }));
+
+  expect(data?.pages.map(({ items }) => items)).toEqual([[1], [2]]);
+  expect(hasNextPage).toBe(false);
+});

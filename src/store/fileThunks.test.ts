@@ -1,0 +1,42 @@
+import { text } from 'node:stream/consumers';
+
+import { createHttpTransport } from '@/lib/api/httpTransport';
+import { createTestServices, stubPickedFile } from '@test/support/createTestServices';
+import { startLoopbackServer } from '@test/support/loopbackServer';
+
+import { createStore } from './createStore';
+import { fetchFile, uploadFile } from './fileThunks';
+
+let server: Awaited<ReturnType<typeof startLoopbackServer>>;
+
+function createServerStore() {
+  return createStore({ ...createTestServices(null), transport: createHttpTransport(server.url) });
+}
+
+afterEach(() => server.close());
+
+test('an upload sends the file and its fields as multipart, and reports progress', async () => {
+  server = await startLoopbackServer(async (request, response) =>
+    response.end(await text(request)),
+  );
+  const services = createTestServices(null);
+  stubPickedFile(services, 'costs.csv', 'SKU,Cost');
+  const file = (await services.files.pickFile())!;
+  const onProgress = jest.fn();
+
+  const body = await createServerStore().dispatch(
+    uploadFile<string>({ path: '/', file, fields: { currency: 'USD' }, onProgress }),
+  );
+
+  expect(body).toMatch(/name="currency"\s+USD/);
+  expect(body).toMatch(/name="file"; filename="costs.csv"[^]*SKU,Cost/);
+  expect(onProgress).toHaveBeenLastCalledWith(1);
+});
+
+test('a download resolves to the response’s bytes', async () => {
+  server = await startLoopbackServer((_, response) => response.end('SKU,Größe'));
+
+  const content = await createServerStore().dispatch(fetchFile('/'));
+
+  expect(Buffer.from(content).toString()).toBe('SKU,Größe');
+});
