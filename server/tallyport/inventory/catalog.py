@@ -1,6 +1,6 @@
 """The product, supplier and cost data that stock positions refer to."""
 
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date
 from typing import NamedTuple
@@ -11,6 +11,7 @@ from sqlalchemy.orm import Session
 
 from tallyport.inventory.pools import Pool
 from tallyport.inventory.restock import LeadTime, resolve_lead_time
+from tallyport.marketplaces import Marketplace
 from tallyport.models.products import Listing, Product, ProductCost
 from tallyport.models.suppliers import Supplier
 
@@ -49,11 +50,14 @@ class Catalog:
             supplier.default_lead_days if supplier else None,
         )
 
-    def get_currency(self, product_id: int, pool: Pool) -> str:
-        for marketplace in pool.marketplaces:
-            if (product_id, marketplace.id) in self.listing_keys:
-                return marketplace.currency
-        return pool.marketplaces[0].currency
+    def get_marketplaces(self, product_id: int, pool: Pool) -> Sequence[Marketplace]:
+        """Return the pool's marketplaces that list the product, or all of them if none does."""
+        listed = [
+            marketplace
+            for marketplace in pool.marketplaces
+            if (product_id, marketplace.id) in self.listing_keys
+        ]
+        return listed or pool.marketplaces
 
 
 def load_catalog(session: Session, organization_id: int) -> Catalog:

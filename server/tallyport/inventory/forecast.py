@@ -6,7 +6,6 @@ from datetime import date, timedelta
 from fractions import Fraction
 
 import numpy as np
-from sqlalchemy.orm import Session
 
 from tallyport.inventory.calibration import (
     CALIBRATION_WINDOW_DAYS,
@@ -34,7 +33,7 @@ from tallyport.inventory.projection import (
 )
 from tallyport.inventory.restock import BUFFER_DAYS, compute_restock_advice
 from tallyport.inventory.rows import build_stock_row, list_amounts
-from tallyport.inventory.sales_history import MAX_PRODUCT_FILTER_SIZE, load_demand_history
+from tallyport.inventory.sales_history import MAX_PRODUCT_FILTER_SIZE, SalesReader
 from tallyport.inventory.schemas import (
     PoolForecast,
     ProductForecast,
@@ -58,8 +57,9 @@ def build_product_forecast(
     forecasts = []
     with services.database.read() as session:
         for position in positions:
-            calibration = _get_calibration(services, session, inventory, position.pool)
-            demand = _forecast_demand_range(session, position, calibration)
+            reader = SalesReader(session, services.cache, position.pool)
+            calibration = _get_calibration(services, reader, inventory, position.pool)
+            demand = _forecast_demand_range(reader, position, calibration)
             forecasts.append(
                 _build_pool_forecast(inventory, position, demand, sales_percent, bool(calibration))
             )
@@ -95,7 +95,7 @@ def _forecast_units(position: StockPosition, day_count: int) -> FloatArray:
 
 
 def _get_calibration(
-    services: Services, session: Session, inventory: Inventory, pool: Pool
+    services: Services, reader: SalesReader, inventory: Inventory, pool: Pool
 ) -> Calibration:
     """Backtest an evenly spaced sample of the pool's SKUs, once per version of its history."""
 
@@ -105,7 +105,7 @@ def _get_calibration(
         )
         sample_ids = product_ids[:: math.ceil(len(product_ids) / MAX_PRODUCT_FILTER_SIZE)]
         end_date = pool.history_end_date
-        history = load_demand_history(session, pool, sample_ids, end_date, CALIBRATION_WINDOW_DAYS)
+        history = reader.load_history(sample_ids, end_date, CALIBRATION_WINDOW_DAYS)
         return calibrate_range(history)
 
     # The weekday ratios change when an import fills in complete days, but not with new orders.
@@ -115,10 +115,10 @@ def _get_calibration(
 
 
 def _forecast_demand_range(
-    session: Session, position: StockPosition, calibration: Calibration
+    reader: SalesReader, position: StockPosition, calibration: Calibration
 ) -> DemandRange:
-    window = load_demand_history(
-        session, position.pool, [position.product.id], position.sales.end_date, FORECAST_WINDOW_DAYS
+    window = reader.load_history(
+        [position.product.id], position.sales.end_date, FORECAST_WINDOW_DAYS
     )
     return compute_demand_range(
         # The extra day gives the stock at the end of the horizon.

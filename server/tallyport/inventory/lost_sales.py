@@ -10,7 +10,7 @@ from tallyport.inventory.demand import DAYS_PER_WEEK
 from tallyport.inventory.paging import SortKey, select_page
 from tallyport.inventory.positions import Inventory, StockPosition
 from tallyport.inventory.rows import build_identity, list_amounts
-from tallyport.inventory.sales_history import SalesBaseline, load_stockout_baselines, load_stockouts
+from tallyport.inventory.sales_history import SalesBaseline, SalesReader
 from tallyport.inventory.schemas import (
     LostSalesBucket,
     LostSalesPage,
@@ -51,7 +51,7 @@ def get_lost_sales(services: Services, inventory: Inventory, period: LostSalesPe
     """Return the stock-outs that overlap the last `period` complete days or are open."""
     if not inventory.pools:
         return LostSales(date.min, [], [])
-    key = ("lost_sales", inventory.pools[0].organization_id, period)
+    key = ("lost_sales", inventory.pools[0].organization_id, inventory.marketplace_id, period)
     return services.cache.get_or_compute(
         key, inventory, lambda: _load_lost_sales(services, inventory, period)
     )
@@ -85,9 +85,13 @@ def _load_lost_sales(
                 for position in inventory.positions
                 if position.pool is pool
             }
-            rows = load_stockouts(session, pool, start_date)
-            rows = [row for row in rows if row.product_id in positions]
-            for row, sales in load_stockout_baselines(session, pool, rows).items():
+            rows = (
+                row
+                for product_id in positions
+                for row in pool.availability.iterate_stockouts(product_id, start_date)
+            )
+            reader = SalesReader(session, services.cache, pool)
+            for row, sales in reader.load_stockout_baselines(rows).items():
                 position = positions[row.product_id]
                 end_dates = (row.end_date, position.product.discontinued_on)
                 accrual_end_date = min(filter(None, end_dates), default=None)

@@ -1,7 +1,7 @@
 """Inventory pools: the marketplaces that share a stock, and the days their orders cover."""
 
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Collection, Hashable, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 
@@ -10,7 +10,8 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tallyport.enums import Channel
-from tallyport.inventory.demand import WEEKDAY_WINDOW_DAYS, FloatArray, compute_weekday_ratios
+from tallyport.inventory.availability import Availability, load_availability
+from tallyport.inventory.demand import FloatArray, compute_weekday_ratios
 from tallyport.marketplaces import MARKETPLACES_BY_ID, Marketplace, get_inventory_pool
 from tallyport.models.stores import StoreMarketplace
 from tallyport.models.totals import DailyTotal
@@ -24,12 +25,20 @@ class Pool:
     store_id: int
     channel: Channel
     marketplaces: tuple[Marketplace, ...]
-    """In descending order of recent units. The first one sets the pool's calendar."""
+    """In descending order of units sold. The first one sets the pool's calendar."""
     today: date
     history_start_date: date
     history_end_date: date
     """The day after the last complete day that the order data covers."""
     weekday_ratios: FloatArray
+    daily_sales: Sequence[tuple[int, ...]]
+    """Each marketplace's units and revenue, for each day from `history_start_date`."""
+    availability: Availability
+
+    def get_sales_fingerprint(self, start_date: date, end_date: date) -> Hashable:
+        """Return a value that changes when orders from `start_date` to `end_date` change."""
+        start_index = (start_date - self.history_start_date).days
+        return tuple(self.daily_sales[start_index : start_index + (end_date - start_date).days])
 
     @property
     def marketplace_ids(self) -> list[str]:
@@ -42,7 +51,10 @@ class Pool:
         return self.history_end_date - timedelta(days=1) if is_stale else None
 
 
-def load_pools(session: Session, organization_id: int, now: datetime) -> list[Pool]:
+def load_pools(
+    session: Session, organization_id: int, now: datetime, pool_keys: Collection[tuple[int, str]]
+) -> list[Pool]:
+    """Return the pools whose store id and pool id are in `pool_keys`."""
     members: dict[tuple[int, str, Channel], list[StoreMarketplace]] = defaultdict(list)
     for row in session.scalars(
         select(StoreMarketplace)
@@ -54,7 +66,8 @@ def load_pools(session: Session, organization_id: int, now: datetime) -> list[Po
             members[row.store_id, pool_id, channel].append(row)
     return [
         _load_pool(session, pool_id, channel, rows, now)
-        for (_, pool_id, channel), rows in members.items()
+        for (store_id, pool_id, channel), rows in members.items()
+        if (store_id, pool_id) in pool_keys
     ]
 
 
@@ -77,32 +90,51 @@ def _load_pool(
     rows: Sequence[StoreMarketplace],
     now: datetime,
 ) -> Pool:
+    organization_id = rows[0].organization_id
     start_date, end_date = _find_history_bounds(rows, now)
-    window_start_date = max(start_date, end_date - timedelta(days=WEEKDAY_WINDOW_DAYS))
-    daily_unit_counts = np.zeros((end_date - window_start_date).days, dtype=np.int64)
+    daily_unit_counts = [0] * (end_date - start_date).days
+    daily_sales: list[tuple[int, ...]] = [()] * len(daily_unit_counts)
     marketplace_units = {row.marketplace_id: 0 for row in rows}
-    for day, marketplace_id, unit_count in session.execute(
-        select(DailyTotal.date, DailyTotal.marketplace_id, DailyTotal.demand_unit_count).where(
-            DailyTotal.organization_id == rows[0].organization_id,
-            DailyTotal.date >= window_start_date,
-            DailyTotal.date < end_date,
-            DailyTotal.marketplace_id.in_(marketplace_units),
+    totals = DailyTotal
+    for day, marketplace_id, row_channel, unit_count, revenue_amount in (
+        session.connection()
+        .execute(
+            select(
+                totals.date,
+                totals.marketplace_id,
+                totals.channel,
+                totals.demand_unit_count,
+                totals.revenue_amount,
+            )
+            .where(
+                totals.organization_id == organization_id,
+                totals.date >= start_date,
+                totals.date < end_date,
+                totals.marketplace_id.in_(marketplace_units),
+            )
+            .order_by(totals.date, totals.marketplace_id)
         )
+        .all()
     ):
-        daily_unit_counts[(day - window_start_date).days] += unit_count
+        day_index = (day - start_date).days
+        daily_unit_counts[day_index] += unit_count
         marketplace_units[marketplace_id] += unit_count
+        if row_channel == channel:
+            daily_sales[day_index] += (unit_count, revenue_amount)
     marketplaces = tuple(
         MARKETPLACES_BY_ID[marketplace_id]
         for marketplace_id in sorted(marketplace_units, key=lambda key: -marketplace_units[key])
     )
     return Pool(
         id=pool_id,
-        organization_id=rows[0].organization_id,
+        organization_id=organization_id,
         store_id=rows[0].store_id,
         channel=channel,
         marketplaces=marketplaces,
         today=marketplaces[0].get_local_date(now),
         history_start_date=start_date,
         history_end_date=end_date,
-        weekday_ratios=compute_weekday_ratios(daily_unit_counts, end_date),
+        weekday_ratios=compute_weekday_ratios(np.array(daily_unit_counts), end_date),
+        daily_sales=daily_sales,
+        availability=load_availability(session, organization_id, pool_id, list(marketplace_units)),
     )

@@ -12,6 +12,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from tallyport.cache import VersionedCache
 from tallyport.inventory.arrivals import load_open_plan_lines, schedule_arrivals
 from tallyport.inventory.catalog import Catalog, StockedProduct, load_catalog, load_unit_costs
 from tallyport.inventory.demand import AVERAGE_WINDOW_DAYS
@@ -22,13 +23,8 @@ from tallyport.inventory.restock import (
     RestockAdvice,
     compute_restock_advice,
 )
-from tallyport.inventory.sales_history import (
-    SalesBaseline,
-    load_baselines,
-    load_stockout_baselines,
-    load_stockouts,
-)
-from tallyport.marketplaces import MARKETPLACES_BY_ID
+from tallyport.inventory.sales_history import SalesBaseline, SalesReader
+from tallyport.marketplaces import MARKETPLACES_BY_ID, Marketplace
 from tallyport.models.accounts import Organization
 from tallyport.models.inventory import StockLevel
 from tallyport.models.stores import StoreMarketplace
@@ -44,8 +40,8 @@ class StockPosition:
     arrivals: tuple[Arrival, ...]
     inbound: int
     """Amazon's inbound units plus those of open purchase plans."""
-    currency: str
-    """The currency of the pool's busiest marketplace that lists the SKU."""
+    marketplaces: Sequence[Marketplace]
+    """The pool's marketplaces that list the SKU, busiest first."""
     unit_cost: int | None
     lead_time: LeadTime
     sales: SalesBaseline
@@ -54,6 +50,10 @@ class StockPosition:
     stockout_sales: SalesBaseline | None
     """The sales before the latest stock-out of the last 30 days, if there was one."""
     advice: RestockAdvice
+
+    @property
+    def currency(self) -> str:
+        return self.marketplaces[0].currency
 
     @property
     def daily_units(self) -> Fraction:
@@ -76,6 +76,8 @@ class Inventory:
     pools: Sequence[Pool]
     positions: Sequence[StockPosition]
     supplier_names: Mapping[UUID, str]
+    marketplace_id: str | None = None
+    """Set when the snapshot holds only the stock that supplies this marketplace."""
 
     @cached_property
     def positions_by_product_id(self) -> Mapping[int, Sequence[StockPosition]]:
@@ -85,23 +87,41 @@ class Inventory:
         return dict(positions)
 
 
-def get_inventory(services: Services, organization_id: int, now: datetime) -> Inventory:
+def get_inventory(
+    services: Services, organization_id: int, now: datetime, marketplace_id: str | None = None
+) -> Inventory:
     """Return the committed stock positions, cached by data version and local date."""
     with services.database.read() as session:
         version = tuple(
-            (data_version, MARKETPLACES_BY_ID[marketplace_id].get_local_date(now))
-            for data_version, marketplace_id in session.execute(
+            (data_version, MARKETPLACES_BY_ID[calendar_id].get_local_date(now))
+            for data_version, calendar_id in session.execute(
                 select(Organization.data_version, StoreMarketplace.marketplace_id)
                 .join(StoreMarketplace, StoreMarketplace.organization_id == Organization.id)
                 .where(Organization.id == organization_id)
                 .order_by(StoreMarketplace.marketplace_id)
             )
         )
-        return services.cache.get_or_compute(
+        inventory = services.cache.get_or_compute(
             ("inventory", organization_id),
             version,
-            lambda: _load_inventory(session, organization_id, now),
+            lambda: _load_inventory(session, services.cache, organization_id, now),
         )
+    if marketplace_id is None:
+        return inventory
+    return services.cache.get_or_compute(
+        ("inventory", organization_id, marketplace_id),
+        inventory,
+        lambda: _select_marketplace(inventory, MARKETPLACES_BY_ID[marketplace_id]),
+    )
+
+
+def _select_marketplace(inventory: Inventory, marketplace: Marketplace) -> Inventory:
+    return Inventory(
+        pools=[pool for pool in inventory.pools if marketplace in pool.marketplaces],
+        positions=[entry for entry in inventory.positions if marketplace in entry.marketplaces],
+        supplier_names=inventory.supplier_names,
+        marketplace_id=marketplace.id,
+    )
 
 
 class _Level(NamedTuple):
@@ -110,7 +130,9 @@ class _Level(NamedTuple):
     taken_at: datetime
 
 
-def _load_inventory(session: Session, organization_id: int, now: datetime) -> Inventory:
+def _load_inventory(
+    session: Session, cache: VersionedCache, organization_id: int, now: datetime
+) -> Inventory:
     catalog = load_catalog(session, organization_id)
     levels: dict[tuple[int, str], dict[int, _Level]] = defaultdict(dict)
     for product_id, pool_id, available, inbound, taken_at in session.connection().execute(
@@ -124,33 +146,32 @@ def _load_inventory(session: Session, organization_id: int, now: datetime) -> In
     ):
         store_id = catalog.products[product_id].store_id
         levels[store_id, pool_id][product_id] = _Level(available, inbound, taken_at)
-    pools = [
-        pool
-        for pool in load_pools(session, organization_id, now)
-        if (pool.store_id, pool.id) in levels
-    ]
-    positions = [
-        position
-        for pool in pools
-        for position in _load_positions(session, pool, levels[pool.store_id, pool.id], catalog)
-    ]
+    pools = load_pools(session, organization_id, now, levels)
+    positions = []
+    for pool in pools:
+        reader = SalesReader(session, cache, pool)
+        positions += _load_positions(session, reader, pool, levels[pool.store_id, pool.id], catalog)
     supplier_names = {supplier.id: supplier.name for supplier in catalog.suppliers.values()}
     return Inventory(pools, positions, supplier_names)
 
 
 def _load_positions(
-    session: Session, pool: Pool, levels: Mapping[int, _Level], catalog: Catalog
+    session: Session,
+    reader: SalesReader,
+    pool: Pool,
+    levels: Mapping[int, _Level],
+    catalog: Catalog,
 ) -> list[StockPosition]:
     plan_lines_by_product_id = load_open_plan_lines(session, pool)
     unit_costs = load_unit_costs(session, pool)
-    baselines = load_baselines(session, pool, list(levels), pool.history_end_date)
+    baselines = reader.load_baselines(sorted(levels), pool.history_end_date)
     window_start_date = pool.history_end_date - timedelta(days=AVERAGE_WINDOW_DAYS)
     latest_stockouts = {
-        stockout.product_id: stockout
-        for stockout in load_stockouts(session, pool, window_start_date)
-        if stockout.product_id in levels
+        product_id: stockout
+        for product_id in levels
+        for stockout in pool.availability.iterate_stockouts(product_id, window_start_date)
     }
-    stockout_baselines = load_stockout_baselines(session, pool, list(latest_stockouts.values()))
+    stockout_baselines = reader.load_stockout_baselines(latest_stockouts.values())
     positions = []
     for product_id, level in levels.items():
         product, stockout = catalog.products[product_id], latest_stockouts.get(product_id)
@@ -162,7 +183,7 @@ def _load_positions(
         plan_lines = plan_lines_by_product_id.get(product_id, ())
         arrivals = schedule_arrivals(level.inbound, plan_lines, pool.channel, lead_time, pool.today)
         inbound = sum(arrival.quantity for arrival in arrivals)
-        currency = catalog.get_currency(product_id, pool)
+        marketplaces = catalog.get_marketplaces(product_id, pool)
         open_stockout = stockout if stockout and stockout.end_date is None else None
         positions.append(
             StockPosition(
@@ -172,8 +193,8 @@ def _load_positions(
                 taken_at=level.taken_at,
                 arrivals=arrivals,
                 inbound=inbound,
-                currency=currency,
-                unit_cost=unit_costs.get((product_id, currency)),
+                marketplaces=marketplaces,
+                unit_cost=unit_costs.get((product_id, marketplaces[0].currency)),
                 lead_time=lead_time,
                 sales=sales,
                 stockout_start_date=open_stockout.start_date if open_stockout else None,

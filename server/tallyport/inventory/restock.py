@@ -66,7 +66,9 @@ def compute_order_by_date(
     """
     if not daily_units:
         return None
-    slack_days = stock_quantity // daily_units - lead_time.total_days
+    slack_days = (
+        stock_quantity * daily_units.denominator // daily_units.numerator - lead_time.total_days
+    )
     return None if slack_days > MAX_ORDER_BY_DAYS else today + timedelta(days=max(slack_days, 0))
 
 
@@ -87,12 +89,17 @@ def compute_restock_advice(
     has_sales_data: bool = True,
 ) -> RestockAdvice:
     """Apply the restock rules to one SKU in one pool. `inbound` includes ordered plans."""
-    days_left = available / daily_units if daily_units else None
+    # Integer arithmetic on the rate's terms is as exact as `Fraction` and several times faster.
+    unit_count, day_count = daily_units.as_integer_ratio()
+    stock_days = available * day_count
+    days_left = Fraction(stock_days, unit_count) if unit_count else None
     if is_discontinued:
         return RestockAdvice(days_left, False, 0, 0, None, Urgency.DISCONTINUED)
-    is_at_risk = days_left is not None and days_left <= lead_time.total_days
-    is_overstock = has_sales_data and available > daily_units * OVERSTOCK_DAYS
-    target_quantity = math.ceil(daily_units * (lead_time.total_days + BUFFER_DAYS))
+    is_at_risk = unit_count > 0 and stock_days <= unit_count * lead_time.total_days
+    is_overstock = has_sales_data and stock_days > unit_count * OVERSTOCK_DAYS
+    target_quantity = math.ceil(
+        Fraction(unit_count * (lead_time.total_days + BUFFER_DAYS), day_count)
+    )
     restock_quantity = max(target_quantity - available - inbound, 0)
     return RestockAdvice(
         days_left=days_left,

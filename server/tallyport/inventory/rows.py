@@ -45,7 +45,7 @@ def build_stock_row(inventory: Inventory, position: StockPosition) -> StockRow:
         asin=position.product.asin,
         brand=position.product.brand,
         supplier_id=position.product.supplier_id,
-        marketplace_ids=position.pool.marketplace_ids,
+        marketplace_ids=[marketplace.id for marketplace in position.marketplaces],
         available=position.available,
         inbound=position.inbound,
         daily_units=float(position.daily_units),

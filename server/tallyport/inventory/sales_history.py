@@ -1,28 +1,27 @@
 """Reads a pool's sales and stock-outs into the arrays that the demand rules take."""
 
 from collections import defaultdict
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date, timedelta
 from fractions import Fraction
+from typing import NamedTuple
 
 import numpy as np
-from sqlalchemy import ColumnElement, func, or_, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from tallyport.cache import VersionedCache
+from tallyport.inventory.availability import StockoutRange
 from tallyport.inventory.demand import (
     AVERAGE_WINDOW_DAYS,
     FORECAST_WINDOW_DAYS,
-    BoolArray,
     DemandHistory,
     IntArray,
     SalesRate,
     compute_sales_rates,
 )
 from tallyport.inventory.pools import Pool
-from tallyport.models.inventory import StockoutPeriod
-from tallyport.models.products import Listing
-from tallyport.models.sql import sum_integers
 from tallyport.models.totals import ProductDailyTotal
 
 MAX_PRODUCT_FILTER_SIZE = 500
@@ -52,155 +51,109 @@ class SalesBaseline:
         }
 
 
-def load_demand_history(
-    session: Session, pool: Pool, product_ids: Sequence[int], end_date: date, day_count: int
-) -> DemandHistory:
-    """Return one row per entry of `product_ids`, for the covered days before `end_date`."""
-    end_date = min(end_date, pool.history_end_date)
-    start_date = min(max(end_date - timedelta(days=day_count), pool.history_start_date), end_date)
-    row_indexes = {product_id: index for index, product_id in enumerate(product_ids)}
-    unit_counts = np.zeros((len(product_ids), (end_date - start_date).days), dtype=np.int64)
-    totals = ProductDailyTotal
-    for product_id, day, unit_count in session.connection().execute(
-        select(totals.product_id, totals.date, totals.demand_unit_count).where(
-            *_build_sales_conditions(pool, product_ids, start_date, end_date)
+class _Sales(NamedTuple):
+    """One entry per requested product."""
+
+    unit_counts: IntArray
+    revenue_amounts: list[dict[str, int]]
+    priced_unit_counts: list[int]
+
+
+class SalesReader:
+    """Reads windows of one pool's sales, and reuses a window until its daily totals change.
+
+    New orders and edits raise the data version every few minutes, but leave complete days alone.
+    """
+
+    def __init__(self, session: Session, cache: VersionedCache, pool: Pool) -> None:
+        self._session = session
+        self._pool = pool
+        key = ("sales_windows", pool.organization_id, pool.store_id, pool.id)
+        self._windows = cache.get_or_compute(key, pool.today, VersionedCache)
+
+    def load_history(
+        self, product_ids: Sequence[int], end_date: date, day_count: int
+    ) -> DemandHistory:
+        """Return one row per entry of `product_ids`, for the covered days before `end_date`."""
+        start_date, end_date = self._clip_window(end_date, day_count)
+        sales = self._query_sales(product_ids, start_date, end_date)
+        return self._pool.availability.build_history(product_ids, start_date, sales.unit_counts)
+
+    def load_baselines(
+        self, product_ids: Sequence[int], end_date: date
+    ) -> dict[int, SalesBaseline]:
+        start_date, end_date = self._clip_window(end_date, AVERAGE_WINDOW_DAYS)
+        sales = self._windows.get_or_compute(
+            (start_date, end_date, len(product_ids)),
+            (tuple(product_ids), self._pool.get_sales_fingerprint(start_date, end_date)),
+            lambda: self._query_sales(product_ids, start_date, end_date),
         )
-    ):
-        if product_id in row_indexes:
-            unit_counts[row_indexes[product_id], (day - start_date).days] += unit_count
-    is_unavailable = _load_unavailable_days(session, pool, row_indexes, start_date, unit_counts)
-    return DemandHistory(start_date, unit_counts, is_unavailable)
+        history = self._pool.availability.build_history(product_ids, start_date, sales.unit_counts)
+        rates = compute_sales_rates(history, AVERAGE_WINDOW_DAYS)
+        forecast_rates = compute_sales_rates(history, FORECAST_WINDOW_DAYS)
+        day_count = history.day_count
+        return {
+            product_id: SalesBaseline(
+                end_date=end_date,
+                rate=rates[index],
+                forecast_rate=(forecast_rates if forecast_rates[index].day_count else rates)[index],
+                excluded_day_count=day_count - rates[index].day_count,
+                revenue_amounts=sales.revenue_amounts[index],
+                priced_unit_count=sales.priced_unit_counts[index],
+            )
+            for index, product_id in enumerate(product_ids)
+        }
 
+    def load_stockout_baselines(
+        self, stockouts: Iterable[StockoutRange]
+    ) -> dict[StockoutRange, SalesBaseline]:
+        """Return how each stock-out's SKU sold up to the day on which the stock-out started."""
+        stockouts_by_date: dict[date, list[StockoutRange]] = defaultdict(list)
+        for stockout in stockouts:
+            stockouts_by_date[stockout.start_date].append(stockout)
+        results = {}
+        for start_date, group in stockouts_by_date.items():
+            product_ids = sorted(stockout.product_id for stockout in group)
+            baselines = self.load_baselines(product_ids, start_date)
+            results.update({stockout: baselines[stockout.product_id] for stockout in group})
+        return results
 
-def load_baselines(
-    session: Session, pool: Pool, product_ids: Sequence[int], end_date: date
-) -> dict[int, SalesBaseline]:
-    history = load_demand_history(session, pool, product_ids, end_date, AVERAGE_WINDOW_DAYS)
-    revenue_amounts: dict[int, dict[str, int]] = defaultdict(dict)
-    priced_unit_counts: dict[int, int] = defaultdict(int)
-    totals = ProductDailyTotal
-    for product_id, currency, amount, unit_count in session.connection().execute(
-        select(
+    def _clip_window(self, end_date: date, day_count: int) -> tuple[date, date]:
+        end_date = min(end_date, self._pool.history_end_date)
+        start_date = max(end_date - timedelta(days=day_count), self._pool.history_start_date)
+        return min(start_date, end_date), end_date
+
+    def _query_sales(self, product_ids: Sequence[int], start_date: date, end_date: date) -> _Sales:
+        totals = ProductDailyTotal
+        statement = select(
             totals.product_id,
+            totals.date,
+            totals.demand_unit_count,
+            totals.unit_count,
             totals.currency,
-            sum_integers(totals.revenue_amount),
-            sum_integers(totals.unit_count),
+            totals.revenue_amount,
+        ).where(
+            totals.product_id.in_(product_ids)
+            if len(product_ids) <= MAX_PRODUCT_FILTER_SIZE
+            else totals.organization_id == self._pool.organization_id,
+            totals.date >= start_date,
+            totals.date < end_date,
+            totals.marketplace_id.in_(self._pool.marketplace_ids),
+            totals.channel == self._pool.channel,
         )
-        .where(*_build_sales_conditions(pool, product_ids, history.start_date, history.end_date))
-        .group_by(totals.product_id, totals.currency)
-    ):
-        if unit_count > 0:
-            revenue_amounts[product_id][currency] = amount
-            priced_unit_counts[product_id] += unit_count
-    history_end_date, day_count = history.end_date, history.day_count
-    return {
-        product_id: SalesBaseline(
-            end_date=history_end_date,
-            rate=rate,
-            forecast_rate=forecast_rate if forecast_rate.day_count else rate,
-            excluded_day_count=day_count - rate.day_count,
-            revenue_amounts=revenue_amounts[product_id],
-            priced_unit_count=priced_unit_counts[product_id],
+        row_indexes = {product_id: index for index, product_id in enumerate(product_ids)}
+        sales = _Sales(
+            unit_counts=np.zeros((len(product_ids), (end_date - start_date).days), dtype=np.int64),
+            revenue_amounts=[{} for _ in product_ids],
+            priced_unit_counts=[0] * len(product_ids),
         )
-        for product_id, rate, forecast_rate in zip(
-            product_ids,
-            compute_sales_rates(history, AVERAGE_WINDOW_DAYS),
-            compute_sales_rates(history, FORECAST_WINDOW_DAYS),
-            strict=True,
-        )
-    }
-
-
-def load_stockout_baselines(
-    session: Session, pool: Pool, stockouts: Sequence[StockoutPeriod]
-) -> dict[StockoutPeriod, SalesBaseline]:
-    """Return how each stock-out's SKU sold up to the day on which the stock-out started."""
-    stockouts_by_date: dict[date, list[StockoutPeriod]] = defaultdict(list)
-    for stockout in stockouts:
-        stockouts_by_date[stockout.start_date].append(stockout)
-    results = {}
-    for start_date, group in stockouts_by_date.items():
-        baselines = load_baselines(session, pool, [entry.product_id for entry in group], start_date)
-        results.update({entry: baselines[entry.product_id] for entry in group})
-    return results
-
-
-def load_stockouts(session: Session, pool: Pool, since_date: date) -> Sequence[StockoutPeriod]:
-    """Return the stock-outs of `pool.id` that had not ended by `since_date`, oldest first."""
-    return session.scalars(
-        select(StockoutPeriod)
-        .where(
-            StockoutPeriod.organization_id == pool.organization_id,
-            *_build_stockout_conditions(pool, since_date),
-        )
-        .order_by(StockoutPeriod.start_date)
-    ).all()
-
-
-def _build_product_condition(
-    model: type[ProductDailyTotal | StockoutPeriod | Listing],
-    pool: Pool,
-    product_ids: Sequence[int],
-) -> ColumnElement[bool]:
-    if len(product_ids) <= MAX_PRODUCT_FILTER_SIZE:
-        return model.product_id.in_(product_ids)
-    return model.organization_id == pool.organization_id
-
-
-def _build_sales_conditions(
-    pool: Pool, product_ids: Sequence[int], start_date: date, end_date: date
-) -> list[ColumnElement[bool]]:
-    return [
-        _build_product_condition(ProductDailyTotal, pool, product_ids),
-        ProductDailyTotal.date >= start_date,
-        ProductDailyTotal.date < end_date,
-        ProductDailyTotal.marketplace_id.in_(pool.marketplace_ids),
-        ProductDailyTotal.channel == pool.channel,
-    ]
-
-
-def _build_stockout_conditions(pool: Pool, since_date: date) -> list[ColumnElement[bool]]:
-    return [
-        StockoutPeriod.pool == pool.id,
-        or_(StockoutPeriod.end_date.is_(None), StockoutPeriod.end_date > since_date),
-    ]
-
-
-def _load_unavailable_days(
-    session: Session,
-    pool: Pool,
-    row_indexes: Mapping[int, int],
-    start_date: date,
-    unit_counts: IntArray,
-) -> BoolArray:
-    def get_column_index(day: date) -> int:
-        return max((day - start_date).days, 0)
-
-    product_ids = list(row_indexes)
-    is_unavailable = np.zeros_like(unit_counts, dtype=bool)
-    for product_id, first_date, end_date in session.connection().execute(
-        select(StockoutPeriod.product_id, StockoutPeriod.start_date, StockoutPeriod.end_date).where(
-            _build_product_condition(StockoutPeriod, pool, product_ids),
-            *_build_stockout_conditions(pool, start_date),
-        )
-    ):
-        if product_id in row_indexes:
-            end_index = None if end_date is None else get_column_index(end_date)
-            is_unavailable[row_indexes[product_id], get_column_index(first_date) : end_index] = True
-
-    first_listed_on = func.min(Listing.listed_on)
-    for product_id, listed_on in session.connection().execute(
-        select(Listing.product_id, first_listed_on)
-        .where(
-            _build_product_condition(Listing, pool, product_ids),
-            Listing.marketplace_id.in_(pool.marketplace_ids),
-        )
-        .group_by(Listing.product_id)
-        .having(first_listed_on > start_date)
-    ):
-        if product_id in row_indexes and listed_on is not None:
-            row_index, end_index = row_indexes[product_id], get_column_index(listed_on)
-            # A re-created listing is dated after its first sale, which proves that it existed.
-            has_sold = np.cumsum(unit_counts[row_index, :end_index]) > 0
-            is_unavailable[row_index, :end_index] |= ~has_sold
-    return is_unavailable
+        rows = self._session.connection().execute(statement).all()
+        for product_id, day, demand_unit_count, unit_count, currency, revenue_amount in rows:
+            if (index := row_indexes.get(product_id)) is None:
+                continue
+            sales.unit_counts[index, (day - start_date).days] += demand_unit_count
+            if unit_count > 0:
+                amounts = sales.revenue_amounts[index]
+                amounts[currency] = amounts.get(currency, 0) + revenue_amount
+                sales.priced_unit_counts[index] += unit_count
+        return sales

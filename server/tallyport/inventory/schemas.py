@@ -35,10 +35,13 @@ class ForecastQuery(BaseModel):
     )
 
 
-class StockFilter(BaseModel):
+class StockScope(BaseModel):
+    marketplace_id: MarketplaceId | None = None
+
+
+class StockFilter(StockScope):
     search: SearchText = ""
     channel: Channel | None = None
-    marketplace_id: MarketplaceId | None = None
     supplier_id: UUID | None = None
     brand: str | None = Field(None, max_length=1000)
     urgency: Urgency | None = None
@@ -60,7 +63,7 @@ class RunOutQuery(StockFilter, StockPageQuery, ForecastQuery):
     pass
 
 
-class LostSalesQuery(StockPageQuery):
+class LostSalesQuery(StockScope, StockPageQuery):
     day_count: LostSalesPeriod = LostSalesPeriod.MONTH
 
 

@@ -67,11 +67,6 @@ def filter_positions(inventory: Inventory, criteria: StockFilter) -> Sequence[St
     for name, get_value in _FILTER_ATTRIBUTES.items():
         if (expected := getattr(criteria, name)) is not None:
             positions = [position for position in positions if get_value(position) == expected]
-    if criteria.marketplace_id is not None:
-        pools = [
-            pool for pool in inventory.pools if criteria.marketplace_id in pool.marketplace_ids
-        ]
-        positions = [position for position in positions if position.pool in pools]
     for word in set(criteria.search.casefold().split()):
         positions = [position for position in positions if word in _get_search_text(position)]
     return positions

@@ -11,6 +11,7 @@ from tallyport.enums import Channel
 from tallyport.inventory.positions import Inventory, StockPosition
 from tallyport.inventory.schemas import AssetValue, InventoryValue, ValueGroup
 from tallyport.models.inventory import LocationStock
+from tallyport.services import Services
 
 _Balances = Mapping[tuple[int, str], Mapping[str, int]]
 _GroupKey = tuple[str | None, Channel | None]
@@ -45,7 +46,18 @@ def allocate_units(unit_count: int, balances: Mapping[str, int]) -> dict[str, in
     return shares
 
 
-def build_inventory_value(
+def get_asset_values(
+    services: Services, organization_id: int, inventory: Inventory
+) -> InventoryValue:
+    def load_value() -> InventoryValue:
+        with services.database.read() as session:
+            return _build_inventory_value(session, organization_id, inventory)
+
+    key = ("inventory_value", organization_id, inventory.marketplace_id)
+    return services.cache.get_or_compute(key, inventory, load_value)
+
+
+def _build_inventory_value(
     session: Session, organization_id: int, inventory: Inventory
 ) -> InventoryValue:
     balances: dict[tuple[int, str], dict[str, int]] = defaultdict(dict)

@@ -190,6 +190,15 @@ def test_write_invalidates_the_cached_positions(owner: Account) -> None:
     assert get_only_row(owner)["days_left"] == 5
 
 
+def test_late_order_for_a_complete_day_changes_the_average(owner: Account) -> None:
+    product = add_stocked_product(owner, available=30)
+    get_only_row(owner)
+
+    add_sales(owner, product, [-9], quantity=30)
+
+    assert get_only_row(owner)["daily_units"] == 4
+
+
 def test_new_day_invalidates_the_cached_positions(owner: Account) -> None:
     add_stocked_product(owner, available=30)
     get_only_row(owner)
