@@ -5,12 +5,14 @@ import { baseApi } from '@/lib/api/baseApi';
 import { connectivitySlice } from './connectivitySlice';
 import type { StoreDependencies } from './dependencies';
 import { preferencesSlice } from './preferencesSlice';
+import { salesFiltersSlice } from './salesFiltersSlice';
 import { sessionSlice } from './sessionSlice';
 
 export const rootReducer = combineSlices(
   baseApi,
   sessionSlice,
   preferencesSlice,
+  salesFiltersSlice,
   connectivitySlice,
 );
 

@@ -9,6 +9,7 @@ import type { ChartPoint, ChartSeries } from './chartTypes';
 
 // A monotone curve never overshoots the data, so it shows no value that did not occur.
 const CURVES = { smooth: curveMonotoneX, linear: curveLinear, step: curveStepAfter };
+const DENSE_POINT_COUNT = 90;
 
 type Props = { series: ChartSeries; xScale: Scale; yScale: Scale };
 
@@ -46,7 +47,7 @@ export function SeriesPath({ series, xScale, yScale }: Props) {
         d={line(getX, getY).defined(isDefined).curve(CURVES[curve])(points) ?? ''}
         fill="none"
         stroke={color}
-        strokeWidth={isDashed ? 2 : 2.5}
+        strokeWidth={(isDashed ? 2 : 2.5) * (points.length > DENSE_POINT_COUNT ? 0.5 : 1)}
         strokeDasharray={isDashed ? '2 5' : undefined}
         strokeLinecap="round"
         strokeLinejoin="round"

@@ -33,9 +33,13 @@ export function formatHour(hour: number): string {
   return format(new Date(2000, 0, 1, hour), 'h a');
 }
 
+export function formatMinuteOfDay(minuteOfDay: number): string {
+  return format(new Date(2000, 0, 1, 0, minuteOfDay), 'h:mm a');
+}
+
 export function formatTime(instant: Instant, timeZone?: string): string {
   const { hour, minute } = getZonedTime(instant, timeZone);
-  return format(new Date(2000, 0, 1, hour, minute), 'h:mm a');
+  return formatMinuteOfDay(hour * 60 + minute);
 }
 
 export function formatDateTime(instant: Instant, timeZone?: string): string {

@@ -1,0 +1,56 @@
+import type { SyncResponse } from '../../src/lib/api/generated';
+import { createAccount, test } from '../support/fixtures';
+
+test('the Dashboard with its ranges and sheets', async ({ app, page }) => {
+  await app.signIn();
+  await app.open('dashboard');
+  await app.capture('dashboard', 'Margin');
+  await app.expectNoAccessibilityViolations();
+
+  await page.getByTestId('profit-USD').click();
+  await app.capture('dashboard-explanation', 'Product costs');
+  await page.getByRole('button', { name: 'Show on the chart' }).click();
+  await page.getByRole('tab', { name: 'Today' }).click();
+  await app.capture('dashboard-today');
+
+  await page.getByRole('tab', { name: 'Custom' }).click();
+  await app.capture('dashboard-custom-range', 'Last month');
+  await page.getByRole('button', { name: 'Last month' }).click();
+  await page.getByRole('button', { name: 'Compare with' }).click();
+  await app.capture('dashboard-comparison', 'Same period last year');
+  await page.getByRole('radio', { name: 'Same period last year' }).click();
+
+  await page.getByRole('button', { name: 'Choose a marketplace' }).click();
+  await page.getByRole('radio', { name: 'All marketplaces' }).click();
+  await app.capture('dashboard-all-marketplaces', 'Canada');
+});
+
+test('the Dashboard without a store', async ({ app }) => {
+  await app.signIn(await createAccount({ role: 'operator' }));
+  await app.open('dashboard');
+  await app.capture('dashboard-no-store', 'No store connected');
+});
+
+test('the Dashboard with very large amounts', async ({ app }) => {
+  await app.signIn(await createAccount({ scenario: 'extreme' }));
+  await app.open('dashboard');
+  await app.capture('dashboard-extreme', 'Margin');
+});
+
+test('the Dashboard of a store fed by uploads', async ({ app }) => {
+  await app.signIn(await createAccount({ scenario: 'small', tier: 'none' }));
+  const withoutFees = { profit_amount: 0, covered_revenue_amount: 0, known_fee_revenue_amount: 0 };
+  await app.transformResponses<SyncResponse>('/sync', (body) => ({
+    ...body,
+    stores: body.stores.map((store) => ({ ...store, status: 'uploaded' })),
+    daily_totals: body.daily_totals.map((row) => ({ ...row, ...withoutFees })),
+  }));
+  await app.open('dashboard');
+  await app.capture('dashboard-uploaded', 'Not in uploads');
+});
+
+test('the Dashboard of a revoked store', async ({ app }) => {
+  await app.signIn(await createAccount({ scenario: 'revoked' }));
+  await app.open('dashboard');
+  await app.capture('dashboard-revoked', 'Reconnect');
+});

@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { Icon } from '@/components/common/Icon';
+import { OptionSheet } from '@/components/common/OptionSheet';
+import { Row } from '@/components/common/Row';
+import { Switch } from '@/components/common/Switch';
+import { Touchable } from '@/components/common/Touchable';
+import { MIN_TOUCH_SIZE, spacing } from '@/constants/spacing';
+import { useSalesFilters } from '@/hooks/useSalesFilters';
+import { formatMetricFigure, getMetricValue, type Metric, METRICS } from '@/lib/sales/metrics';
+import type { SalesReport } from '@/lib/sales/salesReport';
+
+import { ComparisonLegend } from './ComparisonLegend';
+import { MetricChart } from './MetricChart';
+
+type Props = { report: SalesReport; metric: Metric; onMetricChange: (metric: Metric) => void };
+
+export function ChartCard({ report, metric, onMetricChange }: Props) {
+  const { t } = useTranslation('dashboard');
+  const { isComparing, updateFilters } = useSalesFilters();
+  const [isChoosing, setIsChoosing] = useState(false);
+  const metricName = t(`metrics.${metric}`);
+  const hasPoints =
+    getMetricValue(metric, report.current.sums, report) !== null &&
+    report.current.sums?.order_count !== 0;
+
+  return (
+    <Card style={styles.card}>
+      <Row wrap justify="between">
+        <Touchable
+          aria-label={t('chart.choose', { metric: metricName })}
+          onPress={() => setIsChoosing(true)}
+          style={styles.title}
+        >
+          <AppText variant="subheading">{metricName}</AppText>
+          <Icon name="chevron-down" size={16} />
+        </Touchable>
+        <Row>
+          <AppText aria-hidden variant="caption" color="secondary">
+            {t('comparison.toggle')}
+          </AppText>
+          <Switch
+            label={t('comparison.toggle')}
+            value={isComparing}
+            onChange={(value) => updateFilters({ isComparing: value })}
+          />
+        </Row>
+      </Row>
+      {hasPoints || (metric === 'refunds' && report.current.sums?.refund_amount) ? (
+        <MetricChart metric={metric} report={report} />
+      ) : (
+        <AppText variant="label" color="secondary" align="center" style={styles.empty}>
+          {t(report.current.sums?.order_count === 0 ? 'chart.noOrders' : 'chart.unknown')}
+        </AppText>
+      )}
+      <ComparisonLegend report={report} />
+      <OptionSheet
+        isOpen={isChoosing}
+        onClose={() => setIsChoosing(false)}
+        title={t('chart.title')}
+        options={METRICS.map((value) => ({
+          value,
+          label: t(`metrics.${value}`),
+          description: formatMetricFigure(value, report),
+        }))}
+        value={metric}
+        onChange={onMetricChange}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: spacing.sm, paddingBottom: spacing.md },
+  title: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: MIN_TOUCH_SIZE,
+    marginVertical: -spacing.md,
+  },
+  empty: { paddingVertical: 56 },
+});

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/common/Card';
+import { KeyValueRow } from '@/components/common/KeyValueRow';
+import { useAccount } from '@/hooks/useAccount';
+import { getMarketplaceName } from '@/lib/account/marketplaceName';
+import type { OrderDetail } from '@/lib/api/generated';
+import { formatDate, formatMinuteOfDay } from '@/lib/dates/format';
+import { formatOrderTotal } from '@/lib/orders/orderText';
+
+export function OrderFactsCard({ order }: { order: OrderDetail }) {
+  const { t } = useTranslation('orders');
+  const marketplace = useAccount().marketplaces.find(({ id }) => id === order.marketplace_id);
+  return (
+    <Card>
+      <KeyValueRow label={t('facts.total')} value={formatOrderTotal(order)} />
+      <KeyValueRow
+        label={t('steps.placed')}
+        value={`${formatDate(order.purchase_date, 'medium')}, ${formatMinuteOfDay(order.purchase_minute)}`}
+      />
+      <KeyValueRow label={t('facts.fulfilledBy')} value={t(`facts.${order.channel}`)} />
+      {marketplace && (
+        <KeyValueRow
+          label={t('facts.marketplace')}
+          value={getMarketplaceName(marketplace.country_code)}
+        />
+      )}
+      {order.is_replacement && (
+        <KeyValueRow label={t('facts.type')} value={t('facts.replacement')} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,61 @@
+import type { OrderSummary } from '@/lib/api/generated';
+import { formatMinuteOfDay } from '@/lib/dates/format';
+import { UNKNOWN_VALUE } from '@/lib/format/numbers';
+import { formatMoney } from '@/lib/money/format';
+import { i18n } from '@/locales';
+
+export function formatKnownMoney(
+  amount: number | null,
+  currency: string,
+  isEstimate = false,
+): string {
+  return amount === null ? UNKNOWN_VALUE : formatMoney(amount, currency, { isEstimate });
+}
+
+export function formatOrderTotal(order: OrderSummary): string {
+  return formatKnownMoney(order.total_amount, order.currency, order.is_total_estimated);
+}
+
+export function formatOrderTitle({ title, line_count: lineCount }: OrderSummary): string {
+  const knownTitle = title || i18n.t('orders:untitled');
+  return lineCount > 1
+    ? i18n.t('orders:titleWithMore', { title: knownTitle, count: lineCount - 1 })
+    : knownTitle;
+}
+
+export function formatOrderFacts(order: OrderSummary): string {
+  return [
+    formatMinuteOfDay(order.purchase_minute),
+    i18n.t('orders:itemCount', { count: order.unit_count }),
+    order.channel,
+  ].join(' · ');
+}
+
+/** The order's profit, or the reason why it has none. */
+export function describeOrderProfit(order: OrderSummary, { isAmountOnly = false } = {}) {
+  const { profit_status: status, profit_amount: amount } = order;
+  if (status !== 'known' || amount === null) {
+    return {
+      text: i18n.t(`orders:profitStatus.${status}`),
+      color: status === 'cost_missing' ? 'warning' : 'secondary',
+    } as const;
+  }
+  const isLoss = amount < 0;
+  const format = (value: number) =>
+    formatMoney(value, order.currency, { isEstimate: order.is_profit_estimated });
+  const text = isAmountOnly
+    ? format(amount)
+    : i18n.t(isLoss ? 'orders:lossAmount' : 'orders:profitAmount', {
+        amount: format(Math.abs(amount)),
+      });
+  return { text, color: isLoss ? 'negative' : 'positive' } as const;
+}
+
+/** Amazon's return reason code in plain words. Seller-fulfilled codes have a `CR-` prefix. */
+export function describeRefundReason(code: string | null): string {
+  if (code === null) return i18n.t('orders:refundReasons.unknown');
+  return i18n.t(`refundReasons.${code.replace(/^CR-/, '').replace(/\W/g, '_')}`, {
+    ns: 'orders',
+    defaultValue: i18n.t('orders:refundReasons.other'),
+  });
+}
