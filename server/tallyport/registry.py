@@ -17,6 +17,7 @@ from tallyport.organizations.router import router as organizations_router
 from tallyport.product_imports.router import router as product_imports_router
 from tallyport.products.router import router as products_router
 from tallyport.store_sync.sync_jobs import SYNC_JOBS
+from tallyport.stores.marketplace_router import router as marketplaces_router
 from tallyport.stores.reauthorization import REMINDER_JOB
 from tallyport.stores.router import router as stores_router
 from tallyport.suppliers.router import router as suppliers_router
@@ -33,6 +34,7 @@ ROUTERS: list[APIRouter] = [
     exports_router,
     inventory_router,
     imports_router,
+    marketplaces_router,
     orders_router,
 ]
 

@@ -21,15 +21,22 @@ _QUOTED_CELL = re.compile(r'"(?:[^"]|"")*"')
 
 def read_text_table(content: bytes, encoding: str | None = None) -> Table:
     """Open `content` as a table. Without `encoding`, charset-normalizer determines it."""
-    if encoding is None:
-        match = charset_normalizer.from_bytes(content, cp_isolation=_ENCODINGS, threshold=1).best()
-        if match is None:
-            raise TableError(TableErrorCode.UNREADABLE_FILE)
-        encoding = match.encoding
+    encoding = encoding or _detect_encoding(content)
     return Table(
         partial(_read_tab_separated_rows, content, encoding),
         *(partial(_read_csv_rows, content, encoding, separator) for separator in ",;|"),
     )
+
+
+def _detect_encoding(content: bytes) -> str:
+    matches = charset_normalizer.from_bytes(content, cp_isolation=_ENCODINGS, threshold=1)
+    if not matches:
+        raise TableError(TableErrorCode.UNREADABLE_FILE)
+    # Short files match several encodings about equally, and valid UTF-8 is never a coincidence.
+    return min(
+        matches,
+        key=lambda match: (match.encoding != "utf_8", match.chaos, match.encoding != "cp1252"),
+    ).encoding
 
 
 def _read_lines(content: bytes, encoding: str) -> Iterator[str]:
