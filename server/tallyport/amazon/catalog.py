@@ -46,7 +46,7 @@ class _Image(CamelCaseModel):
 
 
 class _ImageGroup(CamelCaseModel):
-    images: list[_Image] = []
+    images: tuple[_Image, ...] = ()
 
 
 class _Identifier(CamelCaseModel):
@@ -55,18 +55,18 @@ class _Identifier(CamelCaseModel):
 
 
 class _IdentifierGroup(CamelCaseModel):
-    identifiers: list[_Identifier] = []
+    identifiers: tuple[_Identifier, ...] = ()
 
 
 class _Item(CamelCaseModel):
     asin: str
-    summaries: list[_Summary] = []
-    images: list[_ImageGroup] = []
-    identifiers: list[_IdentifierGroup] = []
+    summaries: tuple[_Summary, ...] = ()
+    images: tuple[_ImageGroup, ...] = ()
+    identifiers: tuple[_IdentifierGroup, ...] = ()
 
 
 class _SearchCatalogItemsResponse(CamelCaseModel):
-    items: list[_Item] = []
+    items: tuple[_Item, ...] = ()
     pagination: Pagination = Pagination()
 
 

@@ -1,6 +1,7 @@
 """The failures of a call to Amazon, typed by what the caller must do next."""
 
 from datetime import datetime
+from http import HTTPStatus
 
 
 class AmazonError(Exception):
@@ -35,6 +36,7 @@ class RequestRejectedError(AmazonError):
         self.status_code = status_code
         self.code = code
         self.message = message
+        self.is_access_denied = status_code == HTTPStatus.FORBIDDEN
 
 
 class InvalidGrantError(AmazonError):

@@ -3,7 +3,7 @@
 from tallyport.amazon.client import SellerClient
 from tallyport.amazon.paging import Page, collect_pages
 from tallyport.amazon.rate_limiter import Operation
-from tallyport.amazon.records import InventorySnapshot, ListingRecord, StockRecord
+from tallyport.amazon.records import StockRecord
 from tallyport.amazon.responses import CamelCaseModel, Pagination
 from tallyport.enums import Channel
 
@@ -19,7 +19,6 @@ class _Details(CamelCaseModel):
 
 class _Summary(CamelCaseModel):
     seller_sku: str = ""
-    asin: str | None = None
     inventory_details: _Details = _Details()
 
 
@@ -32,7 +31,7 @@ class _InventorySummariesResponse(CamelCaseModel):
     pagination: Pagination = Pagination()
 
 
-def fetch_fba_inventory(client: SellerClient, marketplace_id: str) -> InventorySnapshot:
+def fetch_fba_inventory(client: SellerClient, marketplace_id: str) -> list[StockRecord]:
     """Read the whole FBA stock of one marketplace. A SKU without a quantity is left out."""
 
     def fetch_page(next_token: str | None) -> Page[_Summary]:
@@ -51,7 +50,7 @@ def fetch_fba_inventory(client: SellerClient, marketplace_id: str) -> InventoryS
         )
         return Page(response.payload.inventory_summaries, response.pagination.next_token)
 
-    snapshot = InventorySnapshot(listings=[], stock_levels=[])
+    levels = []
     for summary in collect_pages(fetch_page, lambda summary: summary.seller_sku):
         details = summary.inventory_details
         if not summary.seller_sku or details.fulfillable_quantity is None:
@@ -61,10 +60,9 @@ def fetch_fba_inventory(client: SellerClient, marketplace_id: str) -> InventoryS
             + details.inbound_shipped_quantity
             + details.inbound_receiving_quantity
         )
-        snapshot.listings.append(ListingRecord(summary.seller_sku, asin=summary.asin))
-        snapshot.stock_levels.append(
+        levels.append(
             StockRecord(
                 summary.seller_sku, Channel.FBA, details.fulfillable_quantity, inbound_quantity
             )
         )
-    return snapshot
+    return levels

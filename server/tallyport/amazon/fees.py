@@ -54,7 +54,7 @@ class _FeeDetail(PascalCaseModel):
 
 class _Estimate(PascalCaseModel):
     total_fees_estimate: Money | None = None
-    fee_detail_list: list[_FeeDetail] = []
+    fee_detail_list: tuple[_FeeDetail, ...] = ()
 
 
 class _Identifier(PascalCaseModel):

@@ -121,7 +121,7 @@ class _Transaction(CamelCaseModel):
 
 
 class _Payload(CamelCaseModel):
-    transactions: list[_Transaction] = []
+    transactions: tuple[_Transaction, ...] = ()
     next_token: str | None = None
 
 

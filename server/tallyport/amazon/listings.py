@@ -34,8 +34,8 @@ class _Offer(CamelCaseModel):
 
 class _ListingsItemResponse(CamelCaseModel):
     sku: str
-    summaries: list[_Summary] = []
-    offers: list[_Offer] = []
+    summaries: tuple[_Summary, ...] = ()
+    offers: tuple[_Offer, ...] = ()
 
 
 def build_listing_path(client: SellerClient, sku: str) -> str:

@@ -48,12 +48,12 @@ class _DetailedBreakdown(CamelCaseModel):
 class _Breakdown(CamelCaseModel):
     type: str
     subtotal: _Money
-    detailed_breakdowns: list[_DetailedBreakdown] = []
+    detailed_breakdowns: tuple[_DetailedBreakdown, ...] = ()
 
 
 class _Proceeds(CamelCaseModel):
     proceeds_total: _Money | None = None
-    breakdowns: list[_Breakdown] = []
+    breakdowns: tuple[_Breakdown, ...] = ()
 
 
 class _Product(CamelCaseModel):
@@ -109,8 +109,8 @@ class _Order(CamelCaseModel):
     sales_channel: _SalesChannel
     order_items: list[_OrderItem]
     fulfillment: _Fulfillment = _Fulfillment()
-    packages: list[_Package] = []
-    associated_orders: list[_Association] = []
+    packages: tuple[_Package, ...] = ()
+    associated_orders: tuple[_Association, ...] = ()
 
 
 class _SearchOrdersResponse(CamelCaseModel):

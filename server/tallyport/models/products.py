@@ -1,6 +1,6 @@
 """Products, their listings and their dated costs."""
 
-from datetime import date
+from datetime import date, datetime
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, UniqueConstraint
@@ -56,6 +56,8 @@ class Listing(Base):
     listed_on: Mapped[date | None]
     estimated_unit_fee: Mapped[int | None]
     """The latest posted fee per unit, else Amazon's estimate."""
+    unit_fee_posted_at: Mapped[datetime | None]
+    """When `estimated_unit_fee` posted, or None if it is Amazon's estimate."""
     min_price: Mapped[int | None]
     max_price: Mapped[int | None]
     is_repricing_on: Mapped[bool] = mapped_column(default=False)

@@ -19,6 +19,15 @@ class StoreStatus(StrEnum):
     """The store has no Amazon authorization; uploaded reports feed it."""
 
 
+class StoreErrorCode(StrEnum):
+    """Why a store's status is `error`."""
+
+    APPLICATION_CREDENTIALS = "application_credentials"
+    """Amazon refuses the server's own client secret. Only its operator can fix that."""
+    ACCESS_DENIED = "access_denied"
+    NO_MARKETPLACES = "no_marketplaces"
+
+
 class Store(Base):
     __tablename__ = "stores"
     __table_args__ = (UniqueConstraint("organization_id", "region"), {"sqlite_autoincrement": True})
@@ -28,6 +37,9 @@ class Store(Base):
     region: Mapped[Region]
     status: Mapped[StoreStatus]
     created_at: Mapped[datetime]
+    name: Mapped[str | None]
+    """The storefront's name at Amazon."""
+    error_code: Mapped[StoreErrorCode | None]
     seller_id: Mapped[str | None]
     encrypted_refresh_token: Mapped[str | None]
     authorized_at: Mapped[datetime | None]
@@ -42,6 +54,8 @@ class StoreMarketplace(Base):
     organization_id: Mapped[OrganizationId] = mapped_column(primary_key=True)
     marketplace_id: Mapped[str] = mapped_column(primary_key=True)
     store_id: Mapped[StoreId] = mapped_column(index=True)
+    is_participating: Mapped[bool] = mapped_column(default=False)
+    """Whether Amazon currently lists the marketplace for the seller, so that it is synced."""
     history_start_date: Mapped[date | None]
     """The first local date that the imported orders cover."""
     orders_covered_until: Mapped[datetime | None]

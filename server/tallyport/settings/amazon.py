@@ -15,6 +15,8 @@ class AmazonSettings(BaseSettings):
     client_id: str = ""
     client_secret: SecretStr = SecretStr("")
     is_draft_application: bool = False
+    app_return_urls: list[str] = ["tallyport://"]
+    """Prefixes of the deep links to which an authorization may return."""
 
     token_url: str = "https://api.amazon.com/auth/o2/token"
     api_base_urls: dict[Region, str] = {

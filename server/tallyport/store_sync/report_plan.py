@@ -1,5 +1,6 @@
 """Decides which reports a store needs, and queues them."""
 
+import math
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 
@@ -26,6 +27,7 @@ _WINDOW_LENGTHS = _HISTORIES | {
     ReportKind.FBM_RETURNS: timedelta(days=60),
     ReportKind.SHIPMENTS: timedelta(days=30),
 }
+ORDER_WINDOW_COUNT = math.ceil(ORDER_HISTORY / _WINDOW_LENGTHS[ReportKind.ORDERS])
 _DAILY_OVERLAP = timedelta(days=7)
 """Amazon adds rows to its daily reports several days late."""
 
@@ -34,7 +36,9 @@ _SHIPMENT_BATCH_LENGTH = 9
 _SHIPMENT_BATCH_INTERVAL = timedelta(hours=8)
 
 
-def split_period(start: datetime, end: datetime, length: timedelta) -> list[tuple[datetime, datetime]]:
+def split_period(
+    start: datetime, end: datetime, length: timedelta
+) -> list[tuple[datetime, datetime]]:
     """Return adjacent windows of at most `length` from `start` to `end`, newest first."""
     windows = []
     while end > start:
@@ -90,7 +94,9 @@ def queue_daily_reports(
             start = max(start, last_queued_at - _DAILY_OVERLAP)
         if kind == ReportKind.LEDGER:
             for marketplace_id in select_pool_marketplace_ids(marketplace_ids):
-                queue_period_reports(session, store, kind, start, now, marketplace_id=marketplace_id)
+                queue_period_reports(
+                    session, store, kind, start, now, marketplace_id=marketplace_id
+                )
         else:
             queue_period_reports(session, store, kind, start, now)
 

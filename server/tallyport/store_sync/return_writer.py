@@ -19,7 +19,10 @@ _KEY_COLUMNS = ("product_id", "amazon_order_id", "return_date", "reason", "is_se
 
 
 def write_returns(
-    session: Session, store: Store, default_marketplace: Marketplace, returns: Sequence[ReturnRecord]
+    session: Session,
+    store: Store,
+    default_marketplace: Marketplace,
+    returns: Sequence[ReturnRecord],
 ) -> None:
     """Write `returns`, which must hold all of a report's rows for each of their orders.
 

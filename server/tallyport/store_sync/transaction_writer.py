@@ -3,10 +3,9 @@
 import re
 from collections import defaultdict
 from collections.abc import Collection, Sequence
-from datetime import date
 from typing import Any
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete
 from sqlalchemy.orm import Session
 
 from tallyport.amazon.finances import TransactionItem, TransactionRecord
@@ -14,11 +13,11 @@ from tallyport.amazon.records import ListingRecord
 from tallyport.enums import AccountTransactionCategory, OrderTransactionType
 from tallyport.marketplaces import MARKETPLACES_BY_ID, Marketplace
 from tallyport.models.finances import AccountTransaction, OrderTransaction
-from tallyport.models.orders import Order, OrderLine
 from tallyport.models.sql import build_upsert, get_table
 from tallyport.models.stores import Store
-from tallyport.rollups.rebuild import rebuild_daily_totals
+from tallyport.rollups.rebuild import find_order_dates, rebuild_daily_totals
 from tallyport.store_sync.deferred_pairs import record_pairings
+from tallyport.store_sync.fee_writer import PostedFee, write_posted_unit_fees
 from tallyport.store_sync.product_writer import add_products
 
 _AMAZON_ORDER_ID = re.compile(r"\d{3}-\d{7}-\d{7}")
@@ -43,6 +42,7 @@ def write_transactions(
     changes = _delete_transactions(session, store, repeated_ids)
     order_rows: list[dict[str, Any]] = []
     account_rows: list[dict[str, Any]] = []
+    posted_fees: list[PostedFee] = []
     skus = {sku for transaction in transactions for sku in _group_line_items(transaction)}
     product_ids = add_products(session, store, [ListingRecord(sku) for sku in skus])
     for transaction in transactions:
@@ -62,6 +62,12 @@ def write_transactions(
             | {"product_id": product_ids[sku]}
             for sku, items in line_items.items()
         ]
+        posted_fees += [
+            PostedFee(marketplace, product_ids[sku], transaction.posted_at, item)
+            for sku, items in line_items.items()
+            for item in items
+            if transaction.order_transaction_type == OrderTransactionType.SHIPMENT
+        ]
         if amount := _get_account_amount(transaction, has_line_items=bool(line_items)):
             account_rows.append(
                 shared_values
@@ -78,6 +84,7 @@ def write_transactions(
     if order_rows:
         upsert = build_upsert(session, OrderTransaction).on_conflict_do_nothing()
         changes += session.execute(upsert.returning(*_CHANGE_COLUMNS), order_rows).all()
+    write_posted_unit_fees(session, store, posted_fees)
     _rebuild_changed_days(session, store, changes)
 
 
@@ -121,14 +128,13 @@ def _build_order_values(
     transaction: TransactionRecord, items: list[TransactionItem], marketplace: Marketplace
 ) -> dict[str, Any]:
     fees = [fee for item in items for fee in item.fee_amounts.items()]
-    local_time = transaction.posted_at.astimezone(marketplace.time_zone)
     transaction_type = transaction.order_transaction_type
     is_refund = transaction_type == OrderTransactionType.REFUND
     return {
         "amazon_order_id": transaction.amazon_order_id,
         "type": transaction_type or OrderTransactionType.SHIPMENT,
         "posted_at": transaction.posted_at,
-        "posted_minute": local_time.hour * 60 + local_time.minute,
+        "posted_minute": marketplace.get_local_minute(transaction.posted_at),
         "quantity": sum(item.quantity for item in items) if transaction_type else 0,
         "fee_amount": sum(amount for _, amount in fees),
         "commission_amount": sum(amount for name, amount in fees if "Commission" in name),
@@ -156,21 +162,12 @@ def _delete_transactions(
 
 
 def _rebuild_changed_days(session: Session, store: Store, changes: Sequence[Any]) -> None:
-    """Fees count on the order's day, and refunds on the day they posted."""
-    lines = session.execute(
-        select(Order.amazon_order_id, OrderLine.product_id, OrderLine.purchase_date)
-        .join(OrderLine, OrderLine.order_id == Order.id)
-        .where(
-            Order.store_id == store.id,
-            Order.amazon_order_id.in_({change.amazon_order_id for change in changes}),
-        )
-    )
-    purchase_dates = {(order_id, product_id): day for order_id, product_id, day in lines}
-    product_ids_by_date: dict[date, set[int]] = defaultdict(set)
-    for change in changes:
-        if change.type == OrderTransactionType.REFUND:
-            product_ids_by_date[change.posted_date].add(change.product_id)
-        elif purchase_date := purchase_dates.get((change.amazon_order_id, change.product_id)):
-            product_ids_by_date[purchase_date].add(change.product_id)
-    if product_ids_by_date:
-        rebuild_daily_totals(session, store.organization_id, product_ids_by_date)
+    if not changes:
+        return
+    dates = find_order_dates(session, store.id, {change.amazon_order_id for change in changes})
+    # A deleted refund no longer shows among its order's dates.
+    dates |= {
+        change.posted_date for change in changes if change.type == OrderTransactionType.REFUND
+    }
+    product_ids = {change.product_id for change in changes}
+    rebuild_daily_totals(session, store.organization_id, dates=dates, product_ids=product_ids)

@@ -1,0 +1,1 @@
+"""Connecting, listing and disconnecting Amazon seller accounts."""

@@ -1,0 +1,41 @@
+"""A store as the app shows it."""
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from tallyport.marketplaces import MARKETPLACES
+from tallyport.models.stores import Store, StoreMarketplace, StoreStatus
+from tallyport.store_sync.progress import read_backfill_progress
+from tallyport.store_sync.report_plan import ORDER_WINDOW_COUNT
+from tallyport.stores.reauthorization import get_reauthorization_due_time
+from tallyport.stores.schemas import StoreBackfill, StoreResponse
+
+
+def describe_store(session: Session, store: Store) -> StoreResponse:
+    marketplace_ids = session.scalars(
+        select(StoreMarketplace.marketplace_id).filter_by(store_id=store.id)
+    ).all()
+    is_uploaded = store.status == StoreStatus.UPLOADED
+    return StoreResponse(
+        id=store.id,
+        region=store.region,
+        name=store.name,
+        seller_id=store.seller_id,
+        source="upload" if is_uploaded else "amazon",
+        status=store.status,
+        error_code=store.error_code,
+        marketplace_ids=[entry.id for entry in MARKETPLACES if entry.id in marketplace_ids],
+        last_sync_at=store.last_sync_at,
+        reauthorization_due_at=get_reauthorization_due_time(store),
+        backfill=None if is_uploaded else _describe_backfill(session, store),
+    )
+
+
+def _describe_backfill(session: Session, store: Store) -> StoreBackfill:
+    progress = read_backfill_progress(session, store.id)
+    return StoreBackfill(
+        completed_count=progress.completed_count,
+        total_count=progress.total_count or ORDER_WINDOW_COUNT,
+        has_recent_orders=progress.has_recent_orders,
+        is_complete=progress.is_complete,
+    )
