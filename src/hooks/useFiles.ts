@@ -18,6 +18,7 @@ export function useFiles() {
 
   return {
     pickFile: () => files.pickFile(),
+    pickFiles: () => files.pickFiles(),
     uploadFile: <Response>(options: UploadOptions) => dispatch(uploadFile<Response>(options)),
     downloadFile: async ({ path, params, fileName, mimeType }: DownloadOptions) => {
       const content = await dispatch(fetchFile(path, params));

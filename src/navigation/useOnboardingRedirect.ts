@@ -4,7 +4,7 @@ import { useAccessRefusal, useCanEdit } from '@/hooks/useAccess';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { onboardingOpened, selectSession } from '@/store/sessionSlice';
 
-import { navigate } from './navigate';
+import { navigate, navigationRef } from './navigate';
 
 /** Opens Connect Store once, when an owner without a store signs in. */
 export function useOnboardingRedirect(): void {
@@ -16,6 +16,8 @@ export function useOnboardingRedirect(): void {
   useEffect(() => {
     if (!hasJustSignedIn) return;
     dispatch(onboardingOpened());
-    if (hasNoStore && canConnectStore) navigate('ConnectStore');
+    // Navigating again would erase the parameters of a link from Amazon.
+    const isAlreadyOpen = navigationRef.getCurrentRoute()?.name === 'ConnectStore';
+    if (hasNoStore && canConnectStore && !isAlreadyOpen) navigate('ConnectStore');
   }, [hasJustSignedIn, hasNoStore, canConnectStore, dispatch]);
 }

@@ -1,20 +1,29 @@
-import type { FileService } from './types';
+import type { FileService, PickedFile } from './types';
+
+function describeFile(file: File): PickedFile {
+  return { name: file.name, byteCount: file.size, modifiedAt: file.lastModified, formPart: file };
+}
+
+function openPicker(options: { multiple: boolean }): Promise<PickedFile[]> {
+  return new Promise((resolve) => {
+    const input = document.createElement('input');
+    Object.assign(input, { type: 'file', hidden: true, ...options });
+    const resolveSelection = () => {
+      input.remove();
+      resolve(Array.from(input.files ?? [], describeFile));
+    };
+    input.addEventListener('change', resolveSelection);
+    input.addEventListener('cancel', resolveSelection);
+    // Safari fires no change event on a detached input.
+    document.body.append(input);
+    input.click();
+  });
+}
 
 export const fileService: FileService = {
-  pickFile: () =>
-    new Promise((resolve) => {
-      const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true });
-      const resolveSelection = () => {
-        const file = input.files?.[0];
-        input.remove();
-        resolve(file ? { name: file.name, byteCount: file.size, formPart: file } : null);
-      };
-      input.addEventListener('change', resolveSelection);
-      input.addEventListener('cancel', resolveSelection);
-      // Safari fires no change event on a detached input.
-      document.body.append(input);
-      input.click();
-    }),
+  pickFile: async () => (await openPicker({ multiple: false }))[0] ?? null,
+
+  pickFiles: () => openPicker({ multiple: true }),
 
   async saveFile({ name, mimeType, content }) {
     const url = URL.createObjectURL(new Blob([content], { type: mimeType }));

@@ -8,6 +8,8 @@ export interface TokenStorage {
 export interface PickedFile {
   name: string;
   byteCount: number;
+  /** Milliseconds since the epoch, where the platform knows it. */
+  modifiedAt?: number | null;
   /** The value for a FormData field: a Blob, or React Native's reference to a file on disk. */
   formPart: Blob | { uri: string; name: string; type: string };
 }
@@ -21,6 +23,8 @@ export interface SavedFile {
 export interface FileService {
   /** Opens the system's file picker. Resolves to null when the user cancels. */
   pickFile(): Promise<PickedFile | null>;
+  /** Like pickFile, for several files. Resolves to an empty list when the user cancels. */
+  pickFiles(): Promise<PickedFile[]>;
   /** Opens the share sheet on a phone, and downloads the file in a browser. */
   saveFile(file: SavedFile): Promise<void>;
 }

@@ -19,6 +19,7 @@ function createMemoryTokenStorage(initialToken: string | null): TokenStorage {
 export function createTestServices(token: string | null): Services {
   const files: FileService = {
     pickFile: jest.fn(async () => null),
+    pickFiles: jest.fn(async () => []),
     saveFile: jest.fn(async () => {}),
   };
   return { apiUrl: getApiUrl(), tokenStorage: createMemoryTokenStorage(token), files };

@@ -30,7 +30,7 @@ function RevokedStoreBanner() {
   const canReconnect = useCanEdit('owner');
   const revokedStore = useAccount().stores.find(({ status }) => status === 'revoked');
 
-  if (!revokedStore || route?.name === 'ConnectStore') return null;
+  if (!revokedStore || route?.name === 'ConnectStore' || route?.name === 'Stores') return null;
   if (!canReconnect) return <Banner message={t('revoked.staffBanner')} />;
   return (
     <Banner

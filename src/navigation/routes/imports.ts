@@ -1,5 +1,14 @@
+import { i18n } from '@/locales';
+
 import type { RouteDefinitions } from '../routeDefinition';
 
-export type ImportsParamList = Record<never, never>;
+export type ImportsParamList = { ReportUpload: undefined };
 
-export const importsRoutes: RouteDefinitions<ImportsParamList> = {};
+export const importsRoutes: RouteDefinitions<ImportsParamList> = {
+  ReportUpload: {
+    path: 'upload-reports',
+    getTitle: () => i18n.t('imports:title'),
+    load: () => import('@/screens/imports/ReportUploadScreen'),
+    requires: { role: 'owner' },
+  },
+};

@@ -1,0 +1,85 @@
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/common/Badge';
+import { Banner } from '@/components/common/Banner';
+import { Card } from '@/components/common/Card';
+import { Divider } from '@/components/common/Divider';
+import { IconTile } from '@/components/common/IconTile';
+import { KeyValueRow } from '@/components/common/KeyValueRow';
+import { ListRow } from '@/components/common/ListRow';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import type { Tone } from '@/constants/colors';
+import { useCanEdit } from '@/hooks/useAccess';
+import { useSync } from '@/hooks/useAccount';
+import { getMarketplaceName } from '@/lib/account/marketplaceName';
+import type { StoreResponse } from '@/lib/api/generated';
+import { getZonedDate } from '@/lib/dates/calendar';
+import { formatDate, formatDateTime } from '@/lib/dates/format';
+import { formatPercent } from '@/lib/format/numbers';
+import {
+  getStoreCondition,
+  isImportingHistory,
+  type StoreCondition,
+} from '@/lib/stores/storeStatus';
+
+import { StoreActions } from './StoreActions';
+import { StoreProblemBanner } from './StoreProblemBanner';
+
+const CONDITION_TONES: Record<StoreCondition, Tone> = {
+  connected: 'positive',
+  importing: 'info',
+  renewalDue: 'warning',
+  revoked: 'warning',
+  error: 'negative',
+  uploaded: 'violet',
+  disconnected: 'neutral',
+};
+
+export function StoreCard({ store, canConnect }: { store: StoreResponse; canConnect: boolean }) {
+  const { t } = useTranslation('stores');
+  const sync = useSync();
+  const canEdit = useCanEdit('owner');
+  const condition = getStoreCondition(store, sync.server_time);
+  const tone = CONDITION_TONES[condition];
+  const name = store.name ?? t(`regions.${store.region}.name`);
+  const marketplaces = sync.marketplaces.filter(({ store_id: storeId }) => storeId === store.id);
+  const [historyStart] = marketplaces.flatMap((entry) => entry.history_start_date ?? []).sort();
+  const { backfill, last_sync_at: lastSyncAt, reauthorization_due_at: dueAt } = store;
+  const dueDate = dueAt && formatDate(getZonedDate(dueAt), 'medium');
+  const backfillFraction = backfill ? backfill.completed_count / backfill.total_count : 0;
+
+  return (
+    <Card>
+      <ListRow
+        leading={<IconTile icon="storefront-outline" tone={tone} />}
+        title={name}
+        subtitle={marketplaces.map((entry) => getMarketplaceName(entry.country_code)).join(', ')}
+        trailing={<Badge tone={tone} label={t(`conditions.${condition}`)} />}
+      />
+      <StoreProblemBanner store={store} />
+      {condition === 'renewalDue' && <Banner message={t('card.renewalDue', { date: dueDate })} />}
+      {isImportingHistory(store) && (
+        <>
+          <KeyValueRow label={t('card.importing')} value={formatPercent(backfillFraction, 0)} />
+          <ProgressBar fraction={backfillFraction} label={t('card.importing')} />
+        </>
+      )}
+      <KeyValueRow
+        label={t(store.source === 'amazon' ? 'card.lastSync' : 'card.lastUpdate')}
+        value={lastSyncAt ? formatDateTime(lastSyncAt) : t('card.never')}
+      />
+      {historyStart && (
+        <KeyValueRow label={t('card.historyStart')} value={formatDate(historyStart, 'medium')} />
+      )}
+      {dueDate && (condition === 'connected' || condition === 'importing') && (
+        <KeyValueRow label={t('card.renewBy')} value={dueDate} />
+      )}
+      {canEdit && (
+        <>
+          <Divider />
+          <StoreActions store={store} name={name} condition={condition} canConnect={canConnect} />
+        </>
+      )}
+    </Card>
+  );
+}
