@@ -43,15 +43,19 @@ async function waitUntilHealthy(url, child) {
  * TALLYPORT_TEST_API_URL, unless that variable already names a running server.
  * Resolves to the function that stops it.
  */
-async function startTestServer() {
+async function startTestServer(extraArguments = []) {
   if (process.env.TALLYPORT_TEST_API_URL) return async () => {};
   requireServerPackages();
   const port = await findFreePort();
   const dataDirectory = mkdtempSync(path.join(tmpdir(), 'tallyport-test-'));
-  const child = spawn(PYTHON, ['-m', 'dev', '--port', port, '--data-directory', dataDirectory], {
-    cwd: SERVER_DIRECTORY,
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
+  const child = spawn(
+    PYTHON,
+    ['-m', 'dev', '--port', port, '--data-directory', dataDirectory, ...extraArguments],
+    {
+      cwd: SERVER_DIRECTORY,
+      stdio: ['ignore', 'ignore', 'inherit'],
+    },
+  );
   const exit = once(child, 'exit');
   const url = `http://127.0.0.1:${port}`;
   await waitUntilHealthy(url, child);

@@ -5,8 +5,6 @@ import { useTranslation } from 'react-i18next';
 
 import { AccountShell } from '@/components/shell/AccountShell';
 import { useTheme } from '@/hooks/useTheme';
-import { SignInCodeScreen } from '@/screens/auth/SignInCodeScreen';
-import { SignInEmailScreen } from '@/screens/auth/SignInEmailScreen';
 import { WelcomeScreen } from '@/screens/auth/WelcomeScreen';
 import { useAppSelector } from '@/store/hooks';
 import { selectHasAccount } from '@/store/sessionSlice';
@@ -17,6 +15,7 @@ import type { RootStackParamList } from './paramLists';
 import { stackRouteNames } from './routeLists';
 import { routes } from './routes';
 import { screenComponents } from './screenComponents';
+import { SignInCodeScreen, SignInEmailScreen } from './signInScreens';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();

@@ -1,65 +1,33 @@
-import { lazy, Suspense, useState, type ComponentType } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
+import type { ComponentType, ReactNode } from 'react';
 
 import { Screen } from '@/components/common/Screen';
-import { SkeletonList } from '@/components/common/SkeletonList';
-import { RecoveryState } from '@/components/shell/RecoveryState';
 import { RefusalState } from '@/components/shell/RefusalState';
 import { useAccessRefusal } from '@/hooks/useAccess';
 
+import { createLazyScreen } from './createLazyScreen';
 import type { RouteDefinition } from './routeDefinition';
 import { routeNames, routes, type RouteName } from './routes';
 
-function getHeaderProps({ getTitle, tabIndex, menu }: RouteDefinition) {
-  const stackLevel = menu ? 'section' : 'detail';
-  return { title: getTitle(), level: tabIndex === undefined ? stackLevel : 'tab' } as const;
+function getHeaderLevel({ tabIndex, menu }: RouteDefinition) {
+  if (tabIndex !== undefined) return 'tab';
+  return menu ? 'section' : 'detail';
 }
 
-/** Wraps a route's screen in its access guard, lazy loading and error boundary. */
-function createScreenComponent(route: RouteDefinition): ComponentType {
-  let LatestContent = lazy(route.load);
-
-  /** React.lazy caches a failed import, so a retry needs a new lazy component. */
-  function reloadContent() {
-    LatestContent = lazy(route.load);
-    return LatestContent;
-  }
+/** A route's screen, which mounts only while the account meets the route's requirements. */
+function createGuardedScreen(route: RouteDefinition): ComponentType {
+  const renderFrame = (state: ReactNode) => (
+    <Screen title={route.getTitle()} level={getHeaderLevel(route)}>
+      {state}
+    </Screen>
+  );
+  const LazyScreen = createLazyScreen(route.load, renderFrame);
 
   return function GuardedScreen() {
-    const [Content, setContent] = useState(() => LatestContent);
     const refusal = useAccessRefusal(route.requires);
-    const headerProps = getHeaderProps(route);
-
-    if (refusal) {
-      return (
-        <Screen {...headerProps}>
-          <RefusalState refusal={refusal} />
-        </Screen>
-      );
-    }
-    return (
-      <ErrorBoundary
-        onReset={() => setContent(reloadContent())}
-        fallbackRender={({ resetErrorBoundary }) => (
-          <Screen {...headerProps}>
-            <RecoveryState onRetry={resetErrorBoundary} />
-          </Screen>
-        )}
-      >
-        <Suspense
-          fallback={
-            <Screen {...headerProps}>
-              <SkeletonList />
-            </Screen>
-          }
-        >
-          <Content />
-        </Suspense>
-      </ErrorBoundary>
-    );
+    return refusal ? renderFrame(<RefusalState refusal={refusal} />) : <LazyScreen />;
   };
 }
 
 export const screenComponents = Object.fromEntries(
-  routeNames.map((name) => [name, createScreenComponent(routes[name])]),
+  routeNames.map((name) => [name, createGuardedScreen(routes[name])]),
 ) as Record<RouteName, ComponentType>;

@@ -1,5 +1,5 @@
 const { startTestServer } = require('../../scripts/dev-server');
 
 module.exports = async function startServer() {
-  globalThis.stopTestServer = await startTestServer();
+  globalThis.stopTestServer = await startTestServer(['--no-seed']);
 };

@@ -1,12 +1,15 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ResendCodeButton } from '@/components/auth/ResendCodeButton';
 import { SignInStep } from '@/components/auth/SignInStep';
 import { Button } from '@/components/common/Button';
 import { Input } from '@/components/common/Input';
 import { Stack } from '@/components/common/Stack';
+import { typography } from '@/constants/fonts';
+import { spacing } from '@/constants/spacing';
 import { isConnectionError } from '@/lib/api/apiError';
 import { getErrorMessage } from '@/lib/api/errorMessage';
 import { useVerifyCodeMutation } from '@/lib/api/generated';
@@ -16,10 +19,8 @@ import { signedIn } from '@/store/sessionSlice';
 
 const CODE_LENGTH = 6;
 
-export function SignInCodeScreen({
-  route,
-}: NativeStackScreenProps<RootStackParamList, 'SignInCode'>) {
-  const { email } = route.params;
+export default function SignInCodeScreen() {
+  const { email } = useRoute<RouteProp<RootStackParamList, 'SignInCode'>>().params;
   const { t } = useTranslation('auth');
   const dispatch = useAppDispatch();
   const [code, setCode] = useState('');
@@ -59,6 +60,7 @@ export function SignInCodeScreen({
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
+        style={styles.code}
         onSubmitEditing={() => void submitCode(code)}
       />
       <Stack gap="xs">
@@ -72,3 +74,7 @@ export function SignInCodeScreen({
     </SignInStep>
   );
 }
+
+const styles = StyleSheet.create({
+  code: { ...typography.title, letterSpacing: spacing.md, textAlign: 'center' },
+});

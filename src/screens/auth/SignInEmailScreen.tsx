@@ -12,7 +12,7 @@ import { isConnectionError } from '@/lib/api/apiError';
 import { useRequestCodeMutation } from '@/lib/api/generated';
 import { createEmailSchema } from '@/lib/forms/schemas';
 
-export function SignInEmailScreen() {
+export default function SignInEmailScreen() {
   const { t } = useTranslation('auth');
   const navigation = useNavigation();
   const form = useZodForm(z.object({ email: createEmailSchema() }), { email: '' });
