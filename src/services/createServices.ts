@@ -1,8 +1,9 @@
+import { createServerBilling } from './billing/createServerBilling';
 import { fileService } from './fileService';
 import { tokenStorage } from './tokenStorage';
 import type { Services } from './types';
 
 /** The production adapters for the server at `apiUrl`. */
 export function createServices(apiUrl: string): Services {
-  return { apiUrl, tokenStorage, files: fileService };
+  return { apiUrl, tokenStorage, files: fileService, createBilling: createServerBilling };
 }

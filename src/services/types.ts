@@ -1,3 +1,5 @@
+import type { BillingFactory } from './billing/types';
+
 /** Keeps the session token between launches. */
 export interface TokenStorage {
   getToken(): Promise<string | null>;
@@ -34,4 +36,5 @@ export interface Services {
   apiUrl: string;
   tokenStorage: TokenStorage;
   files: FileService;
+  createBilling: BillingFactory;
 }

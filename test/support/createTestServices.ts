@@ -1,5 +1,6 @@
 import type { FileService, Services, TokenStorage } from '@/services/types';
 
+import { FakeBilling } from '../../dev/FakeBilling';
 import { getApiUrl } from './devApi';
 
 function createMemoryTokenStorage(initialToken: string | null): TokenStorage {
@@ -22,7 +23,12 @@ export function createTestServices(token: string | null): Services {
     pickFiles: jest.fn(async () => []),
     saveFile: jest.fn(async () => {}),
   };
-  return { apiUrl: getApiUrl(), tokenStorage: createMemoryTokenStorage(token), files };
+  return {
+    apiUrl: getApiUrl(),
+    tokenStorage: createMemoryTokenStorage(token),
+    files,
+    createBilling: new FakeBilling().createService,
+  };
 }
 
 /** Makes the next file picker return a file with this content. */

@@ -19,23 +19,14 @@ from tallyport.billing.schemas import (
     PurchasePlatform,
     RestoreRequest,
 )
-from tallyport.errors import PayloadTooLargeError, ServiceUnavailableError
+from tallyport.errors import ServiceUnavailableError
 from tallyport.models.billing import AppStore
-
-MAX_NOTIFICATION_BYTES = 256 * 1024
 
 router = APIRouter(prefix="/billing", tags=["billing"])
 
 
 async def read_notification_body(request: Request) -> bytes:
-    body = bytearray()
-    async for chunk in request.stream():
-        body += chunk
-        if len(body) > MAX_NOTIFICATION_BYTES:
-            raise PayloadTooLargeError(
-                "payload_too_large", f"body exceeds {MAX_NOTIFICATION_BYTES} bytes"
-            )
-    return bytes(body)
+    return await request.body()
 
 
 @contextmanager

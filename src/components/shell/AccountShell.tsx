@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { InvitationGate } from '@/components/account/InvitationGate';
 import { ScreenBannerContext } from '@/components/common/ScreenBannerContext';
 import { Sidebar } from '@/components/web/Sidebar';
 import { useAccountSync } from '@/hooks/useAccountSync';
@@ -10,9 +11,13 @@ import { useOnboardingRedirect } from '@/navigation/useOnboardingRedirect';
 import { AccountBanners } from './AccountBanners';
 import { AccountLoadingScreen } from './AccountLoadingScreen';
 
+function OnboardingRedirect() {
+  useOnboardingRedirect();
+  return null;
+}
+
 function LoadedAccountShell({ children }: { children: ReactNode }) {
   const isWide = useIsWide();
-  useOnboardingRedirect();
 
   return (
     <ScreenBannerContext value={<AccountBanners />}>
@@ -22,6 +27,9 @@ function LoadedAccountShell({ children }: { children: ReactNode }) {
           {children}
         </View>
       </View>
+      <InvitationGate>
+        <OnboardingRedirect />
+      </InvitationGate>
     </ScreenBannerContext>
   );
 }

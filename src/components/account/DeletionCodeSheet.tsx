@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ResendCodeButton } from '@/components/auth/ResendCodeButton';
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { Input } from '@/components/common/Input';
+import { Sheet } from '@/components/common/Sheet';
+import { showToast } from '@/components/common/toast';
+import { getErrorMessage } from '@/lib/api/errorMessage';
+import { useDeleteAccountMutation } from '@/lib/api/generated';
+import { useAppDispatch } from '@/store/hooks';
+import { signedOut } from '@/store/sessionSlice';
+
+const CODE_LENGTH = 6;
+
+export function DeletionCodeSheet({ email, onClose }: { email: string; onClose: () => void }) {
+  const { t } = useTranslation(['account', 'auth']);
+  const dispatch = useAppDispatch();
+  const [code, setCode] = useState('');
+  const [deleteAccount, { error, isLoading, reset: resetError }] = useDeleteAccountMutation();
+
+  function changeCode(text: string) {
+    setCode(text.replace(/\D/g, '').slice(0, CODE_LENGTH));
+    if (error) resetError();
+  }
+
+  async function confirmDeletion() {
+    const result = await deleteAccount({ accountDeletionRequest: { code } });
+    if (result.error) return;
+    dispatch(signedOut());
+    showToast({ message: t('deletion.deleted') });
+  }
+
+  return (
+    <Sheet
+      isOpen
+      onClose={onClose}
+      title={t('deletion.confirmTitle')}
+      footer={
+        <>
+          <Button
+            variant="danger"
+            label={t('deletion.confirm')}
+            disabled={code.length < CODE_LENGTH}
+            isLoading={isLoading}
+            onPress={() => void confirmDeletion()}
+          />
+          <ResendCodeButton email={email} onResent={() => changeCode('')} />
+        </>
+      }
+    >
+      <AppText color="secondary">{t('auth:code.description', { email })}</AppText>
+      <Input
+        label={t('auth:code.label')}
+        value={code}
+        onChangeText={changeCode}
+        error={error && getErrorMessage(error)}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+      />
+    </Sheet>
+  );
+}
