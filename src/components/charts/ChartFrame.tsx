@@ -54,9 +54,11 @@ export function ChartFrame({
   return (
     <View
       accessible
-      accessibilityRole={Platform.OS === 'web' ? 'image' : 'adjustable'}
+      {...(Platform.OS === 'web'
+        ? { role: 'img' }
+        : { accessibilityRole: 'adjustable', accessibilityValue: { text: readout } })}
       aria-label={summary}
-      accessibilityValue={{ text: readout }}
+
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={({ nativeEvent }) => {
         const nextIndex = (activeIndex ?? -1) + (nativeEvent.actionName === 'increment' ? 1 : -1);

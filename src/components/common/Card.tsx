@@ -38,6 +38,7 @@ export function Card({
   return (
     <Container
       testID={testID}
+      role={onPress ? 'button' : 'group'}
       aria-label={accessibilityLabel}
       {...(onPress && { onPress })}
       style={[

@@ -6,11 +6,18 @@ import { darkColors } from '@/constants/colors';
 import { radius, spacing } from '@/constants/spacing';
 import { useTheme } from '@/hooks/useTheme';
 import type { Change } from '@/lib/format/change';
-import { formatDecimal, formatInteger, formatPercent } from '@/lib/format/numbers';
+import {
+  formatCompactNumber,
+  formatDecimal,
+  formatInteger,
+  formatPercent,
+} from '@/lib/format/numbers';
 import { formatMoney } from '@/lib/money/format';
 
 import { AppText } from './AppText';
 import { Row } from './Row';
+
+const COMPACT_RATIO = 10;
 
 type Props = {
   change: Change | null;
@@ -23,7 +30,9 @@ type Props = {
 
 function formatMagnitude({ kind, value }: Change, currency: string | undefined): string {
   const magnitude = Math.abs(value);
-  if (kind === 'percent') return formatPercent(magnitude, magnitude >= 10 ? 0 : 1);
+  if (kind !== 'amount' && magnitude >= COMPACT_RATIO)
+    return formatCompactNumber(magnitude * 100) + (kind === 'percent' ? '%' : '');
+  if (kind === 'percent') return formatPercent(magnitude);
   if (kind === 'points') return formatDecimal(magnitude * 100);
   return currency
     ? formatMoney(magnitude, currency, { isWhole: magnitude >= 10_000 })
@@ -48,9 +57,15 @@ export function ChangeIndicator({ change, currency, isInverted = false, variant 
   return (
     <Row
       accessible
+      role="img"
       aria-label={hasChanged ? t(`change.${direction}`, { value }) : t('change.none')}
       gap="xs"
-      style={variant !== 'text' && [styles.badge, { backgroundColor: tint }]}
+      style={
+        variant !== 'text' && [
+          styles.badge,
+          { backgroundColor: variant === 'header' ? colors.headerControl : tint },
+        ]
+      }
     >
       {hasChanged && <Ionicons aria-hidden name={`caret-${direction}`} size={11} color={text} />}
       <AppText variant="micro" weight="semibold" style={{ color: text }}>

@@ -35,7 +35,7 @@ export function Chip({
   return (
     <Touchable
       aria-label={accessibilityLabel ?? label}
-      aria-selected={isSelected}
+      isSelected={isSelected}
       disabled={disabled}
       onPress={() => onPress()}
       style={styles.target}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
 
@@ -31,8 +32,8 @@ export function PickerButton({
   return (
     <FieldFrame {...frameProps}>
       <Touchable
-        aria-label={frameProps.label}
-        accessibilityValue={{ text }}
+        aria-label={Platform.OS === 'web' ? `${frameProps.label}: ${text}` : frameProps.label}
+        accessibilityValue={Platform.OS === 'web' ? undefined : { text }}
         disabled={disabled}
         onPress={onPress}
         style={getFieldSurface(theme, { hasError: Boolean(frameProps.error) })}

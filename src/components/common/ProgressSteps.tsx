@@ -28,7 +28,12 @@ export function ProgressSteps({ steps }: { steps: ProgressStep[] }) {
   return (
     <Row gap="none" align="start">
       {steps.map((step, index) => (
-        <Fill key={step.label} accessible aria-selected={step.state === 'current'}>
+        <Fill
+          key={step.label}
+          accessible
+          aria-current={step.state === 'current' && 'step'}
+          accessibilityState={{ selected: step.state === 'current' }}
+        >
           <Row gap="xs" style={styles.track}>
             <View style={getConnectorStyle(steps[index - 1], step)} />
             <View style={[styles.marker, styles[step.state]]}>

@@ -10,7 +10,7 @@ import { Stack } from './Stack';
 export function SkeletonList({ rowCount = 6 }: { rowCount?: number }) {
   const { t } = useTranslation('common');
   return (
-    <View accessible aria-busy aria-label={t('loading')}>
+    <View accessible role="group" aria-busy aria-label={t('loading')}>
       <RowGroup>
         {Array.from({ length: rowCount }, (_, index) => (
           <Row key={index} gap="md" style={{ height: 64 }}>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/constants/colors';
+import { typography } from '@/constants/fonts';
 import { spacing } from '@/constants/spacing';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -13,7 +14,7 @@ import { Row } from './Row';
 import { getCardSurface } from './surfaces';
 import { Touchable } from './Touchable';
 
-const LONG_VALUE_LENGTH = 9;
+const LONG_VALUE_LENGTH = 8;
 
 type Props = {
   label: string;
@@ -48,7 +49,11 @@ export function StatTile({
     </AppText>
   );
   const valueText = (
-    <AppText variant={value.length > LONG_VALUE_LENGTH ? 'body' : 'heading'} weight="bold">
+    <AppText
+      variant={value.length > LONG_VALUE_LENGTH ? 'subheading' : 'heading'}
+      weight="bold"
+      style={styles.value}
+    >
       {value}
     </AppText>
   );
@@ -57,9 +62,9 @@ export function StatTile({
     <Container
       accessible
       testID={testID}
-      aria-selected={isSelected}
+
       accessibilityHint={accessibilityHint}
-      {...(onPress && { onPress })}
+      {...(onPress && { onPress, isSelected })}
       style={[
         getCardSurface(theme),
         styles.tile,
@@ -94,5 +99,6 @@ export function StatTile({
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, padding: spacing.md },
   label: { flexShrink: 1 },
+  value: { lineHeight: typography.heading.lineHeight },
   iconRow: { marginBottom: spacing.sm },
 });

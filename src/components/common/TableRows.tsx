@@ -50,7 +50,7 @@ export function TableHeaderRow<Item>({
             {column.isSortable && onSortChange ? (
               <Touchable
                 aria-label={t('actions.sortBy', { label: column.title })}
-                aria-selected={isSorted}
+                isSelected={isSorted}
                 onPress={() => onSortChange(getNextSort(column, sort))}
                 style={styles.sortButton}
               >

@@ -7,15 +7,21 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-type Props = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+type Props = Omit<PressableProps, 'style'> & {
+  style?: StyleProp<ViewStyle>;
+  /** Marks a button as the selected one. ARIA allows `aria-selected` only on tabs and options. */
+  isSelected?: boolean;
+};
 
 /** A `Pressable` with hover, pressed and disabled feedback. Browsers draw the keyboard focus ring. */
-export function Touchable({ style, disabled, ...pressableProps }: Props) {
+export function Touchable({ style, disabled, isSelected, ...pressableProps }: Props) {
   const [isHovered, setIsHovered] = useState(false);
   return (
     <Pressable
       role="button"
       disabled={disabled}
+      aria-pressed={isSelected}
+      accessibilityState={{ selected: isSelected }}
       onHoverIn={() => setIsHovered(true)}
       onHoverOut={() => setIsHovered(false)}
       {...pressableProps}

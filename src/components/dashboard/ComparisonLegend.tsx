@@ -40,7 +40,7 @@ export function ComparisonLegend({ report }: { report: SalesReport }) {
         {isComparing && (
           <TextLink
             label={t('comparison.change')}
-            accessibilityLabel={t('comparison.title')}
+            accessibilityLabel={t('comparison.changeLabel')}
             onPress={() => setIsChoosing(true)}
           />
         )}

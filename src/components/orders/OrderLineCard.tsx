@@ -68,7 +68,9 @@ function ProfitRows({ line, currency, onEditCost }: Props) {
         action={
           <TextLink
             label={t(unitCost === null ? 'common:actions.add' : 'common:actions.edit')}
-            accessibilityLabel={t('line.editCost', { sku: line.sku })}
+            accessibilityLabel={t(unitCost === null ? 'line.addCost' : 'line.editCost', {
+              sku: line.sku,
+            })}
             disabled={!canEdit}
             onPress={onEditCost}
           />

@@ -8,6 +8,7 @@ import { Screen } from '@/components/common/Screen';
 import { SkeletonCard } from '@/components/common/SkeletonCard';
 import { Stack } from '@/components/common/Stack';
 import { showToast } from '@/components/common/toast';
+import { CostEditSheet } from '@/components/costs/CostEditSheet';
 import { OrderFactsCard } from '@/components/orders/OrderFactsCard';
 import { OrderLineCard } from '@/components/orders/OrderLineCard';
 import { OrderProfitCard } from '@/components/orders/OrderProfitCard';
@@ -37,6 +38,14 @@ function OrderContent({ order }: { order: OrderDetail }) {
         </Stack>
         <OrderFactsCard order={order} />
       </Columns>
+      {editedProductId !== null && (
+        <CostEditSheet
+          isOpen
+          productId={editedProductId}
+          currency={order.currency}
+          onClose={() => setEditedProductId(null)}
+        />
+      )}
     </>
   );
 }
