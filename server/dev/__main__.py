@@ -1,5 +1,6 @@
 """Entry point of `python -m dev`."""
 
+import gc
 import logging
 
 import uvicorn
@@ -9,10 +10,14 @@ from dev.options import DevOptions, parse_options
 from dev.seed.logins import TEST_LOGINS, seed_test_logins
 from dev.sign_in import TEST_CODE, TEST_DOMAINS
 
+_GC_THRESHOLD = 200_000
+"""With the default of 700, garbage collection takes a quarter of the seed's time."""
+
 
 def main() -> None:
     options = parse_options()
     logging.basicConfig(level=logging.WARNING)
+    gc.set_threshold(_GC_THRESHOLD)
     app = create_dev_app(options)
     if options.should_seed:
         print("Syncing the test logins' stores from fake Amazon…", flush=True)

@@ -72,7 +72,7 @@ def create_small_store_options(
         now,
         create_seller_id(),
         sku_count=12,
-        order_count=900,
-        day_count=100,
+        order_count=650,
+        day_count=75,
         marketplace_ids=marketplace_ids,
     )

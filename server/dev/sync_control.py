@@ -2,6 +2,7 @@
 
 import time
 from collections.abc import Collection
+from datetime import datetime
 
 from sqlalchemy import ColumnElement, and_, exists, or_, select, update
 
@@ -13,6 +14,7 @@ from tallyport.models.jobs import Job
 from tallyport.models.store_sync import ReportRequest
 from tallyport.models.stores import Store
 from tallyport.services import Services
+from tallyport.store_sync import report_queue
 from tallyport.store_sync.store_jobs import SyncJobName, schedule_store_job
 from tallyport.stores.lifecycle import activate_store
 
@@ -70,7 +72,16 @@ def poll_store(context: DevContext, organization_id: int) -> None:
     run_jobs_now(context, organization_id, [SyncJobName.ORDERS, SyncJobName.FINANCES])
 
 
-def finish_sync(context: DevContext, organization_id: int) -> None:
+def finish_first_sync(context: DevContext, organization_id: int, history_start: datetime) -> None:
+    """Run the backfill, without the reports that end before the seller's `history_start`."""
+    _finish_jobs(context, organization_id, [SyncJobName.MARKETPLACES])
+    empty_requests = select(ReportRequest).where(
+        ReportRequest.organization_id == organization_id, ReportRequest.end_time < history_start
+    )
+    with context.services.database.write() as session:
+        for request in session.scalars(empty_requests).all():
+            report_queue.record_success(request)
+            report_queue.save_request(session, request)
     _finish_jobs(context, organization_id, list(SyncJobName))
 
 

@@ -26,6 +26,7 @@ def iterate_order_transactions(
     if order.status == "CANCELLED" or order.is_multi_channel:
         return
     original_id, release_id = f"shipment-{order.id}", f"release-{order.id}"
+    link: dict[str, str]
     if order.fees_posted_at and is_selected(order.fees_posted_at):
         if order.released_at is None:
             status, link = "RELEASED", {}

@@ -16,7 +16,7 @@ class StoreOptions:
     name: str = "Northpeak Goods"
     seed: int = 1
     sku_count: int = 64
-    order_count: int = 18_000
+    order_count: int = 13_000
     """The approximate number of orders up to `created_at`."""
     day_count: int = 430
     marketplace_ids: tuple[str, ...] = (US, CANADA)
