@@ -70,4 +70,4 @@ def _match_columns(table: Table, currency: str, mapping: ColumnMapping | None) -
 
 
 def _build_size_error(detail: str) -> PayloadTooLargeError:
-    return PayloadTooLargeError("file_too_large", detail)
+    return PayloadTooLargeError("product_file_too_large", detail)

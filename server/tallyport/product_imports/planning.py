@@ -21,6 +21,7 @@ class ImportPlan:
     change_set: ChangeSet
     problems: list[ImportProblem]
     unchanged_row_count: int
+    is_rejected: bool = False
 
 
 @dataclass(frozen=True, slots=True)

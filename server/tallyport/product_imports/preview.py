@@ -42,6 +42,7 @@ def create_preview(
         plan = _reject_file(error.code, error.line_number, error.column)
     return ProductImportPreview(
         id=_store_preview(caller, file_name, plan.change_set),
+        is_rejected=plan.is_rejected,
         headers=file.headers if file else [],
         columns=[
             ImportColumn(field=field, header=header)
@@ -70,7 +71,7 @@ def _reject_file(
     code: ProblemCode | TableErrorCode, line_number: int | None = None, column: str | None = None
 ) -> ImportPlan:
     problem = ImportProblem(code=code, line_number=line_number, sku=None, column=column, value=None)
-    return ImportPlan(ChangeSet(), [problem], unchanged_row_count=0)
+    return ImportPlan(ChangeSet(), [problem], unchanged_row_count=0, is_rejected=True)
 
 
 def _store_preview(caller: Caller, file_name: str, change_set: ChangeSet) -> UUID:

@@ -62,9 +62,13 @@ class ImportColumn(BaseModel):
 
 
 class ProductImportPreview(BaseModel):
-    """`errors` lists at most the first 1,000 of `error_count`."""
+    """`errors` lists at most the first 1,000 of `error_count`.
+
+    With `is_rejected`, the only error concerns the whole file, and there are no changes.
+    """
 
     id: UUID
+    is_rejected: bool
     headers: list[str]
     columns: list[ImportColumn]
     changes: list[ImportProductChange]

@@ -1,5 +1,25 @@
+import { i18n } from '@/locales';
+
 import type { RouteDefinitions } from '../routeDefinition';
 
-export type CostsParamList = Record<never, never>;
+export type CostsParamList = {
+  MissingCosts: { currency?: string } | undefined;
+  CostImport: undefined;
+};
 
-export const costsRoutes: RouteDefinitions<CostsParamList> = {};
+const requires = { tier: 'starter', store: 'any' } as const;
+
+export const costsRoutes: RouteDefinitions<CostsParamList> = {
+  MissingCosts: {
+    path: 'costs/missing',
+    getTitle: () => i18n.t('costs:keypad.title'),
+    load: () => import('@/screens/costs/MissingCostsScreen'),
+    requires,
+  },
+  CostImport: {
+    path: 'costs/import',
+    getTitle: () => i18n.t('costs:import.title'),
+    load: () => import('@/screens/costs/CostImportScreen'),
+    requires,
+  },
+};

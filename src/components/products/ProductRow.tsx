@@ -1,0 +1,19 @@
+import { ListRow, type ListRowProps } from '@/components/common/ListRow';
+import { ProductTile } from '@/components/common/ProductTile';
+import type { ProductListItem } from '@/lib/api/generated';
+
+type Props = Partial<ListRowProps> & {
+  product: Pick<ProductListItem, 'sku' | 'title' | 'category' | 'image_url'>;
+};
+
+export function ProductRow({ product, ...rowProps }: Props) {
+  const { sku, title, category, image_url: imageUrl } = product;
+  return (
+    <ListRow
+      leading={<ProductTile imageUrl={imageUrl} category={category} title={title} />}
+      title={title}
+      subtitle={sku}
+      {...rowProps}
+    />
+  );
+}
