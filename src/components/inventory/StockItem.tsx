@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+
+import { AppText } from '@/components/common/AppText';
+import { Fill } from '@/components/common/Fill';
+import { ProductTile } from '@/components/common/ProductTile';
+import { Row } from '@/components/common/Row';
+import { Stack } from '@/components/common/Stack';
+import type { StockIdentity } from '@/lib/inventory/format';
+import { formatPool } from '@/lib/inventory/format';
+
+type Props = { item: StockIdentity; trailing?: ReactNode; children?: ReactNode };
+
+/** A SKU in one pool: its tile, title and code, with `children` below them. */
+export function StockItem({ item, trailing, children }: Props) {
+  return (
+    <Row gap="md" align="start">
+      <ProductTile imageUrl={item.image_url} category={item.category} title={item.title} />
+      <Fill>
+        <Stack gap="xs">
+          <Row align="start">
+            <Fill>
+              <AppText weight="semibold" numberOfLines={1}>
+                {item.title}
+              </AppText>
+              <AppText variant="caption" color="secondary" numberOfLines={1}>
+                {formatPool(item)} · {item.sku}
+              </AppText>
+            </Fill>
+            {trailing}
+          </Row>
+          {children}
+        </Stack>
+      </Fill>
+    </Row>
+  );
+}

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/common/AppText';
+import { Grid } from '@/components/common/Grid';
+import { StatTile } from '@/components/common/StatTile';
+import type { CurrencyAmount, InventorySummary } from '@/lib/api/generated';
+import { UNKNOWN_VALUE } from '@/lib/format/numbers';
+import { formatAmounts, formatRoundedAmount } from '@/lib/inventory/format';
+import { navigate } from '@/navigation/navigate';
+
+function OtherCurrencies({ amounts }: { amounts: CurrencyAmount[] }) {
+  if (amounts.length === 0) return null;
+  return (
+    <AppText variant="caption" color="secondary" align="right">
+      + {formatAmounts(amounts)}
+    </AppText>
+  );
+}
+
+export function StockSummaryTiles({ summary }: { summary: InventorySummary }) {
+  const { t } = useTranslation('inventory', { keyPrefix: 'stock' });
+  const [value, ...otherValues] = summary.value_amounts;
+  const [loss, ...otherLosses] = summary.lost_amounts.filter(({ amount }) => amount > 0);
+  return (
+    <Grid minItemWidth={150} maxColumns={2} gap="sm">
+      <StatTile
+        layout="inline"
+        icon="wallet-outline"
+        label={t(value ? 'value' : 'valueUnknown')}
+        value={value ? formatRoundedAmount(value) : UNKNOWN_VALUE}
+        footer={<OtherCurrencies amounts={otherValues} />}
+        onPress={() => navigate('Inventory', { tab: 'value' })}
+      />
+      <StatTile
+        layout="inline"
+        icon="trending-down"
+        tone="negative"
+        label={t('lost')}
+        value={loss ? formatRoundedAmount(loss, true) : t('nothingLost')}
+        footer={<OtherCurrencies amounts={otherLosses} />}
+        onPress={() => navigate('Inventory', { tab: 'lost' })}
+      />
+    </Grid>
+  );
+}

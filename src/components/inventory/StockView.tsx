@@ -1,0 +1,88 @@
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/common/Banner';
+import { ListScreen } from '@/components/common/ListScreen';
+import { SkeletonTiles } from '@/components/common/SkeletonTiles';
+import type { TableSort } from '@/components/common/tableTypes';
+import { RefreshErrorBanner } from '@/components/shell/RefreshErrorBanner';
+import { ScreenState } from '@/components/shell/ScreenState';
+import { useCanEdit } from '@/hooks/useAccess';
+import { usePagedList } from '@/hooks/usePagedList';
+import { api, useGetInventorySummaryQuery } from '@/lib/api/generated';
+import type { StockOrder } from '@/lib/inventory/filters';
+import { formatCount, getCountValues, getStockKey } from '@/lib/inventory/format';
+import { navigate } from '@/navigation/navigate';
+
+import { openForecast } from './openForecast';
+import { StockListRow } from './StockListRow';
+import { StockSummaryTiles } from './StockSummaryTiles';
+import { useStockColumns } from './useStockColumns';
+import type { FilteredViewProps } from './viewTypes';
+
+type Props = FilteredViewProps & { order: StockOrder; onOrderChange: (order: StockOrder) => void };
+
+export function StockView(props: Props) {
+  const { frame, criteria, filterBar, onClearFilters, order, onOrderChange } = props;
+  const { t } = useTranslation('inventory');
+  const canUpload = useCanEdit('owner');
+  const columns = useStockColumns();
+  const summaryQuery = useGetInventorySummaryQuery({ marketplaceId: criteria.marketplaceId });
+  const list = usePagedList(api.endpoints.listStock, { ...criteria, ...order });
+  const summary = onClearFilters ? undefined : summaryQuery.currentData;
+
+  const groups = list.data?.urgency_counts.map(({ urgency, count }) => ({
+    key: urgency,
+    title: t(`status.${urgency}`),
+    detail: formatCount('skus', count),
+    items: list.listProps.items.filter((row) => row.urgency === urgency),
+  }));
+  const changeSort = ({ key, direction }: TableSort) => {
+    const column = columns.find((candidate) => candidate.key === key);
+    if (column) onOrderChange({ sort: column.key, isDescending: direction === 'desc' });
+  };
+
+  return (
+    <ListScreen
+      {...frame}
+      {...list.listProps}
+      sections={order.sort === 'urgency' ? groups : undefined}
+      getKey={getStockKey}
+      renderRow={(row) => <StockListRow row={row} />}
+      onPressRow={openForecast}
+      columns={columns}
+      sort={{ key: order.sort, direction: order.isDescending ? 'desc' : 'asc' }}
+      onSortChange={changeSort}
+      onRefresh={() => Promise.all([list.refetch(), summaryQuery.refetch()])}
+      listFooter={<RefreshErrorBanner query={list} />}
+      placeholder={
+        <ScreenState
+          query={list}
+          onClearFilters={onClearFilters}
+          empty={{
+            icon: 'cube-outline',
+            title: t('stock.empty.title'),
+            message: t('stock.empty.message'),
+            action: canUpload
+              ? { label: t('stock.empty.action'), onPress: () => navigate('ReportUpload') }
+              : undefined,
+          }}
+        />
+      }
+    >
+      {filterBar}
+      {summaryQuery.isLoading && <SkeletonTiles tileCount={2} />}
+      {summary && summary.sku_count > 0 && <StockSummaryTiles summary={summary} />}
+      {summary && summary.missing_lead_time_count > 0 && (
+        <Banner
+          tone="info"
+          icon="time-outline"
+          message={t('stock.missingLeadTime', getCountValues(summary.missing_lead_time_count))}
+          action={{
+            label: t('stock.showMissingLeadTime'),
+            onPress: () => navigate('Inventory', { status: 'no_lead_time' }),
+          }}
+        />
+      )}
+    </ListScreen>
+  );
+}
