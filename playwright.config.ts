@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-const APP_PORT = 8089;
+const APP_PORT = process.env.TALLYPORT_TEST_APP_PORT ?? '8089';
 const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true };
 
 /** CHROMIUM_PATH, else a Chromium on PATH, else the one from `npx playwright install chromium`. */
