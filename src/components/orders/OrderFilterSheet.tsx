@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ChipGroup } from '@/components/common/ChipGroup';
 import { DateRangeSheet } from '@/components/common/DateRangeSheet';
+import { Divider } from '@/components/common/Divider';
 import { FilterSheet } from '@/components/common/FilterSheet';
+import { SettingsRow } from '@/components/common/SettingsRow';
 import type { SheetControlProps } from '@/components/common/Sheet';
 import { ChannelPicker } from '@/components/sales/ChannelPicker';
 import { useIsDemo } from '@/hooks/useAccess';
@@ -22,9 +24,10 @@ type Props = SheetControlProps & {
   filters: OrderFilters;
   today: IsoDate;
   onChange: (filters: OrderFilters) => void;
+  onExport: () => void;
 };
 
-export function OrderFilterSheet({ filters, today, onChange, ...sheetProps }: Props) {
+export function OrderFilterSheet({ filters, today, onChange, onExport, ...sheetProps }: Props) {
   const { t } = useTranslation(['orders', 'common']);
   const isDemo = useIsDemo();
   const [isChoosingDates, setIsChoosingDates] = useState(false);
@@ -58,6 +61,8 @@ export function OrderFilterSheet({ filters, today, onChange, ...sheetProps }: Pr
             : onChange({ ...filters, period: preset && { preset } })
         }
       />
+      <Divider />
+      <SettingsRow icon="share-outline" title={t('export')} onPress={onExport} />
       <DateRangeSheet
         isOpen={isChoosingDates}
         onClose={() => setIsChoosingDates(false)}

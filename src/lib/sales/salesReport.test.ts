@@ -7,7 +7,7 @@ import { sumRows } from './totals';
 
 const STORE: StoreState = {
   id: 1,
-  region: 'NA',
+  region: 'na',
   status: 'active',
   last_sync_at: null,
   backfill_percent: null,

@@ -6,6 +6,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { ListScreen } from '@/components/common/ListScreen';
 import { SearchField } from '@/components/common/SearchField';
 import { Tabs } from '@/components/common/Tabs';
+import { ExportButton } from '@/components/exports/ExportButton';
 import { NO_ORDER_FILTERS, OrderFilterSheet } from '@/components/orders/OrderFilterSheet';
 import { getOrderListProps } from '@/components/orders/orderListProps';
 import { MarketplaceButton } from '@/components/shell/MarketplaceButton';
@@ -13,6 +14,7 @@ import { RefreshErrorBanner } from '@/components/shell/RefreshErrorBanner';
 import { ScreenState } from '@/components/shell/ScreenState';
 import { useSync } from '@/hooks/useAccount';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useExport } from '@/hooks/useExport';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useMarketplaceScope } from '@/hooks/useMarketplaceScope';
 import { usePagedList } from '@/hooks/usePagedList';
@@ -20,6 +22,7 @@ import { useServerToday } from '@/hooks/useServerToday';
 import { api } from '@/lib/api/generated';
 import { formatDateRange } from '@/lib/dates/format';
 import { resolvePeriod } from '@/lib/dates/periods';
+import { createOrderExportRequest } from '@/lib/orders/exportRequest';
 import { groupOrdersByDay } from '@/lib/orders/orderSections';
 import { matchesChannel } from '@/lib/sales/totals';
 import { navigate } from '@/navigation/navigate';
@@ -34,6 +37,7 @@ export default function OrdersScreen() {
   const { daily_totals: dailyTotals, marketplaces } = useSync();
   const { marketplaceId, label: scopeLabel } = useMarketplaceScope();
   const today = useServerToday();
+  const { exportFile } = useExport();
   const [status, setStatus] = useState<(typeof STATUS_TABS)[number]>('all');
   const [filters, setFilters] = useState(NO_ORDER_FILTERS);
   const [isFiltering, setIsFiltering] = useState(false);
@@ -53,6 +57,8 @@ export default function OrdersScreen() {
     search: search || undefined,
   };
   const query = usePagedList(api.endpoints.listOrders, queryArguments);
+
+  const exportRequest = createOrderExportRequest(queryArguments);
 
   const hasSheetFilters = filters.channel !== 'all' || range !== null;
   const hasRouteFilter = productId !== undefined || buyerKey !== undefined;
@@ -108,6 +114,7 @@ export default function OrdersScreen() {
               hasDot={hasSheetFilters}
               onPress={() => setIsFiltering(true)}
             />
+            {isWide && <ExportButton {...exportRequest} />}
             {!isSearching && <MarketplaceButton />}
           </>
         }
@@ -158,6 +165,10 @@ export default function OrdersScreen() {
         filters={filters}
         today={today}
         onChange={setFilters}
+        onExport={() => {
+          setIsFiltering(false);
+          void exportFile(exportRequest);
+        }}
       />
     </>
   );
