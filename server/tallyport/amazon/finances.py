@@ -117,7 +117,8 @@ class _Transaction(CamelCaseModel):
     selling_partner_metadata: _MarketplaceReference | None = None
     related_identifiers: list[_Identifier] | None = None
     items: list[_Item] | None = None
-    breakdowns: list[_Breakdown] | None = None
+    breakdowns: list[_Breakdown] | _Breakdown | None = None
+    """The model declares a list, and its example wraps the list in an object."""
 
 
 class _Payload(CamelCaseModel):
@@ -193,17 +194,19 @@ def _classify_transaction(transaction: _Transaction) -> AccountTransactionCatego
     if transaction.transaction_type in _ORDER_TRANSACTION_TYPES:
         return AccountTransactionCategory.OTHER
     names = [transaction.transaction_type, transaction.description or ""]
-    for parent in [transaction, *(transaction.items or [])]:
-        names += _list_breakdown_types(parent.breakdowns)
+    names += _list_breakdown_types(transaction.breakdowns)
+    for item in transaction.items or []:
+        names += _list_breakdown_types(item.breakdowns)
     text = " ".join(names).lower()
     categories = (category for keyword, category in _CATEGORY_KEYWORDS.items() if keyword in text)
     return next(categories, AccountTransactionCategory.OTHER)
 
 
-def _list_breakdown_types(breakdowns: list[_Breakdown] | None) -> list[str]:
+def _list_breakdown_types(breakdowns: list[_Breakdown] | _Breakdown | None) -> list[str]:
+    nodes = [breakdowns] if isinstance(breakdowns, _Breakdown) else breakdowns or []
     return [
         name
-        for node in breakdowns or []
+        for node in nodes
         for name in (node.breakdown_type, *_list_breakdown_types(node.breakdowns))
     ]
 

@@ -23,7 +23,7 @@ class StoreErrorCode(StrEnum):
     """Why a store's status is `error`."""
 
     APPLICATION_CREDENTIALS = "application_credentials"
-    """Amazon refuses the server's own client secret. Only its operator can fix that."""
+    """The server's own client secret or encryption key is wrong. Its operator must fix that."""
     ACCESS_DENIED = "access_denied"
     NO_MARKETPLACES = "no_marketplaces"
 

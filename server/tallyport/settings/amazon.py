@@ -1,6 +1,8 @@
 """Settings of the Selling Partner API application (`AMAZON_*` environment variables)."""
 
-from pydantic import SecretStr
+from datetime import timedelta
+
+from pydantic import Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from tallyport.enums import Region
@@ -17,6 +19,8 @@ class AmazonSettings(BaseSettings):
     is_draft_application: bool = False
     app_return_urls: list[str] = ["tallyport://"]
     """Prefixes of the deep links to which an authorization may return."""
+    history_days: int = Field(default=729, ge=30, le=729)
+    """How far back a first sync reads. Amazon keeps two years, counted when a report runs."""
 
     token_url: str = "https://api.amazon.com/auth/o2/token"
     api_base_urls: dict[Region, str] = {
@@ -24,6 +28,10 @@ class AmazonSettings(BaseSettings):
     }
     consent_base_url: str | None = None
     """Replaces the Seller Central origin of every marketplace."""
+
+    @property
+    def history(self) -> timedelta:
+        return timedelta(days=self.history_days)
 
     @property
     def is_configured(self) -> bool:

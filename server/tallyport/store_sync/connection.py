@@ -1,5 +1,8 @@
 """A store's client for Amazon, and the effect of Amazon's errors on the store's status."""
 
+import logging
+
+from cryptography.fernet import InvalidToken
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
@@ -9,14 +12,20 @@ from tallyport.marketplaces import MARKETPLACES, Marketplace
 from tallyport.models.stores import Store, StoreErrorCode, StoreMarketplace, StoreStatus
 from tallyport.services import Services
 
+logger = logging.getLogger(__name__)
+
 
 def create_store_client(services: Services, store: Store) -> SellerClient | None:
-    """Return None if `store` has no authorization, or a revoked one."""
+    """Return None if `store` has no usable authorization."""
     if store.status == StoreStatus.REVOKED or not (
         store.seller_id and store.encrypted_refresh_token
     ):
         return None
-    refresh_token = services.cipher.decrypt_text(store.encrypted_refresh_token)
+    try:
+        refresh_token = services.cipher.decrypt_text(store.encrypted_refresh_token)
+    except InvalidToken:
+        logger.error("ENCRYPTION_KEY cannot decrypt the refresh token of store %s", store.id)
+        return None
     return SellerClient(services.amazon, store.region, store.seller_id, refresh_token)
 
 

@@ -9,7 +9,6 @@ from tallyport.amazon.errors import InvalidResponseError, RequestRejectedError
 from tallyport.amazon.finances import list_transactions
 from tallyport.amazon.orders import UPPER_BOUND_MIN_AGE
 from tallyport.amazon.paging import is_page_token_error
-from tallyport.store_sync.report_plan import ORDER_HISTORY
 from tallyport.store_sync.store_jobs import StoreJob, SyncJobName, schedule_store_job
 from tallyport.store_sync.transaction_writer import write_transactions
 
@@ -68,7 +67,7 @@ def _load_state(step: StoreJob) -> _State:
     if "synced_until" in step.job.state:
         return _State.model_validate(step.job.state)
     end = step.now - UPPER_BOUND_MIN_AGE
-    return _State(history_start=end - ORDER_HISTORY, synced_from=end, synced_until=end)
+    return _State(history_start=end - step.history, synced_from=end, synced_until=end)
 
 
 def _dump_state(state: _State, window: _Window | None) -> dict[str, Any]:

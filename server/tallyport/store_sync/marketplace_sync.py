@@ -13,6 +13,8 @@ from tallyport.store_sync.coverage import add_store_marketplaces
 from tallyport.store_sync.store_jobs import StoreJob, SyncJobName, schedule_store_job
 
 _INTERVAL = timedelta(days=1)
+_OVERLAP = timedelta(days=7)
+"""Amazon adds rows to its daily reports several days late."""
 _RETRY_DELAY = timedelta(hours=1)
 
 
@@ -34,10 +36,12 @@ def sync_marketplaces(step: StoreJob) -> datetime:
             .values(is_participating=StoreMarketplace.marketplace_id.in_(marketplace_ids))
         )
         if last_queued_at is None:
-            start = now - report_plan.ORDER_HISTORY
-            report_plan.queue_period_reports(session, store, ReportKind.ORDERS, start, now)
+            since = now - step.history
+            report_plan.queue_period_reports(session, store, ReportKind.ORDERS, since, now)
+        else:
+            since = last_queued_at - _OVERLAP
         report_plan.queue_listings_reports(session, store, marketplace_ids, now)
-        report_plan.queue_daily_reports(session, store, marketplace_ids, last_queued_at, now)
+        report_plan.queue_daily_reports(session, store, marketplace_ids, since, now)
         for name in SyncJobName:
             if name != SyncJobName.MARKETPLACES:
                 schedule_store_job(session, store, name, now)

@@ -10,7 +10,7 @@ from tallyport.models.stores import Store, StoreStatus
 from tallyport.store_sync.connection import set_store_status
 from tallyport.store_sync.new_orders import write_polled_orders
 from tallyport.store_sync.progress import read_backfill_progress, record_progress
-from tallyport.store_sync.report_plan import ORDER_HISTORY, queue_period_reports
+from tallyport.store_sync.report_plan import queue_period_reports
 from tallyport.store_sync.store_jobs import StoreJob, SyncJobName, schedule_store_job
 
 POLL_INTERVAL = timedelta(seconds=200)
@@ -20,13 +20,20 @@ _OVERLAP = timedelta(minutes=1)
 _BACKFILL_OVERLAP = timedelta(minutes=30)
 """An order report can lack its newest orders."""
 _MAX_PAGE_COUNT = 5
+_MAX_INVALID_RESPONSE_COUNT = 3
 
 
 def poll_orders(step: StoreJob) -> datetime:
     started_at = step.now
-    start = max(_get_window_start(step), started_at - ORDER_HISTORY)
+    start = max(_get_window_start(step), started_at - step.history)
     end = started_at - UPPER_BOUND_MIN_AGE
-    is_complete = _write_pages(step, start, end)
+    try:
+        is_complete = _write_pages(step, start, end)
+    except InvalidResponseError:
+        # One unreadable order must not stop polling for good.
+        if step.failure_count < _MAX_INVALID_RESPONSE_COUNT:
+            raise
+        is_complete = False
     with step.job.write() as session:
         if not is_complete:
             kind = ReportKind.ORDER_UPDATES

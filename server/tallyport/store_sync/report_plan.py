@@ -12,9 +12,6 @@ from tallyport.marketplaces import get_inventory_pool
 from tallyport.models.store_sync import ReportKind, ReportRequest
 from tallyport.models.stores import Store
 
-ORDER_HISTORY = timedelta(days=729)
-"""One day less than Amazon's two years, so that the oldest window is valid when its turn comes."""
-
 _HISTORIES = {
     ReportKind.LEDGER: timedelta(days=180),
     ReportKind.FBA_RETURNS: timedelta(days=540),
@@ -27,9 +24,6 @@ _WINDOW_LENGTHS = _HISTORIES | {
     ReportKind.FBM_RETURNS: timedelta(days=60),
     ReportKind.SHIPMENTS: timedelta(days=30),
 }
-ORDER_WINDOW_COUNT = math.ceil(ORDER_HISTORY / _WINDOW_LENGTHS[ReportKind.ORDERS])
-_DAILY_OVERLAP = timedelta(days=7)
-"""Amazon adds rows to its daily reports several days late."""
 
 # Amazon allows 12 shipment reports in 8 hours. The rest of that quota serves retries.
 _SHIPMENT_BATCH_LENGTH = 9
@@ -45,6 +39,10 @@ def split_period(
         windows.append((max(start, end - length), end))
         end -= length
     return windows
+
+
+def count_order_windows(history: timedelta) -> int:
+    return math.ceil(history / _WINDOW_LENGTHS[ReportKind.ORDERS])
 
 
 def select_pool_marketplace_ids(marketplace_ids: Sequence[str]) -> list[str]:
@@ -84,14 +82,12 @@ def queue_daily_reports(
     session: Session,
     store: Store,
     marketplace_ids: Sequence[str],
-    last_queued_at: datetime | None,
+    since: datetime,
     now: datetime,
 ) -> None:
-    """Queue the ledger, returns and shipments since `last_queued_at`, or their whole history."""
+    """Queue the ledger, returns and shipments from `since`, within each report's history."""
     for kind, history in _HISTORIES.items():
-        start = now - history
-        if last_queued_at is not None:
-            start = max(start, last_queued_at - _DAILY_OVERLAP)
+        start = max(now - history, since)
         if kind == ReportKind.LEDGER:
             for marketplace_id in select_pool_marketplace_ids(marketplace_ids):
                 queue_period_reports(

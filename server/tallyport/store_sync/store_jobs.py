@@ -25,7 +25,7 @@ logger = logging.getLogger(__name__)
 
 _FIRST_RETRY_DELAY = timedelta(seconds=20)
 _MAX_RETRY_DELAY = timedelta(minutes=30)
-_REVOKED_DELAY = timedelta(hours=1)
+_UNAUTHORIZED_DELAY = timedelta(hours=1)
 _FAILURE_COUNT_KEY = "amazon_failure_count"
 _MAX_TOLERATED_DENIAL_COUNT = 2
 
@@ -57,6 +57,15 @@ class StoreJob:
     @property
     def marketplace_ids(self) -> list[str]:
         return [marketplace.id for marketplace in self.marketplaces]
+
+    @property
+    def history(self) -> timedelta:
+        return self.job.services.settings.amazon.history
+
+    @property
+    def failure_count(self) -> int:
+        """How many of the preceding steps in a row ended with an `AmazonError`."""
+        return int(self.job.state.get(_FAILURE_COUNT_KEY, 0))
 
     def get_state_time(self, key: str) -> datetime | None:
         value = self.job.state.get(key)
@@ -95,7 +104,10 @@ def define_store_job(
             return None
         client = create_store_client(job.services, store)
         if client is None:
-            return job.services.clock.get_time() + _REVOKED_DELAY
+            if store.status != StoreStatus.REVOKED:
+                error_code = StoreErrorCode.APPLICATION_CREDENTIALS
+                set_store_status(job.services, store, StoreStatus.ERROR, error_code)
+            return job.services.clock.get_time() + _UNAUTHORIZED_DELAY
         store_job = StoreJob(job, store, client, marketplaces)
         try:
             next_run_at = run_step(store_job)
@@ -112,7 +124,7 @@ def define_store_job(
 
 def _record_failure(store_job: StoreJob, error: AmazonError, is_essential: bool) -> datetime:
     job, store = store_job.job, store_job.store
-    failure_count = job.state[_FAILURE_COUNT_KEY] = job.state.get(_FAILURE_COUNT_KEY, 0) + 1
+    failure_count = job.state[_FAILURE_COUNT_KEY] = store_job.failure_count + 1
     record_amazon_error(job.services, store, error)
     is_denied = isinstance(error, RequestRejectedError) and error.is_access_denied
     if is_essential and is_denied and failure_count > _MAX_TOLERATED_DENIAL_COUNT:

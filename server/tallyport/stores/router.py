@@ -57,14 +57,14 @@ def receive_store_login(
     authorization.validate_callback_uri(settings, amazon_callback_uri)
     web_origin = next(iter(settings.web_origins), settings.public_url)
     query = urlencode({"amazon_callback_uri": amazon_callback_uri, "amazon_state": amazon_state})
-    return _create_redirect(f"{web_origin}/connect-store?{query}")
+    return _create_redirect(f"{web_origin}/app/connect-store?{query}")
 
 
 @router.post("/confirm")
 def confirm_store(caller: Owner, body: ConfirmStoreRequest) -> StoreResponse:
     with caller.write() as session:
         store = authorization.confirm_authorization(session, caller, body.code)
-        return describe_store(session, store)
+        return describe_store(session, store, caller)
 
 
 @router.get("")
@@ -72,7 +72,9 @@ def list_stores(caller: Viewer) -> StoreListResponse:
     query = select(Store).filter_by(organization_id=caller.organization_id).order_by(Store.id)
     with caller.read() as session:
         return StoreListResponse(
-            stores=[describe_store(session, store) for store in session.scalars(query).all()],
+            stores=[
+                describe_store(session, store, caller) for store in session.scalars(query).all()
+            ],
             can_connect=caller.services.settings.amazon.is_configured,
         )
 
@@ -80,7 +82,7 @@ def list_stores(caller: Viewer) -> StoreListResponse:
 @router.get("/{store_id}")
 def get_store(caller: Viewer, store_id: RecordId) -> StoreResponse:
     with caller.read() as session:
-        return describe_store(session, caller.get_record(session, Store, store_id))
+        return describe_store(session, caller.get_record(session, Store, store_id), caller)
 
 
 @router.post("/{store_id}/sync", status_code=HTTPStatus.ACCEPTED)
@@ -88,7 +90,7 @@ def sync_store(caller: Owner, store_id: RecordId) -> StoreResponse:
     with caller.write() as session:
         store = caller.get_record(session, Store, store_id)
         lifecycle.request_sync(session, store, caller.now)
-        return describe_store(session, store)
+        return describe_store(session, store, caller)
 
 
 @router.delete("/{store_id}", status_code=HTTPStatus.NO_CONTENT)
