@@ -8,6 +8,7 @@ import { AppText } from './AppText';
 import { Fill } from './Fill';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
+import { getSelectionState } from './selectionState';
 
 const ICON_COLORS = { done: 'onSelection', current: 'onAccent', upcoming: 'secondary' } as const;
 
@@ -31,8 +32,7 @@ export function ProgressSteps({ steps }: { steps: ProgressStep[] }) {
         <Fill
           key={step.label}
           accessible
-          aria-current={step.state === 'current' && 'step'}
-          accessibilityState={{ selected: step.state === 'current' }}
+          {...getSelectionState(step.state === 'current', 'aria-current')}
         >
           <Row gap="xs" style={styles.track}>
             <View style={getConnectorStyle(steps[index - 1], step)} />

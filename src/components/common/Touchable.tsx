@@ -7,9 +7,11 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { getSelectionState } from './selectionState';
+
 type Props = Omit<PressableProps, 'style'> & {
   style?: StyleProp<ViewStyle>;
-  /** Marks a button as the selected one. ARIA allows `aria-selected` only on tabs and options. */
+
   isSelected?: boolean;
 };
 
@@ -20,8 +22,7 @@ export function Touchable({ style, disabled, isSelected, ...pressableProps }: Pr
     <Pressable
       role="button"
       disabled={disabled}
-      aria-pressed={isSelected}
-      accessibilityState={{ selected: isSelected }}
+      {...getSelectionState(isSelected, 'aria-pressed')}
       onHoverIn={() => setIsHovered(true)}
       onHoverOut={() => setIsHovered(false)}
       {...pressableProps}

@@ -49,8 +49,11 @@ export function MetricChart({ metric, report }: { metric: Metric; report: SalesR
   const formatReadout = (index: number) => {
     const formatPoint = (value: number | null) =>
       formatMetricValue(metric, value, currency, 'rounded');
+    const isToday =
+      report.bucketUnit === 'day' &&
+      addDays(current.range.start, index) === report.marketplaces[0]?.today;
     const values = {
-      label: formatBucket(report, index, false),
+      label: isToday ? t('chart.soFar') : formatBucket(report, index, false),
       value: formatPoint(points[index]?.y ?? null),
     };
     const previous = comparisonPoints[index];

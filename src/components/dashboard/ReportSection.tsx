@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Columns } from '@/components/common/Columns';
+import { Row } from '@/components/common/Row';
 import { spacing } from '@/constants/spacing';
 import { useIsWide } from '@/hooks/useIsWide';
 import { type Metric, METRICS } from '@/lib/sales/metrics';
 import type { SalesReport } from '@/lib/sales/salesReport';
 
 import { ChartCard } from './ChartCard';
+import { CoverageNote } from './CoverageNote';
 import { MetricTiles } from './MetricTiles';
 import { ReportNotices } from './ReportNotices';
 
@@ -48,12 +50,15 @@ export function ReportSection({
   if (isWide) {
     return (
       <>
-        <View style={filterRow ? { paddingHorizontal: spacing.lg } : undefined}>{tiles}</View>
+        <View style={filterRow ? styles.overlappingTiles : undefined}>{tiles}</View>
+        <Row wrap justify="between" style={styles.wideNotes}>
+          <CoverageNote report={report} />
+          {filterRow}
+        </Row>
         <Columns weights={[2, 1]}>
           {chart}
           {aside}
         </Columns>
-        {filterRow}
         <ReportNotices report={report} />
       </>
     );
@@ -63,9 +68,15 @@ export function ReportSection({
       {heroMetric && chart}
       {filterRow}
       {tiles}
+      <CoverageNote report={report} />
       <ReportNotices report={report} />
       {!heroMetric && chart}
       {aside}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  overlappingTiles: { paddingHorizontal: spacing.lg },
+  wideNotes: { paddingHorizontal: spacing.lg, marginVertical: -spacing.sm },
+});

@@ -14,6 +14,7 @@ import { OrderLineCard } from '@/components/orders/OrderLineCard';
 import { OrderProfitCard } from '@/components/orders/OrderProfitCard';
 import { OrderProgressCard } from '@/components/orders/OrderProgressCard';
 import { ScreenState } from '@/components/shell/ScreenState';
+import { useIsWide } from '@/hooks/useIsWide';
 import { type OrderDetail, useGetOrderQuery } from '@/lib/api/generated';
 import { useRouteParams } from '@/navigation/useRouteParams';
 
@@ -52,6 +53,7 @@ function OrderContent({ order }: { order: OrderDetail }) {
 
 export default function OrderScreen() {
   const { t } = useTranslation('orders');
+  const isWide = useIsWide();
   const { orderId } = useRouteParams('Order');
   const query = useGetOrderQuery({ orderId });
   const amazonOrderId = query.currentData?.amazon_order_id;
@@ -67,7 +69,7 @@ export default function OrderScreen() {
 
   return (
     <Screen
-      hasOverlap
+      hasOverlap={!isWide}
       title={t('detail.title')}
       subtitle={amazonOrderId}
       actions={
