@@ -157,7 +157,7 @@ export function CostQueueScreen({ missingCosts, screenProps, onRestart }: Props)
         />
       )}
       {queue.coverage !== null && <CoverageCard coverage={queue.coverage} dayCount={dayCount} />}
-      {isWide && queue.nextItems.length > 0 && (
+      {queue.nextItems.length > 0 && (
         <RowGroup title={t('keypad.upNext')}>
           {queue.nextItems.map((next) => (
             <ProductRow key={next.id} product={next} subtitle={describeSales(next)} />

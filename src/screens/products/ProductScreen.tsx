@@ -5,6 +5,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { SkeletonCard } from '@/components/common/SkeletonCard';
+import { ForecastTab } from '@/components/inventory/ForecastTab';
 import { CostsTab } from '@/components/products/CostsTab';
 import type { ProductTabProps } from '@/components/products/productTabTypes';
 import { SalesTab } from '@/components/products/SalesTab';
@@ -15,6 +16,7 @@ import { navigate, navigationRef } from '@/navigation/navigate';
 import { useRouteParams } from '@/navigation/useRouteParams';
 
 const TABS = [
+  { name: 'forecast', Component: ForecastTab },
   { name: 'sales', Component: SalesTab },
   { name: 'costs', Component: CostsTab },
 ] as const satisfies { name: string; Component: ComponentType<ProductTabProps> }[];
