@@ -83,6 +83,21 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("email", name=op.f("pk_sign_in_lockouts")),
     )
     op.create_table(
+        "attention_snoozes",
+        sa.Column(
+            "organization_id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
+        ),
+        sa.Column("item_key", sa.String(), nullable=False),
+        sa.Column("snoozed_until", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organization_id"],
+            ["organizations.id"],
+            name=op.f("fk_attention_snoozes_organization_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("organization_id", "item_key", name=op.f("pk_attention_snoozes")),
+    )
+    op.create_table(
         "daily_totals",
         sa.Column(
             "organization_id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
@@ -202,6 +217,30 @@ def upgrade() -> None:
     )
     op.create_index(
         "ix_daily_totals_version", "daily_totals", ["organization_id", "version"], unique=False
+    )
+    op.create_table(
+        "expenses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "organization_id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
+        ),
+        sa.Column("marketplace_id", sa.String(), nullable=False),
+        sa.Column("currency", sa.String(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("amount", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False),
+        sa.Column("is_monthly", sa.Boolean(), nullable=False),
+        sa.Column("first_date", sa.Date(), nullable=False),
+        sa.Column("last_date", sa.Date(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["organization_id"],
+            ["organizations.id"],
+            name=op.f("fk_expenses_organization_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_expenses")),
+    )
+    op.create_index(
+        op.f("ix_expenses_organization_id"), "expenses", ["organization_id"], unique=False
     )
     op.create_table(
         "invitations",
