@@ -3,6 +3,8 @@
 from fastapi import APIRouter
 
 from tallyport.account_sync.router import router as account_sync_router
+from tallyport.analytics.router import router as analytics_router
+from tallyport.attention.router import router as attention_router
 from tallyport.auth.router import router as auth_router
 from tallyport.billing.router import router as billing_router
 from tallyport.billing.verification import VERIFY_SUBSCRIPTIONS_JOB
@@ -16,6 +18,7 @@ from tallyport.organizations.deletion import PURGE_ORGANIZATION_JOB
 from tallyport.organizations.router import router as organizations_router
 from tallyport.product_imports.router import router as product_imports_router
 from tallyport.products.router import router as products_router
+from tallyport.profit_and_loss.router import router as profit_and_loss_router
 from tallyport.store_sync.sync_jobs import SYNC_JOBS
 from tallyport.stores.marketplace_router import router as marketplaces_router
 from tallyport.stores.reauthorization import REMINDER_JOB
@@ -36,6 +39,9 @@ ROUTERS: list[APIRouter] = [
     imports_router,
     marketplaces_router,
     orders_router,
+    analytics_router,
+    attention_router,
+    profit_and_loss_router,
 ]
 
 JOB_DEFINITIONS: list[JobDefinition] = [

@@ -54,9 +54,9 @@ def select_entries(
 ) -> Subquery:
     """Return one row of `BaseMeasures` per order line and per refund.
 
-    Each row also has `organization_id`, `order_id`, `product_id`, `marketplace_id`, `channel`,
-    `currency`, and the local `date` and `minute` at which it counts. `line_condition` may use
-    `OrderLine` and `Order`; `refund_condition` may also use `OrderTransaction`.
+    Each row also has `organization_id`, `order_id`, `buyer_key`, `product_id`, `marketplace_id`,
+    `channel`, `currency`, and the local `date` and `minute` at which it counts. `line_condition`
+    may use `OrderLine` and `Order`; `refund_condition` may also use `OrderTransaction`.
     """
     return union_all(
         _select_line_entries(line_condition), _select_refund_entries(refund_condition)
@@ -67,6 +67,7 @@ def _list_dimensions() -> list[Any]:
     return [
         OrderLine.organization_id,
         OrderLine.order_id,
+        Order.buyer_key,
         OrderLine.product_id,
         OrderLine.marketplace_id,
         OrderLine.channel,
@@ -131,7 +132,7 @@ def _select_line_entries(condition: ColumnElement[bool]) -> Select[*tuple[Any, .
         .join(Order, Order.id == OrderLine.order_id)
         .outerjoin(shipment, _match_shipments(shipment))
         .where(condition, OrderLine.kind != LineKind.CANCELED)
-        .group_by(OrderLine.order_id, OrderLine.product_id, OrderLine.kind)
+        .group_by(OrderLine.order_id, OrderLine.product_id, OrderLine.kind, Order.buyer_key)
     )
 
 

@@ -87,6 +87,16 @@ def find_order_dates(
     return set(session.scalars(union(purchase_dates, refund_dates)))
 
 
+def mark_dates_changed(session: Session, organization_id: int, dates: Collection[date]) -> None:
+    """Expire the figures cached for `dates`, after a change that alters no total: a buyer key."""
+    data_version = select(Organization.data_version).filter_by(id=organization_id)
+    session.execute(
+        update(_DAILY_TOTALS)
+        .where(DailyTotal.organization_id == organization_id, DailyTotal.date.in_(dates))
+        .values(version=data_version.scalar_subquery())
+    )
+
+
 def delete_marketplace_totals(
     session: Session, organization_id: int, marketplace_ids: Collection[str]
 ) -> None:

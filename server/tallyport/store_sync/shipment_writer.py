@@ -12,6 +12,7 @@ from tallyport.models.accounts import Organization
 from tallyport.models.orders import Order
 from tallyport.models.sql import get_table
 from tallyport.models.stores import Store
+from tallyport.rollups.rebuild import find_order_dates, mark_dates_changed
 
 _BUYER_KEY_LENGTH = 24
 
@@ -58,6 +59,9 @@ def write_shipments(session: Session, store: Store, shipments: Sequence[Shipment
             for shipment in shipments
         ],
     )
+    order_ids = [shipment.amazon_order_id for shipment in shipments if shipment.buyer_email]
+    dates = find_order_dates(session, store.id, order_ids)
+    mark_dates_changed(session, store.organization_id, dates)
 
 
 def _get_latest_time(*times: datetime | None) -> datetime | None:

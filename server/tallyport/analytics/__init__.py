@@ -1,0 +1,1 @@
+"""Rankings, refund rates and the causes of a change in profit."""

@@ -1,0 +1,1 @@
+"""Problems that cost the seller money, ranked by the amount at stake."""

@@ -1,0 +1,16 @@
+"""The functions that find attention items, one per kind of problem."""
+
+from collections.abc import Callable, Iterable
+
+from tallyport.attention.context import AttentionContext, Finding
+from tallyport.attention.missing_costs import find_missing_costs
+from tallyport.attention.refund_spikes import find_refund_spikes
+from tallyport.attention.stock_shortages import find_stock_shortages
+from tallyport.attention.unprofitable_sales import find_unprofitable_sales
+
+ATTENTION_SOURCES: list[Callable[[AttentionContext], Iterable[Finding]]] = [
+    find_stock_shortages,
+    find_unprofitable_sales,
+    find_refund_spikes,
+    find_missing_costs,
+]

@@ -1,0 +1,56 @@
+"""The statement as CSV, with one column per month."""
+
+from tallyport.profit_and_loss.schemas import ProfitAndLoss, ProfitStatement
+from tallyport.profit_and_loss.schemas import StatementLineName as Line
+from tallyport.tabular.csv_writer import (
+    CsvCell,
+    CsvResponse,
+    convert_amount_to_cell,
+    create_csv_response,
+)
+
+_LINE_TITLES = {
+    Line.REVENUE: "Revenue",
+    Line.REFUNDS: "Refunds",
+    Line.REFERRAL_FEES: "Referral fees",
+    Line.FULFILLMENT_FEES: "FBA fees",
+    Line.OTHER_ORDER_FEES: "Other order fees",
+    Line.ESTIMATED_FEES: "Estimated fees",
+    Line.PRODUCT_COSTS: "Product costs",
+    Line.UNCOVERED_SALES: "Sales without cost or fees",
+    Line.ADVERTISING: "Ads",
+    Line.STORAGE_FEES: "Storage fees",
+    Line.SUBSCRIPTION_FEES: "Selling plan",
+    Line.OTHER_ACCOUNT_FEES: "Other account fees",
+    Line.REIMBURSEMENTS: "Reimbursements",
+    Line.RETURNED_STOCK: "Returned to stock",
+    Line.EXPENSES: "Your expenses",
+}
+
+
+def create_statement_csv(report: ProfitAndLoss) -> CsvResponse:
+    header = [
+        "Line",
+        "Currency",
+        *(f"{month.start_date:%Y-%m}" for month in report.months),
+        "Total",
+    ]
+    columns = [_list_amounts(statement) for statement in (*report.months, report.total)]
+    rows: list[list[CsvCell]] = [
+        [
+            title,
+            report.currency,
+            *(convert_amount_to_cell(column[title], report.currency) for column in columns),
+        ]
+        for title in columns[0]
+    ]
+    return create_csv_response("profit-and-loss.csv", header, rows)
+
+
+def _list_amounts(statement: ProfitStatement) -> dict[str, int | None]:
+    return {
+        **{_LINE_TITLES[line.name]: line.amount for line in statement.order_lines},
+        "Profit": statement.profit_amount,
+        **{_LINE_TITLES[line.name]: line.amount for line in statement.account_lines},
+        "Net profit": statement.net_profit_amount,
+    }

@@ -1,0 +1,114 @@
+"""Builds the statement from revenue to net profit."""
+
+from collections import Counter, defaultdict
+from datetime import date
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from tallyport.analytics.rankings import build_figures
+from tallyport.analytics.scope import DateRange, SalesScope, build_scope_condition
+from tallyport.enums import AccountTransactionCategory
+from tallyport.models.sql import get_table, sum_integers
+from tallyport.models.totals import DailyTotal
+from tallyport.profit_and_loss.account_amounts import load_account_amounts, load_returned_costs
+from tallyport.profit_and_loss.advertising import compute_ad_spend
+from tallyport.profit_and_loss.expenses import allocate_expense, load_expenses
+from tallyport.profit_and_loss.schemas import ProfitAndLoss, ProfitStatement, StatementLine
+from tallyport.profit_and_loss.schemas import StatementLineName as Line
+from tallyport.rollups.measures import MEASURE_NAMES
+
+_LINES_BY_CATEGORY = {
+    AccountTransactionCategory.STORAGE: Line.STORAGE_FEES,
+    AccountTransactionCategory.SUBSCRIPTION: Line.SUBSCRIPTION_FEES,
+    AccountTransactionCategory.OTHER: Line.OTHER_ACCOUNT_FEES,
+    AccountTransactionCategory.REIMBURSEMENT: Line.REIMBURSEMENTS,
+}
+_ACCOUNT_LINES = (
+    Line.ADVERTISING,
+    *_LINES_BY_CATEGORY.values(),
+    Line.RETURNED_STOCK,
+    Line.EXPENSES,
+)
+
+_DAILY_TOTALS = get_table(DailyTotal)
+_MEASURES_BY_DATE = (
+    select(_DAILY_TOTALS.c.date, *(sum_integers(_DAILY_TOTALS.c[name]) for name in MEASURE_NAMES))
+    .where(build_scope_condition(_DAILY_TOTALS))
+    .group_by(_DAILY_TOTALS.c.date)
+)
+
+
+def load_profit_and_loss(
+    session: Session, scope: SalesScope, date_range: DateRange
+) -> ProfitAndLoss:
+    daily_sums = _load_daily_sums(session, scope, date_range)
+    expenses = [
+        expense
+        for expense in load_expenses(session, scope.organization_id)
+        if expense.marketplace_id in scope.marketplace_ids
+    ]
+    months = []
+    total_sums: Counter[str] = Counter()
+    for month in date_range.split_by_month():
+        sums: Counter[str] = Counter()
+        for day in month.list_dates():
+            sums.update(daily_sums[day])
+        sums[Line.EXPENSES] = -sum(allocate_expense(expense, month) for expense in expenses)
+        months.append(_build_statement(month, sums))
+        total_sums.update(sums)
+    return ProfitAndLoss(
+        currency=scope.currency, months=months, total=_build_statement(date_range, total_sums)
+    )
+
+
+def _load_daily_sums(
+    session: Session, scope: SalesScope, date_range: DateRange
+) -> defaultdict[date, Counter[str]]:
+    """Return by date the rollup measures and the account lines except expenses."""
+    sums: defaultdict[date, Counter[str]] = defaultdict(Counter)
+    for day, *values in session.execute(_MEASURES_BY_DATE, scope.get_parameters(date_range)):
+        sums[day].update(dict(zip(MEASURE_NAMES, values, strict=True)))
+    account_amounts = load_account_amounts(session, scope, date_range)
+    for entry in account_amounts:
+        if entry.category in _LINES_BY_CATEGORY:
+            sums[entry.posted_date][_LINES_BY_CATEGORY[entry.category]] += entry.amount
+    for day, spend in compute_ad_spend(account_amounts, reported_spend={}).items():
+        sums[day][Line.ADVERTISING] = -spend
+    for day, cost in load_returned_costs(session, scope, date_range).items():
+        sums[day][Line.RETURNED_STOCK] = cost
+    return sums
+
+
+def _build_statement(date_range: DateRange, sums: Counter[str]) -> ProfitStatement:
+    itemized_fees = {
+        Line.REFERRAL_FEES: -sums["commission_amount"],
+        Line.FULFILLMENT_FEES: -sums["fulfillment_fee_amount"],
+        Line.ESTIMATED_FEES: -sums["estimated_fee_amount"],
+    }
+    order_amounts = {
+        Line.REVENUE: sums["revenue_amount"],
+        Line.REFUNDS: -sums["refund_amount"],
+        **itemized_fees,
+        Line.OTHER_ORDER_FEES: -sums["fee_amount"] - sum(itemized_fees.values()),
+        Line.PRODUCT_COSTS: -sums["cost_amount"],
+    }
+    order_amounts[Line.UNCOVERED_SALES] = sums["profit_amount"] - sum(order_amounts.values())
+    figures = build_figures(sums)
+    profit = figures.profit_amount
+    account_total = sum(sums[name] for name in _ACCOUNT_LINES)
+    return ProfitStatement(
+        **date_range._asdict(),
+        order_lines=[
+            StatementLine(name=name, amount=order_amounts[name])
+            for name in Line
+            if name in order_amounts
+        ],
+        account_lines=[StatementLine(name=name, amount=sums[name]) for name in _ACCOUNT_LINES],
+        revenue_amount=figures.revenue_amount,
+        covered_revenue_amount=figures.covered_revenue_amount,
+        costed_revenue_amount=sums["costed_revenue_amount"],
+        profit_amount=profit,
+        net_profit_amount=None if profit is None else profit + account_total,
+        is_estimated=figures.is_profit_estimated,
+    )
