@@ -49,12 +49,13 @@ def parse_decimal(text: str, decimal_separator: str | None = None) -> Decimal:
     separators = _list_possible_separators(match["digits"]) if match else []
     if match is None or not separators or not match["digits"].strip(".,"):
         raise ValueError(f"text={text!r} is not a number")
-    separator = separators[0]
-    if _AMBIGUOUS_DIGITS.fullmatch(match["digits"]):
+    digits = match["digits"]
+    separator = "," if match["exponent"] and "," in digits else separators[0]
+    if _AMBIGUOUS_DIGITS.fullmatch(digits) and not match["exponent"]:
         if decimal_separator is None:
             raise AmbiguousValueError(f"text={text!r} needs a decimal_separator")
         separator = decimal_separator
-    whole_part, _, fraction = match["digits"].partition(separator)
+    whole_part, _, fraction = digits.partition(separator)
     whole_digits = re.sub(r"\D", "", whole_part)
     value = Decimal(f"{whole_digits or 0}.{fraction}{match['exponent'] or ''}")
     is_negative = match["leading"] in ("-", "(") or match["inner"] or match["trailing"]

@@ -24,6 +24,7 @@ MAX_IDENTIFIER_LENGTH = 128
 
 _HEADER_SEARCH_ROW_COUNT = 50
 _SCIENTIFIC_NOTATION = re.compile(r"\d([.,]\d+)?E\+\d{2}", re.IGNORECASE)
+_TOTALS_LABELS = frozenset({"total", "totals", "grand total", "sum"})
 _EMPTY_VALUE_MARKS = frozenset({"", "-", "--", "–", "n/a", "na", "null", "none"})
 
 
@@ -46,15 +47,16 @@ class Table:
         return not self.read_header(columns).missing_columns
 
     def iterate_rows(
-        self, columns: Sequence[Column], *, rejects_truncation: bool = False
+        self, columns: Sequence[Column], *, is_generated: bool = False
     ) -> Iterator["Row"]:
         """Yield the non-empty rows below the header.
 
-        `rejects_truncation` suits generated files, whose rows all have the header's length.
+        With `is_generated`, a short last row means a cut file, and a totals row that someone
+        added is skipped.
         """
         row_source, header = self._select_source(columns)
         header.validate()
-        body = _Body(row_source, header, rejects_truncation)
+        body = _Body(row_source, header, is_generated)
         for line_number, cells in body.iterate_cells():
             yield Row(line_number, cells, header.indexes, body)
 
@@ -91,9 +93,9 @@ def _read_top_rows(row_source: RowSource) -> list[tuple[int, list[str]]]:
 class _Body:
     """The rows below a header, and the spelling conventions that they reveal."""
 
-    def __init__(self, row_source: RowSource, header: Header, rejects_truncation: bool) -> None:
+    def __init__(self, row_source: RowSource, header: Header, is_generated: bool) -> None:
         self._row_source = row_source
-        self._rejects_truncation = rejects_truncation
+        self._is_generated = is_generated
         self._header = header
 
     def iterate_cells(self) -> Iterator[tuple[int, list[str]]]:
@@ -106,6 +108,8 @@ class _Body:
                 continue
             if cells == header.cells:
                 raise TableError(TableErrorCode.REPEATED_HEADER, line_number=line_number)
+            if self._is_generated and self._is_totals_row(cells):
+                continue
             if len(cells) != column_count:
                 if "".join(cells[column_count:]).strip():
                     raise TableError(TableErrorCode.MALFORMED_ROW, line_number=line_number)
@@ -116,8 +120,13 @@ class _Body:
             last_line_number = line_number
             yield line_number, cells
         # Some editors trim empty trailing cells, but a single short row at the end is a cut file.
-        if self._rejects_truncation and row_count > 1 and short_line_numbers == [last_line_number]:
+        if self._is_generated and row_count > 1 and short_line_numbers == [last_line_number]:
             raise TableError(TableErrorCode.MALFORMED_ROW, line_number=last_line_number)
+
+    def _is_totals_row(self, cells: list[str]) -> bool:
+        if cells[0].lower() not in _TOTALS_LABELS:
+            return False
+        return not any(character.isalpha() for character in "".join(cells[1:]))
 
     def _iterate_texts(self) -> Iterator[str]:
         indexes = self._header.value_indexes

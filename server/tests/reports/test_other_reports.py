@@ -122,3 +122,9 @@ def test_shipments_carry_the_delivery_estimate() -> None:
     (record,) = parse_shipments_report(table, US)
 
     assert record.estimated_delivery_at == datetime(2026, 7, 5, 3, tzinfo=UTC)
+
+
+def test_an_added_totals_row_is_no_sku() -> None:
+    table = open_report(b"sku\tasin\tafn-fulfillable-quantity\nA\tB000000001\t1\nTotal\t\t1\n")
+
+    assert [listing.sku for listing in parse_fba_inventory_report(table, US).listings] == ["A"]

@@ -25,7 +25,8 @@ from tallyport.tabular.numbers import infer_decimal_separator, parse_decimal
         ("-$3.00", "-3"),
         ("(3.00)", "-3"),
         ("−3", "-3"),
-        ("1.2E+2", "120"),
+        ("2.599E+01", "25.99"),
+        ("2,599E+01", "25.99"),
     ],
 )
 def test_parses_spreadsheet_spellings(text: str, expected: str) -> None:

@@ -15,7 +15,7 @@ import { ScreenState } from '@/components/shell/ScreenState';
 import { useCanEdit } from '@/hooks/useAccess';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useReportUploads } from '@/hooks/useReportUploads';
-import { api, useListReportImportsQuery } from '@/lib/api/generated';
+import { api, useListMarketplacesQuery, useListReportImportsQuery } from '@/lib/api/generated';
 import { isImportUnfinished } from '@/lib/imports/importSummary';
 import { navigate } from '@/navigation/navigate';
 import { refreshAccount } from '@/store/accountSync';
@@ -43,6 +43,8 @@ export default function ReportUploadScreen() {
   const canEdit = useCanEdit('owner');
   const isOnline = useIsOnline();
   const query = useReportImports();
+  // Loaded ahead, so that a question about the marketplace can be answered at once.
+  useListMarketplacesQuery();
   const { transfers, filesByImportId, chooseFiles, removeTransfer, retryTransfer, resendFile } =
     useReportUploads();
 

@@ -37,7 +37,7 @@ def read_asin(row: Row, column: str) -> str | None:
 
 
 def read_title(row: Row, column: str) -> str | None:
-    title = row.get_text(column)[:_MAX_TITLE_LENGTH]
+    title = " ".join(row.get_text(column).split())[:_MAX_TITLE_LENGTH]
     return None if title in ("", "-") else title
 
 

@@ -70,12 +70,12 @@ _Item = tuple[ListingRecord, StockRecord | None]
 
 def parse_listings_report(table: Table, marketplace: Marketplace) -> InventorySnapshot:
     """Parse the All Listings report. It has stock levels for FBM listings only."""
-    rows = table.iterate_rows(LISTING_COLUMNS, rejects_truncation=True)
+    rows = table.iterate_rows(LISTING_COLUMNS, is_generated=True)
     return _collect_snapshot(rows, "seller-sku", lambda row: _read_listing(row, marketplace))
 
 
 def parse_fba_inventory_report(table: Table, marketplace: Marketplace) -> InventorySnapshot:
-    rows = table.iterate_rows(FBA_INVENTORY_COLUMNS, rejects_truncation=True)
+    rows = table.iterate_rows(FBA_INVENTORY_COLUMNS, is_generated=True)
     return _collect_snapshot(rows, "sku", lambda row: _read_fba_item(row, marketplace))
 
 
@@ -102,7 +102,7 @@ def _read_listing(row: Row, marketplace: Marketplace) -> _Item:
     quantity = row.parse_count("quantity")
     channel = _read_listing_channel(row, quantity)
     asin = read_asin(row, "asin1")
-    if asin is None and row.get_text("product-id-type") in (_ASIN_PRODUCT_ID_TYPE, ""):
+    if asin is None and _read_code(row, "product-id-type") in (_ASIN_PRODUCT_ID_TYPE, ""):
         asin = read_asin(row, "product-id")
     status = row.get_text("status").lower()
     listing = ListingRecord(
@@ -111,13 +111,18 @@ def _read_listing(row: Row, marketplace: Marketplace) -> _Item:
         title=read_title(row, "item-name"),
         price_amount=read_price(row, "price", marketplace.currency) or None,
         channel=channel,
-        condition=_CONDITIONS_BY_CODE.get(row.get_text("item-condition")),
+        condition=_CONDITIONS_BY_CODE.get(_read_code(row, "item-condition")),
         is_active=status == "active" if status else None,
         listed_on=_read_open_date(row),
     )
     if channel is Channel.FBM and quantity is not None:
         return listing, StockRecord(sku, Channel.FBM, quantity)
     return listing, None
+
+
+def _read_code(row: Row, column: str) -> str:
+    """Return a numeric code without the decimals that a spreadsheet can add."""
+    return row.get_text(column).replace(",", ".").partition(".")[0]
 
 
 def _read_open_date(row: Row) -> date | None:

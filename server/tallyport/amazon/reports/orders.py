@@ -111,7 +111,7 @@ def _read_fragments(
 ) -> Iterator[_Order]:
     """Yield each run of adjacent rows that have equal order fields."""
     fragment: _Order | None = None
-    for row in table.iterate_rows(ORDER_COLUMNS, rejects_truncation=True):
+    for row in table.iterate_rows(ORDER_COLUMNS, is_generated=True):
         marketplace = read_marketplace(row)
         fields = read_order_fields(row, marketplace, accept_unknown_status)
         if fragment is None or fragment[0] != fields:
