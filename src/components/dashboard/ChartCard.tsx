@@ -24,9 +24,10 @@ export function ChartCard({ report, metric, onMetricChange }: Props) {
   const { isComparing, updateFilters } = useSalesFilters();
   const [isChoosing, setIsChoosing] = useState(false);
   const metricName = t(`metrics.${metric}`);
-  const hasPoints =
-    getMetricValue(metric, report.current.sums, report) !== null &&
-    report.current.sums?.order_count !== 0;
+  const isKnown = getMetricValue(metric, report.current.sums, report) !== null;
+  const hasPoints = [...report.current.buckets, ...(report.comparison?.buckets ?? [])].some(
+    (sums) => getMetricValue(metric, sums, report),
+  );
 
   return (
     <Card style={styles.card}>
@@ -50,7 +51,7 @@ export function ChartCard({ report, metric, onMetricChange }: Props) {
           />
         </Row>
       </Row>
-      {hasPoints || (metric === 'refunds' && report.current.sums?.refund_amount) ? (
+      {isKnown && (hasPoints || report.current.sums?.order_count !== 0) ? (
         <MetricChart metric={metric} report={report} />
       ) : (
         <AppText variant="label" color="secondary" align="center" style={styles.empty}>

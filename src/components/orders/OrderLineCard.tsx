@@ -22,7 +22,7 @@ function SalesRows({ line, currency }: Omit<Props, 'onEditCost'>) {
     <>
       <KeyValueRow
         label={
-          sales === null || quantity === 0
+          sales === null
             ? t('itemCount', { count: quantity })
             : t('line.items', {
                 quantity,
@@ -109,7 +109,7 @@ export function OrderLineCard(props: Props) {
         onPress={() => navigate('Product', { productId: line.product_id })}
       />
       <Divider />
-      <SalesRows {...props} />
+      {line.quantity > 0 && <SalesRows {...props} />}
       {isUncounted ? (
         <KeyValueRow
           label={t('parts.profit')}

@@ -4,7 +4,7 @@ import { Banner } from '@/components/common/Banner';
 import { Card } from '@/components/common/Card';
 import { type ProgressStep, ProgressSteps } from '@/components/common/ProgressSteps';
 import type { OrderDetail } from '@/lib/api/generated';
-import { formatDate, formatMinuteOfDay } from '@/lib/dates/format';
+import { formatDate } from '@/lib/dates/format';
 
 const CURRENT_STEP_INDEXES = { pending: 0, unshipped: 0, shipped: 1, delivered: 3 };
 
@@ -31,7 +31,7 @@ export function OrderProgressCard({ order }: { order: OrderDetail }) {
     {
       label: order.status === 'pending' ? t('status.pending') : t('steps.placed'),
       icon: 'receipt-outline',
-      detail: `${formatDate(order.purchase_date)}, ${formatMinuteOfDay(order.purchase_minute)}`,
+      detail: formatDate(order.purchase_date),
     },
     {
       label: currentIndex > 0 ? t('status.shipped') : t('steps.shipping'),

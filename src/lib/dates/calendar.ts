@@ -1,4 +1,3 @@
-import { addDays as addLocalDays } from 'date-fns/addDays';
 import { addMonths as addLocalMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
@@ -11,6 +10,8 @@ export type IsoDate = string;
 /** An ISO 8601 timestamp with an offset, or epoch milliseconds. */
 export type Instant = string | number;
 
+const MILLISECONDS_PER_DAY = 86_400_000;
+
 export function toLocalDate(date: IsoDate): Date {
   return parseISO(date);
 }
@@ -20,7 +21,8 @@ export function toIsoDate(localDate: Date): IsoDate {
 }
 
 export function addDays(date: IsoDate, dayCount: number): IsoDate {
-  return toIsoDate(addLocalDays(toLocalDate(date), dayCount));
+  // A date-only string parses as UTC, where every day has the same length.
+  return new Date(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
 }
 
 export function addMonths(date: IsoDate, monthCount: number): IsoDate {

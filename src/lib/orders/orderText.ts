@@ -26,9 +26,11 @@ export function formatOrderTitle({ title, line_count: lineCount }: OrderSummary)
 export function formatOrderFacts(order: OrderSummary): string {
   return [
     formatMinuteOfDay(order.purchase_minute),
-    i18n.t('orders:itemCount', { count: order.unit_count }),
+    order.unit_count > 0 && i18n.t('orders:itemCount', { count: order.unit_count }),
     order.channel,
-  ].join(' · ');
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 /** The order's profit, or the reason why it has none. */
