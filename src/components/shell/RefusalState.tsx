@@ -26,8 +26,8 @@ export function RefusalState({ refusal }: { refusal: AccessRefusal }) {
     <EmptyState
       icon="storefront-outline"
       badgeIcon="link"
-      title={t(canConnectStore ? `${refusal.reason}.title` : 'askOwnerToConnect')}
-      message={t(`${refusal.reason}.message`)}
+      title={t(`${refusal.reason}.title`)}
+      message={t(canConnectStore ? `${refusal.reason}.message` : 'askOwnerToConnect')}
       action={
         canConnectStore
           ? { label: t(`${refusal.reason}.action`), onPress: () => navigate('ConnectStore') }
