@@ -683,6 +683,27 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_memberships_user_id"), "memberships", ["user_id"], unique=False)
     op.create_table(
+        "muted_events",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "event",
+            sa.Enum(
+                "new_order",
+                "repricer_error",
+                "stock_risk",
+                "feedback_failure",
+                name="notificationevent",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_muted_events_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "event", name=op.f("pk_muted_events")),
+    )
+    op.create_table(
         "orders",
         sa.Column("id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False),
         sa.Column(
@@ -1014,6 +1035,35 @@ def upgrade() -> None:
         "ix_transaction_pairings_pair_key",
         "transaction_pairings",
         ["store_id", "pair_key"],
+        unique=False,
+    )
+    op.create_table(
+        "announced_stock_risks",
+        sa.Column(
+            "product_id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
+        ),
+        sa.Column("pool", sa.String(), nullable=False),
+        sa.Column(
+            "organization_id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
+        ),
+        sa.ForeignKeyConstraint(
+            ["organization_id"],
+            ["organizations.id"],
+            name=op.f("fk_announced_stock_risks_organization_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["product_id"],
+            ["products.id"],
+            name=op.f("fk_announced_stock_risks_product_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("product_id", "pool", name=op.f("pk_announced_stock_risks")),
+    )
+    op.create_index(
+        op.f("ix_announced_stock_risks_organization_id"),
+        "announced_stock_risks",
+        ["organization_id"],
         unique=False,
     )
     op.create_table(
@@ -1480,6 +1530,24 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "push_devices",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="deviceplatform", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("token", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_push_devices_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("session_id", name=op.f("pk_push_devices")),
+        sa.UniqueConstraint("token", name=op.f("uq_push_devices_token")),
+    )
+    op.create_table(
         "stock_levels",
         sa.Column(
             "product_id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
@@ -1547,4 +1615,48 @@ def upgrade() -> None:
         "stockout_periods",
         ["organization_id"],
         unique=False,
+    )
+    op.create_table(
+        "push_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "organization_id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
+        ),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "event",
+            sa.Enum(
+                "new_order",
+                "repricer_error",
+                "stock_risk",
+                "feedback_failure",
+                name="notificationevent",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("body", sa.String(), nullable=False),
+        sa.Column("record_id", sa.String(), nullable=True),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organization_id"],
+            ["organizations.id"],
+            name=op.f("fk_push_messages_organization_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["push_devices.session_id"],
+            name=op.f("fk_push_messages_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_push_messages")),
+    )
+    op.create_index(
+        op.f("ix_push_messages_organization_id"), "push_messages", ["organization_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_push_messages_session_id"), "push_messages", ["session_id"], unique=False
     )
