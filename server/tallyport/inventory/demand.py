@@ -82,10 +82,10 @@ def get_weekdays(start_date: date, day_count: int) -> IntArray:
 def compute_weekday_ratios(daily_unit_counts: IntArray, end_date: date) -> FloatArray:
     """Return seven ratios that average 1, Monday first, from a marketplace's daily totals.
 
-    `daily_unit_counts` ends on the day before `end_date`. Every ratio is 1 when it has no sale
-    or covers less than a week.
+    `daily_unit_counts` ends on the day before `end_date`. Days before its first sale are left
+    out. Every ratio is 1 when the rest has no sale or covers less than a week.
     """
-    window = daily_unit_counts[-WEEKDAY_WINDOW_DAYS:]
+    window = np.trim_zeros(daily_unit_counts, "f")[-WEEKDAY_WINDOW_DAYS:]
     if len(window) < DAYS_PER_WEEK or not window.any():
         return np.ones(DAYS_PER_WEEK)
     weekdays = get_weekdays(end_date - timedelta(days=len(window)), len(window))

@@ -47,6 +47,12 @@ def test_weekday_ratios_use_only_the_last_91_days() -> None:
     assert ratios.tolist() == pytest.approx([1] * 7)
 
 
+def test_weekday_ratios_ignore_the_days_before_the_first_sale() -> None:
+    ratios = compute_weekday_ratios(np.array([0] * 61 + [3] * 30), MONDAY)
+
+    assert ratios.tolist() == pytest.approx([1] * 7)
+
+
 @pytest.mark.parametrize("unit_counts", [[], [4, 9, 1], [0] * 91])
 def test_weekday_ratios_are_flat_without_a_week_of_sales(unit_counts: list[int]) -> None:
     assert compute_weekday_ratios(np.array(unit_counts), MONDAY).tolist() == [1] * 7

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { ChartLegend } from '@/components/charts/ChartLegend';
 import type { ChartAnnotations, ChartSeries } from '@/components/charts/chartTypes';
 import { LineChart } from '@/components/charts/LineChart';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -10,6 +11,9 @@ import { formatCompactNumber, formatInteger } from '@/lib/format/numbers';
 import { formatCount } from '@/lib/inventory/format';
 
 const X_TICKS = [0, 20, 40, 60];
+// A later arrival leaves no room for a label on its right, so a legend names the lines instead.
+const MAX_LABELED_ARRIVAL_X = 25;
+const LABEL_OFFSET_X = 2;
 
 /** Projected stock by day, where x is the number of days from today. */
 export function ProjectionChart({ forecast }: { forecast: PoolForecast }) {
@@ -48,12 +52,23 @@ export function ProjectionChart({ forecast }: { forecast: PoolForecast }) {
     })),
   ];
   const [orderDay] = orderDays;
+  const orderLabel = t('forecast.ifOrderedToday');
+  const hasLegend = orderDay !== undefined && getX(orderDay.date) > MAX_LABELED_ARRIVAL_X;
   if (orderDay) {
     const points = [...findPoints(orderDay.date), ...orderDays.map(toPoint)];
-    const label = t('forecast.ifOrderedToday');
     series.push({ key: 'order', tone: 'accent', curve: 'linear', isDashed: true, points });
     bands.push({ key: 'order', tone: 'accent', points: orderDays.map(toBandPoint) });
-    markers.push({ ...toPoint(orderDay), key: 'order', tone: 'accent', isLabelOnly: true, label });
+  }
+  if (orderDay && !hasLegend) {
+    const { x, y } = toPoint(orderDay);
+    markers.push({
+      key: 'order',
+      x: x + LABEL_OFFSET_X,
+      y,
+      tone: 'accent',
+      isLabelOnly: true,
+      label: orderLabel,
+    });
   }
 
   const formatReadout = (x: number) => {
@@ -67,33 +82,43 @@ export function ProjectionChart({ forecast }: { forecast: PoolForecast }) {
   };
 
   return (
-    <LineChart
-      height={isWide ? 300 : 190}
-      series={series}
-      bands={bands}
-      markers={markers}
-      spans={
-        shortage && shortage.start_date < lastDay.date
-          ? [
-              {
-                key: 'shortage',
-                from: getX(shortage.start_date),
-                to: getX(shortage.end_date),
-                label: t('forecast.daysOut', { days: formatCount('days', shortage.day_count) }),
-              },
-            ]
-          : []
-      }
-      xTicks={X_TICKS}
-      hasIntegerValues
-      formatX={formatX}
-      formatY={formatCompactNumber}
-      formatReadout={formatReadout}
-      summary={t('forecast.summary', {
-        start: formatCount('units', Math.round(firstDay.expected)),
-        end: formatCount('units', Math.round(lastDay.expected)),
-        date: formatDate(lastDay.date),
-      })}
-    />
+    <>
+      <LineChart
+        height={isWide ? 300 : 190}
+        series={series}
+        bands={bands}
+        markers={markers}
+        spans={
+          shortage && shortage.start_date < lastDay.date
+            ? [
+                {
+                  key: 'shortage',
+                  from: getX(shortage.start_date),
+                  to: getX(shortage.end_date),
+                  label: t('forecast.daysOut', { days: formatCount('days', shortage.day_count) }),
+                },
+              ]
+            : []
+        }
+        xTicks={X_TICKS}
+        hasIntegerValues
+        formatX={formatX}
+        formatY={formatCompactNumber}
+        formatReadout={formatReadout}
+        summary={t('forecast.summary', {
+          start: formatCount('units', Math.round(firstDay.expected)),
+          end: formatCount('units', Math.round(lastDay.expected)),
+          date: formatDate(lastDay.date),
+        })}
+      />
+      {hasLegend && (
+        <ChartLegend
+          items={[
+            { label: t('forecast.withoutOrder'), tone: 'brand' },
+            { label: orderLabel, tone: 'accent' },
+          ]}
+        />
+      )}
+    </>
   );
 }

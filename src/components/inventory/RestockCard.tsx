@@ -5,7 +5,7 @@ import { KeyValueRow } from '@/components/common/KeyValueRow';
 import type { PoolForecast } from '@/lib/api/generated';
 import { formatDate } from '@/lib/dates/format';
 import { formatInteger } from '@/lib/format/numbers';
-import { formatCount, formatDailyUnits } from '@/lib/inventory/format';
+import { formatCount, formatPreciseDailyUnits } from '@/lib/inventory/format';
 import { formatMoney } from '@/lib/money/format';
 
 function formatDeduction(quantity: number): string {
@@ -36,7 +36,7 @@ export function RestockCard({ forecast }: { forecast: PoolForecast }) {
     >
       <KeyValueRow
         label={t('restock.demand', {
-          rate: formatDailyUnits(stock.daily_units),
+          rate: formatPreciseDailyUnits(stock.daily_units),
           days: formatCount('days', production + lead + buffer),
         })}
         detail={t('restock.demandDetail', { production, lead, buffer })}

@@ -6,7 +6,17 @@ import { StatTile } from '@/components/common/StatTile';
 import type { CurrencyAmount, InventorySummary } from '@/lib/api/generated';
 import { UNKNOWN_VALUE } from '@/lib/format/numbers';
 import { formatAmounts, formatRoundedAmount } from '@/lib/inventory/format';
+import { formatCompactMoney } from '@/lib/money/format';
 import { navigate } from '@/navigation/navigate';
+
+// The tile is too narrow for more digits than this amount has.
+const MIN_COMPACT_AMOUNT = 1_000_000_000;
+
+function formatTileAmount(entry: CurrencyAmount, isEstimate = false): string {
+  return entry.amount < MIN_COMPACT_AMOUNT
+    ? formatRoundedAmount(entry, isEstimate)
+    : formatCompactMoney(entry.amount, entry.currency);
+}
 
 function OtherCurrencies({ amounts }: { amounts: CurrencyAmount[] }) {
   if (amounts.length === 0) return null;
@@ -27,7 +37,7 @@ export function StockSummaryTiles({ summary }: { summary: InventorySummary }) {
         layout="inline"
         icon="wallet-outline"
         label={t(value ? 'value' : 'valueUnknown')}
-        value={value ? formatRoundedAmount(value) : UNKNOWN_VALUE}
+        value={value ? formatTileAmount(value) : UNKNOWN_VALUE}
         footer={<OtherCurrencies amounts={otherValues} />}
         onPress={() => navigate('Inventory', { tab: 'value' })}
       />
@@ -36,7 +46,7 @@ export function StockSummaryTiles({ summary }: { summary: InventorySummary }) {
         icon="trending-down"
         tone="negative"
         label={t('lost')}
-        value={loss ? formatRoundedAmount(loss, true) : t('nothingLost')}
+        value={loss ? formatTileAmount(loss, true) : t('nothingLost')}
         footer={<OtherCurrencies amounts={otherLosses} />}
         onPress={() => navigate('Inventory', { tab: 'lost' })}
       />

@@ -6,7 +6,6 @@ import { SkeletonTiles } from '@/components/common/SkeletonTiles';
 import type { TableSort } from '@/components/common/tableTypes';
 import { RefreshErrorBanner } from '@/components/shell/RefreshErrorBanner';
 import { ScreenState } from '@/components/shell/ScreenState';
-import { useCanEdit } from '@/hooks/useAccess';
 import { usePagedList } from '@/hooks/usePagedList';
 import { api, useGetInventorySummaryQuery } from '@/lib/api/generated';
 import type { StockOrder } from '@/lib/inventory/filters';
@@ -24,7 +23,6 @@ type Props = FilteredViewProps & { order: StockOrder; onOrderChange: (order: Sto
 export function StockView(props: Props) {
   const { frame, criteria, filterBar, onClearFilters, order, onOrderChange } = props;
   const { t } = useTranslation('inventory');
-  const canUpload = useCanEdit('owner');
   const columns = useStockColumns();
   const summaryQuery = useGetInventorySummaryQuery({ marketplaceId: criteria.marketplaceId });
   const list = usePagedList(api.endpoints.listStock, { ...criteria, ...order });
@@ -54,24 +52,11 @@ export function StockView(props: Props) {
       onSortChange={changeSort}
       onRefresh={() => Promise.all([list.refetch(), summaryQuery.refetch()])}
       listFooter={<RefreshErrorBanner query={list} />}
-      placeholder={
-        <ScreenState
-          query={list}
-          onClearFilters={onClearFilters}
-          empty={{
-            icon: 'cube-outline',
-            title: t('stock.empty.title'),
-            message: t('stock.empty.message'),
-            action: canUpload
-              ? { label: t('stock.empty.action'), onPress: () => navigate('ReportUpload') }
-              : undefined,
-          }}
-        />
-      }
+      placeholder={<ScreenState query={list} onClearFilters={onClearFilters} />}
     >
       {filterBar}
       {summaryQuery.isLoading && <SkeletonTiles tileCount={2} />}
-      {summary && summary.sku_count > 0 && <StockSummaryTiles summary={summary} />}
+      {summary && <StockSummaryTiles summary={summary} />}
       {summary && summary.missing_lead_time_count > 0 && (
         <Banner
           tone="info"

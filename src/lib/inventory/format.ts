@@ -28,6 +28,11 @@ export function formatDailyUnits(dailyUnits: number): string {
   return formatDecimal(dailyUnits, dailyUnits > 0 && dailyUnits < 1 ? 2 : 1);
 }
 
+/** Keeps a second decimal, so that the rate visibly multiplies to the quantity beside it. */
+export function formatPreciseDailyUnits(dailyUnits: number): string {
+  return formatDecimal(dailyUnits, Math.round(dailyUnits * 100) % 10 === 0 ? 1 : 2);
+}
+
 export function formatRoundedAmount({ amount, currency }: CurrencyAmount, isEstimate = false) {
   return formatMoney(amount, currency, {
     isWhole: amount === 0 || amount >= MIN_WHOLE_AMOUNT,
@@ -48,7 +53,9 @@ export function formatPool({ channel, pool_code }: StockIdentity): string {
 
 export function formatDaysLeft(row: StockRow): string {
   if (row.available === 0) return i18n.t('inventory:outOfStock');
-  return row.days_left === null ? INFINITE_DAYS : formatCount('days', row.days_left);
+  return row.days_left === null
+    ? i18n.t('inventory:infiniteDays')
+    : formatCount('days', row.days_left);
 }
 
 const URGENCY_TONES: Record<StockRow['urgency'], Tone> = {

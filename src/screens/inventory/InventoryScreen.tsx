@@ -10,6 +10,7 @@ import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { ExportButton } from '@/components/exports/ExportButton';
 import { ActiveFilterChips } from '@/components/inventory/ActiveFilterChips';
 import { LostSalesView } from '@/components/inventory/LostSalesView';
+import { NoStockView } from '@/components/inventory/NoStockView';
 import { StockFilterSheet } from '@/components/inventory/StockFilterSheet';
 import { StockView } from '@/components/inventory/StockView';
 import { TimelineView } from '@/components/inventory/TimelineView';
@@ -49,7 +50,7 @@ export default function InventoryScreen() {
   const isWide = useIsWide();
   const isDemo = useIsDemo();
   const { marketplaceId } = useMarketplaceScope();
-  const { currentData: summary } = useGetInventorySummaryQuery({ marketplaceId });
+  const { currentData: summary, refetch } = useGetInventorySummaryQuery({ marketplaceId });
   const subtitle = useSubtitle(summary);
   const { search, setSearch, filters, changeFilters, hasFilters, criteria, clearAll } =
     useStockFilters(marketplaceId);
@@ -58,7 +59,7 @@ export default function InventoryScreen() {
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  const isFilterable = tab === 'stock' || tab === 'forecast';
+  const isFilterable = (tab === 'stock' || tab === 'forecast') && summary?.sku_count !== 0;
   const exportRequest = buildExportRequest(criteria);
   const searchField = (
     <SearchField
@@ -119,6 +120,8 @@ export default function InventoryScreen() {
       />
     ),
   };
+  if (summary?.sku_count === 0) return <NoStockView {...frame} onRefresh={refetch} />;
+
   const filteredViewProps = {
     frame,
     criteria,
