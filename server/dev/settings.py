@@ -3,7 +3,7 @@
 from pydantic import HttpUrl, SecretStr
 
 from dev.fake_amazon.settings import create_amazon_settings
-from dev.fakes import AMAZON_PATH, APP_STORES_PATH, Fakes
+from dev.fakes import AMAZON_PATH, APP_STORES_PATH, PUSH_PATH, Fakes
 from dev.options import LOOPBACK_HOST, DevOptions
 from tallyport.settings.billing import BillingSettings
 from tallyport.settings.mail import SmtpSettings
@@ -35,6 +35,7 @@ def create_dev_settings(options: DevOptions, fakes: Fakes) -> Settings:
             security="none",
         ),
         amazon=amazon_settings,
+        push=fakes.push.create_settings(options.loopback_url + PUSH_PATH, options.data_directory),
         billing=_create_billing_settings(options, fakes),
     )
 

@@ -35,3 +35,8 @@ class AccountTransactionCategory(StrEnum):
     ADVERTISING = "advertising"
     REIMBURSEMENT = "reimbursement"
     OTHER = "other"
+
+
+class DevicePlatform(StrEnum):
+    IOS = "ios"
+    ANDROID = "android"

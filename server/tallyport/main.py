@@ -17,6 +17,7 @@ from tallyport.api.security_headers import SecurityHeadersMiddleware
 from tallyport.errors import ErrorResponse
 from tallyport.jobs.runner import JobRunner
 from tallyport.jobs.worker import Worker
+from tallyport.live.versions import VersionReader
 from tallyport.models.accounts import Organization
 from tallyport.operations.logs import RequestLogMiddleware
 from tallyport.registry import JOB_DEFINITIONS, ROUTERS
@@ -33,6 +34,7 @@ _ERROR_RESPONSES: dict[int | str, dict[str, Any]] = {
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app = create_api()
     app.state.services = Services(settings, adapters)
+    app.state.version_reader = VersionReader(app.state.services)
     if settings.web_directory is not None:
         app.frontend("/", directory=settings.web_directory, fallback="index.html")
     app.add_middleware(BodyLimitMiddleware, upload_paths=_UPLOAD_PATHS)

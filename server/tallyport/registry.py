@@ -5,6 +5,7 @@ from fastapi import APIRouter
 from tallyport.account_sync.router import router as account_sync_router
 from tallyport.analytics.router import router as analytics_router
 from tallyport.attention.router import router as attention_router
+from tallyport.auth.pruning import PRUNE_JOB
 from tallyport.auth.router import router as auth_router
 from tallyport.billing.router import router as billing_router
 from tallyport.billing.verification import VERIFY_SUBSCRIPTIONS_JOB
@@ -13,6 +14,10 @@ from tallyport.imports.jobs import IMPORT_JOBS
 from tallyport.imports.router import router as imports_router
 from tallyport.inventory.router import router as inventory_router
 from tallyport.jobs.definitions import JobDefinition
+from tallyport.live.router import router as live_router
+from tallyport.notifications.delivery import SEND_PUSH_JOB
+from tallyport.notifications.router import router as notifications_router
+from tallyport.notifications.stock_risks import STOCK_RISK_JOBS
 from tallyport.orders.router import router as orders_router
 from tallyport.organizations.deletion import PURGE_ORGANIZATION_JOB
 from tallyport.organizations.router import router as organizations_router
@@ -39,6 +44,8 @@ ROUTERS: list[APIRouter] = [
     imports_router,
     marketplaces_router,
     orders_router,
+    notifications_router,
+    live_router,
     analytics_router,
     attention_router,
     profit_and_loss_router,
@@ -49,5 +56,8 @@ JOB_DEFINITIONS: list[JobDefinition] = [
     VERIFY_SUBSCRIPTIONS_JOB,
     *IMPORT_JOBS,
     *SYNC_JOBS,
+    *STOCK_RISK_JOBS,
+    SEND_PUSH_JOB,
+    PRUNE_JOB,
     REMINDER_JOB,
 ]

@@ -13,6 +13,7 @@ from tallyport.clock import Clock, SystemClock
 from tallyport.database import Database
 from tallyport.encryption import SecretCipher
 from tallyport.mail import Mailer, SmtpMailer
+from tallyport.push.senders import create_push_senders
 from tallyport.settings.server import Settings
 
 HTTP_TIMEOUT_SECONDS = 30
@@ -52,6 +53,7 @@ class Services:
         self.app_stores = create_app_store_clients(
             settings.billing, adapters.http_client, adapters.clock
         )
+        self.push_senders = create_push_senders(settings.push, adapters.http_client, adapters.clock)
         self.cache = VersionedCache()
         self.cipher = SecretCipher(settings.encryption_key.get_secret_value())
         self.amazon = AmazonApplication(settings.amazon, adapters.http_client, adapters.clock)

@@ -8,6 +8,7 @@ from pydantic_settings import BaseSettings
 from tallyport.settings.amazon import AmazonSettings
 from tallyport.settings.billing import BillingSettings
 from tallyport.settings.mail import SmtpSettings
+from tallyport.settings.push import PushSettings
 
 MIN_SECRET_LENGTH = 32
 
@@ -41,6 +42,7 @@ class Settings(DatabaseSettings):
 
     smtp: SmtpSettings = Field(default_factory=lambda: SmtpSettings())
     amazon: AmazonSettings = Field(default_factory=AmazonSettings)
+    push: PushSettings = Field(default_factory=PushSettings)
     billing: BillingSettings = Field(default_factory=BillingSettings)
 
     def resolve_web_url(self) -> str:

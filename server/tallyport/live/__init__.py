@@ -1,0 +1,1 @@
+"""Live updates: a WebSocket that tells each client when its data has changed."""

@@ -1,0 +1,1 @@
+"""Push notifications: settings, devices, the outbox and the events that fill it."""

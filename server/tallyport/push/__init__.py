@@ -1,0 +1,1 @@
+"""Clients of APNs and FCM. The package imports no database code."""
