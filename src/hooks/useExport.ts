@@ -22,7 +22,9 @@ export function useExport() {
   const exportFile = async (request: ExportRequest) => {
     if (isDemo) return showToast({ message: t('export.demo') });
     if (!hasTier) {
-      return isOwner ? navigate('Subscription', { requiredTier: 'starter' }) : showToast({ message: t('export.locked') });
+      return isOwner
+        ? navigate('Subscription', { requiredTier: 'starter' })
+        : showToast({ message: t('export.locked') });
     }
     setIsExporting(true);
     await downloadFile(request).catch((error: unknown) =>

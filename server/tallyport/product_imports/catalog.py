@@ -1,5 +1,6 @@
 """An organization's products, listings, costs and suppliers, indexed for an import."""
 
+import unicodedata
 from collections import defaultdict
 from collections.abc import Mapping
 from functools import cached_property
@@ -25,8 +26,8 @@ _ATTRIBUTE_NAMES = {ImportField.SUPPLIER: "supplier_id"}
 
 
 def _normalize_sku(sku: str) -> str:
-    """Remove what typing or a spreadsheet changes: letter case and a number's leading zeros."""
-    text = sku.strip()
+    """Remove what typing or a spreadsheet changes: case, spacing, Unicode form, leading zeros."""
+    text = " ".join(unicodedata.normalize("NFKC", sku).split())
     return text.lstrip("0") if text.isdecimal() else text.casefold()
 
 

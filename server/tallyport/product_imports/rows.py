@@ -1,6 +1,7 @@
 """Parses one row of a product file into typed values."""
 
 import re
+import unicodedata
 from dataclasses import dataclass
 
 from pydantic import TypeAdapter, ValidationError
@@ -95,7 +96,8 @@ def _get_text(row: Row, mapping: ColumnMapping, field: ImportField) -> str:
 
 
 def _parse_supplier_name(row: Row, mapping: ColumnMapping) -> str | None:
-    name = " ".join(unescape_text(_get_text(row, mapping, ImportField.SUPPLIER)).split())
+    text = unescape_text(_get_text(row, mapping, ImportField.SUPPLIER))
+    name = " ".join(unicodedata.normalize("NFC", text).split())
     try:
         return _NAME_TYPE.validate_python(name) if name else None
     except ValidationError as error:

@@ -12,6 +12,7 @@ from sqlalchemy.orm import Session
 from tallyport.marketplaces import MARKETPLACES
 from tallyport.models.products import EARLIEST_COST_DATE, ProductCost
 from tallyport.models.sql import get_table
+from tallyport.models.totals import DailyTotal
 from tallyport.rollups.rebuild import rebuild_daily_totals
 
 CostHistory = dict[date, int]
@@ -98,6 +99,13 @@ def replace_cost_histories(
     """Store `histories` and rebuild the totals that depend on them."""
     if not histories:
         return
+    product_ids = {product_id for product_id, _ in histories}
+    dates = _find_affected_dates(
+        session,
+        organization_id,
+        load_cost_histories(session, organization_id, product_ids),
+        histories,
+    )
     session.execute(
         delete(_COSTS).where(
             _COSTS.c.product_id == bindparam("product_id"),
@@ -118,5 +126,28 @@ def replace_cost_histories(
     ]
     if rows:
         session.execute(insert(_COSTS), rows)
-    product_ids = {product_id for product_id, _ in histories}
-    rebuild_daily_totals(session, organization_id, product_ids=product_ids, is_cost_change=True)
+    rebuild_daily_totals(
+        session, organization_id, dates=dates, product_ids=product_ids, is_cost_change=True
+    )
+
+
+def _find_affected_dates(
+    session: Session,
+    organization_id: int,
+    stored: Mapping[CostKey, CostHistory],
+    histories: Mapping[CostKey, CostHistory],
+) -> Sequence[date] | None:
+    """Return the dates with totals from the first changed entry on, or None for all dates."""
+    changed_dates = (
+        effective_date
+        for key, history in histories.items()
+        for effective_date, _ in history.items() ^ stored.get(key, {}).items()
+    )
+    start_date = min(changed_dates, default=date.max)
+    if start_date == EARLIEST_COST_DATE:
+        return None
+    return session.scalars(
+        select(DailyTotal.date)
+        .where(DailyTotal.organization_id == organization_id, DailyTotal.date >= start_date)
+        .distinct()
+    ).all()

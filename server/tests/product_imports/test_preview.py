@@ -92,6 +92,11 @@ def test_number_that_fits_two_skus_is_ambiguous(owner: Account) -> None:
     assert get_errors(preview_file(owner, "SKU,Cost\n123,5\n")) == [("ambiguous_sku", 2)]
 
 
+def test_decomposed_accents_match_the_sku(owner: Account) -> None:
+    owner.add_product("CAF\u00c9")
+    assert get_costs(preview_file(owner, "SKU,Cost\nCAFE\u0301,5\n")) == {"CAF\u00c9": 500}
+
+
 def test_currency_selects_the_store(owner: Account) -> None:
     product = owner.add_product("MUG", marketplace=UK)
     preview = preview_file(owner, "SKU,Cost\nMUG,£5\n00123,5\n", currency="GBP")

@@ -16,6 +16,7 @@ import type { ScreenProps } from '@/components/common/screenTypes';
 import { UnsavedChangesGuard } from '@/components/common/UnsavedChangesGuard';
 import { ProductRow } from '@/components/products/ProductRow';
 import { ReadOnlyNotice } from '@/components/shell/ReadOnlyNotice';
+import { typography } from '@/constants/fonts';
 import { useCanEdit } from '@/hooks/useAccess';
 import { useCostQueue } from '@/hooks/useCostQueue';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -133,6 +134,7 @@ export function CostQueueScreen({ missingCosts, screenProps, onRestart }: Props)
             inputMode={isWide ? 'decimal' : 'none'}
             autoFocus={isWide}
             autoComplete="off"
+            style={typography.title}
             submitBehavior="submit"
             onChangeText={(value) => setDraft({ index, text: value })}
             onSubmitEditing={submitCost}

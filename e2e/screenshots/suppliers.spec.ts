@@ -1,0 +1,30 @@
+import { createAccount, test } from '../support/fixtures';
+
+test('suppliers', async ({ app, page }) => {
+  await app.signIn(await createAccount({ scenario: 'small' }));
+  await app.open('suppliers');
+  await app.capture('suppliers-list', /\d+ suppliers/);
+
+  await page.getByTestId('list').getByRole('button').last().click();
+  await app.capture('suppliers-detail', 'Linked SKUs');
+  await app.expectNoAccessibilityViolations();
+
+  await page.getByRole('button', { name: 'Delete supplier' }).click();
+  await app.capture('suppliers-delete', /^Delete .*\?$/);
+  await page.getByRole('button', { name: 'Cancel' }).click();
+
+  await page.getByText('Link SKUs').click();
+  await app.capture('suppliers-link', 'Now with');
+});
+
+test('no suppliers, and the form', async ({ app, page }) => {
+  await app.signIn(await createAccount({ seller: { products: [{ sku: 'MUG' }] } }));
+  await app.open('suppliers');
+  await app.capture('suppliers-empty', 'No suppliers yet');
+
+  await page.getByRole('button', { name: 'Add a supplier' }).click();
+  await page.getByLabel('Name', { exact: true }).fill('Ningbo Steelworks');
+  await page.getByLabel('Production days').fill('-4');
+  await page.getByRole('button', { name: 'Save supplier' }).click();
+  await app.capture('suppliers-form-invalid', 'Enter 0 or more.');
+});
