@@ -119,7 +119,7 @@ test('restoring finds a subscription that the app has not seen', async () => {
 });
 
 test('the production adapter opens the page that the server names', async () => {
-  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
   const requestServer = jest.fn(async () => ({ url: 'https://store.test/offer' }));
 
   await createServerBilling(requestServer as ServerRequester).purchase('starter');

@@ -19,6 +19,8 @@ function requestData<Response>(request: ApiRequest): AppThunk<Promise<Response>>
 export function useBilling(): BillingService {
   const { createBilling } = useServices();
   const dispatch = useAppDispatch();
-  const [billing] = useState(() => createBilling((request) => dispatch(requestData(request))));
+  const [billing] = useState(() =>
+    createBilling(<Response>(request: ApiRequest) => dispatch(requestData<Response>(request))),
+  );
   return billing;
 }

@@ -1,22 +1,21 @@
 """A ZIP archive of all of an organization's data, with one CSV file a table."""
 
 import io
-import json
 import re
 import zipfile
 from collections.abc import Iterator
-from datetime import date, datetime
-from decimal import Decimal
 from typing import Any
 
-from sqlalchemy import Column, Executable, Table, select
+from sqlalchemy import JSON, ColumnElement, Date, Enum, Executable, String, Table, func, select
 
 from tallyport.database import Database
 from tallyport.models.accounts import Membership, Organization, User
+from tallyport.models.base import UtcDateTime
 from tallyport.organizations.tables import list_tenant_tables
-from tallyport.tabular.csv_writer import CsvCell, encode_csv
+from tallyport.tabular.csv_writer import encode_csv
 
 FETCH_SIZE = 2000
+TIMESTAMP_LENGTH = len("2026-07-15 19:00:00")
 SECRET_COLUMN_PATTERN = re.compile("token|secret|hash|encrypted|password|^external_id$")
 # These tables hold the server's own bookkeeping, in which credentials can occur under any name.
 INTERNAL_TABLE_NAMES = {"jobs", "store_authorizations", "rate_limit_events"}
@@ -59,9 +58,8 @@ def stream_archive(database: Database, organization_id: int) -> Iterator[bytes]:
             result = session.connection().execute(
                 statement, execution_options={"yield_per": FETCH_SIZE}
             )
-            rows = ([_convert_to_cell(value) for value in row] for row in result)
             with result, archive.open(f"{name}.csv", "w", force_zip64=True) as csv_file:
-                for chunk in encode_csv(list(result.keys()), rows):
+                for chunk in encode_csv(list(result.keys()), result):
                     csv_file.write(chunk)
                     yield buffer.take_bytes()
     yield buffer.take_bytes()
@@ -69,9 +67,9 @@ def stream_archive(database: Database, organization_id: int) -> Iterator[bytes]:
 
 def _build_statements(organization_id: int) -> dict[str, Executable]:
     statements: dict[str, Executable] = {
-        "organization": select(Organization.name, Organization.created_at).where(
-            Organization.id == organization_id
-        ),
+        "organization": select(
+            Organization.name, _format_column(Organization.created_at.expression)
+        ).where(Organization.id == organization_id),
         "users": select(User.id, User.email, User.name)
         .join(Membership, Membership.user_id == User.id)
         .where(Membership.organization_id == organization_id),
@@ -84,9 +82,9 @@ def _build_statements(organization_id: int) -> dict[str, Executable]:
     return statements
 
 
-def _list_exported_columns(table: Table) -> list[Column[Any]]:
+def _list_exported_columns(table: Table) -> list[ColumnElement[Any]]:
     return [
-        column
+        _format_column(column)
         for column in table.columns
         if column.computed is None
         and column.name != "organization_id"
@@ -94,13 +92,10 @@ def _list_exported_columns(table: Table) -> list[Column[Any]]:
     ]
 
 
-def _convert_to_cell(value: object) -> CsvCell:
-    if value is None or isinstance(value, int | str | Decimal):
-        return value
-    if isinstance(value, datetime | date):
-        return value.isoformat()
-    if isinstance(value, float):
-        return Decimal(str(value))
-    if isinstance(value, dict | list):
-        return json.dumps(value, ensure_ascii=False)
-    return str(value)
+def _format_column(column: ColumnElement[Any]) -> ColumnElement[Any]:
+    """Convert to text in SQL, which saves building a Python object for each cell."""
+    if isinstance(column.type, UtcDateTime):
+        return func.substr(column.cast(String), 1, TIMESTAMP_LENGTH).label(column.name)
+    if isinstance(column.type, Date | Enum | JSON):
+        return column.cast(String).label(column.name)
+    return column

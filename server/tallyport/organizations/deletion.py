@@ -22,7 +22,7 @@ from tallyport.organizations.tables import list_tenant_tables
 from tallyport.services import Services
 
 BATCH_ROW_COUNT = 5000
-BATCHES_PER_STEP = 20
+BATCHES_PER_STEP = 3
 
 
 def delete_user(caller: Caller, code: str) -> None:

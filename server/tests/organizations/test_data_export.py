@@ -5,6 +5,7 @@ import zipfile
 
 from tallyport.organizations.data_export import INTERNAL_TABLE_NAMES
 from tallyport.organizations.tables import list_tenant_tables
+from tests.factories import Line
 from tests.organizations.sample_rows import fill_all_tables
 
 
@@ -46,3 +47,18 @@ def test_text_stays_text(owner):
     titles = {row["title"] for row in download_tables(owner)["products"]}
 
     assert titles == {'\'=HYPERLINK("x")', 'Größe "L",\nzweite Zeile'}
+
+
+def test_values_are_spelled_alike_on_every_database(owner):
+    owner.add_order(Line(owner.add_product(), amount=1999))
+
+    tables = download_tables(owner)
+
+    [line] = tables["order_lines"]
+    assert (line["purchased_at"], line["purchase_date"]) == ("2026-07-15 18:55:00", "2026-07-15")
+    assert (line["sales_amount"], line["estimated_fee_amount"], line["kind"]) == (
+        "1999",
+        "",
+        "sale",
+    )
+    assert tables["users"][0]["id"] == tables["memberships"][0]["user_id"] == str(owner.user_id)

@@ -13,7 +13,7 @@ type Props = { name: string; tone?: Tone; size?: number };
 export function Avatar({ name, tone = 'brand', size = 40 }: Props) {
   const { colors } = useTheme();
   const initials = name
-    .split(/\s+/, 2)
+    .split(/[\s&+-]+/, 2)
     .map((word) => Array.from(word)[0] ?? '')
     .join('');
   const backgroundColor = colors.tones[tone].tint;

@@ -38,9 +38,8 @@ export function DataExportRow() {
           <ActivityIndicator color={colors.selection} aria-label={t('export.running')} />
         )
       }
-      hasChevron={!isExporting}
-      disabled={!canExport || isExporting}
-      onPress={() => void exportData()}
+      disabled={!canExport}
+      onPress={isExporting ? undefined : () => void exportData()}
     />
   );
 }

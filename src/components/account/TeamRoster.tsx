@@ -28,10 +28,8 @@ export function TeamRoster({ team: { members, invitations } }: { team: Team }) {
             key={member.user_id}
             leading={<Avatar name={member.name ?? member.email} tone={ROLE_TONES[member.role]} />}
             title={member.name ?? member.email}
-            subtitle={[getRoleName(member.role), member.name && member.email]
-              .filter(Boolean)
-              .join(' · ')}
-            trailing={member.role === 'owner' && <Badge label={t('team.you')} />}
+            subtitle={member.name ? member.email : undefined}
+            trailing={<Badge label={getRoleName(member.role)} tone={ROLE_TONES[member.role]} />}
             onPress={member.role === 'owner' ? undefined : () => setOpenMember(member)}
           />
         ))}
