@@ -1,0 +1,82 @@
+import type { Page } from '@playwright/test';
+
+import { createAccount, test } from '../support/fixtures';
+
+function findText(page: Page, text: string | RegExp) {
+  return page.getByText(text).filter({ visible: true }).first();
+}
+
+test('the rankings and their details', async ({ app, page }) => {
+  const openTab = (name: string) => page.getByRole('tab', { name }).click();
+  await app.signIn();
+  await app.open('analytics');
+  await openTab('30 days');
+  await app.capture('analytics-products', /bottle/i);
+  await app.expectNoAccessibilityViolations();
+  await openTab('Suppliers');
+  await app.capture('analytics-suppliers', 'Vermont Homeworks');
+  await openTab('Customers');
+  await app.capture('analytics-customers', 'Repeat rate');
+  await findText(page, 'Repeat rate').click();
+  await app.capture('analytics-customers-explanation', 'Ordered more than once');
+  await page.getByRole('button', { name: 'Close' }).last().click();
+  await openTab('Refunds');
+  await app.capture('analytics-refunds', 'Reasons');
+  await findText(page, /^\d+ of \d+/).click();
+  await app.capture('analytics-refund-detail', 'Units refunded');
+  await page.getByRole('button', { name: 'Close' }).last().click();
+  await openTab('Brands');
+  await app.capture('analytics-brands', 'Northpeak');
+  await findText(page, 'Northpeak').click();
+  await app.capture('analytics-brand', 'Revenue by day');
+  await findText(page, /bottle/i).click();
+  await app.capture('analytics-product', /^\d{3}-\d{7}/);
+});
+
+test('Analytics while loading, failed and empty', async ({ app, page }) => {
+  await app.signIn();
+  await app.stallRequests('/analytics/rankings');
+  await app.failRequests('/analytics/refunds');
+  await app.open('analytics');
+  await app.capture('analytics-loading', 'Revenue');
+  await page.getByRole('tab', { name: 'Refunds' }).click();
+  await app.capture('analytics-error', 'Try again');
+  await app.restoreRequests();
+  await app.transformResponses<object>('/analytics/refunds', (body) => ({ ...body, items: [] }));
+  await findText(page, 'Try again').click();
+  await app.capture('analytics-empty', 'No refunds');
+});
+
+test('the Dashboard cards and the screens behind them', async ({ app, page }) => {
+  await app.signIn();
+  await app.open('dashboard');
+  await app.capture('insights-dashboard', /^Net profit .*\d/);
+  await findText(page, /^Net profit/).click();
+  await app.capture('insights-net-profit', 'Referral fees');
+  await page.getByRole('button', { name: 'Close' }).last().click();
+  await findText(page, 'Amazon fees').scrollIntoViewIfNeeded();
+  await app.capture('insights-cards', 'Top products');
+  await findText(page, 'By SKU').click();
+  await app.capture('insights-profit-change', 'Profit before');
+  await findText(page, 'Prices').click();
+  await app.capture('insights-profit-change-part', 'Prices by SKU');
+  await page.getByRole('button', { name: 'Back' }).last().click();
+  await findText(page, /^See all \d/).click();
+  await app.capture('insights-attention', /· order \d/);
+  await app.expectNoAccessibilityViolations();
+  await findText(page, /· order \d/).click();
+  await app.capture('insights-attention-item', 'Units missed');
+});
+
+test('the Dashboard without a plan', async ({ app, page }) => {
+  await app.signIn('free@tallyport.test');
+  await app.open('dashboard');
+  await findText(page, 'See plans').scrollIntoViewIfNeeded();
+  await app.capture('insights-upgrade');
+});
+
+test('Analytics with long titles and very large amounts', async ({ app }) => {
+  await app.signIn(await createAccount({ scenario: 'extreme' }));
+  await app.open('analytics');
+  await app.capture('analytics-extreme', /^(Margin|[\d,]+ units?)/);
+});

@@ -1,0 +1,26 @@
+import { test } from '../support/fixtures';
+
+test('the statement and the expenses', async ({ app, page }) => {
+  await app.signIn();
+  await app.open('profit-and-loss');
+  await app.capture('profit-and-loss', 'Referral fees');
+  await app.expectNoAccessibilityViolations();
+
+  await page.getByRole('button', { name: 'All months' }).click();
+  await app.capture('profit-and-loss-months', /so far$/);
+  await page.getByRole('radio').nth(2).click();
+  await page.getByText('Expenses', { exact: true }).scrollIntoViewIfNeeded();
+  await app.capture('profit-and-loss-statement');
+
+  await page.getByText('Expenses', { exact: true }).click();
+  await app.capture('profit-and-loss-expenses', 'Prep center');
+  await page.getByText('Prep center').click();
+  await app.capture('profit-and-loss-expense-form', 'Last month');
+});
+
+test('the expenses of a viewer, when there are none', async ({ app }) => {
+  await app.signIn('viewer@tallyport.test');
+  await app.transformResponses('/expenses', () => ({ items: [] }));
+  await app.open('profit-and-loss/expenses');
+  await app.capture('profit-and-loss-expenses-empty', 'No expenses yet');
+});

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+
+import { ExplanationSheet } from '@/components/common/ExplanationSheet';
+import { Grid } from '@/components/common/Grid';
+import { StatTile } from '@/components/common/StatTile';
+import type { CustomerSummary } from '@/lib/api/generated';
+import { divideOrNull, formatInteger, formatPercent } from '@/lib/format/numbers';
+
+type Props = {
+  summary: CustomerSummary;
+  isExplained: boolean;
+  onExplain: (isOpen: boolean) => void;
+};
+
+export function CustomerSummaryTiles({ summary, isExplained, onExplain }: Props) {
+  const { t } = useTranslation('analytics', { keyPrefix: 'customers' });
+  const repeatRate = divideOrNull(summary.repeat_customer_count, summary.customer_count);
+  const coverage = divideOrNull(summary.identified_order_count, summary.order_count);
+  const count = { label: t('count'), value: formatInteger(summary.customer_count) };
+  const repeat = { label: t('repeatRate'), value: formatPercent(repeatRate) };
+  const identified = { label: t('coverage'), value: formatPercent(coverage, 0) };
+  return (
+    <>
+      <Grid minItemWidth={104} gap="sm">
+        {[count, repeat, identified].map((tile) => (
+          <StatTile key={tile.label} {...tile} onPress={() => onExplain(true)} />
+        ))}
+      </Grid>
+      <ExplanationSheet
+        isOpen={isExplained}
+        onClose={() => onExplain(false)}
+        title={t('title')}
+        description={t('description')}
+        rows={[
+          { label: t('repeatCount'), value: formatInteger(summary.repeat_customer_count) },
+          count,
+          { ...repeat, isTotal: true },
+          { label: t('identifiedOrders'), value: formatInteger(summary.identified_order_count) },
+          { label: t('allOrders'), value: formatInteger(summary.order_count) },
+          { ...identified, isTotal: true },
+        ]}
+        note={t('privacy')}
+      />
+    </>
+  );
+}

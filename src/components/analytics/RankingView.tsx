@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListScreen } from '@/components/common/ListScreen';
+import type { ScreenProps } from '@/components/common/screenTypes';
+import { CoverageNote } from '@/components/dashboard/CoverageNote';
+import { ReportNotices } from '@/components/dashboard/ReportNotices';
+import { ExportButton } from '@/components/exports/ExportButton';
+import { MarketplaceButton } from '@/components/shell/MarketplaceButton';
+import { RefreshErrorBanner } from '@/components/shell/RefreshErrorBanner';
+import { ScreenState } from '@/components/shell/ScreenState';
+import { usePagedList } from '@/hooks/usePagedList';
+import { usePeriodArguments } from '@/hooks/usePeriodArguments';
+import { convertToQueryParameters } from '@/lib/analytics/periodArguments';
+import { RANKING_METRICS, UNKNOWN_KEY } from '@/lib/analytics/rankingText';
+import { api, type RankingDimension, type RankingRow } from '@/lib/api/generated';
+import type { SalesReport } from '@/lib/sales/salesReport';
+
+import { CustomerSummaryTiles } from './CustomerSummaryTiles';
+import { FilterBar } from './FilterBar';
+import { DIMENSION_ICONS, getRankingListProps } from './rankingListProps';
+import { RankingSummary } from './RankingSummary';
+import { SortChip } from './SortChip';
+import { useListSort } from './useListSort';
+
+type Props = { dimension: RankingDimension; report: SalesReport; screenProps: ScreenProps };
+
+export function RankingView({ dimension, report, screenProps }: Props) {
+  const { t } = useTranslation(['analytics', 'dashboard']);
+  const { sort, sortArguments, selectKey, onSortChange } = useListSort(RANKING_METRICS);
+  const [isCoverageExplained, setIsCoverageExplained] = useState(false);
+  const filters = { ...usePeriodArguments(report), dimension, ...sortArguments };
+  const list = usePagedList(api.endpoints.listRanking, filters);
+  const rowProps = getRankingListProps(dimension, report.currency, sort.key);
+  const customers = list.currentData?.customers;
+
+  const handleRowPress = (row: RankingRow) => {
+    if (dimension === 'customer' && row.key === UNKNOWN_KEY) setIsCoverageExplained(true);
+    else rowProps.onPressRow(row);
+  };
+
+  return (
+    <ListScreen
+      {...screenProps}
+      {...list.listProps}
+      {...rowProps}
+      // Rows of the previous filters would show under the new dimension and currency.
+      items={list.currentData?.items}
+      onPressRow={handleRowPress}
+      sort={sort}
+      onSortChange={onSortChange}
+      actions={
+        <>
+          <ExportButton
+            path="/exports/rankings"
+            params={convertToQueryParameters(filters)}
+            fileName={`${dimension}-ranking.csv`}
+          />
+          <MarketplaceButton />
+        </>
+      }
+      placeholder={
+        <ScreenState
+          query={list}
+          empty={{
+            icon: DIMENSION_ICONS[dimension].icon,
+            title: t('empty.title'),
+            message: t('empty.message'),
+          }}
+        />
+      }
+      listFooter={<RefreshErrorBanner query={list} />}
+    >
+      <FilterBar report={report}>
+        <SortChip
+          options={RANKING_METRICS.map((value) => ({
+            value,
+            label: t(`dashboard:metrics.${value}`),
+          }))}
+          value={sort.key}
+          onChange={selectKey}
+        />
+      </FilterBar>
+      {dimension !== 'customer' && <RankingSummary report={report} />}
+      {customers && (
+        <CustomerSummaryTiles
+          summary={customers}
+          isExplained={isCoverageExplained}
+          onExplain={setIsCoverageExplained}
+        />
+      )}
+      <CoverageNote report={report} />
+      <ReportNotices report={report} />
+    </ListScreen>
+  );
+}

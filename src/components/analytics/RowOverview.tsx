@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LineChart } from '@/components/charts/LineChart';
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { ChangeIndicator } from '@/components/common/ChangeIndicator';
+import { Grid } from '@/components/common/Grid';
+import { StatTile } from '@/components/common/StatTile';
+import {
+  formatFigure,
+  formatMargin,
+  getFigure,
+  getRowChange,
+  RANKING_METRICS,
+  type RankingMetric,
+} from '@/lib/analytics/rankingText';
+import type { RankingDetail } from '@/lib/api/generated';
+import { addDays } from '@/lib/dates/calendar';
+import { formatDate, formatDateRange } from '@/lib/dates/format';
+import { containsDate, listDates } from '@/lib/dates/periods';
+import { formatMetricValue } from '@/lib/sales/metrics';
+import type { SalesReport } from '@/lib/sales/salesReport';
+
+type Props = { detail: RankingDetail; report: SalesReport };
+
+/** One ranking row's figures. The selected figure is charted by day. */
+export function RowOverview({ detail: { row, days }, report }: Props) {
+  const { t } = useTranslation(['analytics', 'dashboard']);
+  const [metric, setMetric] = useState<RankingMetric>('revenue');
+  const { currency, current, history } = report;
+  const daysByDate = new Map(days.map((day) => [day.date, day]));
+  const points = listDates(current.range).map((date, x) => {
+    const day = daysByDate.get(date);
+    if (day) return { x, y: getFigure(day, metric) };
+    const isKnown = history.some((range) => containsDate(range, date));
+    return { x, y: isKnown && getFigure(row.current, metric) !== null ? 0 : null };
+  });
+  const formatDay = (index: number) => formatDate(addDays(current.range.start, index));
+  const metricName = t(`dashboard:metrics.${metric}`);
+
+  return (
+    <>
+      <Grid minItemWidth={104} gap="sm">
+        {RANKING_METRICS.map((tileMetric) => (
+          <StatTile
+            key={tileMetric}
+            label={t(`dashboard:metrics.${tileMetric}`)}
+            value={formatFigure(row.current, tileMetric, currency)}
+            isSelected={tileMetric === metric}
+            onPress={() => setMetric(tileMetric)}
+            footer={
+              <ChangeIndicator
+                change={getRowChange(row, tileMetric)}
+                currency={tileMetric === 'units' ? undefined : currency}
+              />
+            }
+          />
+        ))}
+      </Grid>
+      {row.current.covered_revenue_amount < row.current.revenue_amount && (
+        <AppText variant="caption" color="secondary">
+          {t('detail.partlyCovered')}
+        </AppText>
+      )}
+      {points.length > 1 && (
+        <Card
+          title={t('detail.byDay', { metric: metricName })}
+          detail={
+            row.current.covered_revenue_amount > 0
+              ? t('detail.margin', { margin: formatMargin(row.current) })
+              : undefined
+          }
+        >
+          <LineChart
+            series={[{ key: metric, points, hasFill: true }]}
+            hasIntegerValues
+            formatX={formatDay}
+            formatY={(value) => formatMetricValue(metric, value, currency, 'compact')}
+            formatReadout={(index) =>
+              `${formatDay(index)} · ${formatMetricValue(metric, points[index]?.y ?? null, currency)}`
+            }
+            summary={t('dashboard:chart.summary', {
+              metric: metricName,
+              range: formatDateRange(current.range),
+              value: formatFigure(row.current, metric, currency),
+            })}
+          />
+        </Card>
+      )}
+    </>
+  );
+}

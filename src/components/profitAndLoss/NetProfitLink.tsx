@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CardState } from '@/components/analytics/CardState';
+import { Button } from '@/components/common/Button';
+import { Sheet } from '@/components/common/Sheet';
+import { TextLink } from '@/components/common/TextLink';
+import { usePeriodArguments } from '@/hooks/usePeriodArguments';
+import { useServerToday } from '@/hooks/useServerToday';
+import { useGetProfitAndLossQuery } from '@/lib/api/generated';
+import { formatDateRange } from '@/lib/dates/format';
+import { formatNetProfit, isStatementIncomplete } from '@/lib/profitAndLoss/statementText';
+import type { SalesReport } from '@/lib/sales/salesReport';
+import { navigate } from '@/navigation/navigate';
+
+import { StatementLines } from './StatementLines';
+
+type Props = { report: SalesReport; isOnHeader?: boolean };
+
+/** The net profit of `report`'s period, which opens its statement. */
+export function NetProfitLink({ report, isOnHeader = false }: Props) {
+  const { t } = useTranslation('profitAndLoss');
+  const today = useServerToday();
+  const [isOpen, setIsOpen] = useState(false);
+  // Account fees and expenses belong to no channel, so net profit always covers both.
+  const { currency, marketplaceId, startDate, endDate, channel } = usePeriodArguments(report);
+  const query = useGetProfitAndLossQuery({ currency, marketplaceId, startDate, endDate });
+  const total = query.currentData?.total;
+  const label = [
+    [t('netProfit'), total && formatNetProfit(total, currency)].filter(Boolean).join(' '),
+    channel && t('allChannels'),
+    total && isStatementIncomplete(total) && t('incomplete'),
+  ].filter(Boolean);
+
+  const openStatements = () => {
+    setIsOpen(false);
+    navigate('ProfitAndLoss', { currency });
+  };
+
+  return (
+    <>
+      <TextLink
+        hasChevron
+        color={isOnHeader ? 'onHeader' : undefined}
+        label={label.join(' · ')}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={t('netProfit')}
+        subtitle={formatDateRange(report.current.range, today)}
+        footer={<Button label={t('seeByMonth')} onPress={openStatements} />}
+      >
+        <CardState query={query}>
+          {(statements) => <StatementLines statement={statements.total} report={report} />}
+        </CardState>
+      </Sheet>
+    </>
+  );
+}

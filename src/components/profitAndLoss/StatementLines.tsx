@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/common/Banner';
+import { KeyValueRow } from '@/components/common/KeyValueRow';
+import { useCanEdit } from '@/hooks/useAccess';
+import type { ProfitStatement, StatementLine } from '@/lib/api/generated';
+import { formatPercent } from '@/lib/format/numbers';
+import { formatMoney } from '@/lib/money/format';
+import { formatKnownMoney } from '@/lib/orders/orderText';
+import { formatNetProfit, isStatementIncomplete } from '@/lib/profitAndLoss/statementText';
+import type { SalesReport } from '@/lib/sales/salesReport';
+import { navigate } from '@/navigation/navigate';
+
+type Props = { statement: ProfitStatement; report: SalesReport };
+
+/** Every line that has an amount, from revenue to net profit. */
+export function StatementLines({ statement, report }: Props) {
+  const { t } = useTranslation('profitAndLoss');
+  const { currency } = report;
+
+  const renderLines = (lines: StatementLine[]) =>
+    lines
+      .filter(({ name, amount }) => amount !== 0 || name === 'revenue')
+      .map(({ name, amount }) => (
+        <KeyValueRow
+          key={name}
+          label={t(`lines.${name}`)}
+          detail={t(`lineDetails.${name}`, { defaultValue: '' }) || undefined}
+          value={formatMoney(amount, currency, { isEstimate: name === 'estimated_fees' })}
+        />
+      ));
+
+  return (
+    <>
+      {renderLines(statement.order_lines)}
+      <KeyValueRow
+        isTotal
+        label={t('profit')}
+        value={formatKnownMoney(statement.profit_amount, currency, statement.is_estimated)}
+      />
+      {renderLines(statement.account_lines)}
+      <KeyValueRow
+        isTotal
+        label={t('netProfit')}
+        value={formatNetProfit(statement, currency)}
+        tone={(statement.net_profit_amount ?? 0) < 0 ? 'negative' : undefined}
+      />
+      {isStatementIncomplete(statement) && <CoverageBanner statement={statement} report={report} />}
+    </>
+  );
+}
+
+function CoverageBanner({ statement, report }: Props) {
+  const { t } = useTranslation('profitAndLoss');
+  const canEdit = useCanEdit();
+  const costedPercent = Math.floor(
+    (statement.costed_revenue_amount * 100) / statement.revenue_amount,
+  );
+  if (report.isUploadOnly) return <Banner tone="info" message={t('uploadOnly')} />;
+  if (costedPercent >= 100) return <Banner tone="info" message={t('missingFees')} />;
+  const openCosts = () => navigate('MissingCosts', { currency: report.currency });
+  return (
+    <Banner
+      message={t('missingCosts', { share: formatPercent(costedPercent / 100, 0) })}
+      action={canEdit ? { label: t('enterCosts'), onPress: openCosts } : undefined}
+    />
+  );
+}

@@ -1,0 +1,105 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CurrencyChips } from '@/components/analytics/CurrencyChips';
+import { CurrencyScope } from '@/components/analytics/CurrencyScope';
+import { Button } from '@/components/common/Button';
+import { IconTile } from '@/components/common/IconTile';
+import { ListRow } from '@/components/common/ListRow';
+import { ListScreen } from '@/components/common/ListScreen';
+import { ExpenseSheet } from '@/components/profitAndLoss/ExpenseSheet';
+import { MarketplaceButton } from '@/components/shell/MarketplaceButton';
+import { ReadOnlyNotice } from '@/components/shell/ReadOnlyNotice';
+import { RefreshErrorBanner } from '@/components/shell/RefreshErrorBanner';
+import { ScreenState } from '@/components/shell/ScreenState';
+import { useCanEdit } from '@/hooks/useAccess';
+import { useMarketplaceScope } from '@/hooks/useMarketplaceScope';
+import { type ExpenseDetail, useListExpensesQuery } from '@/lib/api/generated';
+import { formatDate } from '@/lib/dates/format';
+import { formatMoney } from '@/lib/money/format';
+import type { SalesReport } from '@/lib/sales/salesReport';
+import { useRouteParams } from '@/navigation/useRouteParams';
+
+export default function ExpensesScreen() {
+  const { t } = useTranslation('profitAndLoss');
+  const params = useRouteParams('Expenses');
+  return (
+    <CurrencyScope title={t('expenses.title')} currency={params?.currency}>
+      {(report) => <ExpenseList report={report} />}
+    </CurrencyScope>
+  );
+}
+
+function ExpenseList({ report: { currency, marketplaces } }: { report: SalesReport }) {
+  const { t } = useTranslation('profitAndLoss', { keyPrefix: 'expenses' });
+  const { label } = useMarketplaceScope();
+  const canEdit = useCanEdit();
+  const query = useListExpensesQuery();
+  const [form, setForm] = useState<{ expense?: ExpenseDetail } | null>(null);
+  const expenses = (query.data?.items ?? []).filter((expense) =>
+    marketplaces.some(({ id }) => id === expense.marketplace_id),
+  );
+  const sections = (['monthly', 'oneOff'] as const)
+    .map((key) => ({
+      key,
+      title: t(key),
+      items: expenses.filter((expense) => expense.is_monthly === (key === 'monthly')),
+    }))
+    .filter(({ items }) => items.length > 0);
+
+  const formatDates = ({ is_monthly, first_date, last_date }: ExpenseDetail) => {
+    if (!is_monthly) return formatDate(first_date, 'medium');
+    const first = formatDate(first_date, 'month');
+    if (!last_date) return t('since', { month: first });
+    return t('between', { first, last: formatDate(last_date, 'month') });
+  };
+
+  return (
+    <ListScreen
+      isNarrow
+      title={t('title')}
+      subtitle={label}
+      actions={<MarketplaceButton />}
+      onRefresh={query.refetch}
+      sections={sections}
+      getKey={(expense) => expense.id}
+      onPressRow={canEdit ? (expense) => setForm({ expense }) : undefined}
+      renderRow={(expense) => (
+        <ListRow
+          leading={
+            <IconTile
+              icon={expense.is_monthly ? 'repeat' : 'card-outline'}
+              tone="violet"
+              size={40}
+            />
+          }
+          title={expense.name}
+          subtitle={formatDates(expense)}
+          value={formatMoney(expense.amount, currency)}
+          hasChevron={canEdit}
+        />
+      )}
+      placeholder={
+        <ScreenState
+          query={query}
+          empty={{ icon: 'card-outline', title: t('empty.title'), message: t('empty.message') }}
+        />
+      }
+      listFooter={<RefreshErrorBanner query={query} />}
+      footer={
+        <Button icon="add" label={t('add')} disabled={!canEdit} onPress={() => setForm({})} />
+      }
+    >
+      <ReadOnlyNotice />
+      <CurrencyChips value={currency} />
+      {form && (
+        <ExpenseSheet
+          expense={form.expense}
+          currency={currency}
+          marketplaces={marketplaces}
+          onClose={() => setForm(null)}
+        />
+      )}
+    </ListScreen>
+  );
+}
