@@ -91,9 +91,7 @@ class ReportImporter:
 
     def _finish_orders(self, report: OrdersReport, marketplaces: list[Marketplace]) -> None:
         """Record that the orders cover the first order's day to the end of the last one's."""
-        first, last = report.first_purchased_at, report.last_purchased_at
-        assert first is not None
-        assert last is not None
+        first, last = report.get_purchase_period()
         with self._write() as (session, record):
             for marketplace in marketplaces:
                 next_date = marketplace.get_local_date(last) + timedelta(days=1)

@@ -8,7 +8,7 @@ from typing import IO, Any, Generic, TypeVar
 
 ItemT = TypeVar("ItemT")
 
-_BLOCK_LENGTH = 100
+_BLOCK_LENGTH = 25
 
 
 class ExternalSorter(Generic[ItemT]):

@@ -24,6 +24,9 @@ MAX_IDENTIFIER_LENGTH = 128
 
 _HEADER_SEARCH_ROW_COUNT = 50
 _SCIENTIFIC_NOTATION = re.compile(r"\d([.,]\d+)?E\+\d{2}", re.IGNORECASE)
+# Amazon's own spellings, which fill almost every cell and skip the general parser.
+_PLAIN_AMOUNT = re.compile(r"[0-9]{1,9}\.[0-9]{2}")
+_PLAIN_COUNT = re.compile(r"[0-9]{1,8}")
 _TOTALS_LABELS = frozenset({"total", "totals", "grand total", "sum"})
 _EMPTY_VALUE_MARKS = frozenset({"", "-", "--", "–", "n/a", "na", "null", "none"})
 
@@ -190,7 +193,13 @@ class Row:
 
     def parse_amount(self, column: str, currency: str) -> int | None:
         """Parse an amount into minor units of `currency`."""
-        value = self.parse_decimal(column, is_integral=get_currency_exponent(currency) == 0)
+        text = self.get_text(column)
+        if not text:
+            return None
+        exponent = get_currency_exponent(currency)
+        if exponent == 2 and _PLAIN_AMOUNT.fullmatch(text):
+            return int(text.replace(".", ""))
+        value = self.parse_decimal(column, is_integral=exponent == 0)
         if value is None:
             return None
         amount = convert_to_minor_units(value, currency)
@@ -199,6 +208,9 @@ class Row:
         return amount
 
     def parse_count(self, column: str, *, is_signed: bool = False) -> int | None:
+        text = self.get_text(column)
+        if _PLAIN_COUNT.fullmatch(text):
+            return int(text)
         value = self.parse_decimal(column, is_integral=True)
         if value is None:
             return None

@@ -152,7 +152,7 @@ def _read_amounts(row: Row, marketplace: Marketplace) -> LineAmounts | None:
         raise row.build_error(TableErrorCode.CURRENCY_MISMATCH, "currency")
 
     def read_amount(column: str) -> int:
-        return row.parse_amount(column, currency) or 0 if row.get_text(column) else 0
+        return row.parse_amount(column, currency) or 0
 
     return derive_line_amounts(
         marketplace,

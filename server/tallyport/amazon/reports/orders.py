@@ -1,5 +1,6 @@
 """Parses the All Orders report, by order date or by last update."""
 
+import math
 from collections import Counter
 from collections.abc import Callable, Iterator
 from contextlib import closing
@@ -20,7 +21,7 @@ from tallyport.marketplaces import MARKETPLACES_BY_ID, Marketplace
 from tallyport.tabular.external_sort import ExternalSorter
 from tallyport.tabular.table import Table
 
-_RUN_LENGTH = 5_000
+_RUN_LENGTH = 2_000
 _PROGRESS_LINE_INTERVAL = 10_000
 
 _Order = tuple[OrderFields, list[LineFields]]
@@ -33,9 +34,8 @@ class OrdersReport:
         self.default_marketplace = default_marketplace
         """The marketplace that multi-channel orders are assigned to."""
         self.order_counts_by_marketplace_id: Counter[str | None] = Counter()
-        self.line_count = 0
-        self.first_purchased_at: datetime | None = None
-        self.last_purchased_at: datetime | None = None
+        self._first_timestamp = math.inf
+        self._last_timestamp = -math.inf
         self._sorter = ExternalSorter[_Order](lambda order: order[0].purchased_at, _RUN_LENGTH)
 
     def __enter__(self) -> Self:
@@ -59,10 +59,15 @@ class OrdersReport:
     def add_order(self, fields: OrderFields, lines: list[LineFields]) -> None:
         self._sorter.add_item((fields, lines))
         self.order_counts_by_marketplace_id[fields.marketplace_id] += 1
-        self.line_count += len(lines)
-        purchased_at = datetime.fromtimestamp(fields.purchased_at, UTC)
-        self.first_purchased_at = min(self.first_purchased_at or purchased_at, purchased_at)
-        self.last_purchased_at = max(self.last_purchased_at or purchased_at, purchased_at)
+        self._first_timestamp = min(self._first_timestamp, fields.purchased_at)
+        self._last_timestamp = max(self._last_timestamp, fields.purchased_at)
+
+    def get_purchase_period(self) -> tuple[datetime, datetime]:
+        """Return the first and the last purchase time. The report must have an order."""
+        return (
+            datetime.fromtimestamp(self._first_timestamp, UTC),
+            datetime.fromtimestamp(self._last_timestamp, UTC),
+        )
 
     def iterate_orders(self) -> Iterator[OrderRecord]:
         """Yield each order with all its lines, oldest first."""
