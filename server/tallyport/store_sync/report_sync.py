@@ -13,6 +13,8 @@ from tallyport.amazon.errors import (
 )
 from tallyport.amazon.report_requests import create_report, download_document, fetch_report
 from tallyport.amazon.reports.documents import open_report
+from tallyport.enums import Channel
+from tallyport.marketplaces import get_inventory_pool
 from tallyport.models.store_sync import ReportKind, ReportRequest
 from tallyport.store_sync import report_queue
 from tallyport.store_sync.progress import record_progress
@@ -93,13 +95,22 @@ def _create_report(step: StoreJob, request: ReportRequest) -> None:
     request.amazon_report_id = create_report(
         step.client,
         _REPORT_TYPES[request.kind],
-        [request.marketplace_id] if request.marketplace_id else step.marketplace_ids,
+        _select_marketplace_ids(step, request),
         start_time,
         request.end_time,
         _REPORT_OPTIONS.get(request.kind),
     )
     request.requested_at = step.now
     request.next_attempt_at = step.now + _POLL_INTERVAL
+
+
+def _select_marketplace_ids(step: StoreJob, request: ReportRequest) -> list[str]:
+    if request.marketplace_id is None:
+        return step.marketplace_ids
+    if request.kind != ReportKind.LEDGER:
+        return [request.marketplace_id]
+    pool = get_inventory_pool(request.marketplace_id, Channel.FBA)
+    return [id_ for id_ in step.marketplace_ids if get_inventory_pool(id_, Channel.FBA) == pool]
 
 
 def _poll_report(step: StoreJob, request: ReportRequest, report_id: str) -> bool:
