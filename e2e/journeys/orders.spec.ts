@@ -7,7 +7,10 @@ test('scrolling the order list loads the older pages', async ({ app, page }) => 
     days_ago: index + 1,
     lines: [{ sku: index === ORDER_COUNT - 1 ? 'OLDEST' : 'RECENT' }],
   }));
-  const products = [{ sku: 'OLDEST', title: 'Oldest product' }, { sku: 'RECENT', title: 'Recent product' }];
+  const products = [
+    { sku: 'OLDEST', title: 'Oldest product' },
+    { sku: 'RECENT', title: 'Recent product' },
+  ];
   await app.signIn(await createAccount({ seller: { products, orders } }));
   await app.open('orders');
   await page.getByText('Recent product').first().hover();

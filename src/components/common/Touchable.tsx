@@ -37,7 +37,8 @@ export function Touchable({ style, disabled, isSelected, ...pressableProps }: Pr
 }
 
 const styles = StyleSheet.create({
-  hovered: { opacity: 0.88 },
+  // Unlike opacity, dimming keeps the label's contrast.
+  hovered: { filter: 'brightness(0.95)' },
   pressed: { opacity: 0.65 },
   disabled: { opacity: 0.45 },
 });

@@ -1,4 +1,4 @@
-import { group, range as listIndexes } from 'd3-array';
+import { group, range as listIndexes, transpose } from 'd3-array';
 
 import type { MarketplaceState, SyncResponse, Totals } from '@/lib/api/generated';
 import { addDays, type IsoDate } from '@/lib/dates/calendar';
@@ -45,6 +45,9 @@ export type SalesReport = {
   isUploadOnly: boolean;
 };
 
+/** The rows of one day or hour. Null when that time is unknown. */
+type RowBucket = Totals[] | null;
+
 export function getLocalMinute(serverTime: string, marketplace: MarketplaceState): number {
   return (
     (Math.floor(Date.parse(serverTime) / 60_000) + marketplace.utc_offset_minutes) % MINUTES_PER_DAY
@@ -62,14 +65,14 @@ function createRowSelector(
     containsDate(range, row.date);
 }
 
-/** One marketplace's sums for each day of `range`. With `isCut`, the last day ends at the current time. */
-function sumByDay(
+/** One marketplace's rows for each day of `range`. With `isCut`, the last day ends at the current time. */
+function groupByDay(
   data: SalesData,
   marketplace: MarketplaceState,
   channel: ChannelFilter,
   range: DateRange,
   isCut: boolean,
-): (Sums | null)[] {
+): RowBucket[] {
   const isSelected = createRowSelector(marketplace, channel, range);
   const rowsByDate = group(data.daily_totals.filter(isSelected), (row) => row.date);
   if (isCut) {
@@ -82,16 +85,16 @@ function sumByDay(
   const [history] = getHistory([marketplace], data.stores);
   return listDates(range).map((date) => {
     const rows = rowsByDate.get(date) ?? [];
-    return rows.length > 0 || (history && containsDate(history, date)) ? sumRows(rows) : null;
+    return rows.length > 0 || (history && containsDate(history, date)) ? rows : null;
   });
 }
 
-function sumByHour(
+function groupByHour(
   data: SalesData,
   marketplace: MarketplaceState,
   channel: ChannelFilter,
   range: DateRange,
-): (Sums | null)[] {
+): RowBucket[] {
   const rowsByHour = group(
     data.hourly_totals.filter(createRowSelector(marketplace, channel, range)),
     (row) => row.hour,
@@ -100,20 +103,15 @@ function sumByHour(
     range.start === marketplace.today
       ? Math.floor(getLocalMinute(data.server_time, marketplace) / 60)
       : 23;
-  return listIndexes(24).map((hour) =>
-    hour > lastHour ? null : sumRows(rowsByHour.get(hour) ?? []),
-  );
+  return listIndexes(24).map((hour) => (hour > lastHour ? null : (rowsByHour.get(hour) ?? [])));
 }
 
-function sumKnown(values: (Sums | null | undefined)[]): Sums | null {
-  const knownValues = values.filter((sums) => sums !== null && sums !== undefined);
-  return knownValues.length === 0 ? null : sumRows(knownValues);
-}
-
-function mergeBuckets(bucketLists: (Sums | null)[][]): (Sums | null)[] {
-  return (bucketLists[0] ?? []).map((_, index) =>
-    sumKnown(bucketLists.map((buckets) => buckets[index])),
-  );
+/** Sums the marketplaces' buckets of each index. A sum is unknown only when all of its buckets are. */
+function sumBuckets(bucketLists: RowBucket[][]): (Sums | null)[] {
+  return transpose<RowBucket>(bucketLists).map((buckets) => {
+    const knownBuckets = buckets.filter((rows) => rows !== null);
+    return knownBuckets.length === 0 ? null : sumRows(knownBuckets.flat());
+  });
 }
 
 function isSingleDay(range: DateRange, date: IsoDate): boolean {
@@ -139,19 +137,24 @@ function buildReport(
     getPeriodRange: typeof getRange,
     { isCut = false, hasHours = true } = {},
   ): PeriodReport => {
-    const days = mergeBuckets(
+    const days = sumBuckets(
       marketplaces.map((marketplace) =>
-        sumByDay(data, marketplace, channel, getPeriodRange(marketplace), isCut),
+        groupByDay(data, marketplace, channel, getPeriodRange(marketplace), isCut),
       ),
     );
-    const report = { range: getPeriodRange(firstMarketplace), sums: sumKnown(days), buckets: days };
+    const knownDays = days.filter((sums) => sums !== null);
+    const report = {
+      range: getPeriodRange(firstMarketplace),
+      sums: knownDays.length === 0 ? null : sumRows(knownDays),
+      buckets: days,
+    };
     if (!isHourly) return report;
     if (!hasHours || report.sums === null) return { ...report, buckets: [] };
     return {
       ...report,
-      buckets: mergeBuckets(
+      buckets: sumBuckets(
         marketplaces.map((marketplace) =>
-          sumByHour(data, marketplace, channel, getPeriodRange(marketplace)),
+          groupByHour(data, marketplace, channel, getPeriodRange(marketplace)),
         ),
       ),
     };
