@@ -19,7 +19,7 @@ export function StockItem({ item, trailing, children }: Props) {
         <Stack gap="xs">
           <Row align="start">
             <Fill>
-              <AppText weight="semibold" numberOfLines={1}>
+              <AppText weight="semibold" numberOfLines={2}>
                 {item.title}
               </AppText>
               <AppText variant="caption" color="secondary" numberOfLines={1}>

@@ -30,7 +30,7 @@ function OtherCurrencies({ amounts }: { amounts: CurrencyAmount[] }) {
 export function StockSummaryTiles({ summary }: { summary: InventorySummary }) {
   const { t } = useTranslation('inventory', { keyPrefix: 'stock' });
   const [value, ...otherValues] = summary.value_amounts;
-  const [loss, ...otherLosses] = summary.lost_amounts.filter(({ amount }) => amount > 0);
+  const [loss, ...otherLosses] = summary.lost_amounts;
   return (
     <Grid minItemWidth={150} maxColumns={2} gap="sm">
       <StatTile
