@@ -24,6 +24,7 @@ from tallyport.organizations.router import router as organizations_router
 from tallyport.product_imports.router import router as product_imports_router
 from tallyport.products.router import router as products_router
 from tallyport.profit_and_loss.router import router as profit_and_loss_router
+from tallyport.purchase_plans.router import router as purchase_plans_router
 from tallyport.store_sync.sync_jobs import SYNC_JOBS
 from tallyport.stores.marketplace_router import router as marketplaces_router
 from tallyport.stores.reauthorization import REMINDER_JOB
@@ -37,6 +38,7 @@ ROUTERS: list[APIRouter] = [
     organizations_router,
     stores_router,
     suppliers_router,
+    purchase_plans_router,
     product_imports_router,
     products_router,
     exports_router,

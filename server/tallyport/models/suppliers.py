@@ -28,6 +28,9 @@ class PurchasePlanStatus(StrEnum):
     CANCELED = "canceled"
 
 
+CLOSED_PLAN_STATUSES = (PurchasePlanStatus.RECEIVED, PurchasePlanStatus.CANCELED)
+
+
 class PurchasePlan(Base):
     __tablename__ = "purchase_plans"
 

@@ -1,0 +1,1 @@
+"""Restock suggestions by supplier, and the purchase plans made from them."""

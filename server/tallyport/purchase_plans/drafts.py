@@ -1,0 +1,40 @@
+"""Creates draft plans, at most one for each supplier and currency."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from tallyport.errors import ConflictError
+from tallyport.models.suppliers import PurchasePlan, PurchasePlanStatus
+from tallyport.purchase_plans.lifecycle import check_supplier_exists
+from tallyport.purchase_plans.lines import save_lines
+from tallyport.purchase_plans.schemas import PlanCreation
+
+
+def save_draft(
+    session: Session, organization_id: int, creation: PlanCreation, now: datetime
+) -> UUID:
+    """Write the lines to the supplier's draft, and return its id. A replayed id changes nothing."""
+    replayed_plan = session.get(PurchasePlan, creation.id)
+    if replayed_plan is not None:
+        if replayed_plan.organization_id != organization_id:
+            raise ConflictError("id_in_use", f"id {creation.id} is already in use")
+        return replayed_plan.id
+    check_supplier_exists(session, organization_id, creation.supplier_id)
+    draft_fields = {
+        "organization_id": organization_id,
+        "supplier_id": creation.supplier_id,
+        "currency": creation.currency,
+        "status": PurchasePlanStatus.DRAFT,
+    }
+    plan = session.scalar(
+        select(PurchasePlan).filter_by(**draft_fields).order_by(PurchasePlan.created_at.desc())
+    )
+    if plan is None:
+        plan = PurchasePlan(id=creation.id, created_at=now, **draft_fields)
+        session.add(plan)
+        session.flush()
+    save_lines(session, plan, creation.lines, creation.should_replace_lines)
+    return plan.id

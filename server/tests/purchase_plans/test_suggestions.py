@@ -1,0 +1,92 @@
+from datetime import UTC, datetime
+from typing import Any
+
+from tallyport.models.products import Product
+from tests.factories import CANADA, Account, Line
+from tests.inventory.stock_factories import (
+    add_sales,
+    add_stocked_product,
+    get_json,
+    set_stock,
+)
+from tests.purchase_plans.plan_factories import add_supplier, build_line, create_draft
+
+YESTERDAY = datetime(2026, 7, 14, 15, tzinfo=UTC)
+
+
+def add_selling_product(account: Account, sku: str, **fields: Any) -> Product:
+    """Add a SKU that needs 60 units and earns 14.00 a unit before its cost."""
+    product = add_stocked_product(account, 30, sold_unit_count=0, sku=sku, **fields)
+    account.add_order(Line(product, 90, 90 * 2000, posted_fee=90 * 600), purchased_at=YESTERDAY)
+    return product
+
+
+def get_suggestions(account: Account, **params: Any) -> Any:
+    return get_json(account, "/restock-suggestions", **params)
+
+
+def list_quantities(suggestions: Any) -> list[tuple[str | None, str, int]]:
+    return [
+        (plan["supplier_name"], line["sku"], line["quantity"])
+        for plan in suggestions["plans"]
+        for line in plan["lines"]
+    ]
+
+
+def test_suggestions_are_whole_cases_by_supplier(owner: Account) -> None:
+    add_selling_product(owner, "A")
+    add_selling_product(owner, "B", supplier_id=add_supplier(owner), case_size=25, unit_cost=500)
+    add_stocked_product(owner, available=500)
+
+    suggestions = get_suggestions(owner)
+
+    assert list_quantities(suggestions) == [("Acme", "B", 75), (None, "A", 60)]
+    assert (suggestions["total_amount"], suggestions["missing_cost_count"]) == (37_500, 1)
+
+
+def test_each_currency_is_planned_separately(owner: Account) -> None:
+    add_selling_product(owner, "US", unit_cost=500)
+    product = owner.add_product("CA", marketplace=CANADA, unit_cost=700)
+    set_stock(owner, product, 0, marketplace=CANADA)
+    add_sales(owner, product, [-1], quantity=30, marketplace=CANADA)
+
+    suggestions = get_suggestions(owner, currency="CAD")
+
+    assert sorted(suggestions["currencies"]) == ["CAD", "USD"]
+    assert (list_quantities(suggestions), suggestions["total_amount"]) == ([(None, "CA", 14)], 9800)
+
+
+def test_budget_funds_the_best_return_and_lists_the_rest(owner: Account) -> None:
+    add_selling_product(owner, "BEST", unit_cost=200)
+    add_selling_product(owner, "GOOD", unit_cost=500, case_size=12)
+    add_selling_product(owner, "LOSS", unit_cost=1500)
+    add_selling_product(owner, "NO-COST")
+    add_stocked_product(owner, 30, sku="NO-FEES", unit_cost=100)
+
+    suggestions = get_suggestions(owner, budget_amount=25_000)
+
+    assert list_quantities(suggestions) == [(None, "BEST", 60), (None, "GOOD", 24)]
+    assert suggestions["total_amount"] == 24_000
+    assert suggestions["protected_profit_amount"] == 60 * 1200 + 24 * 900
+    assert [(x["sku"], x["quantity"], x["reason"]) for x in suggestions["omitted_lines"]] == [
+        ("GOOD", 36, "over_budget"),
+        ("LOSS", 60, "unprofitable"),
+        ("NO-COST", 60, "missing_cost"),
+        ("NO-FEES", 60, "unknown_profit"),
+    ]
+
+
+def test_draft_is_flagged_and_does_not_count_as_inbound(owner: Account) -> None:
+    create_draft(owner, build_line(add_selling_product(owner, "A")))
+
+    (plan,) = get_suggestions(owner)["plans"]
+
+    assert (plan["has_draft"], plan["lines"][0]["quantity"]) == (True, 60)
+
+
+def test_account_without_stock_has_no_suggestions(owner: Account) -> None:
+    assert get_suggestions(owner, budget_amount=100)["plans"] == []
+
+
+def test_negative_budget_is_refused(owner: Account) -> None:
+    assert owner.client.get("/restock-suggestions?budget_amount=-1").status_code == 422
