@@ -39,6 +39,7 @@ test('a file is previewed, applied and undone', async () => {
   await pressButton('Undo costs.csv');
   await pressButton('Undo import');
   await screen.findByText('Undone');
+  expect(screen.queryByText('1 product updated.')).toBeNull();
   expect(await fetchCost()).toBe(500);
 });
 

@@ -66,7 +66,7 @@ function CostForm({ product, cost, onClose }: FormProps) {
         <>
           <Button
             label={t('common:actions.save')}
-            disabled={!canEdit}
+            disabled={!canEdit || !form.hasUnsavedChanges}
             isLoading={form.isSaving}
             onPress={form.submitForm}
           />

@@ -101,6 +101,8 @@ export function CostQueueScreen({ missingCosts, screenProps, onRestart }: Props)
   return (
     <Screen
       {...screenProps}
+      // Another currency starts another queue, which would drop the unsaved entries.
+      headerContent={queue.failedCount === 0 && screenProps.headerContent}
       subtitle={t('keypad.remaining', { count: remainingCount })}
       footer={
         !(isWide && item) && (

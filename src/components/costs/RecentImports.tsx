@@ -18,7 +18,7 @@ import {
 } from '@/lib/api/generated';
 import { formatDateTime } from '@/lib/dates/format';
 
-export function RecentImports() {
+export function RecentImports({ onUndone }: { onUndone: () => void }) {
   const { t } = useTranslation(['costs', 'common']);
   const canEdit = useCanEdit();
   const query = useListProductImportsQuery();
@@ -30,6 +30,7 @@ export function RecentImports() {
     const { data } = selectedId ? await undoImport({ productImportId: selectedId }) : {};
     if (!data) return;
     setSelectedId(null);
+    onUndone();
     showToast({ message: t('undo.done', { count: data.kept_product_count }), tone: 'positive' });
   };
 

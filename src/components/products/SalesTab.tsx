@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { SkeletonCard } from '@/components/common/SkeletonCard';
 import { SkeletonTiles } from '@/components/common/SkeletonTiles';
 import { ScreenState } from '@/components/shell/ScreenState';
 import { useGetProductSalesQuery } from '@/lib/api/generated';
+import { navigate } from '@/navigation/navigate';
 
 import type { ProductTabProps } from './productTabTypes';
 import { SalesSummary } from './SalesSummary';
@@ -58,6 +60,11 @@ export function SalesTab({ product, screenProps }: ProductTabProps) {
                   {...WINDOWS[windowName]}
                 />
               ))}
+            <Button
+              variant="secondary"
+              label={t('sales.orders')}
+              onPress={() => navigate('Orders', { productId: product.id })}
+            />
           </>
         )}
       </ScreenState>

@@ -92,7 +92,7 @@ export default function CostImportScreen() {
           onPress={() => void exportFile({ path: '/exports/products', fileName: 'products.csv' })}
         />
       </RowGroup>
-      <RecentImports />
+      <RecentImports onUndone={() => setAppliedCount(undefined)} />
     </Screen>
   );
 }
