@@ -1,6 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
+import axios from 'axios';
+import { Agent } from 'node:http';
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
+
+// The server closes an idle connection while Jest compiles a module, and reusing it then fails.
+axios.defaults.httpAgent = new Agent({ keepAlive: false });
 
 // Screens wait for a real server.
 configure({ asyncUtilTimeout: 20_000 });

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/components/common/Badge';
 import { RowGroup } from '@/components/common/RowGroup';
 import { SettingsRow } from '@/components/common/SettingsRow';
 import { useCanEdit, useHasAccess } from '@/hooks/useAccess';
@@ -61,13 +60,9 @@ export function OrganizationSection({ organizations }: { organizations: Organiza
           icon="card-outline"
           tone="positive"
           title={t('billing:title')}
-          subtitle={isOwner ? undefined : t('organization.managedByOwner')}
-          trailing={
-            <Badge
-              label={t(`navigation:tiers.${tier}`)}
-              tone={tier === 'none' ? 'neutral' : 'positive'}
-            />
-          }
+          subtitle={t(isOwner ? 'organization.plan' : 'organization.staffPlan', {
+            tier: t(`navigation:tiers.${tier}`),
+          })}
           onPress={canManage ? () => navigate('Subscription') : undefined}
         />
       </RowGroup>

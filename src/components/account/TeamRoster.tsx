@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { ListRow } from '@/components/common/ListRow';
 import { RowGroup } from '@/components/common/RowGroup';
 import { SettingsRow } from '@/components/common/SettingsRow';
+import { useIsWide } from '@/hooks/useIsWide';
 import type { Role, Team, TeamInvitation, TeamMember } from '@/lib/api/generated';
 import { formatInstantDate } from '@/lib/dates/formatInstantDate';
 
@@ -16,9 +17,14 @@ import { SentInvitationSheet } from './SentInvitationSheet';
 
 export function TeamRoster({ team: { members, invitations } }: { team: Team }) {
   const { t } = useTranslation(['account', 'navigation']);
+  const isWide = useIsWide();
   const [openMember, setOpenMember] = useState<TeamMember | null>(null);
   const [openInvitation, setOpenInvitation] = useState<TeamInvitation | null>(null);
   const getRoleName = (role: Role) => t(`navigation:roles.${role}`);
+
+  // A phone has no room for both the role's badge and an email address on one line.
+  const describeMember = ({ role, name, email }: TeamMember) =>
+    [!isWide && getRoleName(role), name && email].filter(Boolean).join('\n');
 
   return (
     <>
@@ -28,8 +34,10 @@ export function TeamRoster({ team: { members, invitations } }: { team: Team }) {
             key={member.user_id}
             leading={<Avatar name={member.name ?? member.email} tone={ROLE_TONES[member.role]} />}
             title={member.name ?? member.email}
-            subtitle={member.name ? member.email : undefined}
-            trailing={<Badge label={getRoleName(member.role)} tone={ROLE_TONES[member.role]} />}
+            subtitle={describeMember(member)}
+            trailing={
+              isWide && <Badge label={getRoleName(member.role)} tone={ROLE_TONES[member.role]} />
+            }
             onPress={member.role === 'owner' ? undefined : () => setOpenMember(member)}
           />
         ))}

@@ -11,6 +11,7 @@ import { Screen } from '@/components/common/Screen';
 import { SettingsRow } from '@/components/common/SettingsRow';
 import { Stack } from '@/components/common/Stack';
 import { useHasAccess, useIsDemo } from '@/hooks/useAccess';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useProfileQuery } from '@/hooks/useProfileQuery';
 import { navigate } from '@/navigation/navigate';
 
@@ -19,10 +20,16 @@ export default function AccountScreen() {
   const { t } = useTranslation('account');
   const { currentData: profile, refetch } = useProfileQuery();
   const isOwner = useHasAccess({ role: 'owner' });
+  const isWide = useIsWide();
   const isDemo = useIsDemo();
 
   return (
-    <Screen level="section" title={t('title')} hasOverlap onRefresh={isDemo ? undefined : refetch}>
+    <Screen
+      level="section"
+      title={t('title')}
+      hasOverlap={!isWide}
+      onRefresh={isDemo ? undefined : refetch}
+    >
       <ProfileCard />
       <ReceivedInvitations invitations={profile?.invitations ?? []} />
       <Columns>
