@@ -1,11 +1,14 @@
 """The jobs of the sync with Amazon."""
 
-from tallyport.jobs.definitions import JobQueue
+from datetime import timedelta
+
+from tallyport.jobs.definitions import JobDefinition, JobQueue
 from tallyport.store_sync.catalog_sync import sync_catalog
 from tallyport.store_sync.fee_estimates import estimate_fees
 from tallyport.store_sync.finance_sync import sync_finances
 from tallyport.store_sync.marketplace_sync import sync_marketplaces
 from tallyport.store_sync.order_polling import poll_orders
+from tallyport.store_sync.pruning import prune_sync_records
 from tallyport.store_sync.report_sync import process_reports
 from tallyport.store_sync.stock_sync import sync_fba_stock, sync_listings
 from tallyport.store_sync.store_jobs import SyncJobName, define_store_job
@@ -21,4 +24,5 @@ SYNC_JOBS = [
     define_store_job(SyncJobName.FBA_STOCK, sync_fba_stock),
     define_store_job(SyncJobName.CATALOG, sync_catalog),
     define_store_job(SyncJobName.FEE_ESTIMATES, estimate_fees),
+    JobDefinition("prune_sync_records", prune_sync_records, JobQueue.BULK, timedelta(days=1)),
 ]

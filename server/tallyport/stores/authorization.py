@@ -6,7 +6,7 @@ import secrets
 from datetime import timedelta
 from urllib.parse import urlencode
 
-from sqlalchemy import delete, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tallyport.amazon import consent
@@ -41,9 +41,6 @@ def start_authorization(caller: Caller, request: ConnectStoreRequest) -> str:
     state = secrets.token_urlsafe(32)
     with caller.services.database.write() as session:
         marketplace = _select_marketplace(session, caller.organization_id, request)
-        session.execute(
-            delete(StoreAuthorization).where(StoreAuthorization.expires_at <= caller.now)
-        )
         session.add(
             StoreAuthorization(
                 organization_id=caller.organization_id,
