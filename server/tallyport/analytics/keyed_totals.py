@@ -34,6 +34,9 @@ class KeyedTotals:
     def filter_rows(self, mask: NDArray[np.bool_]) -> "KeyedTotals":
         return KeyedTotals(self.measure_names, self.keys[mask], self.values[mask])
 
+    def remove_zero_rows(self) -> "KeyedTotals":
+        return self.filter_rows(np.count_nonzero(self.values, axis=1) > 0)
+
     def align_rows(self, keys: KeyArray) -> "KeyedTotals":
         """Return one row for each of `keys`, in their order, with zeros for an absent key."""
         values = np.zeros((len(keys), len(self.measure_names)), dtype=np.int64)
@@ -58,7 +61,7 @@ def convert_rows(
     measure_names: tuple[str, ...], rows: Sequence[Sequence[Any]], key_type: type
 ) -> KeyedTotals:
     """Convert `rows`, each a key followed by the measures."""
-    keys = np.array([row[0] for row in rows], dtype=key_type)
+    keys: KeyArray = np.array([row[0] for row in rows], dtype=key_type)
     values = np.array([row[1:] for row in rows], dtype=np.int64).reshape(-1, len(measure_names))
     return sum_by_key(measure_names, keys, values)
 
@@ -73,5 +76,5 @@ def merge_totals(parts: Sequence[KeyedTotals]) -> KeyedTotals:
 
 def align_periods(current: KeyedTotals, previous: KeyedTotals) -> tuple[KeyedTotals, KeyedTotals]:
     """Give both totals the same keys: those with a nonzero measure in either."""
-    keys = np.union1d(*(totals.keys[totals.values.any(axis=1)] for totals in (current, previous)))
+    keys = np.union1d(current.remove_zero_rows().keys, previous.remove_zero_rows().keys)
     return current.align_rows(keys), previous.align_rows(keys)

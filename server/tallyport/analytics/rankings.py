@@ -54,7 +54,7 @@ def load_ranking(reader: SalesReader, query: RankingQuery) -> Ranking:
         return Ranking(reader.sum_by_buyer(query.date_range), None)
     current = _sum_by_group(reader, query, query.date_range, is_partial=False)
     if query.comparison_range is None:
-        return Ranking(current.filter_rows(current.values.any(axis=1)), None)
+        return Ranking(current.remove_zero_rows(), None)
     previous = _sum_by_group(
         reader, query, query.comparison_range, is_partial=query.is_comparison_partial
     )

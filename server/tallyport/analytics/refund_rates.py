@@ -3,18 +3,24 @@
 import math
 from collections import Counter, defaultdict
 from dataclasses import dataclass, field
-from datetime import date
+from datetime import date, timedelta
 from typing import Any
 
 from sqlalchemy import Select, and_, bindparam, case, select
 
 from tallyport.analytics.reader import SalesReader
 from tallyport.analytics.schemas import RefundFigures, RefundReasonCount
-from tallyport.analytics.scope import DateRange, build_date_condition, build_market_condition
+from tallyport.analytics.scope import (
+    DateRange,
+    build_date_condition,
+    build_market_condition,
+    build_scope_condition,
+)
 from tallyport.enums import OrderTransactionType
 from tallyport.models.finances import OrderTransaction, ProductReturn
 from tallyport.models.orders import LineKind, Order, OrderLine
 from tallyport.models.sql import get_table, sum_integers
+from tallyport.models.totals import DailyTotal
 
 MIN_RISING_UNIT_COUNT = 3
 MIN_RISING_RATIO = 1.5
@@ -64,14 +70,14 @@ def _load_refund_rates(
     reader: SalesReader, date_range: DateRange, comparison_range: DateRange | None
 ) -> RefundRates:
     today = reader.get_today()
-    refunds = _load_refunds(reader, date_range, today)
+    refunds = _get_refunds(reader, date_range, today)
     sold_units = _load_sold_units(reader, date_range)
     previous_refunds: dict[int | None, _Refunds] = {}
     previous_sold_units: dict[int | None, int] = {}
     if comparison_range is not None:
         # Older orders have had longer to be refunded, so their later refunds are left out.
         offset = date_range.start_date - comparison_range.start_date
-        previous_refunds = _load_refunds(reader, comparison_range, today - offset)
+        previous_refunds = _get_refunds(reader, comparison_range, today - offset)
         previous_sold_units = _load_sold_units(reader, comparison_range)
 
     def build_figures(product_id: int | None) -> RefundFigures:
@@ -107,6 +113,23 @@ def _load_sold_units(reader: SalesReader, date_range: DateRange) -> dict[int | N
     totals = reader.sum_by_product(date_range)
     unit_counts = totals["unit_count"].tolist()
     return {None: sum(unit_counts), **dict(zip(totals.keys.tolist(), unit_counts, strict=True))}
+
+
+def _get_refunds(
+    reader: SalesReader, date_range: DateRange, last_posted_date: date
+) -> dict[int | None, _Refunds]:
+    """Cache `_load_refunds` until a refund or a return changes, which new orders do not cause."""
+    posting_range = DateRange(date_range.start_date, last_posted_date + timedelta(days=1))
+    parameters = reader.scope.get_parameters(posting_range)
+    connection = reader.session.connection()
+    return reader.cache.get_or_compute(
+        ("refunds", reader.scope, date_range, last_posted_date),
+        tuple(
+            tuple(connection.execute(statement, parameters))
+            for statement in (_DAILY_REFUND_SUMS, _RETURNED_UNIT_SUM)
+        ),
+        lambda: _load_refunds(reader, date_range, last_posted_date),
+    )
 
 
 def _load_refunds(
@@ -165,3 +188,17 @@ def _select_refunded_lines() -> Select[*tuple[Any, ...]]:
 
 
 _REFUNDED_LINES = _select_refunded_lines()
+_DAILY_REFUND_SUMS = (
+    select(
+        DailyTotal.date,
+        sum_integers(DailyTotal.refund_amount),
+        sum_integers(DailyTotal.refund_unit_count),
+    )
+    .where(build_scope_condition(get_table(DailyTotal)))
+    .group_by(DailyTotal.date)
+    .order_by(DailyTotal.date)
+)
+_RETURNED_UNIT_SUM = select(sum_integers(ProductReturn.quantity)).where(
+    ProductReturn.organization_id == bindparam("organization_id"),
+    ProductReturn.return_date >= bindparam("start_date"),
+)

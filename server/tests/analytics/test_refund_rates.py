@@ -26,6 +26,7 @@ def test_partial_refunds_of_one_unit_count_it_once(owner):
     product = owner.add_product()
     order = owner.add_order(Line(product))
     owner.add_refund(order, product, 500)
+    assert fetch_report(owner, PATH)["totals"]["refund_amount"] == 500
     owner.add_refund(order, product, 700)
 
     totals = fetch_report(owner, PATH)["totals"]
@@ -47,6 +48,7 @@ def test_reasons_sum_to_the_refunded_units(owner):
     orders = [owner.add_order(Line(product, quantity)) for quantity in (2, 1)]
     owner.add_refund(orders[0], product, 400, quantity=2)
     owner.add_refund(orders[1], product, 200)
+    assert fetch_report(owner, PATH)["totals"]["reasons"] == [{"reason": None, "unit_count": 3}]
     with owner.write() as session:
         session.add(
             ProductReturn(

@@ -40,7 +40,7 @@ export function getRefundListProps(currency: string) {
       render: (row) => <ProductLabelRow product={row.product} />,
     },
     { key: 'reason', title: t('mainReason'), flex: 1.5, render: formatMainReason },
-    { key: 'units', title: t('units'), ...numeric, render: formatShare },
+    { key: 'units', title: t('refundedUnits'), ...numeric, render: formatShare },
     {
       key: 'amount',
       title: t('amount'),

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/constants/spacing';
@@ -14,8 +15,21 @@ export function Tabs<Value extends string | number>({
   label,
 }: SelectionProps<Value>) {
   const { colors } = useTheme();
+  const scrollRef = useRef<ScrollView>(null);
+  const isInLastHalf = options.findIndex((option) => option.value === value) > options.length / 2;
+
+  // Tabs that overflow a narrow screen scroll to the end that holds the selected one.
+  useEffect(() => {
+    if (isInLastHalf) scrollRef.current?.scrollToEnd({ animated: false });
+    else scrollRef.current?.scrollTo({ x: 0, animated: false });
+  }, [isInLastHalf]);
+
   return (
     <ScrollView
+      ref={scrollRef}
+      onContentSizeChange={() =>
+        isInLastHalf && scrollRef.current?.scrollToEnd({ animated: false })
+      }
       horizontal
       role="tablist"
       aria-label={label}

@@ -13,7 +13,8 @@ import type { TableColumn } from '@/components/common/tableTypes';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useServerToday } from '@/hooks/useServerToday';
 import type { ProfitAndLoss, ProfitStatement } from '@/lib/api/generated';
-import { formatDate, formatDateRange } from '@/lib/dates/format';
+import { addDays } from '@/lib/dates/calendar';
+import { formatDate } from '@/lib/dates/format';
 import { formatCompactMoney, formatMoney } from '@/lib/money/format';
 import { formatKnownMoney } from '@/lib/orders/orderText';
 import { formatMonth, formatNetProfit } from '@/lib/profitAndLoss/statementText';
@@ -68,7 +69,10 @@ export function MonthlyStatements({ statements: { months, total, currency }, rep
       <Card>
         <Stack gap="xs">
           <AppText variant="caption" color="secondary">
-            {`${t('netProfit')} · ${formatDateRange({ start: total.start_date, end: total.end_date }, today)}`}
+            {t('netProfitRange', {
+              first: formatDate(total.start_date, 'month'),
+              last: formatDate(addDays(total.end_date, -1), 'month'),
+            })}
           </AppText>
           <AppText variant="title" weight="bold">
             {formatNetProfit(total, currency)}
