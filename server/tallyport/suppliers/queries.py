@@ -6,10 +6,8 @@ from sqlalchemy import func, or_, select
 from sqlalchemy.orm import Session
 
 from tallyport.models.products import Product
-from tallyport.models.suppliers import PurchasePlan, PurchasePlanStatus, Supplier
+from tallyport.models.suppliers import CLOSED_PLAN_STATUSES, PurchasePlan, Supplier
 from tallyport.suppliers.schemas import SupplierDetail
-
-_CLOSED_PLAN_STATUSES = (PurchasePlanStatus.RECEIVED, PurchasePlanStatus.CANCELED)
 
 
 def load_suppliers(
@@ -21,7 +19,7 @@ def load_suppliers(
         or_(Product.production_days.is_(None), Product.lead_days.is_(None))
     )
     open_plan_count = select(func.count()).where(
-        PurchasePlan.supplier_id == Supplier.id, PurchasePlan.status.not_in(_CLOSED_PLAN_STATUSES)
+        PurchasePlan.supplier_id == Supplier.id, PurchasePlan.status.not_in(CLOSED_PLAN_STATUSES)
     )
     statement = (
         select(

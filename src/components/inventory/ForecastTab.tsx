@@ -5,6 +5,7 @@ import { ChipGroup } from '@/components/common/ChipGroup';
 import { Screen } from '@/components/common/Screen';
 import { SkeletonCard } from '@/components/common/SkeletonCard';
 import type { ProductTabProps } from '@/components/products/productTabTypes';
+import { AddToPlanButton } from '@/components/purchasePlans/AddToPlanButton';
 import { ScreenState } from '@/components/shell/ScreenState';
 import { useGetProductForecastQuery } from '@/lib/api/generated';
 import { formatPool } from '@/lib/inventory/format';
@@ -23,7 +24,13 @@ export function ForecastTab({ product, pool, screenProps }: ProductTabProps) {
   const forecast = data?.pools.find(({ stock }) => stock.pool === selectedPool) ?? data?.pools[0];
 
   return (
-    <Screen {...screenProps} onRefresh={query.refetch}>
+    <Screen
+      {...screenProps}
+      onRefresh={query.refetch}
+      footer={
+        forecast && forecast.stock.restock_quantity > 0 && <AddToPlanButton forecast={forecast} />
+      }
+    >
       <ScreenState
         query={{ ...query, currentData: data }}
         skeleton={

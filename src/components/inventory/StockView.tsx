@@ -4,6 +4,7 @@ import { Banner } from '@/components/common/Banner';
 import { ListScreen } from '@/components/common/ListScreen';
 import { SkeletonTiles } from '@/components/common/SkeletonTiles';
 import type { TableSort } from '@/components/common/tableTypes';
+import { TextLink } from '@/components/common/TextLink';
 import { RefreshErrorBanner } from '@/components/shell/RefreshErrorBanner';
 import { ScreenState } from '@/components/shell/ScreenState';
 import { usePagedList } from '@/hooks/usePagedList';
@@ -22,16 +23,27 @@ type Props = FilteredViewProps & { order: StockOrder; onOrderChange: (order: Sto
 
 export function StockView(props: Props) {
   const { frame, criteria, filterBar, onClearFilters, order, onOrderChange } = props;
-  const { t } = useTranslation('inventory');
+  const { t } = useTranslation(['inventory', 'purchasePlans']);
   const columns = useStockColumns();
   const summaryQuery = useGetInventorySummaryQuery({ marketplaceId: criteria.marketplaceId });
   const list = usePagedList(api.endpoints.listStock, { ...criteria, ...order });
   const summary = onClearFilters ? undefined : summaryQuery.currentData;
 
+  const restockUrgency = list.data?.urgency_counts.find(
+    ({ urgency, count }) => count > 0 && (urgency === 'order_now' || urgency === 'order_soon'),
+  )?.urgency;
+  const restockLink = (
+    <TextLink
+      label={t('purchasePlans:restock.title')}
+      hasChevron
+      onPress={() => navigate('Restock')}
+    />
+  );
   const groups = list.data?.urgency_counts.map(({ urgency, count }) => ({
     key: urgency,
     title: t(`status.${urgency}`),
     detail: formatCount('skus', count),
+    action: urgency === restockUrgency && restockLink,
     items: list.listProps.items.filter((row) => row.urgency === urgency),
   }));
   const changeSort = ({ key, direction }: TableSort) => {

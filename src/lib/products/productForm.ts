@@ -6,7 +6,7 @@ import { createOptionalIntegerSchema, createOptionalMoneySchema } from '@/lib/fo
 import { formatMoneyInput } from '@/lib/money/format';
 
 export const MAX_DAY_COUNT = 730;
-const MAX_CASE_SIZE = 100_000;
+export const MAX_CASE_SIZE = 100_000;
 const PLAIN_FIELDS = [
   'supplier_id',
   'production_days',

@@ -16,6 +16,7 @@ import notifications from './notifications.json';
 import orders from './orders.json';
 import products from './products.json';
 import profitAndLoss from './profitAndLoss.json';
+import purchasePlans from './purchasePlans.json';
 import repricer from './repricer.json';
 import scout from './scout.json';
 import states from './states.json';
@@ -42,6 +43,7 @@ export const en = {
   orders,
   products,
   profitAndLoss,
+  purchasePlans,
   repricer,
   scout,
   states,

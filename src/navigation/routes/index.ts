@@ -14,6 +14,7 @@ import { notificationsRoutes, type NotificationsParamList } from './notification
 import { ordersRoutes, type OrdersParamList } from './orders';
 import { productsRoutes, type ProductsParamList } from './products';
 import { profitAndLossRoutes, type ProfitAndLossParamList } from './profitAndLoss';
+import { purchasePlansRoutes, type PurchasePlansParamList } from './purchasePlans';
 import { repricerRoutes, type RepricerParamList } from './repricer';
 import { scoutRoutes, type ScoutParamList } from './scout';
 import { storesRoutes, type StoresParamList } from './stores';
@@ -29,6 +30,7 @@ export type AppParamList = MoreParamList &
   ProductsParamList &
   CostsParamList &
   SuppliersParamList &
+  PurchasePlansParamList &
   AnalyticsParamList &
   ProfitAndLossParamList &
   RepricerParamList &
@@ -51,6 +53,7 @@ export const routes: Record<RouteName, RouteDefinition> = {
   ...productsRoutes,
   ...costsRoutes,
   ...suppliersRoutes,
+  ...purchasePlansRoutes,
   ...analyticsRoutes,
   ...profitAndLossRoutes,
   ...repricerRoutes,

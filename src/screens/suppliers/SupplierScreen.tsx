@@ -11,6 +11,7 @@ import { SkeletonCard } from '@/components/common/SkeletonCard';
 import { TextLink } from '@/components/common/TextLink';
 import { showUndoToast } from '@/components/common/toast';
 import { ProductRow } from '@/components/products/ProductRow';
+import { SupplierPlans } from '@/components/purchasePlans/SupplierPlans';
 import { ReadOnlyNotice } from '@/components/shell/ReadOnlyNotice';
 import { ScreenState } from '@/components/shell/ScreenState';
 import { DeleteSupplierDialog } from '@/components/suppliers/DeleteSupplierDialog';
@@ -128,6 +129,7 @@ function SupplierDetails({ supplier }: { supplier: SupplierDetail }) {
       >
         <ReadOnlyNotice />
         <SupplierSummary supplier={supplier} />
+        <SupplierPlans supplierId={supplierId} />
         <SectionHeader
           title={t('detail.linked')}
           action={

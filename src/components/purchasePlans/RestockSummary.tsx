@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/common/Card';
+import { Columns } from '@/components/common/Columns';
+import { KeyValueRow } from '@/components/common/KeyValueRow';
+import { Stack } from '@/components/common/Stack';
+import { Headline } from '@/components/inventory/Headline';
+import type { RestockSuggestions } from '@/lib/api/generated';
+import { formatCount, getCountValues } from '@/lib/inventory/format';
+import { formatMoney } from '@/lib/money/format';
+import { formatTotal } from '@/lib/purchasePlans/format';
+
+import { MissingCostNote } from './MissingCostNote';
+
+type Props = { suggestions: RestockSuggestions; currency: string; budgetField: ReactNode };
+
+export function RestockSummary({ suggestions, currency, budgetField }: Props) {
+  const { t } = useTranslation('purchasePlans', { keyPrefix: 'restock' });
+  const { plans, budget_amount: budget, protected_profit_amount: profit } = suggestions;
+  const lineCount = plans.reduce((sum, { lines }) => sum + lines.length, 0);
+  return (
+    <Card>
+      <Columns>
+        <Stack gap="sm">
+          <Headline
+            label={t(budget === null ? 'total' : 'budgetTotal')}
+            value={formatTotal(suggestions, currency)}
+            detail={`${formatCount('skus', lineCount)} · ${t('suppliers', getCountValues(plans.length))}`}
+          />
+          <MissingCostNote count={suggestions.missing_cost_count} />
+        </Stack>
+        {budgetField}
+      </Columns>
+      {budget !== null && profit !== null && (
+        <Stack gap="xs">
+          <KeyValueRow
+            label={t('protectedProfit')}
+            value={formatMoney(profit, currency, { isEstimate: true })}
+            tone="positive"
+          />
+          <KeyValueRow
+            label={t('remaining')}
+            value={formatMoney(budget - suggestions.total_amount, currency)}
+          />
+        </Stack>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/common/AppText';
+import type { OmittedLine, SuggestedLine } from '@/lib/api/generated';
+import { formatCount } from '@/lib/inventory/format';
+import { formatMoney } from '@/lib/money/format';
+
+type Props = { line: SuggestedLine | OmittedLine; currency: string };
+
+/** States why a line is suggested, or why the budget omits it. */
+export function SuggestionNote({ line, currency }: Props) {
+  const { t } = useTranslation(['purchasePlans', 'inventory']);
+  const isOmitted = 'reason' in line;
+  const stockText =
+    line.available === 0
+      ? t('inventory:outOfStock')
+      : t('restock.stockLasts', { days: formatCount('days', line.days_left) });
+  const profitText =
+    line.unit_profit !== null &&
+    t('restock.unitProfit', {
+      amount: formatMoney(line.unit_profit, currency, { isEstimate: true }),
+    });
+  return (
+    <AppText variant="caption" color="secondary">
+      <AppText
+        variant="caption"
+        weight="medium"
+        color={line.is_at_risk && !isOmitted ? 'negative' : 'warning'}
+      >
+        {isOmitted ? t(`restock.reasons.${line.reason}`) : stockText}
+      </AppText>
+      {profitText ? ` · ${profitText}` : null}
+    </AppText>
+  );
+}
