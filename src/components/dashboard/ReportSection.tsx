@@ -1,9 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { InsightCards } from '@/components/analytics/InsightCards';
+import { UpgradeCard } from '@/components/analytics/UpgradeCard';
+import { AttentionCard } from '@/components/attention/AttentionCard';
 import { Columns } from '@/components/common/Columns';
 import { Row } from '@/components/common/Row';
+import { NetProfitLink } from '@/components/profitAndLoss/NetProfitLink';
 import { spacing } from '@/constants/spacing';
+import { useHasAccess } from '@/hooks/useAccess';
 import { useIsWide } from '@/hooks/useIsWide';
 import { type Metric, METRICS } from '@/lib/sales/metrics';
 import type { SalesReport } from '@/lib/sales/salesReport';
@@ -21,11 +26,9 @@ type Props = {
   /** The metric that the header shows, which then has no tile. */
   heroMetric?: Metric;
   filterRow?: ReactNode;
-  /** A card beside the chart on wide windows, and after the tiles on phones. */
-  aside?: ReactNode;
 };
 
-/** One currency's seven figures and chart. */
+/** One currency's seven figures and chart, which need no request, and the cards that do. */
 export function ReportSection({
   report,
   chartMetric,
@@ -33,9 +36,12 @@ export function ReportSection({
   onExplain,
   heroMetric,
   filterRow,
-  aside,
 }: Props) {
   const isWide = useIsWide();
+  const hasInsights = useHasAccess({ tier: 'starter' });
+  const aside = hasInsights ? <AttentionCard currency={report.currency} /> : <UpgradeCard />;
+  const insights = hasInsights && <InsightCards report={report} />;
+  const netProfit = !heroMetric && <NetProfitLink report={report} />;
   const chart = (
     <ChartCard report={report} metric={chartMetric} onMetricChange={onChartMetricChange} />
   );
@@ -52,7 +58,10 @@ export function ReportSection({
       <>
         <View style={filterRow ? styles.overlappingTiles : undefined}>{tiles}</View>
         <Row wrap justify="between" style={styles.wideNotes}>
-          <CoverageNote report={report} />
+          <Row wrap gap="lg">
+            {netProfit}
+            <CoverageNote report={report} />
+          </Row>
           {filterRow}
         </Row>
         <Columns weights={[2, 1]}>
@@ -60,6 +69,7 @@ export function ReportSection({
           {aside}
         </Columns>
         <ReportNotices report={report} />
+        {insights}
       </>
     );
   }
@@ -68,10 +78,12 @@ export function ReportSection({
       {heroMetric && chart}
       {filterRow}
       {tiles}
+      {netProfit}
       <CoverageNote report={report} />
       <ReportNotices report={report} />
       {!heroMetric && chart}
       {aside}
+      {insights}
     </>
   );
 }

@@ -5,11 +5,13 @@ import { CardState } from '@/components/analytics/CardState';
 import { Button } from '@/components/common/Button';
 import { Sheet } from '@/components/common/Sheet';
 import { TextLink } from '@/components/common/TextLink';
+import { useHasAccess } from '@/hooks/useAccess';
 import { usePeriodArguments } from '@/hooks/usePeriodArguments';
 import { useServerToday } from '@/hooks/useServerToday';
 import { useGetProfitAndLossQuery } from '@/lib/api/generated';
 import { formatDateRange } from '@/lib/dates/format';
 import { formatNetProfit, isStatementIncomplete } from '@/lib/profitAndLoss/statementText';
+import { getMetricValue } from '@/lib/sales/metrics';
 import type { SalesReport } from '@/lib/sales/salesReport';
 import { navigate } from '@/navigation/navigate';
 
@@ -17,8 +19,15 @@ import { StatementLines } from './StatementLines';
 
 type Props = { report: SalesReport; isOnHeader?: boolean };
 
-/** The net profit of `report`'s period, which opens its statement. */
-export function NetProfitLink({ report, isOnHeader = false }: Props) {
+/** The net profit of `report`'s period, which opens its statement. Absent while profit is unknown. */
+export function NetProfitLink(props: Props) {
+  const hasTier = useHasAccess({ tier: 'starter' });
+  const { report } = props;
+  const isKnown = getMetricValue('profit', report.current.sums, report) !== null;
+  return hasTier && isKnown ? <NetProfit {...props} /> : null;
+}
+
+function NetProfit({ report, isOnHeader = false }: Props) {
   const { t } = useTranslation('profitAndLoss');
   const today = useServerToday();
   const [isOpen, setIsOpen] = useState(false);
