@@ -43,7 +43,7 @@ test('Analytics while loading, failed and empty', async ({ app, page }) => {
   await app.capture('analytics-error', 'Try again');
   await app.restoreRequests();
   await app.transformResponses<object>('/analytics/refunds', (body) => ({ ...body, items: [] }));
-  await findText(page, 'Try again').click();
+  await page.getByRole('button', { name: 'Try again' }).click();
   await app.capture('analytics-empty', 'No refunds');
 });
 

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { type ComponentRef, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/constants/spacing';
@@ -15,7 +15,7 @@ export function Tabs<Value extends string | number>({
   label,
 }: SelectionProps<Value>) {
   const { colors } = useTheme();
-  const scrollRef = useRef<ScrollView>(null);
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const isInLastHalf = options.findIndex((option) => option.value === value) > options.length / 2;
 
   // Tabs that overflow a narrow screen scroll to the end that holds the selected one.

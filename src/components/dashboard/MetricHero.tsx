@@ -29,7 +29,6 @@ export function MetricHero({ metric, report, onExplain }: Props) {
   );
   return (
     <Stack gap="sm">
-      {' '}
       <Row wrap justify="between" align="end">
         <Touchable
           testID={`${metric}-${report.currency}`}

@@ -53,7 +53,7 @@ function describeStockShortage(
     rows: [
       { label: t('stock.days'), value: formatInteger(facts.shortage_day_count) },
       { label: t('stock.units'), value: formatDecimal(facts.lost_unit_count) },
-      { label: t('stock.price'), value: formatMoney(averagePrice, currency) },
+      { label: t('stock.price'), value: formatMoney(averagePrice, currency, { isEstimate: true }) },
     ],
     actionLabel: t('stock.action'),
     openFix: () =>
