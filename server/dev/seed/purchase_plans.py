@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from datetime import datetime, timedelta
+from statistics import mode
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
@@ -24,13 +25,14 @@ def seed_purchase_plans(
 ) -> None:
     now = context.services.clock.get_time()
     inventory = get_inventory(context.services, store.organization_id, now)
+    currency = mode(position.currency for position in inventory.positions)
     with context.services.database.write_organization(store.organization_id) as session:
         for index, supplier_id in enumerate(inventory.supplier_names):
             case_size = _CASE_SIZES[index % len(_CASE_SIZES)]
             for product in session.scalars(select(Product).filter_by(supplier_id=supplier_id)):
                 product.case_size = case_size
             positions = [p for p in inventory.positions if p.product.supplier_id == supplier_id]
-            positions = [p for p in positions if p.currency == positions[0].currency]
+            positions = [p for p in positions if p.currency == currency]
             if not positions:
                 continue
             # The open order holds the best-stocked SKUs, so that the urgent ones stay suggested.

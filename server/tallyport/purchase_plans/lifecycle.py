@@ -45,12 +45,14 @@ def edit_plan(session: Session, plan: PurchasePlan, update: PlanUpdate, now: dat
         check_plan_is_open(plan)
         check_supplier_exists(session, plan.organization_id, update.supplier_id)
         plan.supplier_id = update.supplier_id
-    if update.expected_arrival_date is not None:
+    if "expected_arrival_date" in update.model_fields_set:
         check_plan_is_open(plan)
-        _check_date_follows_order(
-            "expected_arrival_date", update.expected_arrival_date, plan.ordered_on or today
-        )
-        plan.expected_arrival_date = update.expected_arrival_date
+        arrival_date = update.expected_arrival_date
+        if arrival_date is not None:
+            _check_date_follows_order(
+                "expected_arrival_date", arrival_date, plan.ordered_on or today
+            )
+        plan.expected_arrival_date = arrival_date or _get_promised_date(plan)
     if update.status is not None and update.status != plan.status:
         _set_status(plan, Status(update.status))
         if plan.status == Status.ORDERED:

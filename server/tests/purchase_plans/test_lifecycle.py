@@ -83,6 +83,15 @@ def test_order_keeps_a_chosen_arrival_date(owner: Account) -> None:
     assert get_json(owner, path)["expected_arrival_date"] == "2026-09-01"
 
 
+def test_cleared_arrival_date_returns_to_the_promised_date(owner: Account) -> None:
+    path = place_order(owner, add_stocked_product(owner, 30))
+
+    for arrival_date in ("2026-09-01", None):
+        owner.client.put(path, json={"expected_arrival_date": arrival_date})
+
+    assert get_json(owner, path)["expected_arrival_date"] == str(get_date(16))
+
+
 def test_return_to_draft_clears_the_order_dates(owner: Account) -> None:
     path = place_order(owner, add_stocked_product(owner, 30))
 

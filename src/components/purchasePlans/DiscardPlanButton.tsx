@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
+import { showToast } from '@/components/common/toast';
 import { useCanEdit } from '@/hooks/useAccess';
 import {
   type PlanDetail,
@@ -27,7 +28,9 @@ export function DiscardPlanButton({ plan }: { plan: PlanDetail }) {
       ? deletePlan({ planId: plan.id })
       : updatePlan({ planId: plan.id, planUpdate: { status: 'canceled' } }));
     setIsConfirming(false);
-    if (!showFailure(result) && action === 'delete') goBack();
+    if (showFailure(result)) return;
+    showToast({ message: t(`${action}Done`) });
+    if (action === 'delete') goBack();
   };
 
   return (

@@ -1,0 +1,107 @@
+import type { Page } from '@playwright/test';
+
+import { createAccount, test } from '../support/fixtures';
+
+function clickButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name }).filter({ visible: true }).first().click();
+}
+
+test('from the inventory to a received plan', async ({ app, page }) => {
+  test.slow();
+  await app.signIn(await createAccount({ scenario: 'small' }));
+  await app.open('inventory');
+  await app.capture('plans-inventory', 'Plan restock');
+  await page.getByText('Plan restock').click();
+  await app.capture('plans-restock', 'To restock everything');
+  await app.expectNoAccessibilityViolations();
+
+  const budgetField = page.getByLabel('Budget (optional)');
+  await budgetField.fill('lots');
+  await app.capture('plans-restock-invalid', /Enter an amount/);
+  await budgetField.fill('300');
+  await app.capture('plans-restock-budget', 'Profit protected');
+  await budgetField.fill('');
+  await page.getByText('To restock everything').waitFor();
+
+  await clickButton(page, /^Create \d+ purchase plans/);
+  await app.capture('plans-list', 'Draft');
+  await clickButton(page, /^(?!No supplier).*Draft/);
+  await app.capture('plans-draft', 'Order total');
+  await app.expectNoAccessibilityViolations();
+
+  await page.getByText('Add SKU').click();
+  await page.getByPlaceholder('Search all SKUs').fill('e');
+  await app.capture('plans-add-line', /^Stock left/);
+  await clickButton(page, 'Close');
+  await clickButton(page, 'Edit plan');
+  await app.capture('plans-edit', 'Expected arrival');
+  await clickButton(page, 'Close');
+
+  await clickButton(page, /cases? of/);
+  await page.getByRole('textbox', { name: 'Quantity' }).fill('101');
+  await page.getByRole('textbox', { name: 'Unit cost' }).fill('6,15');
+  await app.capture('plans-line', /^Rounded up/);
+  await clickButton(page, 'Save changes');
+  await clickButton(page, 'Mark ordered');
+  await app.capture('plans-ordered', 'Mark shipped');
+
+  await clickButton(page, /^Receive$/);
+  await app.capture('plans-receive', 'Update your costs');
+  await clickButton(page, 'Mark received');
+  await page.getByText('Receive order').waitFor({ state: 'hidden' });
+  await app.capture('plans-received', /^Took/);
+
+  await app.open('restock');
+  await clickButton(page, /^Create (\d+ )?purchase plan/);
+  await app.capture('plans-restock-replace', /^Replace .*\?$/);
+
+  await app.open('purchase-plans');
+  await page.getByText('Past', { exact: true }).click();
+  await app.capture('plans-list-past', /^Received /);
+
+  await app.open('suppliers');
+  await clickButton(page, /Ningbo/);
+  await app.capture('plans-supplier', 'Average delivery');
+});
+
+test('a plan from the forecast, until it is canceled', async ({ app, page }) => {
+  const title =
+    'Insulated stainless steel bottle with a leak-proof lid and carry loop, 750 ml, blue';
+  const product = {
+    sku: 'BTL',
+    title,
+    available_quantity: 30,
+    daily_unit_count: 3,
+    production_days: 10,
+    lead_days: 6,
+  };
+  const account = await createAccount({ seller: { products: [product] } });
+  await app.signIn(account);
+  await app.open(`products/${account.product_ids.BTL}?tab=forecast`);
+  await app.capture('plans-forecast', 'Add 60 to purchase plan');
+  await clickButton(page, 'Add 60 to purchase plan');
+  await app.capture('plans-draft-without-cost', 'Order total');
+
+  await clickButton(page, 'Mark ordered');
+  await clickButton(page, 'Cancel order');
+  await app.capture('plans-cancel', 'Cancel this order?');
+  await clickButton(page, 'Yes, cancel it');
+  await app.capture('plans-canceled', 'Canceled');
+});
+
+test('empty, loading and failed', async ({ app, page }) => {
+  await app.signIn(await createAccount({ seller: { products: [{ sku: 'MUG' }] } }));
+  await app.stallRequests('/restock-suggestions');
+  await app.open('purchase-plans');
+  await app.capture('plans-list-empty', 'No open plans');
+  await clickButton(page, 'Plan restock');
+  await app.capture('plans-restock-loading', 'United States · USD');
+
+  await app.restoreRequests();
+  await app.failRequests('/restock-suggestions');
+  await page.reload();
+  await app.capture('plans-restock-error', 'Try again');
+  await app.restoreRequests();
+  await clickButton(page, 'Try again');
+  await app.capture('plans-restock-empty', 'Nothing to order');
+});

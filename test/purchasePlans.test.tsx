@@ -1,0 +1,123 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+
+import { callApi, createAccount } from './support/devApi';
+import { renderApp } from './support/renderApp';
+
+const NEEDS_60_UNITS = {
+  available_quantity: 30,
+  daily_unit_count: 3,
+  production_days: 10,
+  lead_days: 6,
+};
+
+/** Opens `getPath` for a seller whose supplier Acme sells MUG at 5.00 and CUP at 1.00. */
+async function openApp(getPath: (mugId?: number) => string, role: 'owner' | 'viewer' = 'owner') {
+  const products = [
+    { sku: 'MUG', title: 'Mug', unit_cost: 500, ...NEEDS_60_UNITS },
+    { sku: 'CUP', title: 'Cup', unit_cost: 100, ...NEEDS_60_UNITS },
+  ];
+  const account = await createAccount({ role, seller: { products } });
+  const { token, product_ids: productIds } = account;
+  if (role === 'owner') {
+    const id = randomUUID();
+    const body = { id, name: 'Acme', default_production_days: 10, default_lead_days: 6 };
+    await callApi('POST', '/suppliers', { token, body });
+    for (const productId of Object.values(productIds)) {
+      await callApi('PUT', `/products/${productId}`, { token, body: { supplier_id: id } });
+    }
+  }
+  const { user, services } = await renderApp({ account, path: getPath(productIds.MUG) });
+  const pressButton = async (name: string | RegExp) =>
+    user.press(await screen.findByRole('button', { name, disabled: false }));
+  const enterText = async (label: string, text: string) =>
+    user.paste(await screen.findByLabelText(label), text);
+  return { user, services, pressButton, enterText };
+}
+
+async function expectText(text: string | RegExp) {
+  expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
+}
+
+async function openDraftFromForecast() {
+  const app = await openApp((mugId) => `products/${mugId}?tab=forecast`);
+  await app.pressButton('Add 60 to purchase plan');
+  await expectText('1 SKU · 60 units');
+  return app;
+}
+
+test('a seller goes from the inventory to a received order with a new cost', async () => {
+  const { user, services, pressButton, enterText } = await openApp(() => 'inventory');
+
+  await user.press(await screen.findByText('Plan restock'));
+  await pressButton('Create purchase plan');
+  await expectText('2 SKUs · 120 units');
+
+  await pressButton(/Mug/);
+  await enterText('Units in a case', '25');
+  await enterText('Unit cost', '5,50');
+  await expectText('Rounded up to 3 cases of 25');
+  await pressButton('Save changes');
+  await expectText('$472.50');
+
+  await pressButton('Share CSV');
+  await waitFor(() => expect(services.files.saveFile).toHaveBeenCalledTimes(1));
+  await pressButton('Mark ordered');
+  await pressButton('Mark shipped');
+  await pressButton('Yes, it has shipped');
+  await pressButton('Receive');
+  expect(await screen.findByRole('checkbox', { name: /From \$5.00 to \$5.50/ })).toBeChecked();
+  await pressButton('Mark received');
+
+  await expectText('Order received');
+  await expectText('Took 0 days, promised 16 days');
+});
+
+test('a budget funds the best return and lists the rest', async () => {
+  const { pressButton, enterText } = await openApp(() => 'restock');
+
+  await enterText('Budget (optional)', '112');
+  await expectText(/Over budget/);
+  await pressButton('Create purchase plan');
+
+  await expectText('2 SKUs · 70 units');
+});
+
+test('a budget that is not a number gets an inline error and blocks the plan', async () => {
+  const { enterText } = await openApp(() => 'restock');
+
+  await enterText('Budget (optional)', 'lots');
+
+  await expectText(/Enter an amount/);
+  expect(screen.getByRole('button', { name: 'Create purchase plan' })).toBeDisabled();
+});
+
+test('a negative quantity gets an inline error and is not saved', async () => {
+  const { pressButton, enterText } = await openDraftFromForecast();
+
+  await pressButton(/Mug/);
+  await enterText('Quantity', '-5');
+  await pressButton('Save changes');
+
+  await expectText('Enter 1 or more.');
+  expect(screen.getByText('1 SKU · 60 units', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test('lines can be added and removed', async () => {
+  const { user, pressButton } = await openDraftFromForecast();
+
+  await user.press(screen.getByText('Add SKU'));
+  await pressButton(/Cup/);
+  await expectText('2 SKUs · 120 units');
+  await pressButton(/Mug/);
+  await pressButton('Remove from plan');
+  await pressButton('Remove');
+
+  await expectText('1 SKU · 60 units');
+});
+
+test('a viewer sees the suggestions but cannot create a plan', async () => {
+  await openApp(() => 'restock', 'viewer');
+
+  expect(await screen.findByRole('button', { name: 'Create purchase plan' })).toBeDisabled();
+});
