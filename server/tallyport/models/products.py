@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from tallyport.enums import Channel
 from tallyport.models.base import Base, OrganizationId, ProductId, StoreId
+from tallyport.models.repricer import RepricingFailure
 
 EARLIEST_COST_DATE = date(1970, 1, 1)
 """The `effective_date` of a product's first cost, which covers all history."""
@@ -61,6 +62,13 @@ class Listing(Base):
     min_price: Mapped[int | None]
     max_price: Mapped[int | None]
     is_repricing_on: Mapped[bool] = mapped_column(default=False)
+    strategy_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("strategies.id", ondelete="SET NULL"), index=True
+    )
+    repricing_tick_at: Mapped[datetime | None]
+    """The scheduled start of the last cycle that checked the listing."""
+    repricing_failure: Mapped[RepricingFailure | None]
+    """The failure that persists, until a price goes live or no change is needed."""
 
 
 class ProductCost(Base):
