@@ -405,6 +405,20 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "repricer_settings",
+        sa.Column(
+            "organization_id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
+        ),
+        sa.Column("is_paused", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organization_id"],
+            ["organizations.id"],
+            name=op.f("fk_repricer_settings_organization_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("organization_id", name=op.f("pk_repricer_settings")),
+    )
+    op.create_table(
         "stores",
         sa.Column("id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False),
         sa.Column(
@@ -461,6 +475,39 @@ def upgrade() -> None:
             "organization_id", "region", name=op.f("uq_stores_organization_id_region")
         ),
         sqlite_autoincrement=True,
+    )
+    op.create_table(
+        "strategies",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "organization_id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
+        ),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "match_lowest",
+                "beat_lowest",
+                "match_buybox",
+                name="strategytype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("beat_by", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False),
+        sa.Column("currency", sa.String(), nullable=True),
+        sa.Column("excludes_fbm", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organization_id"],
+            ["organizations.id"],
+            name=op.f("fk_strategies_organization_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_strategies")),
+    )
+    op.create_index(
+        op.f("ix_strategies_organization_id"), "strategies", ["organization_id"], unique=False
     )
     op.create_table(
         "subscriptions",
@@ -1094,6 +1141,20 @@ def upgrade() -> None:
         sa.Column("min_price", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=True),
         sa.Column("max_price", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=True),
         sa.Column("is_repricing_on", sa.Boolean(), nullable=False),
+        sa.Column("strategy_id", sa.Uuid(), nullable=True),
+        sa.Column("repricing_tick_at", sa.DateTime(), nullable=True),
+        sa.Column(
+            "repricing_failure",
+            sa.Enum(
+                "read_failed",
+                "rejected",
+                "not_live",
+                name="repricingfailure",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
         sa.ForeignKeyConstraint(
             ["organization_id"],
             ["organizations.id"],
@@ -1103,11 +1164,18 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["product_id"], ["products.id"], name=op.f("fk_listings_product_id"), ondelete="CASCADE"
         ),
+        sa.ForeignKeyConstraint(
+            ["strategy_id"],
+            ["strategies.id"],
+            name=op.f("fk_listings_strategy_id"),
+            ondelete="SET NULL",
+        ),
         sa.PrimaryKeyConstraint("product_id", "marketplace_id", name=op.f("pk_listings")),
     )
     op.create_index(
         op.f("ix_listings_organization_id"), "listings", ["organization_id"], unique=False
     )
+    op.create_index(op.f("ix_listings_strategy_id"), "listings", ["strategy_id"], unique=False)
     op.create_table(
         "location_stocks",
         sa.Column(
@@ -1294,6 +1362,110 @@ def upgrade() -> None:
         "ix_order_transactions_store_order",
         "order_transactions",
         ["store_id", "amazon_order_id"],
+        unique=False,
+    )
+    op.create_table(
+        "price_changes",
+        sa.Column("id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False),
+        sa.Column(
+            "organization_id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
+        ),
+        sa.Column(
+            "product_id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
+        ),
+        sa.Column("marketplace_id", sa.String(), nullable=False),
+        sa.Column("currency", sa.String(), nullable=False),
+        sa.Column("tick_at", sa.DateTime(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column(
+            "result",
+            sa.Enum(
+                "applied",
+                "clamped",
+                "failed",
+                name="pricechangeresult",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_pending", sa.Boolean(), nullable=False),
+        sa.Column("old_price", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=True),
+        sa.Column("new_price", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=True),
+        sa.Column(
+            "strategy_type",
+            sa.Enum(
+                "match_lowest",
+                "beat_lowest",
+                "match_buybox",
+                name="strategytype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "competitor_amount", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=True
+        ),
+        sa.Column("beat_by", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False),
+        sa.Column(
+            "own_shipping_amount",
+            sa.BigInteger().with_variant(sa.Integer(), "sqlite"),
+            nullable=False,
+        ),
+        sa.Column(
+            "clamped_to",
+            sa.Enum("min", "max", name="pricelimit", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column(
+            "failure",
+            sa.Enum(
+                "read_failed",
+                "rejected",
+                "not_live",
+                name="repricingfailure",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("amazon_message", sa.String(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["organization_id"],
+            ["organizations.id"],
+            name=op.f("fk_price_changes_organization_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["product_id"],
+            ["products.id"],
+            name=op.f("fk_price_changes_product_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_price_changes")),
+        sa.UniqueConstraint(
+            "product_id",
+            "marketplace_id",
+            "tick_at",
+            name=op.f("uq_price_changes_product_id_marketplace_id_tick_at"),
+        ),
+        sqlite_autoincrement=True,
+    )
+    op.create_index(
+        op.f("ix_price_changes_created_at"), "price_changes", ["created_at"], unique=False
+    )
+    op.create_index(
+        "ix_price_changes_log",
+        "price_changes",
+        ["organization_id", "local_date", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_price_changes_pending",
+        "price_changes",
+        ["product_id", "marketplace_id", "is_pending"],
         unique=False,
     )
     op.create_table(
