@@ -243,6 +243,48 @@ def upgrade() -> None:
         op.f("ix_expenses_organization_id"), "expenses", ["organization_id"], unique=False
     )
     op.create_table(
+        "feedback_campaigns",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "organization_id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
+        ),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("subject", sa.String(), nullable=False),
+        sa.Column("body", sa.String(), nullable=False),
+        sa.Column(
+            "delay_days", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
+        ),
+        sa.Column("skips_refunded", sa.Boolean(), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum(
+                "amazon_request",
+                "custom_email",
+                name="feedbackmethod",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_sender_approved", sa.Boolean(), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("failure_times", sa.JSON(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organization_id"],
+            ["organizations.id"],
+            name=op.f("fk_feedback_campaigns_organization_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_feedback_campaigns")),
+    )
+    op.create_index(
+        op.f("ix_feedback_campaigns_organization_id"),
+        "feedback_campaigns",
+        ["organization_id"],
+        unique=False,
+    )
+    op.create_table(
         "invitations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -673,6 +715,90 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "feedback_sends",
+        sa.Column(
+            "organization_id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
+        ),
+        sa.Column("amazon_order_id", sa.String(), nullable=False),
+        sa.Column("marketplace_id", sa.String(), nullable=False),
+        sa.Column("campaign_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "queued",
+                "sent",
+                "skipped",
+                "failed",
+                name="feedbackstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "canceled",
+                "refunded",
+                "replacement",
+                "window_closed",
+                "not_eligible",
+                "amazon_refused",
+                "amazon_unavailable",
+                "access_denied",
+                "mail_unavailable",
+                "mail_refused",
+                "outcome_unknown",
+                "no_address",
+                "unconfirmed",
+                name="feedbackreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "method",
+            sa.Enum(
+                "amazon_request",
+                "custom_email",
+                name="feedbackmethod",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("next_attempt_at", sa.DateTime(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["campaign_id"],
+            ["feedback_campaigns.id"],
+            name=op.f("fk_feedback_sends_campaign_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["organization_id"],
+            ["organizations.id"],
+            name=op.f("fk_feedback_sends_organization_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "organization_id", "amazon_order_id", name=op.f("pk_feedback_sends")
+        ),
+    )
+    op.create_index(
+        "ix_feedback_sends_due",
+        "feedback_sends",
+        ["organization_id", "next_attempt_at"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_feedback_sends_log",
+        "feedback_sends",
+        ["campaign_id", "status", "updated_at", "amazon_order_id"],
+        unique=False,
+    )
     op.create_table(
         "jobs",
         sa.Column("id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False),
