@@ -63,7 +63,8 @@ class SmtpMailer:
         message = EmailMessage()
         message["From"] = self._settings.sender
         message["To"] = mail.recipient
-        message["Subject"] = " ".join(mail.subject.split())
+        # "=?" opens an RFC 2047 encoded word, which would be decoded, line breaks included.
+        message["Subject"] = " ".join(mail.subject.replace("=?", "= ?").split())
         message["Date"] = formatdate()
         message["Message-ID"] = make_msgid(domain=sender_domain)
         message.set_content(mail.body, cte="quoted-printable")

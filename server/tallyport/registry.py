@@ -10,6 +10,8 @@ from tallyport.auth.router import router as auth_router
 from tallyport.billing.router import router as billing_router
 from tallyport.billing.verification import VERIFY_SUBSCRIPTIONS_JOB
 from tallyport.exports.router import router as exports_router
+from tallyport.feedback.jobs import FEEDBACK_JOBS
+from tallyport.feedback.router import router as feedback_router
 from tallyport.imports.jobs import IMPORT_JOBS
 from tallyport.imports.router import router as imports_router
 from tallyport.inventory.router import router as inventory_router
@@ -25,6 +27,8 @@ from tallyport.product_imports.router import router as product_imports_router
 from tallyport.products.router import router as products_router
 from tallyport.profit_and_loss.router import router as profit_and_loss_router
 from tallyport.purchase_plans.router import router as purchase_plans_router
+from tallyport.repricer.jobs import REPRICER_JOBS
+from tallyport.repricer.router import router as repricer_router
 from tallyport.store_sync.sync_jobs import SYNC_JOBS
 from tallyport.stores.marketplace_router import router as marketplaces_router
 from tallyport.stores.reauthorization import REMINDER_JOB
@@ -42,6 +46,7 @@ ROUTERS: list[APIRouter] = [
     product_imports_router,
     products_router,
     exports_router,
+    feedback_router,
     inventory_router,
     imports_router,
     marketplaces_router,
@@ -50,14 +55,17 @@ ROUTERS: list[APIRouter] = [
     live_router,
     analytics_router,
     attention_router,
+    repricer_router,
     profit_and_loss_router,
 ]
 
 JOB_DEFINITIONS: list[JobDefinition] = [
     PURGE_ORGANIZATION_JOB,
     VERIFY_SUBSCRIPTIONS_JOB,
+    *FEEDBACK_JOBS,
     *IMPORT_JOBS,
     *SYNC_JOBS,
+    *REPRICER_JOBS,
     *STOCK_RISK_JOBS,
     SEND_PUSH_JOB,
     PRUNE_JOB,

@@ -4,6 +4,7 @@ from fastapi import APIRouter, Query
 
 from tallyport.api.fields import RecordId
 from tallyport.auth.access import Viewer
+from tallyport.feedback.history import find_review_request
 from tallyport.models.orders import Order
 from tallyport.orders.figures import load_order_figures
 from tallyport.orders.listing import load_orders
@@ -24,4 +25,7 @@ def list_orders(caller: Viewer, query: Annotated[OrderPageQuery, Query()]) -> Or
 @router.get("/{order_id}")
 def get_order(caller: Viewer, order_id: RecordId) -> OrderDetail:
     with caller.read() as session:
-        return load_order_figures(session, [caller.get_record(session, Order, order_id)])[0]
+        order = caller.get_record(session, Order, order_id)
+        [detail] = load_order_figures(session, [order])
+        detail.review_request = find_review_request(session, order, caller.now)
+        return detail

@@ -6,6 +6,7 @@ from pydantic import BaseModel, Field
 from tallyport.api.fields import CalendarDate, MarketplaceId, RecordId, SearchText
 from tallyport.api.pagination import DEFAULT_PAGE_SIZE, Cursor, PageSize
 from tallyport.enums import Channel, OrderStatus
+from tallyport.feedback.schemas import ReviewRequest
 
 
 class OrderFilters(BaseModel):
@@ -99,3 +100,4 @@ class OrderDetail(OrderSummary):
     shipped_date: datetime.date | None
     estimated_delivery_date: datetime.date | None
     lines: list[OrderLineDetail]
+    review_request: ReviewRequest | None = None

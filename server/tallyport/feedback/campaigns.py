@@ -1,0 +1,87 @@
+"""Creates, edits, activates and deletes campaigns."""
+
+from datetime import datetime
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+
+from tallyport.errors import ConflictError, InvalidFieldError
+from tallyport.feedback.eligibility import choose_campaign, find_skip_reason
+from tallyport.feedback.jobs import schedule_queueing
+from tallyport.feedback.order_queries import list_connected_stores, list_unassigned_orders
+from tallyport.feedback.queue import list_active_campaigns, release_inactive_sends
+from tallyport.feedback.schemas import (
+    FeedbackCampaignCreation,
+    FeedbackCampaignUpdate,
+    FeedbackCoverage,
+)
+from tallyport.feedback.templates import validate_template
+from tallyport.models.feedback import FeedbackCampaign, FeedbackMethod
+
+MAX_CAMPAIGN_COUNT = 50
+
+
+def add_campaign(
+    session: Session, organization_id: int, creation: FeedbackCampaignCreation, now: datetime
+) -> None:
+    """Add the campaign, unless an earlier request with the same id already did."""
+    if existing_campaign := session.get(FeedbackCampaign, creation.id):
+        if existing_campaign.organization_id != organization_id:
+            raise ConflictError("id_in_use", f"id {creation.id} is already in use")
+        return
+    campaign_count = session.execute(
+        select(func.count()).where(FeedbackCampaign.organization_id == organization_id)
+    ).scalar_one()
+    if campaign_count >= MAX_CAMPAIGN_COUNT:
+        raise ConflictError("too_many_campaigns", f"the limit is {MAX_CAMPAIGN_COUNT} campaigns")
+    campaign = FeedbackCampaign(
+        organization_id=organization_id, created_at=now, **creation.model_dump()
+    )
+    _validate_campaign(campaign)
+    session.add(campaign)
+
+
+def edit_campaign(campaign: FeedbackCampaign, update: FeedbackCampaignUpdate) -> None:
+    for name, value in update.model_dump(exclude_none=True).items():
+        setattr(campaign, name, value)
+    _validate_campaign(campaign)
+
+
+def activate_campaign(session: Session, campaign: FeedbackCampaign, now: datetime) -> None:
+    if not list_connected_stores(session, campaign.organization_id):
+        raise ConflictError("store_not_connected", "no store has an Amazon authorization")
+    campaign.is_active = True
+    schedule_queueing(session, campaign.organization_id, now)
+
+
+def deactivate_campaign(session: Session, campaign: FeedbackCampaign) -> None:
+    campaign.is_active = False
+    session.flush()
+    release_inactive_sends(session, campaign.organization_id)
+
+
+def calculate_coverage(
+    session: Session, campaign: FeedbackCampaign, now: datetime
+) -> FeedbackCoverage:
+    campaigns = [campaign, *list_active_campaigns(session, campaign.organization_id)]
+    due_times = [
+        order.calculate_due_time(campaign)
+        for store in list_connected_stores(session, campaign.organization_id)
+        for order in list_unassigned_orders(session, store, now, now)
+        if choose_campaign(campaigns, is_refunded=order.is_refunded) is campaign
+        and find_skip_reason(order, campaign, now) is None
+    ]
+    due_count = sum(due_at <= now for due_at in due_times)
+    earliest_campaign = choose_campaign(campaigns, is_refunded=False)
+    return FeedbackCoverage(
+        due_count=due_count,
+        upcoming_count=len(due_times) - due_count,
+        preceding_campaign_name=None if earliest_campaign is campaign else earliest_campaign.name,
+    )
+
+
+def _validate_campaign(campaign: FeedbackCampaign) -> None:
+    validate_template(campaign.subject, campaign.body)
+    if campaign.method == FeedbackMethod.CUSTOM_EMAIL and not campaign.is_sender_approved:
+        detail = "method custom_email requires is_sender_approved"
+        raise InvalidFieldError("is_sender_approved", "sender_not_approved", detail)

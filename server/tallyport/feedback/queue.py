@@ -1,0 +1,75 @@
+"""Assigns each due order to one campaign."""
+
+from collections.abc import Sequence
+from datetime import datetime, timedelta
+from typing import Any
+
+from sqlalchemy import delete, exists, select
+from sqlalchemy.orm import Session
+
+from tallyport.feedback.eligibility import choose_campaign, find_skip_reason
+from tallyport.feedback.order_queries import list_unassigned_orders
+from tallyport.models.accounts import Organization, Tier
+from tallyport.models.feedback import FeedbackCampaign, FeedbackSend, FeedbackStatus
+from tallyport.models.sql import build_upsert
+from tallyport.models.stores import Store
+
+
+def has_feedback_tier(session: Session, organization_id: int, now: datetime) -> bool:
+    tier = session.get_one(Organization, organization_id).get_effective_tier(now)
+    return tier.includes(Tier.ALL_INCLUSIVE)
+
+
+def list_active_campaigns(session: Session, organization_id: int) -> list[FeedbackCampaign]:
+    statement = select(FeedbackCampaign).filter_by(organization_id=organization_id, is_active=True)
+    return list(session.scalars(statement))
+
+
+def build_due_sends(
+    session: Session, store: Store, campaigns: Sequence[FeedbackCampaign], now: datetime
+) -> list[dict[str, Any]]:
+    """Return a `FeedbackSend` row for each order that is due and has none."""
+    min_delay = timedelta(days=min(campaign.delay_days for campaign in campaigns))
+    rows = []
+    for order in list_unassigned_orders(session, store, now - min_delay, now):
+        campaign = choose_campaign(campaigns, is_refunded=order.is_refunded)
+        due_at = order.calculate_due_time(campaign)
+        if due_at > now:
+            continue
+        skip_reason = find_skip_reason(order, campaign, now)
+        rows.append(
+            {
+                "organization_id": store.organization_id,
+                "amazon_order_id": order.amazon_order_id,
+                "marketplace_id": order.marketplace_id,
+                "campaign_id": campaign.id,
+                "status": FeedbackStatus.SKIPPED if skip_reason else FeedbackStatus.QUEUED,
+                "reason": skip_reason,
+                "next_attempt_at": None if skip_reason else due_at,
+                "updated_at": now,
+            }
+        )
+    return rows
+
+
+def insert_sends(session: Session, organization_id: int, rows: Sequence[dict[str, Any]]) -> None:
+    """Insert the rows whose campaign is still active and whose order still has no send."""
+    campaign_ids = {campaign.id for campaign in list_active_campaigns(session, organization_id)}
+    if current_rows := [row for row in rows if row["campaign_id"] in campaign_ids]:
+        session.execute(build_upsert(session, FeedbackSend).on_conflict_do_nothing(), current_rows)
+
+
+def release_inactive_sends(session: Session, organization_id: int) -> None:
+    """Delete the queued, unattempted sends of inactive and deleted campaigns."""
+    has_active_campaign = exists().where(
+        FeedbackCampaign.id == FeedbackSend.campaign_id, FeedbackCampaign.is_active
+    )
+    session.execute(
+        delete(FeedbackSend).where(
+            FeedbackSend.organization_id == organization_id,
+            FeedbackSend.next_attempt_at.is_not(None),
+            FeedbackSend.method.is_(None),
+            ~has_active_campaign,
+        ),
+        execution_options={"synchronize_session": False},
+    )
