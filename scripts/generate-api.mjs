@@ -7,8 +7,12 @@ import { format, resolveConfig } from 'prettier';
 const OUTPUT_FILE = 'src/lib/api/generated.ts';
 const HEADER = '// Generated from server/openapi.json by `npm run generate:api`. Do not edit.\n';
 
+/** This GET uses one of the day's scans, so a cache refresh must never repeat it. */
+const SCAN_OPERATION = 'scanCode';
+
 /** A POST named preview_* changes nothing, so it is cached and refreshed like a GET. */
 function isQuery(operationName, { verb }) {
+  if (operationName === SCAN_OPERATION) return false;
   return verb === 'get' || operationName.startsWith('preview');
 }
 
@@ -22,6 +26,7 @@ const source = await generateEndpoints({
   useUnknown: true,
   endpointOverrides: [
     { pattern: isQuery, type: 'query', providesTags: ['ServerData'], parameterFilter: isArgument },
+    { pattern: SCAN_OPERATION, type: 'mutation', parameterFilter: isArgument },
     { pattern: /./, parameterFilter: isArgument },
   ],
 });

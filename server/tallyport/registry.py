@@ -29,6 +29,8 @@ from tallyport.profit_and_loss.router import router as profit_and_loss_router
 from tallyport.purchase_plans.router import router as purchase_plans_router
 from tallyport.repricer.jobs import REPRICER_JOBS
 from tallyport.repricer.router import router as repricer_router
+from tallyport.scout.jobs import SCOUT_JOBS
+from tallyport.scout.router import router as scout_router
 from tallyport.store_sync.sync_jobs import SYNC_JOBS
 from tallyport.stores.marketplace_router import router as marketplaces_router
 from tallyport.stores.reauthorization import REMINDER_JOB
@@ -57,6 +59,7 @@ ROUTERS: list[APIRouter] = [
     attention_router,
     repricer_router,
     profit_and_loss_router,
+    scout_router,
 ]
 
 JOB_DEFINITIONS: list[JobDefinition] = [
@@ -65,6 +68,7 @@ JOB_DEFINITIONS: list[JobDefinition] = [
     *FEEDBACK_JOBS,
     *IMPORT_JOBS,
     *SYNC_JOBS,
+    *SCOUT_JOBS,
     *REPRICER_JOBS,
     *STOCK_RISK_JOBS,
     SEND_PUSH_JOB,

@@ -11,13 +11,22 @@ from dev.fake_amazon.seller import Seller
 from dev.seed.costs import seed_costs, seed_specified_costs
 from dev.seed.expenses import seed_expenses
 from dev.seed.purchase_plans import seed_purchase_plans
+from dev.seed.repricer import seed_repricer
+from dev.seed.scout import seed_scout
 from dev.seed.suppliers import seed_suppliers
 from dev.seed.synced_store import SyncedStore
 from dev.seller_repository import SellerSource
 from dev.sync_control import connect_seller, finish_first_sync
 from tallyport.models.products import Product
 
-_GENERATED_STORE_SEEDERS = [seed_costs, seed_suppliers, seed_purchase_plans, seed_expenses]
+_GENERATED_STORE_SEEDERS = [
+    seed_costs,
+    seed_suppliers,
+    seed_purchase_plans,
+    seed_expenses,
+    seed_scout,
+    seed_repricer,
+]
 
 
 def seed_store(context: DevContext, organization_id: int, source: SellerSource) -> SyncedStore:

@@ -1,0 +1,1 @@
+"""Product lookup by barcode, favourites and observed price history."""
