@@ -461,6 +461,27 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("organization_id", name=op.f("pk_repricer_settings")),
     )
     op.create_table(
+        "scout_scans",
+        sa.Column(
+            "organization_id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
+        ),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("marketplace_id", sa.String(), nullable=False),
+        sa.Column("asin", sa.String(), nullable=False),
+        sa.Column(
+            "scan_number", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
+        ),
+        sa.ForeignKeyConstraint(
+            ["organization_id"],
+            ["organizations.id"],
+            name=op.f("fk_scout_scans_organization_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "organization_id", "date", "marketplace_id", "asin", name=op.f("pk_scout_scans")
+        ),
+    )
+    op.create_table(
         "stores",
         sa.Column("id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False),
         sa.Column(
@@ -1103,6 +1124,80 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_report_requests_store_id"), "report_requests", ["store_id"], unique=False
+    )
+    op.create_table(
+        "scout_preferences",
+        sa.Column(
+            "organization_id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
+        ),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("marketplace_id", sa.String(), nullable=False),
+        sa.Column(
+            "target_return_percent",
+            sa.BigInteger().with_variant(sa.Integer(), "sqlite"),
+            nullable=False,
+        ),
+        sa.Column(
+            "tax_basis_points", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=True
+        ),
+        sa.ForeignKeyConstraint(
+            ["organization_id"],
+            ["organizations.id"],
+            name=op.f("fk_scout_preferences_organization_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_scout_preferences_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint(
+            "organization_id", "user_id", "marketplace_id", name=op.f("pk_scout_preferences")
+        ),
+    )
+    op.create_index(
+        op.f("ix_scout_preferences_user_id"), "scout_preferences", ["user_id"], unique=False
+    )
+    op.create_table(
+        "scout_products",
+        sa.Column("id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False),
+        sa.Column(
+            "organization_id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
+        ),
+        sa.Column("store_id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False),
+        sa.Column("marketplace_id", sa.String(), nullable=False),
+        sa.Column("asin", sa.String(), nullable=False),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("brand", sa.String(), nullable=True),
+        sa.Column("category", sa.String(), nullable=True),
+        sa.Column("image_url", sa.String(), nullable=True),
+        sa.Column("price", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=True),
+        sa.Column("is_buy_box_price", sa.Boolean(), nullable=False),
+        sa.Column(
+            "offer_count", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
+        ),
+        sa.Column("fba_fee", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=True),
+        sa.Column("fbm_fee", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=True),
+        sa.Column("checked_at", sa.DateTime(), nullable=False),
+        sa.Column("last_attempt_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organization_id"],
+            ["organizations.id"],
+            name=op.f("fk_scout_products_organization_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_scout_products_store_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_scout_products")),
+        sa.UniqueConstraint(
+            "organization_id",
+            "marketplace_id",
+            "asin",
+            name=op.f("uq_scout_products_organization_id_marketplace_id_asin"),
+        ),
+        sqlite_autoincrement=True,
+    )
+    op.create_index(
+        op.f("ix_scout_products_store_id"), "scout_products", ["store_id"], unique=False
     )
     op.create_table(
         "store_authorizations",
@@ -1844,6 +1939,83 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("session_id", name=op.f("pk_push_devices")),
         sa.UniqueConstraint("token", name=op.f("uq_push_devices_token")),
+    )
+    op.create_table(
+        "scout_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "organization_id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
+        ),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "scout_product_id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
+        ),
+        sa.Column("scanned_at", sa.DateTime(), nullable=False),
+        sa.Column("unit_cost", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=True),
+        sa.Column(
+            "shipping_cost", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=True
+        ),
+        sa.Column("is_favourite", sa.Boolean(), nullable=False),
+        sa.Column("starred_at", sa.DateTime(), nullable=True),
+        sa.Column(
+            "starred_price", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=True
+        ),
+        sa.ForeignKeyConstraint(
+            ["organization_id"],
+            ["organizations.id"],
+            name=op.f("fk_scout_items_organization_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["scout_product_id"],
+            ["scout_products.id"],
+            name=op.f("fk_scout_items_scout_product_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_scout_items_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_scout_items")),
+        sa.UniqueConstraint(
+            "scout_product_id", "user_id", name=op.f("uq_scout_items_scout_product_id_user_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_scout_items_organization_id"), "scout_items", ["organization_id"], unique=False
+    )
+    op.create_index(op.f("ix_scout_items_user_id"), "scout_items", ["user_id"], unique=False)
+    op.create_table(
+        "scout_price_points",
+        sa.Column(
+            "scout_product_id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
+        ),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column(
+            "organization_id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
+        ),
+        sa.Column("price", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organization_id"],
+            ["organizations.id"],
+            name=op.f("fk_scout_price_points_organization_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["scout_product_id"],
+            ["scout_products.id"],
+            name=op.f("fk_scout_price_points_scout_product_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("scout_product_id", "date", name=op.f("pk_scout_price_points")),
+    )
+    op.create_index(
+        op.f("ix_scout_price_points_date"), "scout_price_points", ["date"], unique=False
+    )
+    op.create_index(
+        op.f("ix_scout_price_points_organization_id"),
+        "scout_price_points",
+        ["organization_id"],
+        unique=False,
     )
     op.create_table(
         "stock_levels",
