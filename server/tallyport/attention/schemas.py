@@ -52,7 +52,21 @@ class MissingCostFacts(BaseModel):
     revenue_amount: int
 
 
-AttentionFacts = StockShortageFacts | UnprofitableSalesFacts | RefundSpikeFacts | MissingCostFacts
+class RepricingFailureFacts(BaseModel):
+    """The amount is one day's share of `revenue_amount`, which covers 30 days."""
+
+    kind: Literal["repricing_failure"]
+    product_count: int
+    revenue_amount: int
+
+
+AttentionFacts = (
+    StockShortageFacts
+    | UnprofitableSalesFacts
+    | RefundSpikeFacts
+    | MissingCostFacts
+    | RepricingFailureFacts
+)
 
 
 class AttentionItem(BaseModel):

@@ -1,0 +1,1 @@
+"""Follows competitors' prices within the seller's limits."""
