@@ -34,6 +34,7 @@ export function ReceiptSheet({ plan, onClose }: { plan: PlanDetail; onClose: () 
   const [isDeclinedById, setIsDeclinedById] = useState<Record<number, boolean>>({});
   const orderedOn = plan.ordered_on ?? plan.today;
   const costChanges = listCostChanges(plan);
+  const hasOwnStock = plan.lines.some(({ channel }) => channel === 'FBM');
   const dateError = [
     {
       isInvalid: !receivedOn || receivedOn < orderedOn,
@@ -102,9 +103,7 @@ export function ReceiptSheet({ plan, onClose }: { plan: PlanDetail; onClose: () 
           />
         ))}
       </Stack>
-      {plan.lines.some(({ channel }) => channel === 'FBM') && (
-        <Banner tone="info" message={t('ownStock')} />
-      )}
+      <Banner tone="info" message={t(hasOwnStock ? 'ownStock' : 'amazonStock')} />
       <ErrorBanner error={error} />
     </Sheet>
   );
