@@ -725,6 +725,43 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "ad_connections",
+        sa.Column("store_id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False),
+        sa.Column(
+            "organization_id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "active",
+                "revoked",
+                "error",
+                name="adconnectionstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("encrypted_refresh_token", sa.String(), nullable=True),
+        sa.Column("authorized_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organization_id"],
+            ["organizations.id"],
+            name=op.f("fk_ad_connections_organization_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_ad_connections_store_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("store_id", name=op.f("pk_ad_connections")),
+    )
+    op.create_index(
+        op.f("ix_ad_connections_organization_id"),
+        "ad_connections",
+        ["organization_id"],
+        unique=False,
+    )
+    op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -1207,6 +1244,11 @@ def upgrade() -> None:
         ),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column(
+            "kind",
+            sa.Enum("store", "ads", name="authorizationkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
             "region",
             sa.Enum("na", "eu", "fe", name="region", native_enum=False, length=40),
             nullable=False,
@@ -1304,6 +1346,35 @@ def upgrade() -> None:
         "transaction_pairings",
         ["store_id", "pair_key"],
         unique=False,
+    )
+    op.create_table(
+        "ad_accounts",
+        sa.Column("id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False),
+        sa.Column(
+            "organization_id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
+        ),
+        sa.Column("store_id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False),
+        sa.Column("amazon_account_id", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organization_id"],
+            ["organizations.id"],
+            name=op.f("fk_ad_accounts_organization_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["store_id"],
+            ["ad_connections.store_id"],
+            name=op.f("fk_ad_accounts_store_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ad_accounts")),
+        sa.UniqueConstraint(
+            "store_id", "amazon_account_id", name=op.f("uq_ad_accounts_store_id_amazon_account_id")
+        ),
+        sqlite_autoincrement=True,
+    )
+    op.create_index(
+        op.f("ix_ad_accounts_organization_id"), "ad_accounts", ["organization_id"], unique=False
     )
     op.create_table(
         "announced_stock_risks",
@@ -2087,6 +2158,95 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "ad_profiles",
+        sa.Column("id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False),
+        sa.Column(
+            "organization_id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
+        ),
+        sa.Column(
+            "account_id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
+        ),
+        sa.Column("marketplace_id", sa.String(), nullable=False),
+        sa.Column("amazon_profile_id", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["ad_accounts.id"],
+            name=op.f("fk_ad_profiles_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["organization_id"],
+            ["organizations.id"],
+            name=op.f("fk_ad_profiles_organization_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ad_profiles")),
+        sa.UniqueConstraint(
+            "organization_id",
+            "marketplace_id",
+            name=op.f("uq_ad_profiles_organization_id_marketplace_id"),
+        ),
+        sqlite_autoincrement=True,
+    )
+    op.create_index(op.f("ix_ad_profiles_account_id"), "ad_profiles", ["account_id"], unique=False)
+    op.create_table(
+        "ad_report_cursors",
+        sa.Column("id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False),
+        sa.Column(
+            "organization_id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
+        ),
+        sa.Column(
+            "account_id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
+        ),
+        sa.Column(
+            "level",
+            sa.Enum(
+                "campaign", "keyword", "search_term", name="adlevel", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("start_date", sa.Date(), nullable=True),
+        sa.Column("end_date", sa.Date(), nullable=True),
+        sa.Column("refreshed_at", sa.DateTime(), nullable=True),
+        sa.Column("next_attempt_at", sa.DateTime(), nullable=False),
+        sa.Column(
+            "failure_count", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
+        ),
+        sa.Column("report_id", sa.String(), nullable=True),
+        sa.Column("report_start_date", sa.Date(), nullable=True),
+        sa.Column("report_end_date", sa.Date(), nullable=True),
+        sa.Column("requested_at", sa.DateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["ad_accounts.id"],
+            name=op.f("fk_ad_report_cursors_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["organization_id"],
+            ["organizations.id"],
+            name=op.f("fk_ad_report_cursors_organization_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ad_report_cursors")),
+        sa.UniqueConstraint(
+            "account_id", "level", name=op.f("uq_ad_report_cursors_account_id_level")
+        ),
+        sqlite_autoincrement=True,
+    )
+    op.create_index(
+        op.f("ix_ad_report_cursors_next_attempt_at"),
+        "ad_report_cursors",
+        ["next_attempt_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_ad_report_cursors_organization_id"),
+        "ad_report_cursors",
+        ["organization_id"],
+        unique=False,
+    )
+    op.create_table(
         "push_messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -2129,4 +2289,141 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_push_messages_session_id"), "push_messages", ["session_id"], unique=False
+    )
+    op.create_table(
+        "ad_campaigns",
+        sa.Column(
+            "profile_id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
+        ),
+        sa.Column("campaign_id", sa.String(), nullable=False),
+        sa.Column(
+            "organization_id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
+        ),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organization_id"],
+            ["organizations.id"],
+            name=op.f("fk_ad_campaigns_organization_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["profile_id"],
+            ["ad_profiles.id"],
+            name=op.f("fk_ad_campaigns_profile_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("profile_id", "campaign_id", name=op.f("pk_ad_campaigns")),
+    )
+    op.create_index(
+        op.f("ix_ad_campaigns_organization_id"), "ad_campaigns", ["organization_id"], unique=False
+    )
+    op.create_table(
+        "ad_daily_metrics",
+        sa.Column(
+            "profile_id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
+        ),
+        sa.Column(
+            "level",
+            sa.Enum(
+                "campaign", "keyword", "search_term", name="adlevel", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("campaign_id", sa.String(), nullable=False),
+        sa.Column("keyword_id", sa.String(), nullable=False),
+        sa.Column("search_term", sa.String(), nullable=False),
+        sa.Column(
+            "organization_id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
+        ),
+        sa.Column(
+            "impression_count", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=True
+        ),
+        sa.Column(
+            "click_count", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=True
+        ),
+        sa.Column(
+            "spend_amount", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=True
+        ),
+        sa.Column(
+            "sales_amount", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=True
+        ),
+        sa.ForeignKeyConstraint(
+            ["organization_id"],
+            ["organizations.id"],
+            name=op.f("fk_ad_daily_metrics_organization_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["profile_id"],
+            ["ad_profiles.id"],
+            name=op.f("fk_ad_daily_metrics_profile_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "profile_id",
+            "level",
+            "date",
+            "campaign_id",
+            "keyword_id",
+            "search_term",
+            name=op.f("pk_ad_daily_metrics"),
+        ),
+        sqlite_with_rowid=False,
+    )
+    op.create_index(
+        "ix_ad_daily_metrics_campaign",
+        "ad_daily_metrics",
+        ["profile_id", "level", "campaign_id", "date"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_ad_daily_metrics_organization_id"),
+        "ad_daily_metrics",
+        ["organization_id"],
+        unique=False,
+    )
+    op.create_table(
+        "ad_keywords",
+        sa.Column(
+            "profile_id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
+        ),
+        sa.Column("campaign_id", sa.String(), nullable=False),
+        sa.Column("keyword_id", sa.String(), nullable=False),
+        sa.Column(
+            "organization_id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
+        ),
+        sa.Column("text", sa.String(), nullable=False),
+        sa.Column(
+            "match_type",
+            sa.Enum(
+                "exact",
+                "phrase",
+                "broad",
+                "automatic",
+                "other",
+                name="admatchtype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["organization_id"],
+            ["organizations.id"],
+            name=op.f("fk_ad_keywords_organization_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["profile_id"],
+            ["ad_profiles.id"],
+            name=op.f("fk_ad_keywords_profile_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "profile_id", "campaign_id", "keyword_id", name=op.f("pk_ad_keywords")
+        ),
+    )
+    op.create_index(
+        op.f("ix_ad_keywords_organization_id"), "ad_keywords", ["organization_id"], unique=False
     )
