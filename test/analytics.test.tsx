@@ -6,8 +6,14 @@ import { renderApp } from './support/renderApp';
 const BUYER = 'buyer@example.com';
 const SELLER = {
   products: [
-    { sku: 'BOTTLE', title: 'Steel bottle', brand: 'Northpeak', unit_cost: 500 },
-    { sku: 'TRAY', title: 'Desk tray', price: 1000, unit_cost: 1200 },
+    {
+      sku: 'BOTTLE',
+      title: 'Steel bottle',
+      brand: 'Northpeak',
+      unit_cost: 500,
+      available_quantity: 50,
+    },
+    { sku: 'TRAY', title: 'Desk tray', price: 1000, unit_cost: 1200, available_quantity: 50 },
   ],
   orders: [
     {

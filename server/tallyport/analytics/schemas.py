@@ -63,13 +63,9 @@ class RangeQuery(MarketQuery):
         return self
 
 
-class PeriodQuery(RangeQuery):
-    channel: Channel | None = None
+class ComparisonQuery(RangeQuery):
     comparison_start_date: CalendarDate | None = None
     comparison_end_date: CalendarDate | None = None
-    is_comparison_partial: bool = Field(
-        False, description="End the comparison's last day at the current local time of day."
-    )
 
     @property
     def comparison_range(self) -> DateRange | None:
@@ -84,6 +80,13 @@ class PeriodQuery(RangeQuery):
         elif self.comparison_start_date or self.comparison_end_date:
             raise ValueError("comparison_start_date and comparison_end_date require each other")
         return self
+
+
+class PeriodQuery(ComparisonQuery):
+    channel: Channel | None = None
+    is_comparison_partial: bool = Field(
+        False, description="End the comparison's last day at the current local time of day."
+    )
 
 
 class PageQuery(BaseModel):

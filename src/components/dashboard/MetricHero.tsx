@@ -49,7 +49,10 @@ export function MetricHero({ metric, report, onExplain }: Props) {
             {figure}
           </AppText>
         </Touchable>
-        <Stack gap="xs" style={{ alignItems: 'flex-end', paddingBottom: action ? 0 : 10 }}>
+        <Stack
+          gap="xs"
+          style={{ flexGrow: 1, alignItems: 'flex-end', paddingBottom: action ? 0 : 10 }}
+        >
           <MetricChange metric={metric} report={report} variant="header" />
           {action}
         </Stack>
