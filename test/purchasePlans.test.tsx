@@ -65,6 +65,7 @@ test('a seller goes from the inventory to a received order with a new cost', asy
   await pressButton('Mark ordered');
   await pressButton('Mark shipped');
   await pressButton('Yes, it has shipped');
+  await waitFor(() => expect(screen.getAllByText('Shipped')).toHaveLength(2));
   await pressButton('Receive');
   expect(await screen.findByRole('checkbox', { name: /From \$5.00 to \$5.50/ })).toBeChecked();
   await pressButton('Mark received');
