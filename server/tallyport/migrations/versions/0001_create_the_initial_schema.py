@@ -30,6 +30,9 @@ def upgrade() -> None:
             "data_version", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
         ),
         sa.Column(
+            "catalog_version", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
+        ),
+        sa.Column(
             "totals_reset_version",
             sa.BigInteger().with_variant(sa.Integer(), "sqlite"),
             nullable=False,
