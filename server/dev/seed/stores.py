@@ -8,8 +8,10 @@ from dev.context import DevContext
 from dev.fake_amazon.generator.options import StoreOptions
 from dev.fake_amazon.generator.products import create_products
 from dev.fake_amazon.seller import Seller
+from dev.seed.ads import seed_ads
 from dev.seed.costs import seed_costs, seed_specified_costs
 from dev.seed.expenses import seed_expenses
+from dev.seed.feedback import seed_feedback
 from dev.seed.purchase_plans import seed_purchase_plans
 from dev.seed.repricer import seed_repricer
 from dev.seed.scout import seed_scout
@@ -23,7 +25,9 @@ _GENERATED_STORE_SEEDERS = [
     seed_costs,
     seed_suppliers,
     seed_purchase_plans,
+    seed_feedback,
     seed_expenses,
+    seed_ads,
     seed_scout,
     seed_repricer,
 ]

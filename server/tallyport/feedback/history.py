@@ -38,13 +38,15 @@ def load_campaigns(
     campaigns = session.scalars(
         statement.order_by(FeedbackCampaign.created_at, FeedbackCampaign.name)
     ).all()
-    counts: defaultdict[UUID | None, dict[str, int]] = defaultdict(dict)
+    counts: defaultdict[UUID | None, dict[str, int]] = defaultdict(
+        lambda: dict.fromkeys(FeedbackStatus, 0)
+    )
     for counted_id, status, send_count in session.execute(
         select(FeedbackSend.campaign_id, FeedbackSend.status, func.count())
         .where(FeedbackSend.campaign_id.in_([campaign.id for campaign in campaigns]))
         .group_by(FeedbackSend.campaign_id, FeedbackSend.status)
     ):
-        counts[counted_id][status.value] = send_count
+        counts[counted_id][status] = send_count
     stored_names = FeedbackCampaignDetail.model_fields.keys() - {"counts"}
     return [
         FeedbackCampaignDetail(

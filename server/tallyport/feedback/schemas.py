@@ -55,10 +55,10 @@ class FeedbackActivation(RequestModel):
 
 
 class FeedbackCounts(BaseModel):
-    queued: int = 0
-    sent: int = 0
-    skipped: int = 0
-    failed: int = 0
+    queued: int
+    sent: int
+    skipped: int
+    failed: int
 
 
 class FeedbackCampaignDetail(BaseModel):
