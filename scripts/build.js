@@ -5,6 +5,8 @@ const { readdirSync, readFileSync } = require('node:fs');
 const path = require('node:path');
 const { gzipSync } = require('node:zlib');
 
+const { copyBarcodeReader } = require('./copy-barcode-reader');
+
 const DEV_ONLY_STRINGS = [
   'tallyport.test',
   'FakeBilling',
@@ -39,6 +41,7 @@ function measureInitialWebBytes(outputDirectory) {
 
 function buildPlatform(platform) {
   const outputDirectory = path.join('dist', platform);
+  if (platform === 'web') copyBarcodeReader('.');
   execFileSync('npx', ['expo', 'export', '--platform', platform, '--output-dir', outputDirectory], {
     stdio: 'inherit',
   });

@@ -35,8 +35,9 @@ def list_items(session: Session, caller: Caller, is_favourite: bool) -> list[Sco
     """Return all favourites or the recent scans, newest first."""
     statement = (
         select(ScoutItem, ScoutProduct)
-        .filter_by(organization_id=caller.organization_id, user_id=caller.user_id)
         .join(ScoutProduct, ScoutProduct.id == ScoutItem.scout_product_id)
+        .where(ScoutItem.organization_id == caller.organization_id)
+        .where(ScoutItem.user_id == caller.user_id)
     )
     if is_favourite:
         statement = statement.where(ScoutItem.is_favourite).order_by(ScoutItem.starred_at.desc())

@@ -4,6 +4,7 @@ from uuid import uuid4
 from sqlalchemy import select
 
 from dev.fake_amazon.records import Offer
+from tallyport.jobs.scheduling import schedule_job
 from tallyport.models.accounts import Role
 from tallyport.models.scout import ScoutItem, ScoutPricePoint, ScoutProduct
 from tallyport.scout import items
@@ -108,6 +109,8 @@ def test_only_an_undo_restores_the_starred_price(connected_owner, seller, worker
 def test_pruning_keeps_favourites_and_a_year_of_prices(connected_owner, database, worker, clock):
     save_item(connected_owner, fetch_result(connected_owner), is_favourite=True)
     fetch_result(connected_owner, SCALE_ASIN)
+    with database.write() as session:
+        schedule_job(session, "prune_scout_records", "", clock.get_time())
     run_scout_jobs(worker, clock, 367)
 
     with database.read() as session:

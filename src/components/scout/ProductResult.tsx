@@ -1,0 +1,101 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Banner } from '@/components/common/Banner';
+import { Fill } from '@/components/common/Fill';
+import { Input } from '@/components/common/Input';
+import { Row } from '@/components/common/Row';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
+import { Stack } from '@/components/common/Stack';
+import { TextLink } from '@/components/common/TextLink';
+import { useIsDemo } from '@/hooks/useAccess';
+import type { Channel, ScoutProductDetail } from '@/lib/api/generated';
+import { formatDateTime } from '@/lib/dates/format';
+import { estimateProfit } from '@/lib/scout/profitEstimate';
+
+import { OwnProducts } from './OwnProducts';
+import { PriceBreakdown } from './PriceBreakdown';
+import { PriceHistory } from './PriceHistory';
+import { ResultHeader } from './ResultHeader';
+import { useCostDraft } from './useCostDraft';
+import { VerdictCard } from './VerdictCard';
+
+const CHANNELS: Channel[] = ['FBA', 'FBM'];
+
+type Props = { detail: ScoutProductDetail; onCheckAgain: () => void };
+
+export function ProductResult({ detail, onCheckAgain }: Props) {
+  const { t } = useTranslation('scout');
+  const { product, assumptions } = detail;
+  const isDemo = useIsDemo();
+  const [channel, setChannel] = useState<Channel>('FBA');
+  const unitCost = useCostDraft(detail, 'unit_cost');
+  const shippingCost = useCostDraft(detail, 'shipping_cost');
+  const inputs = {
+    price: product.price,
+    fee: channel === 'FBA' ? product.fba_fee : product.fbm_fee,
+    taxBasisPoints: assumptions.tax_basis_points,
+    // The FBA fee covers delivery to the buyer.
+    shippingCost: channel === 'FBA' ? 0 : shippingCost.amount,
+    unitCost: unitCost.amount,
+    targetReturnPercent: assumptions.target_return_percent,
+  };
+  const estimate = estimateProfit(inputs);
+  const canRetryFees = estimate.missingInput === 'fee' && !isDemo;
+
+  return (
+    <Stack>
+      <ResultHeader detail={detail} />
+      {estimate.missingInput === null ? (
+        <VerdictCard
+          estimate={estimate}
+          currency={product.currency}
+          targetReturnPercent={inputs.targetReturnPercent}
+        />
+      ) : (
+        <Banner
+          tone={estimate.missingInput === 'shippingCost' ? 'info' : 'warning'}
+          title={t(`missing.${estimate.missingInput}.title`)}
+          message={t(`missing.${estimate.missingInput}.message`)}
+          action={canRetryFees ? { label: t('lookup.retry'), onPress: onCheckAgain } : undefined}
+        />
+      )}
+      <Row align="start" gap="md">
+        <Fill>
+          <Input label={t('result.cost')} {...unitCost.inputProps} />
+        </Fill>
+        {channel === 'FBM' && (
+          <Fill>
+            <Input label={t('result.shippingCost')} {...shippingCost.inputProps} />
+          </Fill>
+        )}
+      </Row>
+      {product.price !== null && (
+        <>
+          <SegmentedControl
+            label={t('result.channel')}
+            options={CHANNELS.map((value) => ({ value, label: t(`result.channels.${value}`) }))}
+            value={channel}
+            onChange={setChannel}
+          />
+          <PriceBreakdown detail={detail} inputs={inputs} channel={channel} />
+        </>
+      )}
+      <OwnProducts products={detail.own_products} />
+      <PriceHistory points={detail.price_points} currency={product.currency} />
+      <Row justify="between" wrap>
+        <AppText variant="caption" color="secondary">
+          {t('result.checkedAt', { time: formatDateTime(product.checked_at) })}
+        </AppText>
+        <TextLink
+          hasChevron
+          label={t('result.viewOnAmazon')}
+          onPress={() => void Linking.openURL(detail.amazon_url)}
+          disabled={isDemo}
+        />
+      </Row>
+    </Stack>
+  );
+}

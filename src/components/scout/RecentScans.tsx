@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+
+import { Icon } from '@/components/common/Icon';
+import { ListRow } from '@/components/common/ListRow';
+import { ProductTile } from '@/components/common/ProductTile';
+import { RowGroup } from '@/components/common/RowGroup';
+import { ScreenState } from '@/components/shell/ScreenState';
+import { useListScoutItemsQuery } from '@/lib/api/generated';
+import { formatDateTime } from '@/lib/dates/format';
+import { formatPrice } from '@/lib/scout/format';
+import { navigate } from '@/navigation/navigate';
+
+export function RecentScans() {
+  const { t } = useTranslation('scout', { keyPrefix: 'recent' });
+  const query = useListScoutItemsQuery({ isFavourite: false });
+  return (
+    <ScreenState
+      query={query}
+      isEmpty={({ items }) => items.length === 0}
+      empty={{
+        icon: 'time-outline',
+        title: t('emptyTitle'),
+        message: t('emptyMessage'),
+        isPlain: true,
+      }}
+    >
+      {({ items }) => (
+        <RowGroup title={t('title')}>
+          {items.map(({ product, item }) => (
+            <ListRow
+              key={item.id}
+              leading={
+                <ProductTile
+                  imageUrl={product.image_url}
+                  category={product.category}
+                  title={product.title}
+                  size={44}
+                />
+              }
+              title={product.title}
+              subtitle={formatDateTime(item.scanned_at)}
+              value={formatPrice(product)}
+              hasChevron={false}
+              trailing={
+                <Icon
+                  name={item.is_favourite ? 'star' : 'chevron-forward'}
+                  color={item.is_favourite ? 'accent' : 'secondary'}
+                  size={16}
+                />
+              }
+              onPress={() => navigate('ScoutProduct', { scoutProductId: product.id })}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </ScreenState>
+  );
+}

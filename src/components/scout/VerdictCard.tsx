@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { Icon } from '@/components/common/Icon';
+import { Row } from '@/components/common/Row';
+import { Stack } from '@/components/common/Stack';
+import { formatPercent } from '@/lib/format/numbers';
+import { formatMoney } from '@/lib/money/format';
+import type { ProfitEstimate } from '@/lib/scout/profitEstimate';
+
+const APPEARANCES = {
+  meetsTarget: { tone: 'positive', icon: 'checkmark-circle' },
+  belowTarget: { tone: 'warning', icon: 'alert-circle' },
+  loss: { tone: 'negative', icon: 'close-circle' },
+  noCost: { tone: 'brand', icon: 'pricetag' },
+} as const;
+
+type Props = {
+  estimate: Extract<ProfitEstimate, { missingInput: null }>;
+  currency: string;
+  targetReturnPercent: number;
+};
+
+/** Leads with the profit once there is a cost, and with the most to pay until then. */
+export function VerdictCard({ estimate, currency, targetReturnPercent }: Props) {
+  const { t } = useTranslation('scout', { keyPrefix: 'verdict' });
+  const { outcome, maxCost, proceeds } = estimate;
+  const verdict = outcome?.verdict ?? (maxCost === null ? 'loss' : 'noCost');
+  const { tone, icon } = APPEARANCES[verdict];
+  const isProfitShown = verdict !== 'noCost';
+  const returnRatio = outcome?.returnRatio ?? null;
+
+  function describeMaxCost(): string {
+    if (maxCost === null) return t('noProfitableCost');
+    return outcome
+      ? t('maxCost', { amount: formatMoney(maxCost, currency) })
+      : t('forTarget', { percent: targetReturnPercent });
+  }
+
+  return (
+    <Card tone={tone}>
+      <Row justify="between" wrap aria-live="polite">
+        <Stack gap="xs">
+          <Row gap="xs">
+            <Icon name={icon} size={16} color={tone} />
+            <AppText variant="label" weight="semibold" color={tone}>
+              {t(verdict)}
+            </AppText>
+          </Row>
+          <Row align="baseline" gap="xs" wrap>
+            <AppText variant="title" weight="bold" color={tone}>
+              {formatMoney(outcome?.profit ?? maxCost ?? proceeds, currency, { isEstimate: true })}
+            </AppText>
+            {isProfitShown && (
+              <AppText variant="label" color={tone}>
+                {t('profit')}
+              </AppText>
+            )}
+          </Row>
+        </Stack>
+        <Stack gap="xs">
+          {returnRatio !== null && (
+            <AppText weight="semibold" color={tone} align="right">
+              {t('return', { percent: formatPercent(returnRatio, 0) })}
+            </AppText>
+          )}
+          <AppText variant="caption" color={tone} align="right">
+            {describeMaxCost()}
+          </AppText>
+        </Stack>
+      </Row>
+    </Card>
+  );
+}

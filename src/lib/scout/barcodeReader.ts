@@ -1,0 +1,2 @@
+/** Phones decode barcodes natively, so there is nothing to prepare. */
+export function prepareBarcodeReader(): void {}

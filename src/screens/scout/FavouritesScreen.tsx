@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/common/AppText';
+import { ListScreen } from '@/components/common/ListScreen';
+import { showUndoToast } from '@/components/common/toast';
+import { FavouriteRow } from '@/components/scout/FavouriteRow';
+import { useSaveItem } from '@/components/scout/useSaveItem';
+import { RefreshErrorBanner } from '@/components/shell/RefreshErrorBanner';
+import { ScreenState } from '@/components/shell/ScreenState';
+import { useCanEdit } from '@/hooks/useAccess';
+import { type ScoutListEntry, useListScoutItemsQuery } from '@/lib/api/generated';
+import { navigate } from '@/navigation/navigate';
+
+export default function FavouritesScreen() {
+  const { t } = useTranslation('scout', { keyPrefix: 'favourites' });
+  const query = useListScoutItemsQuery({ isFavourite: true });
+  const saveItem = useSaveItem();
+  const canEdit = useCanEdit('viewer');
+  const storedEntries = query.currentData?.items ?? [];
+  // A removed row is hidden at once, and forgotten when the server's list no longer has it.
+  const [hiddenIds, setHiddenIds] = useState<string[]>([]);
+  const listedHiddenIds = hiddenIds.filter((id) =>
+    storedEntries.some(({ item }) => item.id === id),
+  );
+  if (listedHiddenIds.length < hiddenIds.length) setHiddenIds(listedHiddenIds);
+  const entries = storedEntries.filter(({ item }) => !hiddenIds.includes(item.id));
+
+  async function removeFavourite(entry: ScoutListEntry) {
+    const showEntry = () => setHiddenIds((ids) => ids.filter((id) => id !== entry.item.id));
+    setHiddenIds((ids) => [...ids, entry.item.id]);
+    if (!(await saveItem(entry, { is_favourite: false }))) return showEntry();
+    showUndoToast(t('removed'), () => {
+      showEntry();
+      void saveItem(entry, { is_favourite: true, is_undo: true });
+    });
+  }
+
+  return (
+    <ListScreen
+      isNarrow
+      level="section"
+      title={t('title')}
+      subtitle={entries.length > 0 ? t('productCount', { count: entries.length }) : undefined}
+      onRefresh={query.refetch}
+      items={entries}
+      getKey={({ item }) => item.id}
+      renderRow={(entry) => (
+        <FavouriteRow entry={entry} canRemove={canEdit} onRemove={() => removeFavourite(entry)} />
+      )}
+      placeholder={
+        <ScreenState
+          query={query}
+          empty={{
+            icon: 'star-outline',
+            title: t('emptyTitle'),
+            message: t('emptyMessage'),
+            action: { label: t('emptyAction'), onPress: () => navigate('Scout') },
+          }}
+        />
+      }
+      listFooter={
+        <>
+          <RefreshErrorBanner query={query} />
+          {entries.length > 0 && (
+            <AppText variant="caption" color="secondary" align="center">
+              {t('note')}
+            </AppText>
+          )}
+        </>
+      }
+    />
+  );
+}
