@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
 import { KeyValueRow } from '@/components/common/KeyValueRow';
+import { ReviewRequestRow } from '@/components/feedback/ReviewRequestRow';
 import { useAccount } from '@/hooks/useAccount';
 import { getMarketplaceName } from '@/lib/account/marketplaceName';
 import type { OrderDetail } from '@/lib/api/generated';
@@ -28,6 +29,7 @@ export function OrderFactsCard({ order }: { order: OrderDetail }) {
       {order.is_replacement && (
         <KeyValueRow label={t('facts.type')} value={t('facts.replacement')} />
       )}
+      {order.review_request && <ReviewRequestRow request={order.review_request} />}
     </Card>
   );
 }
