@@ -42,7 +42,7 @@ def _load_batch(
     if marketplace_id is None:
         return []
     statement = statement.where(Listing.marketplace_id == marketplace_id).limit(MAX_BATCH_LENGTH)
-    return list(session.execute(statement).tuples())
+    return [(listing, product) for listing, product in session.execute(statement)]
 
 
 def _select_due_listings(

@@ -11,7 +11,7 @@ from sqlalchemy import update
 
 from dev.fake_amazon.records import US, Listing, Offer
 from dev.fake_amazon.seller import Seller
-from tallyport.clock import ManualClock
+from dev.manual_clock import ManualClock
 from tallyport.models.stores import Store, StoreMarketplace
 from tallyport.repricer.ticks import CYCLE_INTERVAL
 from tests.factories import Account

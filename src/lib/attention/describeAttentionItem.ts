@@ -11,6 +11,7 @@ import type {
 import { formatDecimal, formatInteger, formatPercent } from '@/lib/format/numbers';
 import { formatMoney } from '@/lib/money/format';
 import { describeRefundReason } from '@/lib/orders/orderText';
+import { describeRepricingFailure } from '@/lib/repricer/attention';
 import { i18n } from '@/locales';
 import { navigate } from '@/navigation/navigate';
 
@@ -136,6 +137,8 @@ export function describeAttentionItem(item: AttentionItem): AttentionDescription
       return describeLoss(item, facts);
     case 'refund_spike':
       return describeRefundSpike(item, facts);
+    case 'repricing_failure':
+      return describeRepricingFailure(item, facts);
     case 'missing_costs':
       return describeMissingCosts(item, facts);
   }

@@ -9,6 +9,7 @@ import { ForecastTab } from '@/components/inventory/ForecastTab';
 import { CostsTab } from '@/components/products/CostsTab';
 import type { ProductTabProps } from '@/components/products/productTabTypes';
 import { SalesTab } from '@/components/products/SalesTab';
+import { PricingTab } from '@/components/repricer/PricingTab';
 import { ScreenState } from '@/components/shell/ScreenState';
 import { useCanEdit } from '@/hooks/useAccess';
 import { useGetProductQuery } from '@/lib/api/generated';
@@ -19,6 +20,7 @@ const TABS = [
   { name: 'forecast', Component: ForecastTab },
   { name: 'sales', Component: SalesTab },
   { name: 'costs', Component: CostsTab },
+  { name: 'pricing', Component: PricingTab },
 ] as const satisfies { name: string; Component: ComponentType<ProductTabProps> }[];
 
 export default function ProductScreen() {

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/common/AppText';
+import { KeyValueRow } from '@/components/common/KeyValueRow';
+import type { PricePreview, RepricerListing } from '@/lib/api/generated';
+import { formatMoney } from '@/lib/money/format';
+import { describeStrategy } from '@/lib/repricer/text';
+import { i18n } from '@/locales';
+
+type Props = { listing: RepricerListing; preview?: PricePreview };
+
+export function describeProfit(profit: number | null | undefined, currency: string) {
+  if (profit === null || profit === undefined) return undefined;
+  const amount = formatMoney(profit, currency, { isEstimate: true });
+  return i18n.t('repricer:panel.profit', { amount });
+}
+
+export function LimitRows({ listing, preview }: Props) {
+  const { t } = useTranslation('repricer');
+  const { currency, strategy } = listing;
+  const isProfitUnknown = listing.min_price !== null && preview?.profit_at_min === null;
+  return (
+    <>
+      {(['min', 'max'] as const).map((limit) => {
+        const price = listing[`${limit}_price`];
+        return (
+          <KeyValueRow
+            key={limit}
+            label={t(`panel.${limit}`)}
+            detail={describeProfit(preview?.[`profit_at_${limit}`], currency)}
+            value={price === null ? t('panel.notSet') : formatMoney(price, currency)}
+          />
+        );
+      })}
+      <KeyValueRow
+        label={t('listings.strategy')}
+        detail={strategy ? describeStrategy(strategy) : undefined}
+        value={strategy?.name ?? t('panel.notSet')}
+      />
+      {isProfitUnknown && (
+        <AppText variant="caption" color="secondary">
+          {t(preview.has_cost ? 'panel.noProfit' : 'panel.noCost')}
+        </AppText>
+      )}
+    </>
+  );
+}

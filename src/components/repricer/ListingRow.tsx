@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/common/AppText';
+import { Badge } from '@/components/common/Badge';
+import { Fill } from '@/components/common/Fill';
+import { ProductTile } from '@/components/common/ProductTile';
+import { Row } from '@/components/common/Row';
+import { Touchable } from '@/components/common/Touchable';
+import { useIsWide } from '@/hooks/useIsWide';
+import { useMarketplaceScope } from '@/hooks/useMarketplaceScope';
+import type { RepricerListing } from '@/lib/api/generated';
+import { formatLimits, formatPrice } from '@/lib/repricer/text';
+
+import { openPricing } from './openPricing';
+
+/** The product, which opens its Pricing tab. A wide table has columns for the other figures. */
+export function ListingRow({ listing }: { listing: RepricerListing }) {
+  const { t } = useTranslation('repricer');
+  const isWide = useIsWide();
+  const { marketplaces } = useMarketplaceScope();
+  const { product, strategy } = listing;
+  const marketplace = marketplaces.find(({ id }) => id === listing.marketplace_id);
+  const details = [
+    product.sku,
+    marketplaces.length > 1 && marketplace?.country_code,
+    !isWide && (strategy?.name ?? t('listings.noStrategy')),
+  ];
+  return (
+    <Touchable onPress={() => openPricing(listing)}>
+      <Row gap="md">
+        <ProductTile
+          imageUrl={product.image_url}
+          category={product.category}
+          title={product.title}
+        />
+        <Fill>
+          <Row wrap>
+            <AppText weight="semibold" numberOfLines={2}>
+              {product.title}
+            </AppText>
+            {listing.failure && <Badge label={t('listings.filters.failing')} tone="negative" />}
+          </Row>
+          {!isWide && (
+            <AppText variant="caption" color="secondary">
+              <AppText variant="label" weight="semibold">
+                {formatPrice(listing.price, listing.currency)}
+              </AppText>
+              {` · ${formatLimits(listing)}`}
+            </AppText>
+          )}
+          <AppText variant="caption" color="secondary" numberOfLines={1}>
+            {details.filter(Boolean).join(' · ')}
+          </AppText>
+        </Fill>
+      </Row>
+    </Touchable>
+  );
+}

@@ -1,0 +1,45 @@
+import { z } from 'zod';
+
+import type { RepricerListing } from '@/lib/api/generated';
+import {
+  createMoneySchema,
+  createOptionalMoneySchema,
+  createTextSchema,
+} from '@/lib/forms/schemas';
+import { i18n } from '@/locales';
+
+export const STRATEGY_TYPES = ['match_lowest', 'beat_lowest', 'match_buybox'] as const;
+
+export const strategySchema = z
+  .object({
+    name: createTextSchema({ maxLength: 120 }),
+    type: z.enum(STRATEGY_TYPES),
+    beat_by: z.string(),
+    currency: z.string(),
+    excludes_fbm: z.boolean(),
+  })
+  .transform((values, context) => {
+    if (values.type !== 'beat_lowest') return { ...values, beat_by: 0 };
+    const { data, error } = createMoneySchema(values.currency, { min: 1 }).safeParse(
+      values.beat_by,
+    );
+    if (!error) return { ...values, beat_by: data };
+    context.addIssue({ code: 'custom', path: ['beat_by'], message: error.issues[0]?.message });
+    return z.NEVER;
+  });
+
+export function createPricingSchema({ currency, is_on: isOn }: RepricerListing) {
+  const limitSchema = (isOn ? createMoneySchema : createOptionalMoneySchema)(currency, { min: 1 });
+  return z
+    .object({ min_price: limitSchema, max_price: limitSchema, strategy_id: z.string().nullable() })
+    .refine(({ min_price: min, max_price: max }) => min === null || max === null || min <= max, {
+      path: ['max_price'],
+      error: () => i18n.t('repricer:panel.maxBelowMin'),
+    });
+}
+
+/** An update carries only the edited fields, so that it overwrites no one else's edit. */
+export function pickDirtyValues<Values extends object>(values: Values, dirtyFields: object) {
+  const entries = Object.entries(values).filter(([name]) => name in dirtyFields);
+  return Object.fromEntries(entries) as Partial<Values>;
+}
