@@ -8,14 +8,18 @@ import type { Services } from '@/services/types';
 
 import { getDevApiUrl } from './apiUrl';
 import { FakeBilling } from './FakeBilling';
+import { FakePush } from './FakePush';
 
 const fakeBilling = new FakeBilling();
+const fakePush = new FakePush(getDevApiUrl());
 // In the debugger's console, set `fakeBilling.behavior` to 'cancelled' or 'delayed'.
-Object.assign(globalThis, { fakeBilling });
+// `fakePush.openLatestPush()` and `fakePush.openOrder(orderId, organizationId)` simulate a tap.
+Object.assign(globalThis, { fakeBilling, fakePush });
 
 const services: Services = {
   ...createServices(getDevApiUrl()),
   createBilling: fakeBilling.createService,
+  push: fakePush,
 };
 
 registerRootComponent(() => <App services={services} />);

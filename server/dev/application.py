@@ -9,7 +9,7 @@ from fastapi import APIRouter, FastAPI
 from fastapi.concurrency import run_in_threadpool
 from fastapi.middleware.cors import CORSMiddleware
 
-from dev import billing_routes, routes
+from dev import billing_routes, push_routes, routes
 from dev.context import DevContext
 from dev.fake_amazon.transport import InProcessTransport
 from dev.fakes import Fakes
@@ -19,7 +19,7 @@ from dev.settings import create_dev_settings
 from dev.sign_in import ConsoleMailer, generate_sign_in_code
 from dev.sync_control import expedite_reports
 from tallyport.amazon.rate_limiter import Operation, RateLimiter
-from tallyport.clock import SystemClock
+from tallyport.clock import Clock, SystemClock
 from tallyport.jobs.runner import JobRunner
 from tallyport.mail import SmtpMailer
 from tallyport.main import create_app
@@ -27,7 +27,7 @@ from tallyport.migrations.upgrade import upgrade_database
 from tallyport.registry import JOB_DEFINITIONS
 from tallyport.services import Adapters, Services
 
-_DEV_ROUTERS = [routes.router, billing_routes.router]
+_DEV_ROUTERS = [routes.router, billing_routes.router, push_routes.router]
 _EXPEDITE_INTERVAL_SECONDS = 0.5
 
 
@@ -38,9 +38,9 @@ class UnlimitedRateLimiter(RateLimiter):
         return
 
 
-def create_dev_app(options: DevOptions) -> FastAPI:
+def create_dev_app(options: DevOptions, clock: Clock | None = None) -> FastAPI:
     options.data_directory.mkdir(parents=True, exist_ok=True)
-    clock = SystemClock()
+    clock = clock or SystemClock()
     fakes = Fakes(clock)
     settings = create_dev_settings(options, fakes)
     adapters = Adapters(

@@ -4,6 +4,9 @@ import { AppState } from 'react-native';
 import { accountSyncApi, refreshAccount } from '@/store/accountSync';
 import { useAppDispatch } from '@/store/hooks';
 
+import { useIsOnline } from './useIsOnline';
+import { useLiveUpdates } from './useLiveUpdates';
+
 const POLLING_INTERVAL_MS = 60_000;
 const FAST_POLLING_INTERVAL_MS = 5_000;
 
@@ -11,11 +14,14 @@ const FAST_POLLING_INTERVAL_MS = 5_000;
 export function useAccountSync() {
   const dispatch = useAppDispatch();
   const query = accountSyncApi.useSyncAccountQuery();
+  const isLive = useLiveUpdates();
+  const isOnline = useIsOnline();
   const isImporting = query.currentData?.stores.some(
     (store) => store.status === 'active' && store.backfill_percent !== null,
   );
-  const isRetrying = query.currentData !== undefined && query.error !== undefined;
-  const intervalMs = isImporting || isRetrying ? FAST_POLLING_INTERVAL_MS : POLLING_INTERVAL_MS;
+  const isRetrying = query.currentData !== undefined && (query.error !== undefined || !isOnline);
+  const intervalMs =
+    (isImporting && !isLive) || isRetrying ? FAST_POLLING_INTERVAL_MS : POLLING_INTERVAL_MS;
 
   useEffect(() => {
     function refreshInForeground() {

@@ -1,7 +1,7 @@
-import { selectIsOnline } from '@/store/accountSync';
+import { selectIsOnline } from '@/store/connectivitySlice';
 import { useAppSelector } from '@/store/hooks';
 
-/** False when the device has no network, or the last sync did not reach the server. */
+/** False when the device has no network, or the server could not be reached and no sync has succeeded since. */
 export function useIsOnline(): boolean {
   return useAppSelector(selectIsOnline);
 }

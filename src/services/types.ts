@@ -1,10 +1,15 @@
 import type { BillingFactory } from './billing/types';
+import type { LiveUpdateService } from './live/types';
+import type { PushService } from './push/types';
 
 /** Keeps the session token between launches. */
 export interface TokenStorage {
   getToken(): Promise<string | null>;
   setToken(token: string): Promise<void>;
   removeToken(): Promise<void>;
+  /** The tokens of sessions that were signed out here, but not yet revoked on the server. */
+  getEndedTokens(): Promise<string[]>;
+  setEndedTokens(tokens: string[]): Promise<void>;
 }
 
 export interface PickedFile {
@@ -37,4 +42,6 @@ export interface Services {
   tokenStorage: TokenStorage;
   files: FileService;
   createBilling: BillingFactory;
+  push: PushService;
+  liveUpdates: LiveUpdateService;
 }

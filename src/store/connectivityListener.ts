@@ -1,5 +1,4 @@
 import NetInfo from '@react-native-community/netinfo';
-import { setupListeners } from '@reduxjs/toolkit/query';
 
 import { connectivityChanged } from './connectivitySlice';
 import type { AppStore } from './createStore';
@@ -9,12 +8,9 @@ export function subscribeToConnectivity(store: AppStore): () => void {
   // The account sync shows whether the server is reachable; NetInfo's own probe calls a third party.
   NetInfo.configure({ reachabilityShouldRun: () => false });
 
-  return setupListeners(store.dispatch, (dispatch, { onOnline, onOffline }) =>
-    NetInfo.addEventListener(({ isConnected }) => {
-      const isOnline = isConnected !== false;
-      if (isOnline === store.getState().connectivity.isDeviceOnline) return;
-      dispatch(connectivityChanged(isOnline));
-      dispatch(isOnline ? onOnline() : onOffline());
-    }),
-  );
+  return NetInfo.addEventListener(({ isConnected }) => {
+    const isOnline = isConnected !== false;
+    if (isOnline === store.getState().connectivity.isDeviceOnline) return;
+    store.dispatch(connectivityChanged(isOnline));
+  });
 }

@@ -6,7 +6,8 @@ import { pagedListApi } from '@/lib/api/pagedListApi';
 import type { ApiResult, Transport } from '@/lib/api/transport';
 import { createTestServices } from '@test/support/createTestServices';
 
-import { accountSyncApi, refreshAccount, selectIsOnline, selectSync } from './accountSync';
+import { accountSyncApi, refreshAccount, selectSync } from './accountSync';
+import { selectIsOnline } from './connectivitySlice';
 import { createStore, type AppStore } from './createStore';
 import { signedIn, signedOut } from './sessionSlice';
 

@@ -7,14 +7,22 @@ export const ALL_MARKETPLACES = 'all';
 interface PreferencesState {
   /** A marketplace id, ALL_MARKETPLACES, or null before the seller has chosen. */
   marketplaceSelection: string | null;
+  isPushInvitationDismissed: boolean;
 }
 
-const initialState: PreferencesState = { marketplaceSelection: null };
+const initialState: PreferencesState = {
+  marketplaceSelection: null,
+  isPushInvitationDismissed: false,
+};
 
 export const preferencesSlice = createSlice({
   name: 'preferences',
   initialState,
   reducers: {
+    preferencesRestored: (_, { payload }: PayloadAction<PreferencesState>) => payload,
+    pushInvitationDismissed: (state) => {
+      state.isPushInvitationDismissed = true;
+    },
     marketplaceSelected: (state, { payload }: PayloadAction<string>) => {
       state.marketplaceSelection = payload;
     },
@@ -25,8 +33,13 @@ export const preferencesSlice = createSlice({
       () => initialState,
     );
   },
-  selectors: { selectMarketplaceSelection: (state) => state.marketplaceSelection },
+  selectors: {
+    selectMarketplaceSelection: (state) => state.marketplaceSelection,
+    selectIsPushInvitationDismissed: (state) => state.isPushInvitationDismissed,
+  },
 });
 
-export const { marketplaceSelected } = preferencesSlice.actions;
-export const { selectMarketplaceSelection } = preferencesSlice.selectors;
+export const { marketplaceSelected, preferencesRestored, pushInvitationDismissed } =
+  preferencesSlice.actions;
+export const { selectMarketplaceSelection, selectIsPushInvitationDismissed } =
+  preferencesSlice.selectors;

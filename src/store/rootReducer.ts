@@ -4,7 +4,9 @@ import { baseApi } from '@/lib/api/baseApi';
 
 import { connectivitySlice } from './connectivitySlice';
 import type { StoreDependencies } from './dependencies';
+import { editQueueSlice } from './editQueue/editQueueSlice';
 import { preferencesSlice } from './preferencesSlice';
+import { pushSlice } from './pushSlice';
 import { salesFiltersSlice } from './salesFiltersSlice';
 import { sessionSlice } from './sessionSlice';
 
@@ -14,6 +16,8 @@ export const rootReducer = combineSlices(
   preferencesSlice,
   salesFiltersSlice,
   connectivitySlice,
+  editQueueSlice,
+  pushSlice,
 );
 
 export type RootState = ReturnType<typeof rootReducer>;

@@ -23,8 +23,11 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState: (): SessionState => ({ ...signedOutState, status: 'restoring' }),
   reducers: {
-    sessionRestored: (_, { payload: token }: PayloadAction<string | null>): SessionState =>
-      token ? { ...signedOutState, status: 'signedIn', token } : signedOutState,
+    sessionRestored: (
+      _,
+      { payload }: PayloadAction<Pick<SessionState, 'token' | 'organizationId'>>,
+    ): SessionState =>
+      payload.token ? { ...signedOutState, ...payload, status: 'signedIn' } : signedOutState,
     signedIn: (_, { payload: token }: PayloadAction<string>): SessionState => ({
       ...signedOutState,
       status: 'signedIn',

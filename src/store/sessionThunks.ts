@@ -1,21 +1,30 @@
-import type { AppThunk } from './rootReducer';
-import { sessionRestored, signedOut } from './sessionSlice';
+import { sendRequest } from '@/lib/api/baseApi';
+import type { ApiRequest, ApiResult } from '@/lib/api/transport';
 
-export function restoreSession(): AppThunk<Promise<void>> {
-  return async (dispatch, _, { tokenStorage }) => {
-    // A keychain entry that cannot be decrypted, as after a device restore, means signed out.
-    dispatch(sessionRestored(await tokenStorage.getToken().catch(() => null)));
-  };
+import { revokeEndedSessions } from './endedSessions';
+import type { AppThunk } from './rootReducer';
+import { signedOut } from './sessionSlice';
+
+/** Sends a request with the session's credentials, past the cache and the edit queue. */
+export function sendDirectRequest(
+  request: ApiRequest,
+  organizationId?: number,
+): AppThunk<Promise<ApiResult>> {
+  return (dispatch, getState, extra) =>
+    sendRequest(request, { dispatch, getState, extra }, organizationId);
 }
 
-/** Ends the session on this device at once, then revokes it on the server if that is reachable. */
+/** Ends the session on this device. Its token is kept only until the server has revoked it. */
 export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { transport }) => {
+  return async (dispatch, getState, dependencies) => {
+    const { tokenStorage } = dependencies;
     const { token } = getState().session;
-    dispatch(signedOut());
-    await transport(
-      { url: '/auth/sign-out', method: 'POST', body: {} },
-      { token, organizationId: null },
-    );
+    try {
+      if (token)
+        await tokenStorage.setEndedTokens([...(await tokenStorage.getEndedTokens()), token]);
+    } finally {
+      dispatch(signedOut());
+    }
+    await revokeEndedSessions(dependencies);
   };
 }

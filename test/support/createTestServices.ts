@@ -1,19 +1,19 @@
+import { createTokenStorage } from '@/services/createTokenStorage';
 import type { FileService, Services, TokenStorage } from '@/services/types';
 
 import { FakeBilling } from '../../dev/FakeBilling';
+import { FakePush } from '../../dev/FakePush';
 import { getApiUrl } from './devApi';
 
 function createMemoryTokenStorage(initialToken: string | null): TokenStorage {
-  let storedToken = initialToken;
-  return {
-    getToken: async () => storedToken,
-    setToken: async (token) => {
-      storedToken = token;
-    },
-    removeToken: async () => {
-      storedToken = null;
-    },
-  };
+  const values = new Map<string, string>();
+  const storage = createTokenStorage({
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async (key) => void values.delete(key),
+  });
+  if (initialToken) void storage.setToken(initialToken);
+  return storage;
 }
 
 /** Services for the dev server, with stand-ins for the device. */
@@ -28,6 +28,9 @@ export function createTestServices(token: string | null): Services {
     tokenStorage: createMemoryTokenStorage(token),
     files,
     createBilling: new FakeBilling().createService,
+    push: new FakePush(getApiUrl(), () => {}),
+    // Without live updates, only a test's own actions change what is on screen.
+    liveUpdates: { subscribe: () => () => {} },
   };
 }
 

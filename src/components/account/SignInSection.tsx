@@ -7,6 +7,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { RowGroup } from '@/components/common/RowGroup';
 import { SettingsRow } from '@/components/common/SettingsRow';
 import { showToast } from '@/components/common/toast';
+import { UnsentEditsWarning } from '@/components/offline/UnsentEditsWarning';
 import { ErrorBanner } from '@/components/shell/ErrorBanner';
 import { useIsDemo } from '@/hooks/useAccess';
 import { useSignOutMutation } from '@/lib/api/generated';
@@ -81,6 +82,7 @@ export function SignInSection({ webUrl }: { webUrl: string | undefined }) {
           onConfirm={() => void confirmSignOut()}
           onCancel={closeDialog}
         >
+          <UnsentEditsWarning />
           <ErrorBanner error={error} />
         </ConfirmDialog>
       )}

@@ -14,6 +14,8 @@ export type ListRowProps = {
   titleColor?: TextColor;
   titleLines?: number;
   subtitle?: string;
+  /** Under the subtitle. */
+  footer?: ReactNode;
   leading?: ReactNode;
   trailing?: ReactNode;
   value?: string;
@@ -27,6 +29,7 @@ export function ListRow({
   titleColor,
   titleLines = 2,
   subtitle,
+  footer,
   leading,
   trailing,
   value,
@@ -47,6 +50,7 @@ export function ListRow({
             {subtitle}
           </AppText>
         ) : null}
+        {footer}
       </Fill>
       {value !== undefined && (
         <AppText variant="label" weight="semibold" align="right" style={styles.value}>

@@ -6,6 +6,7 @@ import { Icon } from '@/components/common/Icon';
 import { Row } from '@/components/common/Row';
 import { Stack } from '@/components/common/Stack';
 import { Touchable } from '@/components/common/Touchable';
+import { PendingMark } from '@/components/offline/PendingMark';
 import { NetProfitLink } from '@/components/profitAndLoss/NetProfitLink';
 import { MAX_CHROME_FONT_SCALE } from '@/constants/fonts';
 import { formatMetricFigure, getMetricChange, type Metric } from '@/lib/sales/metrics';
@@ -40,6 +41,7 @@ export function MetricHero({ metric, report, onExplain }: Props) {
               {t(`metrics.${metric}`)}
             </AppText>
             <Icon name="information-circle-outline" size={14} color="onHeaderSecondary" />
+            {metric === 'profit' && <PendingMark figure="profit" />}
           </Row>
           <AppText
             variant={figure.length > LONG_FIGURE_LENGTH ? 'title' : 'hero'}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
 import { KeyValueRow } from '@/components/common/KeyValueRow';
+import { PendingMark } from '@/components/offline/PendingMark';
 import type { PoolForecast } from '@/lib/api/generated';
 import { formatDate } from '@/lib/dates/format';
 import { formatInteger } from '@/lib/format/numbers';
@@ -34,6 +35,7 @@ export function RestockCard({ forecast }: { forecast: PoolForecast }) {
     <Card
       title={stock.restock_quantity ? t('restock.title', { quantity }) : t('restock.titleNothing')}
     >
+      <PendingMark figure="restock" />
       <KeyValueRow
         label={t('restock.demand', {
           rate: formatPreciseDailyUnits(stock.daily_units),

@@ -9,6 +9,7 @@ import { ExplanationSheet } from '@/components/common/ExplanationSheet';
 import { Row } from '@/components/common/Row';
 import { Stack } from '@/components/common/Stack';
 import { Touchable } from '@/components/common/Touchable';
+import { PendingMark } from '@/components/offline/PendingMark';
 import type { OrderDetail } from '@/lib/api/generated';
 import { formatPercent } from '@/lib/format/numbers';
 import { formatMoney } from '@/lib/money/format';
@@ -22,9 +23,12 @@ export function OrderProfitCard({ order }: { order: OrderDetail }) {
   const [isExplaining, setIsExplaining] = useState(false);
   const { currency, profit_status: status } = order;
   const label = (
-    <AppText variant="caption" color="secondary">
-      {t('detail.profitTitle')}
-    </AppText>
+    <Row wrap>
+      <AppText variant="caption" color="secondary">
+        {t('detail.profitTitle')}
+      </AppText>
+      <PendingMark figure="profit" />
+    </Row>
   );
 
   if (order.profit_amount === null) {

@@ -10,6 +10,7 @@ import { KeyValueRow } from '@/components/common/KeyValueRow';
 import { Row } from '@/components/common/Row';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { CostEditSheet } from '@/components/costs/CostEditSheet';
+import { PendingMark } from '@/components/offline/PendingMark';
 import { useCanEdit } from '@/hooks/useAccess';
 import type { ProductCostDetail, ProductDetail } from '@/lib/api/generated';
 import { formatDate } from '@/lib/dates/format';
@@ -48,6 +49,7 @@ export function CostCard({ product, cost }: Props) {
               {t('costs:sellsFor', { price: formatMoney(price, currency) })}
             </AppText>
           ) : null}
+          <PendingMark recordKey={`cost:${product.id}:${currency}`} />
         </Fill>
         <Button
           size="small"

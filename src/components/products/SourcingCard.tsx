@@ -6,6 +6,7 @@ import { IconTile } from '@/components/common/IconTile';
 import { KeyValueRow } from '@/components/common/KeyValueRow';
 import { ListRow } from '@/components/common/ListRow';
 import { TextLink } from '@/components/common/TextLink';
+import { PendingMark } from '@/components/offline/PendingMark';
 import { useCanEdit } from '@/hooks/useAccess';
 import { type ProductDetail, useListSuppliersQuery } from '@/lib/api/generated';
 import { navigate } from '@/navigation/navigate';
@@ -35,6 +36,7 @@ export function SourcingCard({ product }: { product: ProductDetail }) {
         />
       }
     >
+      <PendingMark recordKey={`sourcing:${product.id}`} />
       <ListRow
         leading={<IconTile icon="business-outline" tone={supplierId ? 'brand' : 'neutral'} />}
         title={product.supplier_name ?? t('form.noSupplier')}

@@ -10,6 +10,7 @@ import { OptionSheet } from '@/components/common/OptionSheet';
 import { Chip } from '@/components/common/Chip';
 import { Stack } from '@/components/common/Stack';
 import type { TableColumn } from '@/components/common/tableTypes';
+import { PendingMark } from '@/components/offline/PendingMark';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useServerToday } from '@/hooks/useServerToday';
 import type { ProfitAndLoss, ProfitStatement } from '@/lib/api/generated';
@@ -68,6 +69,7 @@ export function MonthlyStatements({ statements: { months, total, currency }, rep
     <Columns weights={[3, 2]}>
       <Card>
         <Stack gap="xs">
+          <PendingMark figure="netProfit" />
           <AppText variant="caption" color="secondary">
             {t('netProfitRange', {
               first: formatDate(total.start_date, 'month'),

@@ -5,6 +5,7 @@ import { Fill } from '@/components/common/Fill';
 import { Row } from '@/components/common/Row';
 import { Stack } from '@/components/common/Stack';
 import type { TableColumn } from '@/components/common/tableTypes';
+import { PendingMark } from '@/components/offline/PendingMark';
 import type { PlanSummary } from '@/lib/api/generated';
 import {
   formatContents,
@@ -34,6 +35,7 @@ export function PlanRow({ plan }: { plan: PlanSummary }) {
           <AppText variant="caption" color="secondary">
             {formatPlanDate(plan)}
           </AppText>
+          <PendingMark recordKey={`plan:${plan.id}`} />
         </Fill>
         <PlanStatusBadge plan={plan} />
       </Row>

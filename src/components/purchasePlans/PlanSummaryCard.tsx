@@ -5,6 +5,7 @@ import { Divider } from '@/components/common/Divider';
 import { KeyValueRow } from '@/components/common/KeyValueRow';
 import { type ProgressStep, ProgressSteps } from '@/components/common/ProgressSteps';
 import { Headline } from '@/components/inventory/Headline';
+import { PendingMark } from '@/components/offline/PendingMark';
 import type { PlanDetail } from '@/lib/api/generated';
 import { addDays } from '@/lib/dates/calendar';
 import { formatDate } from '@/lib/dates/format';
@@ -58,6 +59,7 @@ export function PlanSummaryCard({ plan }: { plan: PlanDetail }) {
         detail={formatContents(plan)}
         badge={<PlanStatusBadge plan={plan} />}
       />
+      <PendingMark recordKey={`plan:${plan.id}`} />
       <MissingCostNote count={plan.missing_cost_count} />
       {plan.status !== 'canceled' && (
         <>

@@ -3,6 +3,7 @@ import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common/Banner';
+import { EditQueueBanners } from '@/components/offline/EditQueueBanners';
 import { useCanEdit } from '@/hooks/useAccess';
 import { useAccount, useSync } from '@/hooks/useAccount';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -48,6 +49,7 @@ export function AccountBanners() {
   return (
     <>
       <OfflineBanner />
+      <EditQueueBanners />
       <RevokedStoreBanner />
     </>
   );

@@ -4,8 +4,7 @@ import { Button } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
 import { SkeletonCard } from '@/components/common/SkeletonCard';
 import { SkeletonTiles } from '@/components/common/SkeletonTiles';
-import { useAppDispatch } from '@/store/hooks';
-import { signOut } from '@/store/sessionThunks';
+import { useSignOut } from '@/components/offline/useSignOut';
 
 import { ErrorState } from './ErrorState';
 import type { QueryState } from './RefreshErrorBanner';
@@ -13,14 +12,15 @@ import type { QueryState } from './RefreshErrorBanner';
 /** Shown until the first sync of a session has succeeded. */
 export function AccountLoadingScreen({ query }: { query: QueryState<unknown> }) {
   const { t } = useTranslation(['states', 'navigation']);
-  const dispatch = useAppDispatch();
+  const { requestSignOut, signOutDialog } = useSignOut();
 
   return (
     <Screen level="tab" title={t('navigation:appName')}>
       {query.error && !query.isFetching ? (
         <>
           <ErrorState error={query.error} onRetry={query.refetch} />
-          <Button variant="ghost" label={t('signOut')} onPress={() => void dispatch(signOut())} />
+          <Button variant="ghost" label={t('signOut')} onPress={requestSignOut} />
+          {signOutDialog}
         </>
       ) : (
         <>

@@ -6,7 +6,10 @@ import { ScreenBannerContext } from '@/components/common/ScreenBannerContext';
 import { Sidebar } from '@/components/web/Sidebar';
 import { useAccountSync } from '@/hooks/useAccountSync';
 import { useIsWide } from '@/hooks/useIsWide';
+import { usePrefetch } from '@/hooks/usePrefetch';
+import { usePushRegistration } from '@/hooks/usePushRegistration';
 import { useOnboardingRedirect } from '@/navigation/useOnboardingRedirect';
+import { usePushRouting } from '@/navigation/usePushRouting';
 
 import { AccountBanners } from './AccountBanners';
 import { AccountLoadingScreen } from './AccountLoadingScreen';
@@ -18,6 +21,8 @@ function OnboardingRedirect() {
 
 function LoadedAccountShell({ children }: { children: ReactNode }) {
   const isWide = useIsWide();
+  usePrefetch();
+  usePushRegistration();
 
   return (
     <ScreenBannerContext value={<AccountBanners />}>
@@ -37,6 +42,7 @@ function LoadedAccountShell({ children }: { children: ReactNode }) {
 /** Surrounds every signed-in screen. It renders `children` only once the account is loaded. */
 export function AccountShell({ children }: { children: ReactNode }) {
   const query = useAccountSync();
+  usePushRouting();
 
   if (!query.currentData) return <AccountLoadingScreen query={query} />;
   return <LoadedAccountShell>{children}</LoadedAccountShell>;

@@ -6,6 +6,7 @@ import { Card } from '@/components/common/Card';
 import { Fill } from '@/components/common/Fill';
 import { IconTile } from '@/components/common/IconTile';
 import { Row } from '@/components/common/Row';
+import { PendingMark } from '@/components/offline/PendingMark';
 import type { SupplierDetail } from '@/lib/api/generated';
 
 export function SupplierSummary({ supplier }: { supplier: SupplierDetail }) {
@@ -36,6 +37,7 @@ export function SupplierSummary({ supplier }: { supplier: SupplierDetail }) {
           <AppText variant="title" weight="bold">
             {t('products:dayCount', { count: production + shipping })}
           </AppText>
+          <PendingMark recordKey={`supplier:${supplier.id}`} />
         </Fill>
         <IconTile icon="boat-outline" size={44} />
       </Row>

@@ -22,3 +22,8 @@ export function getErrorCode(error: unknown): string {
 export function isConnectionError(error: unknown): boolean {
   return ['network_error', 'timeout'].includes(getErrorCode(error));
 }
+
+/** Whether the same request may succeed later: no response, a timeout, a rate limit or a 5xx. */
+export function isTransientError({ status }: ApiError): boolean {
+  return status === null || status === 408 || status === 429 || status >= 500;
+}

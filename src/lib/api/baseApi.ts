@@ -1,6 +1,7 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 
+import { serverReachabilityChanged } from '@/store/connectivitySlice';
 import type { StoreDependencies } from '@/store/dependencies';
 import { organizationSelected, sessionExpired, type SessionState } from '@/store/sessionSlice';
 
@@ -21,30 +22,37 @@ interface RequestEnvironment {
 export async function sendRequest(
   request: ApiRequest,
   { dispatch, getState, extra, signal }: RequestEnvironment,
+  targetOrganizationId?: number,
 ): Promise<ApiResult> {
   const getSession = () => (getState() as { session: SessionState }).session;
-  const { token, organizationId } = getSession();
+  const { token } = getSession();
+  const organizationId = targetOrganizationId ?? getSession().organizationId;
   const { transport } = extra as StoreDependencies;
   const result = await transport(request, { token, organizationId, signal });
 
-  // A late response for a previous session or organization must not end the current one.
+  // A late response for a previous session or organization must not affect the current one.
   const session = getSession();
-  if (token !== null && token === session.token && organizationId === session.organizationId) {
-    if (result.error?.status === 401) dispatch(sessionExpired());
-    else if (result.error?.code === 'organization_not_found' && organizationId !== null) {
-      dispatch(organizationSelected(null));
-    }
+  if (token === null || token !== session.token || !result.error) return result;
+  const { status, code } = result.error;
+  const isCurrentOrganization = organizationId && organizationId === session.organizationId;
+  if (status === 401) dispatch(sessionExpired());
+  else if (code === 'organization_not_found' && isCurrentOrganization) {
+    dispatch(organizationSelected(null));
+  } else if (code === 'network_error' && !signal?.aborted && !request.isFileTransfer) {
+    dispatch(serverReachabilityChanged(false));
   }
   return result;
 }
 
-const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = sendRequest;
+const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = (request, environment) => {
+  const { handleRequest = sendRequest } = environment.extra as StoreDependencies;
+  return handleRequest(request, environment);
+};
 
 export const baseApi = createApi({
   baseQuery,
   tagTypes: [SERVER_DATA_TAG],
   keepUnusedDataFor: 300,
-  refetchOnReconnect: true,
   endpoints: () => ({}),
 });
 

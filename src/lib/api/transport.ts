@@ -10,6 +10,8 @@ export interface ApiRequest {
   isFileTransfer?: boolean;
   responseType?: 'arraybuffer';
   onUploadProgress?: (fraction: number) => void;
+  /** The arguments of a queueable mutation's hook. They are not sent. */
+  editArguments?: unknown;
 }
 
 export interface RequestContext {

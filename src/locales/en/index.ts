@@ -13,6 +13,7 @@ import imports from './imports.json';
 import inventory from './inventory.json';
 import navigation from './navigation.json';
 import notifications from './notifications.json';
+import offline from './offline.json';
 import orders from './orders.json';
 import products from './products.json';
 import profitAndLoss from './profitAndLoss.json';
@@ -40,6 +41,7 @@ export const en = {
   inventory,
   navigation,
   notifications,
+  offline,
   orders,
   products,
   profitAndLoss,

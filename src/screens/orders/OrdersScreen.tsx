@@ -7,6 +7,7 @@ import { ListScreen } from '@/components/common/ListScreen';
 import { SearchField } from '@/components/common/SearchField';
 import { Tabs } from '@/components/common/Tabs';
 import { ExportButton } from '@/components/exports/ExportButton';
+import { PermissionInvitation } from '@/components/notifications/PermissionInvitation';
 import { NO_ORDER_FILTERS, OrderFilterSheet } from '@/components/orders/OrderFilterSheet';
 import { getOrderListProps } from '@/components/orders/orderListProps';
 import { MarketplaceButton } from '@/components/shell/MarketplaceButton';
@@ -137,13 +138,15 @@ export default function OrdersScreen() {
           />
         }
         banner={
-          hasRouteFilter && (
+          hasRouteFilter ? (
             <Banner
               tone="brand"
               icon="funnel-outline"
               message={t(buyerKey ? 'filters.oneCustomer' : 'filters.oneProduct')}
               action={{ label: t('filters.showAll'), onPress: clearRouteFilter }}
             />
+          ) : (
+            <PermissionInvitation />
           )
         }
         listFooter={<RefreshErrorBanner query={query} />}

@@ -7,6 +7,7 @@ import { Button } from '@/components/common/Button';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { ListScreen } from '@/components/common/ListScreen';
+import { PendingMark } from '@/components/offline/PendingMark';
 import { ExpenseSheet } from '@/components/profitAndLoss/ExpenseSheet';
 import { MarketplaceButton } from '@/components/shell/MarketplaceButton';
 import { ReadOnlyNotice } from '@/components/shell/ReadOnlyNotice';
@@ -75,6 +76,7 @@ function ExpenseList({ report: { currency, marketplaces } }: { report: SalesRepo
           }
           title={expense.name}
           subtitle={formatDates(expense)}
+          footer={<PendingMark recordKey={`expense:${expense.id}`} />}
           value={formatMoney(expense.amount, currency)}
           hasChevron={canEdit}
         />

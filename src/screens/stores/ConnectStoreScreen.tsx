@@ -11,6 +11,7 @@ import { RowGroup } from '@/components/common/RowGroup';
 import { Screen } from '@/components/common/Screen';
 import { SettingsRow } from '@/components/common/SettingsRow';
 import { SkeletonCard } from '@/components/common/SkeletonCard';
+import { useSignOut } from '@/components/offline/useSignOut';
 import { ErrorBanner } from '@/components/shell/ErrorBanner';
 import { ScreenState } from '@/components/shell/ScreenState';
 import { ConnectionSteps } from '@/components/stores/ConnectionSteps';
@@ -24,8 +25,6 @@ import { useStoreAuthorization } from '@/hooks/useStoreAuthorization';
 import { useListMarketplacesQuery, useListStoresQuery } from '@/lib/api/generated';
 import { navigate } from '@/navigation/navigate';
 import { useRouteParams } from '@/navigation/useRouteParams';
-import { useAppDispatch } from '@/store/hooks';
-import { signOut } from '@/store/sessionThunks';
 
 const RETURN_ERRORS = ['denied', 'expired', 'wrong_region', 'amazon_unavailable'] as const;
 
@@ -40,7 +39,7 @@ function ReturnErrorBanner({ error }: { error: string }) {
 
 export default function ConnectStoreScreen() {
   const { t } = useTranslation(['stores', 'states']);
-  const dispatch = useAppDispatch();
+  const { requestSignOut, signOutDialog } = useSignOut();
   const params = useRouteParams('ConnectStore');
   const { user, stores, marketplaces: ownMarketplaces } = useAccount();
   const canEdit = useCanEdit('owner');
@@ -138,10 +137,11 @@ export default function ConnectStoreScreen() {
             title={t('states:signOut')}
             subtitle={user.email}
             hasChevron={false}
-            onPress={() => void dispatch(signOut())}
+            onPress={requestSignOut}
           />
         </RowGroup>
       )}
+      {signOutDialog}
     </Screen>
   );
 }

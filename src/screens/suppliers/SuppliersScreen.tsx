@@ -6,6 +6,7 @@ import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { ListScreen } from '@/components/common/ListScreen';
 import type { TableColumn } from '@/components/common/tableTypes';
+import { PendingMark } from '@/components/offline/PendingMark';
 import { ReadOnlyNotice } from '@/components/shell/ReadOnlyNotice';
 import { RefreshErrorBanner } from '@/components/shell/RefreshErrorBanner';
 import { ScreenState } from '@/components/shell/ScreenState';
@@ -48,7 +49,13 @@ export default function SuppliersScreen() {
       key: 'name',
       title: t('products:form.supplier'),
       flex: 3,
-      render: ({ name }) => <ListRow leading={icon} title={name} />,
+      render: ({ id, name }) => (
+        <ListRow
+          leading={icon}
+          title={name}
+          footer={<PendingMark recordKey={`supplier:${id}`} />}
+        />
+      ),
     },
     ...COUNT_COLUMN_KEYS.map((key) => ({
       key,
@@ -84,6 +91,7 @@ export default function SuppliersScreen() {
             leading={icon}
             title={supplier.name}
             subtitle={describeSupplier(supplier)}
+            footer={<PendingMark recordKey={`supplier:${supplier.id}`} />}
             hasChevron
           />
         )}

@@ -1,0 +1,33 @@
+import { createAccount, expect, test } from '../support/fixtures';
+
+test('offline edits', async ({ app, page }) => {
+  const account = await createAccount({ scenario: 'small' });
+  const pressButton = (name: string) =>
+    page.getByRole('button', { name, exact: true }).filter({ visible: true }).last().click();
+  await app.signIn(account);
+  await app.open(`products/${Object.values(account.product_ids)[0]}?tab=costs`);
+  await page.getByText('Cost history').first().waitFor();
+  await expect
+    .poll(() => page.evaluate(() => Object.keys(localStorage).join()))
+    .toContain('/purchase-plans');
+
+  await app.disconnectApi();
+  await page.getByRole('button', { name: 'Edit cost' }).first().click();
+  await page.getByLabel('Unit cost', { exact: true }).fill('7.25');
+  await pressButton('Save');
+  await app.capture('offline-pending-cost', 'Pending');
+  await pressButton('Review');
+  await app.capture('offline-changes', 'Your changes');
+
+  await app.open('dashboard');
+  await app.capture('offline-dashboard', 'Update pending');
+  await app.open('account');
+  await page.getByText('Sign out', { exact: true }).click();
+  await app.capture('offline-sign-out', /Signing out discards it/);
+
+  await app.restoreRequests();
+  await app.failRequests(/^\/products\/\d+$/, 403, 'role_required');
+  await app.open('products');
+  await app.capture('offline-rejected', 'A change wasn’t saved');
+  await app.expectNoAccessibilityViolations();
+});

@@ -1,0 +1,71 @@
+import { lazy, Suspense, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/common/Banner';
+import { getRejectionMessage } from '@/lib/api/rejectionMessage';
+import { editsRemoved } from '@/store/editQueue/editQueueSlice';
+import { selectUserEdits } from '@/store/editQueue/selectors';
+import type { QueuedEdit } from '@/store/editQueue/types';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+
+const EditQueueSheet = lazy(() => import('./EditQueueSheet'));
+
+function getMessageKey(edits: QueuedEdit[]) {
+  const figures = edits.flatMap(({ derivedFigures }) => derivedFigures);
+  const affectsProfit = figures.includes('profit') || figures.includes('netProfit');
+  if (figures.includes('restock')) return affectsProfit ? 'both' : 'restock';
+  return affectsProfit ? 'profit' : 'none';
+}
+
+/** Announces the edits that wait to be sent, and explains those that the server rejected. */
+export function EditQueueBanners() {
+  const { t } = useTranslation('offline');
+  const dispatch = useAppDispatch();
+  const edits = useAppSelector(selectUserEdits);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const pendingEdits = edits.filter(({ status }) => status === 'pending');
+  const rejectedEdits = edits.filter(({ status }) => status === 'rejected');
+  const [rejectedEdit] = rejectedEdits;
+  const reviewAction = { label: t('unsent.action'), onPress: () => setIsSheetOpen(true) };
+
+  return (
+    <>
+      {rejectedEdit && (
+        <Banner
+          tone="negative"
+          title={t('rejected.title', { count: rejectedEdits.length })}
+          message={t('rejected.message', {
+            description: rejectedEdit.description,
+            reason: getRejectionMessage(rejectedEdit.error),
+          })}
+          action={
+            rejectedEdits.length > 1
+              ? reviewAction
+              : {
+                  label: t('rejected.dismiss'),
+                  onPress: () => dispatch(editsRemoved([rejectedEdit.id])),
+                }
+          }
+        />
+      )}
+      {pendingEdits.length > 0 && (
+        <Banner
+          tone="info"
+          icon="time-outline"
+          title={t('unsent.title', { count: pendingEdits.length })}
+          message={t(`unsent.figures.${getMessageKey(pendingEdits)}`)}
+          action={reviewAction}
+        />
+      )}
+      {isSheetOpen && (
+        // A browser that is offline may be unable to load the sheet's code.
+        <ErrorBoundary fallback={null} onError={() => setIsSheetOpen(false)}>
+          <Suspense>
+            <EditQueueSheet onClose={() => setIsSheetOpen(false)} />
+          </Suspense>
+        </ErrorBoundary>
+      )}
+    </>
+  );
+}

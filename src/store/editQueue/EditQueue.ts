@@ -1,0 +1,194 @@
+import { nanoid } from '@reduxjs/toolkit';
+
+import { isTransientError } from '@/lib/api/apiError';
+import { invalidateServerData } from '@/lib/api/baseApi';
+import type { ApiRequest, ApiResult } from '@/lib/api/transport';
+import { getBackoffDelayMs } from '@/lib/async/backoff';
+
+import { selectSync } from '../accountSync';
+import { selectIsOnline } from '../connectivitySlice';
+import type { AppStore } from '../createStore';
+import { getCacheScope } from '../persistence/cacheScope';
+import type { ResponseCache } from '../persistence/ResponseCache';
+import { sendDirectRequest } from '../sessionThunks';
+import { watchState } from '../watchState';
+import {
+  applyEditToLoadedQueries,
+  applyEditToStoredResponses,
+  createEditContext,
+} from './applyEdits';
+import { editsAdded, editsRemoved, editUpdated, selectAllEdits } from './editQueueSlice';
+import { isEditStored, readEdits, removeEdit, writeEdit } from './editStorage';
+import { selectPendingEdits, selectUserEdits, selectUserId } from './selectors';
+import type { EditDefinition, QueuedEdit } from './types';
+
+/** How long a form waits for the server, so that it can show a rejection beside its field. */
+const RESPONSE_WAIT_MS = 5_000;
+const STORAGE_FAILURE: ApiResult = { error: { status: null, code: 'device_storage_full' } };
+
+/** Stores each edit before sending it, and sends one edit at a time, in order. */
+export class EditQueue {
+  private readonly waitingForms = new Map<string, (result: ApiResult) => void>();
+  private isStarted = false;
+  private isSending = false;
+  private failureCount = 0;
+  private lastCreatedAt = 0;
+  private retryTimer?: ReturnType<typeof setTimeout>;
+
+  constructor(
+    readonly store: AppStore,
+    readonly cache: ResponseCache,
+  ) {}
+
+  async restoreEdits(): Promise<void> {
+    const edits = await readEdits();
+    this.lastCreatedAt = Math.max(0, ...edits.map(({ createdAt }) => createdAt));
+    this.store.dispatch(editsAdded(edits));
+  }
+
+  /** Returns the function that stops the queue. */
+  start(): () => void {
+    const { store } = this;
+    let previousEdits = selectAllEdits(store.getState());
+    const removeStoredEdits = (edits: QueuedEdit[]) => {
+      const ids = new Set(edits.map(({ id }) => id));
+      previousEdits.filter(({ id }) => !ids.has(id)).forEach(({ id }) => void removeEdit(id));
+      previousEdits = edits;
+    };
+    const subscriptions = [
+      watchState(store, selectAllEdits, removeStoredEdits),
+      watchState(store, selectUserId, () => this.resumeForUser()),
+      watchState(store, selectIsOnline, () => this.sendEdits()),
+    ];
+    this.isStarted = true;
+    this.resumeForUser();
+    return () => {
+      this.isStarted = false;
+      clearTimeout(this.retryTimer);
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+    };
+  }
+
+  /** Resolves to the server's result or, if none arrives promptly, to success without data. */
+  async submitEdit(
+    endpointName: string,
+    definition: EditDefinition<unknown>,
+    { editArguments, ...request }: ApiRequest,
+  ): Promise<ApiResult> {
+    const state = this.store.getState();
+    const account = selectSync(state)?.account;
+    if (!account) return this.store.dispatch(sendDirectRequest(request));
+
+    this.lastCreatedAt = Math.max(Date.now(), this.lastCreatedAt + 1);
+    const context = createEditContext(this, selectPendingEdits(state));
+    const edit: QueuedEdit = {
+      id: nanoid(),
+      createdAt: this.lastCreatedAt,
+      userId: account.user_id,
+      organizationId: account.organization_id,
+      endpointName,
+      editArguments,
+      request,
+      description: definition.describe(editArguments, context),
+      recordKeys: definition.listRecordKeys(editArguments),
+      derivedFigures: definition.listDerivedFigures?.(editArguments) ?? [],
+      status: 'awaited',
+    };
+    if (!(await writeEdit(edit))) {
+      const canSkipQueue = selectIsOnline(state) && !this.findNextEdit();
+      return canSkipQueue ? this.store.dispatch(sendDirectRequest(request)) : STORAGE_FAILURE;
+    }
+
+    this.store.dispatch(editsAdded([edit]));
+    const result = new Promise<ApiResult>((resolve) => this.waitingForms.set(edit.id, resolve));
+    const timer = setTimeout(() => this.deferEdit(edit.id), RESPONSE_WAIT_MS);
+    void this.sendEdits();
+    return result.finally(() => clearTimeout(timer));
+  }
+
+  /** Another user's edits, left by an expired session, are discarded. */
+  private resumeForUser(): void {
+    const userId = selectUserId(this.store.getState());
+    if (!userId) return;
+    const otherEdits = selectAllEdits(this.store.getState()).filter(
+      (edit) => edit.userId !== userId,
+    );
+    if (otherEdits.length > 0) this.store.dispatch(editsRemoved(otherEdits.map(({ id }) => id)));
+    void this.sendEdits();
+  }
+
+  private findNextEdit(): QueuedEdit | undefined {
+    return selectUserEdits(this.store.getState()).find(({ status }) => status !== 'rejected');
+  }
+
+  private findEdit(editId: string): QueuedEdit | undefined {
+    return this.store.getState().editQueue.entities[editId];
+  }
+
+  private async sendEdits(): Promise<void> {
+    if (this.isSending) return;
+    this.isSending = true;
+    clearTimeout(this.retryTimer);
+    let hasSettledPendingEdit = false;
+
+    for (let edit = this.findNextEdit(); edit; edit = this.findNextEdit()) {
+      if (!this.isStarted || !selectIsOnline(this.store.getState())) break;
+      const result = await this.sendEdit(edit);
+      if (!this.isStarted) break;
+      if (result.error && (isTransientError(result.error) || result.error.status === 401)) {
+        const delayMs = getBackoffDelayMs(this.failureCount++);
+        this.retryTimer = setTimeout(() => void this.sendEdits(), delayMs);
+        break;
+      }
+      this.failureCount = 0;
+      hasSettledPendingEdit ||= !this.waitingForms.has(edit.id);
+      this.settleEdit(edit, result);
+    }
+
+    this.isSending = false;
+    [...this.waitingForms.keys()].forEach((editId) => this.deferEdit(editId));
+    if (hasSettledPendingEdit) this.store.dispatch(invalidateServerData());
+  }
+
+  private async sendEdit(edit: QueuedEdit): Promise<ApiResult> {
+    // Another browser tab may have sent it already, and this user may have signed out meanwhile.
+    const isStored = await isEditStored(edit.id);
+    if (!isStored || this.findNextEdit()?.id !== edit.id) {
+      return isStored ? { error: { status: null, code: 'canceled' } } : { data: null };
+    }
+    const result = await this.store.dispatch(sendDirectRequest(edit.request, edit.organizationId));
+    const isAlreadyDeleted =
+      edit.request.method === 'DELETE' && result.error?.code === 'record_not_found';
+    return isAlreadyDeleted ? { data: null } : result;
+  }
+
+  private settleEdit(edit: QueuedEdit, result: ApiResult): void {
+    const resolveForm = this.waitingForms.get(edit.id);
+    this.waitingForms.delete(edit.id);
+    resolveForm?.(result);
+    if (!this.findEdit(edit.id)) return;
+
+    if (result.error && !resolveForm) {
+      const changes = { status: 'rejected', error: result.error } as const;
+      this.store.dispatch(editUpdated({ id: edit.id, changes }));
+      void writeEdit({ ...edit, ...changes });
+      return;
+    }
+    const { session } = this.store.getState();
+    const scope = session.organizationId === edit.organizationId && getCacheScope(session);
+    if (!result.error && scope) applyEditToStoredResponses(edit, this, scope);
+    this.store.dispatch(editsRemoved([edit.id]));
+  }
+
+  /** Lets the edit's form close, and shows the edit as pending. */
+  private deferEdit(editId: string): void {
+    const resolveForm = this.waitingForms.get(editId);
+    if (!resolveForm) return;
+    this.waitingForms.delete(editId);
+    const context = createEditContext(this, selectPendingEdits(this.store.getState()));
+    this.store.dispatch(editUpdated({ id: editId, changes: { status: 'pending' } }));
+    const edit = selectPendingEdits(this.store.getState()).find(({ id }) => id === editId);
+    if (edit) applyEditToLoadedQueries(edit, this.store, context);
+    resolveForm({ data: null });
+  }
+}

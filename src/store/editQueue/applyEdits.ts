@@ -1,0 +1,77 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+
+import { baseApi } from '@/lib/api/baseApi';
+
+import { selectSync } from '../accountSync';
+import type { AppStore } from '../createStore';
+import type { ResponseCache } from '../persistence/ResponseCache';
+import { findEditDefinition } from './queueableEndpoints';
+import type { EditContext, QueuedEdit } from './types';
+
+interface Sources {
+  store: AppStore;
+  cache: ResponseCache;
+}
+
+type Patch = (response: unknown, editArguments: unknown, context: EditContext) => void;
+type UpdateQueryData = (
+  endpointName: string,
+  queryArguments: unknown,
+  updateData: (data: { pages: unknown[] }) => void,
+) => UnknownAction;
+
+function getPatches(edit: QueuedEdit): Record<string, Patch | undefined> {
+  return (findEditDefinition(edit.endpointName)?.patches ?? {}) as Record<string, Patch>;
+}
+
+export function createEditContext(sources: Sources, earlierEdits: QueuedEdit[]): EditContext {
+  const { store, cache } = sources;
+  const marketplaces = selectSync(store.getState())?.marketplaces ?? [];
+  const listResponses = (endpointName: string) =>
+    cache
+      .listKeys(endpointName)
+      .map((key) => applyEdits(cache.getResponse(key), endpointName, earlierEdits, sources));
+  return { marketplaces, listResponses } as EditContext;
+}
+
+/** Mutates and returns a response of `endpointName`, so that it shows `edits`. */
+export function applyEdits(
+  response: unknown,
+  endpointName: string,
+  edits: QueuedEdit[],
+  sources: Sources,
+): unknown {
+  edits.forEach((edit, index) => {
+    const patch = getPatches(edit)[endpointName];
+    patch?.(response, edit.editArguments, createEditContext(sources, edits.slice(0, index)));
+  });
+  return response;
+}
+
+/** Keeps an accepted edit visible if the connection is lost before its queries are refetched. */
+export function applyEditToStoredResponses(edit: QueuedEdit, sources: Sources, scope: string) {
+  const { cache } = sources;
+  for (const endpointName of Object.keys(getPatches(edit))) {
+    for (const key of cache.listKeys(endpointName)) {
+      const response = applyEdits(cache.getResponse(key), endpointName, [edit], sources);
+      cache.setResponse(scope, key, endpointName, response);
+    }
+  }
+}
+
+/** Shows a pending edit at once, without waiting for the refetch that follows a mutation. */
+export function applyEditToLoadedQueries(edit: QueuedEdit, store: AppStore, context: EditContext) {
+  const updateQueryData = baseApi.util.updateQueryData as unknown as UpdateQueryData;
+  for (const query of Object.values(store.getState().api.queries)) {
+    if (!query?.endpointName || query.data === undefined) continue;
+    const isPaged = query.endpointName === 'getPagedList';
+    const source = isPaged ? (query.originalArgs as { endpointName: string }) : query;
+    const patch = getPatches(edit)[source.endpointName ?? ''];
+    if (!patch) continue;
+    store.dispatch(
+      updateQueryData(query.endpointName, query.originalArgs, (data) => {
+        for (const page of isPaged ? data.pages : [data]) patch(page, edit.editArguments, context);
+      }),
+    );
+  }
+}

@@ -1,0 +1,85 @@
+import type { PlanDetail, PlanLine } from '@/lib/api/generated';
+import { i18n } from '@/locales';
+
+import type { EditContext, EditDefinition, EditDefinitions } from '../types';
+import { findName, removeItem, updateItem } from './listPatches';
+
+type LineKey = { planId: string; productId: number; pool: string };
+
+function findLine(plan: PlanDetail, { planId, productId, pool }: LineKey): PlanLine | undefined {
+  if (plan.id !== planId) return undefined;
+  return plan.lines.find((line) => line.product_id === productId && line.pool === pool);
+}
+
+function describePlan(context: EditContext, planId: string): string {
+  const plans = [
+    ...context.listResponses('getPurchasePlan'),
+    ...context.listResponses('listPurchasePlans').flatMap(({ items }) => items),
+  ];
+  const name = plans.find(({ id }) => id === planId)?.supplier_name;
+  return name ? i18n.t('offline:edits.supplierPlan', { name }) : i18n.t('offline:edits.aPlan');
+}
+
+const planEdit = {
+  describe: ({ planId }, context) =>
+    i18n.t('offline:edits.updatePlan', { plan: describePlan(context, planId) }),
+  listRecordKeys: ({ planId }) => [`plan:${planId}`],
+} satisfies Partial<EditDefinition<{ planId: string }>>;
+
+function createPlanPatches<Arguments extends { planId: string }>(
+  getChanges: (editArguments: Arguments, context: EditContext) => object,
+): EditDefinition<Arguments>['patches'] {
+  return {
+    getPurchasePlan: (plan, editArguments, context) =>
+      updateItem({ items: [plan] }, editArguments.planId, getChanges(editArguments, context)),
+    listPurchasePlans: (list, editArguments, context) =>
+      updateItem(list, editArguments.planId, getChanges(editArguments, context)),
+  };
+}
+
+/** New plans and lines need a connection: the server prices them and picks the draft they join. */
+export const purchasePlanEdits: EditDefinitions = {
+  updatePurchasePlan: {
+    ...planEdit,
+    listDerivedFigures: () => ['restock'],
+    patches: createPlanPatches(({ planUpdate }, context) => {
+      const { supplier_id: id } = planUpdate;
+      if (id === undefined) return planUpdate;
+      return { ...planUpdate, supplier_name: id && findName(context, 'listSuppliers', id) };
+    }),
+  },
+  receivePurchasePlan: {
+    ...planEdit,
+    listDerivedFigures: ({ planReceipt }) =>
+      planReceipt.cost_product_ids.length > 0 ? ['restock', 'profit', 'netProfit'] : ['restock'],
+    patches: createPlanPatches(({ planReceipt }) => ({
+      status: 'received',
+      received_on: planReceipt.received_on,
+      is_overdue: false,
+    })),
+  },
+  deletePurchasePlan: {
+    ...planEdit,
+    describe: ({ planId }, context) =>
+      i18n.t('offline:edits.deletePlan', { plan: describePlan(context, planId) }),
+    patches: { listPurchasePlans: (list, { planId }) => removeItem(list, planId) },
+  },
+  updatePlanLine: {
+    ...planEdit,
+    patches: {
+      getPurchasePlan: (plan, editArguments) => {
+        const line = findLine(plan, editArguments);
+        if (line) Object.assign(line, editArguments.planLineUpdate);
+      },
+    },
+  },
+  deletePlanLine: {
+    ...planEdit,
+    patches: {
+      getPurchasePlan: (plan, editArguments) => {
+        const deletedLine = findLine(plan, editArguments);
+        plan.lines = plan.lines.filter((line) => line !== deletedLine);
+      },
+    },
+  },
+};

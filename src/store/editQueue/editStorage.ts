@@ -1,0 +1,25 @@
+import { readRecord, readRecords, removeRecord, writeRecord } from '../persistence/recordStorage';
+import type { QueuedEdit } from './types';
+
+// One record an edit: a corrupt record loses only itself, and browser tabs never overwrite each other.
+const KEY_PREFIX = 'edit/';
+const FORMAT_VERSION = '1';
+
+/** Resolves to false when the device cannot store the edit. */
+export function writeEdit(edit: QueuedEdit): Promise<boolean> {
+  // After a restart, no form waits for the response.
+  const status = edit.status === 'awaited' ? 'pending' : edit.status;
+  return writeRecord(KEY_PREFIX + edit.id, FORMAT_VERSION, JSON.stringify({ ...edit, status }));
+}
+
+export async function readEdits(): Promise<QueuedEdit[]> {
+  return (await readRecords(KEY_PREFIX, FORMAT_VERSION)).map((json) => JSON.parse(json));
+}
+
+export async function isEditStored(editId: string): Promise<boolean> {
+  return (await readRecord(KEY_PREFIX + editId, FORMAT_VERSION)) !== null;
+}
+
+export function removeEdit(editId: string): Promise<void> {
+  return removeRecord(KEY_PREFIX + editId);
+}

@@ -1,0 +1,42 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createLiveUpdates } from '@/services/live/createLiveUpdates';
+import type { LiveUpdateService } from '@/services/live/types';
+
+import { callApi, createAccount, getApiUrl } from './support/devApi';
+import { renderApp } from './support/renderApp';
+
+async function openConnectedOrders() {
+  const account = await createAccount({ seller: { products: [{ sku: 'MUG' }] } });
+  const onVersion = jest.fn();
+  const liveUpdates: LiveUpdateService = {
+    subscribe: (subscriber) =>
+      createLiveUpdates(getApiUrl()).subscribe({
+        ...subscriber,
+        onVersion: (version) => {
+          onVersion(version);
+          subscriber.onVersion(version);
+        },
+      }),
+  };
+  await renderApp({ account, path: 'orders', services: { liveUpdates } });
+  await waitFor(() => expect(onVersion).toHaveBeenCalled());
+  return account;
+}
+
+test('a new order appears without a refresh', async () => {
+  const account = await openConnectedOrders();
+
+  const body = { id: '111-0000000-0000007', lines: [{ sku: 'MUG' }] };
+  await callApi('POST', `/dev/organizations/${account.organization_id}/orders`, { body });
+
+  expect(await screen.findByText(/0000007/)).toBeOnTheScreen();
+});
+
+test('a session that ends elsewhere signs this device out', async () => {
+  const { token } = await openConnectedOrders();
+
+  await callApi('POST', '/auth/sign-out', { token, body: { is_everywhere: true } });
+
+  expect(await screen.findByText('Sign in / Create account')).toBeOnTheScreen();
+});
