@@ -67,7 +67,8 @@ def seed_repricer(
                 fake_listing.patch_behavior, has_failure = "reject", True
                 listing.repricing_failure = RepricingFailure.REJECTED
                 changes.append(_build_rejected_change(listing, strategy, now))
-        session.add_all(sorted(changes, key=lambda change: change.tick_at))
+        changes.sort(key=lambda change: change.tick_at)
+        session.add_all(changes)
 
 
 def _has_competitor(listing: FakeListing) -> bool:

@@ -47,7 +47,7 @@ def _load_batch(
 
 def _select_due_listings(
     session: Session, step: StoreJob, tick_at: datetime
-) -> Select[tuple[Listing, Product]]:
+) -> Select[Listing, Product]:
     """A pending price is read back even if repricing has stopped since it was sent."""
     has_pending_change = exists().where(
         PriceChange.product_id == Listing.product_id,
