@@ -2,7 +2,7 @@
 
 from pydantic import HttpUrl, SecretStr
 
-from dev.fake_amazon.settings import create_amazon_settings
+from dev.fake_amazon.settings import create_ads_settings, create_amazon_settings
 from dev.fakes import AMAZON_PATH, APP_STORES_PATH, PUSH_PATH, Fakes
 from dev.options import LOOPBACK_HOST, DevOptions
 from tallyport.settings.billing import BillingSettings
@@ -16,9 +16,10 @@ _RETURN_URL_PREFIXES = ["exp://", "http://localhost:", f"http://{LOOPBACK_HOST}:
 
 
 def create_dev_settings(options: DevOptions, fakes: Fakes) -> Settings:
-    amazon_settings = create_amazon_settings(
-        options.loopback_url + AMAZON_PATH, options.browser_url + AMAZON_PATH
-    )
+    amazon_urls = (options.loopback_url + AMAZON_PATH, options.browser_url + AMAZON_PATH)
+    ads_settings = create_ads_settings(*amazon_urls)
+    ads_settings.report_poll_seconds = 0
+    amazon_settings = create_amazon_settings(*amazon_urls)
     amazon_settings.app_return_urls += _RETURN_URL_PREFIXES
     return Settings(
         session_secret=SecretStr("development-session-secret-000000"),
@@ -35,6 +36,7 @@ def create_dev_settings(options: DevOptions, fakes: Fakes) -> Settings:
             security="none",
         ),
         amazon=amazon_settings,
+        ads=ads_settings,
         push=fakes.push.create_settings(options.loopback_url + PUSH_PATH, options.data_directory),
         billing=_create_billing_settings(options, fakes),
     )

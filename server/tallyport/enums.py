@@ -40,3 +40,11 @@ class AccountTransactionCategory(StrEnum):
 class DevicePlatform(StrEnum):
     IOS = "ios"
     ANDROID = "android"
+
+
+class AdLevel(StrEnum):
+    """The granularity of an ads report."""
+
+    CAMPAIGN = "campaign"
+    KEYWORD = "keyword"
+    SEARCH_TERM = "search_term"

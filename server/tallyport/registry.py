@@ -3,6 +3,9 @@
 from fastapi import APIRouter
 
 from tallyport.account_sync.router import router as account_sync_router
+from tallyport.ads.profile_sync import AD_PROFILES_JOB
+from tallyport.ads.report_sync import AD_REPORTS_JOB
+from tallyport.ads.router import router as ads_router
 from tallyport.analytics.router import router as analytics_router
 from tallyport.attention.router import router as attention_router
 from tallyport.auth.pruning import PRUNE_JOB
@@ -56,6 +59,7 @@ ROUTERS: list[APIRouter] = [
     notifications_router,
     live_router,
     analytics_router,
+    ads_router,
     attention_router,
     repricer_router,
     profit_and_loss_router,
@@ -74,4 +78,6 @@ JOB_DEFINITIONS: list[JobDefinition] = [
     SEND_PUSH_JOB,
     PRUNE_JOB,
     REMINDER_JOB,
+    AD_PROFILES_JOB,
+    AD_REPORTS_JOB,
 ]

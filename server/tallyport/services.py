@@ -6,6 +6,7 @@ from dataclasses import dataclass
 
 import httpx
 
+from tallyport.amazon.ads.client import AdsApplication
 from tallyport.amazon.client import AmazonApplication
 from tallyport.app_stores.clients import create_app_store_clients
 from tallyport.cache import VersionedCache
@@ -56,4 +57,5 @@ class Services:
         self.push_senders = create_push_senders(settings.push, adapters.http_client, adapters.clock)
         self.cache = VersionedCache()
         self.cipher = SecretCipher(settings.encryption_key.get_secret_value())
+        self.ads = AdsApplication(settings.ads, adapters.http_client, adapters.clock)
         self.amazon = AmazonApplication(settings.amazon, adapters.http_client, adapters.clock)

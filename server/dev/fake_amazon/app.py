@@ -2,6 +2,9 @@
 
 from fastapi import FastAPI, Request, Response
 
+from dev.fake_amazon.ads import accounts as ad_accounts
+from dev.fake_amazon.ads import authorization as ad_authorization
+from dev.fake_amazon.ads import reports as ad_reports
 from dev.fake_amazon.encoding import AmazonError, UnauthorizedError
 from dev.fake_amazon.gateway import encode_error
 from dev.fake_amazon.routers import (
@@ -20,6 +23,9 @@ from dev.fake_amazon.routers import (
 from dev.fake_amazon.state import FakeAmazon
 
 _ROUTERS = (
+    ad_accounts.router,
+    ad_authorization.router,
+    ad_reports.router,
     authorization.router,
     catalog.router,
     fees.router,

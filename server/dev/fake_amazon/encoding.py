@@ -15,7 +15,7 @@ class AmazonError(Exception):
     def __init__(self, status_code: int, code: str, message: str, details: str = "") -> None:
         super().__init__(message)
         self.status_code = status_code
-        self.body = {"errors": [{"code": code, "message": message, "details": details}]}
+        self.body: JsonObject = {"errors": [{"code": code, "message": message, "details": details}]}
 
 
 class InvalidInputError(AmazonError):

@@ -9,6 +9,7 @@ from typing import Any, Literal
 
 from cachetools import LRUCache
 
+from dev.fake_amazon.ads.state import FakeAds
 from dev.fake_amazon.faults import FaultInjector
 from dev.fake_amazon.paging import Paginator
 from dev.fake_amazon.seller import Seller
@@ -97,6 +98,7 @@ class FakeAmazon:
     sellers: dict[str, Seller] = field(default_factory=dict)
     seller_factories: dict[str, Callable[[], Seller]] = field(default_factory=dict)
     """Accounts that the consent page creates on request, by their label."""
+    ads: FakeAds = field(default_factory=FakeAds)
     faults: FaultInjector = field(default_factory=FaultInjector)
     request_log: deque[LoggedRequest] = field(default_factory=lambda: deque(maxlen=20_000))
     lock: threading.RLock = field(default_factory=threading.RLock)

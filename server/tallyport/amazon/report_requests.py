@@ -12,6 +12,7 @@ from tallyport.amazon.errors import UnavailableError
 from tallyport.amazon.rate_limiter import Operation
 from tallyport.amazon.responses import CamelCaseModel, format_time
 from tallyport.amazon.retries import REQUEST_TIMEOUT_SECONDS, iterate_attempts
+from tallyport.clock import Clock
 
 _CREATE_REPORT = Operation("createReport", 0.0167, 15)
 _GET_REPORT = Operation("getReport", 2, 15)
@@ -72,29 +73,47 @@ def download_document(client: SellerClient, document_id: str, output_file: IO[by
     """Write the complete, decompressed document to `output_file` and return its charset."""
     path = f"{_BASE_PATH}/documents/{encode_path_segment(document_id)}"
     document = client.call_operation(_GET_REPORT_DOCUMENT, "GET", path, _ReportDocument)
+    application = client.application
+    return download_signed_url(
+        application.http_client,
+        application.clock,
+        document.url,
+        output_file,
+        is_compressed=document.compression_algorithm == "GZIP",
+    )
+
+
+def download_signed_url(
+    http_client: httpx.Client,
+    clock: Clock,
+    url: str,
+    output_file: IO[bytes],
+    *,
+    is_compressed: bool,
+) -> str | None:
+    """Download with retries, rewind `output_file` and return the charset."""
     failure = ""
-    for _ in iterate_attempts(client.application.clock):
+    for _ in iterate_attempts(clock):
         output_file.seek(0)
         output_file.truncate()
         try:
-            charset = _stream_document(client.application.http_client, document, output_file)
+            charset = _stream_document(http_client, url, output_file, is_compressed)
         except (httpx.HTTPError, zlib.error, EOFError) as error:
             # The message of an httpx error holds the signed URL, so only the type is kept.
             failure = type(error).__name__
             continue
         output_file.seek(0)
         return charset
-    raise UnavailableError(f"The download of document {document_id} failed with {failure}")
+    raise UnavailableError(f"The download of a report failed with {failure}")
 
 
 def _stream_document(
-    http_client: httpx.Client, document: _ReportDocument, output_file: IO[bytes]
+    http_client: httpx.Client, url: str, output_file: IO[bytes], is_compressed: bool
 ) -> str | None:
     """Download without Amazon credentials. A truncated body raises `EOFError`."""
-    is_compressed = document.compression_algorithm == "GZIP"
     decompressor = zlib.decompressobj(_GZIP_WINDOW_BITS)
     with http_client.stream(
-        "GET", document.url, headers={"user-agent": USER_AGENT}, timeout=REQUEST_TIMEOUT_SECONDS
+        "GET", url, headers={"user-agent": USER_AGENT}, timeout=REQUEST_TIMEOUT_SECONDS
     ) as response:
         response.raise_for_status()
         received_byte_count = 0

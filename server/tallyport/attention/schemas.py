@@ -60,8 +60,17 @@ class RepricingFailureFacts(BaseModel):
     revenue_amount: int
 
 
+class WastedAdSpendFacts(BaseModel):
+    """The amount is the spend on search terms without sales."""
+
+    kind: Literal["wasted_ad_spend"]
+    term_count: int
+    click_count: int
+
+
 AttentionFacts = (
-    StockShortageFacts
+    WastedAdSpendFacts
+    | StockShortageFacts
     | UnprofitableSalesFacts
     | RefundSpikeFacts
     | MissingCostFacts

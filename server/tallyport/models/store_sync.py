@@ -11,6 +11,11 @@ from tallyport.enums import Region
 from tallyport.models.base import Base, OrganizationId, StoreId
 
 
+class AuthorizationKind(StrEnum):
+    STORE = "store"
+    ADS = "ads"
+
+
 class StoreAuthorization(Base):
     """An authorization between its start and its confirmation. Only hashes of secrets are kept."""
 
@@ -19,6 +24,7 @@ class StoreAuthorization(Base):
     id: Mapped[int] = mapped_column(primary_key=True)
     organization_id: Mapped[OrganizationId] = mapped_column(index=True)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    kind: Mapped[AuthorizationKind] = mapped_column(default=AuthorizationKind.STORE)
     region: Mapped[Region]
     return_url: Mapped[str]
     expires_at: Mapped[datetime]

@@ -6,6 +6,7 @@ from datetime import date
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from tallyport.ads.reported_spend import load_reported_spend
 from tallyport.analytics.rankings import build_figures
 from tallyport.analytics.scope import DateRange, SalesScope, build_scope_condition
 from tallyport.enums import AccountTransactionCategory
@@ -73,7 +74,8 @@ def _load_daily_sums(
     for entry in account_amounts:
         if entry.category in _LINES_BY_CATEGORY:
             sums[entry.posted_date][_LINES_BY_CATEGORY[entry.category]] += entry.amount
-    for day, spend in compute_ad_spend(account_amounts, reported_spend={}).items():
+    reported_spend = load_reported_spend(session, scope, date_range)
+    for day, spend in compute_ad_spend(account_amounts, reported_spend).items():
         sums[day][Line.ADVERTISING] = -spend
     for day, cost in load_returned_costs(session, scope, date_range).items():
         sums[day][Line.RETURNED_STOCK] = cost

@@ -5,6 +5,7 @@ from pathlib import Path
 from pydantic import DirectoryPath, Field, SecretStr
 from pydantic_settings import BaseSettings
 
+from tallyport.settings.ads import AdsSettings
 from tallyport.settings.amazon import AmazonSettings
 from tallyport.settings.billing import BillingSettings
 from tallyport.settings.mail import SmtpSettings
@@ -42,6 +43,7 @@ class Settings(DatabaseSettings):
 
     smtp: SmtpSettings = Field(default_factory=lambda: SmtpSettings())
     amazon: AmazonSettings = Field(default_factory=AmazonSettings)
+    ads: AdsSettings = Field(default_factory=AdsSettings)
     push: PushSettings = Field(default_factory=PushSettings)
     billing: BillingSettings = Field(default_factory=BillingSettings)
 

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session
 
 from tallyport.enums import Region
 from tallyport.errors import ConflictError
+from tallyport.models.ads import AdConnection, AdConnectionStatus
 from tallyport.models.jobs import Job
 from tallyport.models.store_sync import ReportRequest
 from tallyport.models.stores import Store, StoreMarketplace, StoreStatus
@@ -67,6 +68,11 @@ def remove_authorization(session: Session, store: Store) -> None:
     session.execute(delete(ReportRequest).filter_by(store_id=store.id))
     session.execute(
         update(StoreMarketplace).filter_by(store_id=store.id).values(is_participating=False)
+    )
+    session.execute(
+        update(AdConnection)
+        .filter_by(store_id=store.id)
+        .values(status=AdConnectionStatus.REVOKED, encrypted_refresh_token=None)
     )
     store.status, store.error_code = StoreStatus.UPLOADED, None
     store.encrypted_refresh_token = store.authorized_at = store.backfill_percent = None

@@ -5,7 +5,6 @@ from typing import Annotated
 from urllib.parse import urlencode
 
 from fastapi import APIRouter, Query, Response
-from fastapi.responses import PlainTextResponse, RedirectResponse
 from sqlalchemy import select
 
 from tallyport.api.dependencies import ServicesDependency
@@ -13,6 +12,7 @@ from tallyport.api.fields import RecordId
 from tallyport.auth.access import Owner, Viewer
 from tallyport.models.stores import Store
 from tallyport.stores import authorization, lifecycle
+from tallyport.stores.authorization_flow import create_redirect
 from tallyport.stores.overview import describe_store
 from tallyport.stores.schemas import (
     ConfirmStoreRequest,
@@ -24,8 +24,6 @@ from tallyport.stores.schemas import (
 )
 
 router = APIRouter(prefix="/stores", tags=["stores"])
-
-_USED_LINK_MESSAGE = "This link has expired or was already used. Go back to Tallyport to try again."
 
 
 @router.post("/connect")
@@ -42,10 +40,7 @@ def receive_store_callback(
     selling_partner_id: Annotated[str | None, Query(pattern=r"^[\w-]{1,64}$")] = None,
 ) -> Response:
     """The redirect URI, to which Amazon sends the seller's browser."""
-    link = authorization.handle_callback(services, state, spapi_oauth_code, selling_partner_id)
-    if link is None:
-        return PlainTextResponse(_USED_LINK_MESSAGE, HTTPStatus.BAD_REQUEST)
-    return _create_redirect(link)
+    return authorization.handle_callback(services, state, spapi_oauth_code, selling_partner_id)
 
 
 @router.get("/login", include_in_schema=False)
@@ -57,7 +52,7 @@ def receive_store_login(
     authorization.validate_callback_uri(settings, amazon_callback_uri)
     web_origin = next(iter(settings.web_origins), settings.public_url)
     query = urlencode({"amazon_callback_uri": amazon_callback_uri, "amazon_state": amazon_state})
-    return _create_redirect(f"{web_origin}/app/connect-store?{query}")
+    return create_redirect(f"{web_origin}/app/connect-store?{query}")
 
 
 @router.post("/confirm")
@@ -101,8 +96,3 @@ def disconnect_store(caller: Owner, store_id: RecordId, delete_data: bool = Fals
             lifecycle.delete_store(session, store)
         else:
             lifecycle.remove_authorization(session, store)
-
-
-def _create_redirect(url: str) -> RedirectResponse:
-    headers = {"Referrer-Policy": "no-referrer", "Cache-Control": "no-store"}
-    return RedirectResponse(url, HTTPStatus.SEE_OTHER, headers)

@@ -20,6 +20,7 @@ class CallbackError(StrEnum):
     EXPIRED = "expired"
     AMAZON_UNAVAILABLE = "amazon_unavailable"
     WRONG_REGION = "wrong_region"
+    NO_AD_PROFILES = "no_ad_profiles"
 
 
 class StoreRenewal(RequestModel):

@@ -1,6 +1,7 @@
 """The consent page and the Login with Amazon token endpoint."""
 
 import secrets
+from collections.abc import Iterable
 from datetime import timedelta
 from html import escape
 from pathlib import Path
@@ -20,61 +21,81 @@ router = APIRouter()
 CONSENT_PATH = "/apps/authorize/consent"
 TOKEN_PATH = "/auth/o2/token"
 
-_CODE_LIFETIME = timedelta(minutes=5)
-_ACCESS_TOKEN_LIFETIME = timedelta(hours=1)
+CODE_LIFETIME = timedelta(minutes=5)
+ACCESS_TOKEN_LIFETIME = timedelta(hours=1)
+_SCOPES = (
+    "Inventory and order tracking",
+    "Finance and accounting",
+    "Pricing and product listings",
+    "Review requests",
+)
 _CONSENT_PAGE = Template(Path(__file__).with_name("consent.html").read_text())
 
 
 @register_operation(router, "GET", CONSENT_PATH, "getConsentPage")
 def get_consent_page(call: Call) -> Response:
     _check_application(call)
-    accounts = "".join(
-        f'<label><input type="radio" name="account" value="{escape(value)}"'
-        f"{' checked' if index == 0 else ''} />{escape(label)}</label>"
-        for index, (value, label) in enumerate(_get_account_labels(call.amazon).items())
-    )
-    return HTMLResponse(_CONSENT_PAGE.substitute(accounts=accounts))
+    return render_consent_page("Seller Central", _SCOPES, _get_account_labels(call.amazon))
 
 
 @register_operation(router, "POST", CONSENT_PATH, "submitConsent")
 def submit_consent(call: Call) -> Response:
     _check_application(call)
-    redirect_uri = call.require_parameter("redirect_uri")
-    parameters = {"state": call.require_parameter("state")}
     if call.body.get("decision") == "deny":
-        parameters["error"] = "access_denied"
-    else:
-        seller = _select_seller(call.amazon, call.body.get("account"))
-        code = secrets.token_urlsafe(15)
-        call.amazon.authorization_codes[code] = Grant(
-            seller, seller.token_version, call.now + _CODE_LIFETIME, redirect_uri
-        )
-        parameters |= {"spapi_oauth_code": code, "selling_partner_id": seller.id}
-    return RedirectResponse(str(httpx.URL(redirect_uri).copy_merge_params(parameters)), 303)
+        return redirect_to_application(call, error="access_denied")
+    seller = _select_seller(call.amazon, call.body.get("account"))
+    code = secrets.token_urlsafe(15)
+    call.amazon.authorization_codes[code] = Grant(
+        seller,
+        seller.token_version,
+        call.now + CODE_LIFETIME,
+        call.require_parameter("redirect_uri"),
+    )
+    return redirect_to_application(call, spapi_oauth_code=code, selling_partner_id=seller.id)
 
 
 @register_operation(router, "POST", TOKEN_PATH, "createToken")
 def create_token(call: Call) -> JsonObject | Response:
     form = call.body
     if (form.get("client_id"), form.get("client_secret")) != (CLIENT_ID, call.amazon.client_secret):
-        return _encode_token_error(401, "invalid_client", "Client authentication failed")
+        return encode_token_error(401, "invalid_client", "Client authentication failed")
     if form.get("grant_type") == "authorization_code":
         seller = _redeem_code(call)
     elif form.get("grant_type") == "refresh_token":
         seller = _find_token_owner(call.amazon, form.get("refresh_token", ""))
     else:
-        return _encode_token_error(400, "unsupported_grant_type", "Unsupported grant type")
+        return encode_token_error(400, "unsupported_grant_type", "Unsupported grant type")
     if seller is None:
-        return _encode_token_error(400, "invalid_grant", "The request has an invalid grant")
+        return encode_token_error(400, "invalid_grant", "The request has an invalid grant")
     access_token = f"Atza|{secrets.token_urlsafe(24)}"
     call.amazon.access_tokens[access_token] = Grant(
-        seller, seller.token_version, call.now + _ACCESS_TOKEN_LIFETIME
+        seller, seller.token_version, call.now + ACCESS_TOKEN_LIFETIME
     )
+    return encode_token(access_token, seller.refresh_token)
+
+
+def render_consent_page(site: str, scopes: Iterable[str], labels: dict[str, str]) -> Response:
+    accounts = "".join(
+        f'<label><input type="radio" name="account" value="{escape(value)}"'
+        f"{' checked' if index == 0 else ''} />{escape(label)}</label>"
+        for index, (value, label) in enumerate(labels.items())
+    )
+    scope_items = "".join(f"<li>{scope}</li>" for scope in scopes)
+    return HTMLResponse(_CONSENT_PAGE.substitute(site=site, scopes=scope_items, accounts=accounts))
+
+
+def redirect_to_application(call: Call, **parameters: str) -> Response:
+    url = httpx.URL(call.require_parameter("redirect_uri"))
+    query = {"state": call.require_parameter("state"), **parameters}
+    return RedirectResponse(str(url.copy_merge_params(query)), 303)
+
+
+def encode_token(access_token: str, refresh_token: str) -> JsonObject:
     return {
         "access_token": access_token,
-        "refresh_token": seller.refresh_token,
+        "refresh_token": refresh_token,
         "token_type": "bearer",
-        "expires_in": int(_ACCESS_TOKEN_LIFETIME.total_seconds()),
+        "expires_in": int(ACCESS_TOKEN_LIFETIME.total_seconds()),
     }
 
 
@@ -115,5 +136,5 @@ def _find_token_owner(amazon: FakeAmazon, refresh_token: str) -> Seller | None:
     return seller if seller and version.isdigit() and int(version) >= seller.token_version else None
 
 
-def _encode_token_error(status_code: int, error: str, description: str) -> Response:
+def encode_token_error(status_code: int, error: str, description: str) -> Response:
     return JSONResponse({"error": error, "error_description": description}, status_code)

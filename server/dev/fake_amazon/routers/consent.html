@@ -72,15 +72,12 @@
     </style>
   </head>
   <body>
-    <header>Seller Central <small>Simulated for development</small></header>
+    <header>$site <small>Simulated for development</small></header>
     <form method="post">
       <h1>Authorize Tallyport</h1>
       <p>Tallyport asks for access to these parts of your seller account:</p>
       <ul>
-        <li>Inventory and order tracking</li>
-        <li>Finance and accounting</li>
-        <li>Pricing and product listings</li>
-        <li>Review requests</li>
+        $scopes
       </ul>
       <fieldset>
         <legend>Seller account</legend>

@@ -1,0 +1,1 @@
+"""The Amazon Ads API: its own consent and tokens, profiles, accounts and reports."""

@@ -1,0 +1,1 @@
+"""Amazon Ads: its connection, the report sync, and campaign analytics."""

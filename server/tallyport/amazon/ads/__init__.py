@@ -1,0 +1,1 @@
+"""The Amazon Ads API, which has its own application, authorization and hosts."""
