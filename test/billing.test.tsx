@@ -130,3 +130,15 @@ test('the production adapter opens the page that the server names', async () => 
   });
   expect(openUrl).toHaveBeenCalledWith('https://store.test/offer');
 });
+
+test('acceptance check 10: on Starter, Ads unlocks after All-inclusive is bought', async () => {
+  const account = await createAccount({ tier: 'starter', seller: { products: [{ sku: 'A' }] } });
+  const { user } = await renderApp({ account, path: 'more' });
+  await user.press(await screen.findByText('Ads'));
+  expect(await screen.findByText('Part of the All-inclusive plan')).toBeOnTheScreen();
+
+  await user.press(await findButton('Get All-inclusive'));
+
+  expect(await findButton('Connect ads')).toBeEnabled();
+  expect(screen.queryByText('Part of the All-inclusive plan')).toBeNull();
+});

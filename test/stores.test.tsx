@@ -1,33 +1,15 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import axios from 'axios';
-import { openAuthSessionAsync } from 'expo-web-browser';
 import { Linking } from 'react-native';
 
 import type { ConnectStoreResponse, StoreListResponse } from '@/lib/api/generated';
 
+import { answerConsent, stubBrowser } from './support/amazonConsent';
 import { callApi, createAccount, type TestAccount } from './support/devApi';
 import { renderApp } from './support/renderApp';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 
 const SELLER = { products: [{ sku: 'MUG' }], orders: [{ lines: [{ sku: 'MUG' }] }] };
-const NO_REDIRECTS = { maxRedirects: 0, validateStatus: null, adapter: 'http' };
-
-/** Answers fake Amazon's consent page, and returns the link back to the app. */
-async function answerConsent(url: string, decision: 'allow' | 'deny', sellerId?: string) {
-  const { data: page } = await axios.get<string>(url);
-  const account = sellerId ?? /name="account" value="([^"]+)"/.exec(page)?.[1] ?? '';
-  const form = new URLSearchParams({ account, decision }).toString();
-  const consent = await axios.post(url, form, NO_REDIRECTS);
-  const callback = await axios.get(consent.headers.location, NO_REDIRECTS);
-  return callback.headers.location as string;
-}
-
-function stubBrowser(getReturnLink: (url: string) => Promise<string>) {
-  jest
-    .mocked(openAuthSessionAsync)
-    .mockImplementationOnce(async (url) => ({ type: 'success', url: await getReturnLink(url) }));
-}
 
 /** Approves an authorization outside the app, and returns the return link's path. */
 async function createReturnPath({ token }: TestAccount) {

@@ -1,6 +1,7 @@
 import type { IconName } from '@/components/common/Icon';
 import type { KeyValueRowProps } from '@/components/common/KeyValueRow';
 import type { Tone } from '@/constants/colors';
+import { describeWastedAdSpend } from '@/lib/ads/describeWastedAdSpend';
 import type {
   AttentionItem,
   MissingCostFacts,
@@ -139,6 +140,8 @@ export function describeAttentionItem(item: AttentionItem): AttentionDescription
       return describeRefundSpike(item, facts);
     case 'repricing_failure':
       return describeRepricingFailure(item, facts);
+    case 'wasted_ad_spend':
+      return describeWastedAdSpend(item, facts);
     case 'missing_costs':
       return describeMissingCosts(item, facts);
   }
