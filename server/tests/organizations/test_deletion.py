@@ -60,14 +60,13 @@ def test_deletion_keeps_every_row_of_other_accounts(
 
 
 def test_every_table_is_deleted_with_its_organization_or_user():
-    cascading_names = {
-        table.name
-        for table in Base.metadata.sorted_tables
-        for key in table.foreign_keys
-        if key.ondelete == "CASCADE" and key.column.table.name in ("organizations", "users")
-    }
+    deleted_names = {"organizations", "users"}
+    for table in Base.metadata.sorted_tables:
+        cascading_keys = [key for key in table.foreign_keys if key.ondelete == "CASCADE"]
+        if any(key.column.table.name in deleted_names for key in cascading_keys):
+            deleted_names.add(table.name)
 
-    assert set(Base.metadata.tables) - cascading_names == UNOWNED_TABLE_NAMES | {"users"}
+    assert set(Base.metadata.tables) - deleted_names == UNOWNED_TABLE_NAMES - {"organizations"}
 
 
 def test_no_reference_to_a_user_blocks_their_deletion():
