@@ -73,8 +73,8 @@ test('a tap that launches the app opens the order, with and without a cache', as
 test.each([
   ['stock_risk', '1', 'Product'],
   ['stock_risk', null, 'Inventory'],
-  ['repricer_error', null, 'Repricer'],
-  ['feedback_failure', null, 'Feedback'],
+  ['repricer_error', '1', 'Product'],
+  ['feedback_failure', '6f1c7f0e-3b53-4f0b-9a53-0c1f4c1d2e3a', 'FeedbackCampaign'],
 ])('a tap on %s with the record %s opens %s', async (event, recordId, routeName) => {
   push.openNotification({ event, organization_id: account.organization_id, record_id: recordId });
 

@@ -20,7 +20,7 @@ from dev.seller_specification import (
     Specification,
     add_specified_order,
 )
-from dev.sync_control import get_seller, poll_store, run_jobs_now
+from dev.sync_control import backdate_authorization, get_seller, poll_store, run_jobs_now
 from tallyport.errors import InvalidFieldError
 from tallyport.models.accounts import Role, Tier
 from tallyport.registry import JOB_DEFINITIONS
@@ -89,6 +89,7 @@ def add_order(
     with context.fakes.amazon.lock:
         order = add_specified_order(seller, body, now)
         order.updated_at = now - MIN_ORDER_AGE
+    backdate_authorization(context, organization_id, now - 2 * MIN_ORDER_AGE)
     poll_store(context, organization_id)
     return {"marketplace_order_id": order.id}
 

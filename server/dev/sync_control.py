@@ -43,6 +43,13 @@ def get_seller(context: DevContext, organization_id: int) -> Seller:
     return context.fakes.amazon.sellers[seller_id]
 
 
+def backdate_authorization(context: DevContext, organization_id: int, latest: datetime) -> None:
+    """Let an order that is dated after `latest` count as new, so that it sends a push."""
+    is_later = and_(Store.organization_id == organization_id, Store.authorized_at > latest)
+    with context.services.database.write() as session:
+        session.execute(update(Store).where(is_later).values(authorized_at=latest))
+
+
 def expedite_reports(services: Services, organization_id: int | None = None) -> bool:
     """Make waiting report requests due, except failed ones. Return whether there were any."""
     now = services.clock.get_time()

@@ -16,15 +16,19 @@ import { navigate } from './navigate';
 function openPushTarget({ event, recordId }: PushData): void {
   switch (event) {
     case 'new_order':
-      return recordId ? navigate('Order', { orderId: recordId }) : navigate('Orders');
+      return recordId ? navigate('Order', { orderId: Number(recordId) }) : navigate('Orders');
     case 'stock_risk':
       return recordId
-        ? navigate('Product', { productId: recordId, tab: 'forecast' })
+        ? navigate('Product', { productId: Number(recordId), tab: 'forecast' })
         : navigate('Inventory', { tab: 'stock', status: 'at_risk' });
     case 'repricer_error':
-      return navigate('Repricer');
+      return recordId
+        ? navigate('Product', { productId: Number(recordId), tab: 'pricing' })
+        : navigate('Repricer', { tab: 'log' });
     case 'feedback_failure':
-      return navigate('Feedback');
+      return recordId
+        ? navigate('FeedbackCampaign', { campaignId: recordId, status: 'failed' })
+        : navigate('Feedback');
   }
 }
 

@@ -50,7 +50,7 @@ export function createOfflineRequestHandler(
     const { endpoint, type } = environment;
     if (type === 'mutation') {
       const definition = findEditDefinition(endpoint);
-      return definition && (definition.canQueue?.(request.editArguments) ?? true)
+      return definition
         ? editQueue.submitEdit(endpoint, definition, request)
         : sendRequest(request, environment);
     }

@@ -7,17 +7,23 @@ import type { AppThunk } from './rootReducer';
 
 const OPTIONS = { subscribe: false, forceRefetch: true };
 
-/** Stores the first pages of the tabs, with the arguments that their screens open with. */
+/**
+ * Stores the first pages of the tabs, with the arguments that their screens open with. It sends
+ * one request at a time, so that the open screen's requests are not delayed.
+ */
 export function prefetchFirstPages(marketplaceId: string | undefined): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const sync = selectSync(getState());
     if (!sync) return;
     const { endpoints } = api;
     const access = { ...sync.account, stores: sync.stores };
-    // One request at a time leaves the connection to the screen that is open.
     if (findAccessRefusal(access, { store: 'any' })) return;
     await dispatch(endpoints.listOrders.initiate({ marketplaceId }, OPTIONS));
     await dispatch(endpoints.getNotificationSettings.initiate(undefined, OPTIONS));
+    if (!findAccessRefusal(access, { store: 'amazon' })) {
+      await dispatch(endpoints.listScoutItems.initiate({ isFavourite: false }, OPTIONS));
+      await dispatch(endpoints.listScoutItems.initiate({ isFavourite: true }, OPTIONS));
+    }
 
     if (findAccessRefusal(access, { tier: 'starter' })) return;
     await dispatch(endpoints.getInventorySummary.initiate({ marketplaceId }, OPTIONS));

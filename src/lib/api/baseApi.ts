@@ -5,11 +5,16 @@ import { serverReachabilityChanged } from '@/store/connectivitySlice';
 import type { StoreDependencies } from '@/store/dependencies';
 import { organizationSelected, sessionExpired, type SessionState } from '@/store/sessionSlice';
 
-import type { ApiError } from './apiError';
+import { isConnectionError, type ApiError } from './apiError';
 import type { ApiRequest, ApiResult } from './transport';
 
 /** The tag that every query provides, so one invalidation refreshes everything on screen. */
 export const SERVER_DATA_TAG = 'ServerData';
+
+interface RequestState {
+  session: SessionState;
+  connectivity: { isServerReachable: boolean };
+}
 
 interface RequestEnvironment {
   dispatch: (action: UnknownAction) => unknown;
@@ -24,7 +29,8 @@ export async function sendRequest(
   { dispatch, getState, extra, signal }: RequestEnvironment,
   targetOrganizationId?: number,
 ): Promise<ApiResult> {
-  const getSession = () => (getState() as { session: SessionState }).session;
+  const getRootState = getState as () => RequestState;
+  const getSession = () => getRootState().session;
   const { token } = getSession();
   const organizationId = targetOrganizationId ?? getSession().organizationId;
   const { transport } = extra as StoreDependencies;
@@ -38,8 +44,14 @@ export async function sendRequest(
   if (status === 401) dispatch(sessionExpired());
   else if (code === 'organization_not_found' && isCurrentOrganization) {
     dispatch(organizationSelected(null));
-  } else if (code === 'network_error' && !signal?.aborted && !request.isFileTransfer) {
-    dispatch(serverReachabilityChanged(false));
+  } else if (
+    code === 'network_error' &&
+    !signal?.aborted &&
+    getRootState().connectivity.isServerReachable
+  ) {
+    // One failed request does not prove that the server is unreachable.
+    const probe = await transport({ url: '/health' }, { token: null, organizationId: null });
+    if (isConnectionError(probe.error)) dispatch(serverReachabilityChanged(false));
   }
   return result;
 }

@@ -12,19 +12,19 @@ export const NOTIFICATION_EVENTS = [
 export interface PushData {
   event: NotificationEvent;
   organizationId: number;
-  /** The order or product, or null when the notification covers several records. */
-  recordId: number | null;
-}
-
-function parseId(value: unknown): number | null {
-  return /^[1-9]\d*$/.test(String(value)) ? Number(value) : null;
+  /** The order, product or campaign, or null when the notification covers several records. */
+  recordId: string | null;
 }
 
 /** Null for data that this version of the app does not know. */
 export function parsePushData(data: unknown): PushData | null {
   const fields = (data ?? {}) as Record<string, unknown>;
   const event = NOTIFICATION_EVENTS.find((name) => name === fields.event);
-  const organizationId = parseId(fields.organization_id);
+  const organizationId = Number(fields.organization_id);
   if (!event || !organizationId) return null;
-  return { event, organizationId, recordId: parseId(fields.record_id) };
+  return {
+    event,
+    organizationId,
+    recordId: typeof fields.record_id === 'string' ? fields.record_id : null,
+  };
 }

@@ -2,9 +2,12 @@ import { api } from '@/lib/api/generated';
 import type { ApiRequest } from '@/lib/api/transport';
 
 import { expenseEdits } from './definitions/expenses';
+import { feedbackEdits } from './definitions/feedback';
 import { notificationEdits } from './definitions/notifications';
 import { productEdits } from './definitions/products';
 import { purchasePlanEdits } from './definitions/purchasePlans';
+import { repricerEdits } from './definitions/repricer';
+import { scoutEdits } from './definitions/scout';
 import { supplierEdits } from './definitions/suppliers';
 import type { EditDefinition, EditDefinitions } from './types';
 
@@ -14,6 +17,9 @@ const definitions: EditDefinitions = {
   ...supplierEdits,
   ...expenseEdits,
   ...purchasePlanEdits,
+  ...repricerEdits,
+  ...feedbackEdits,
+  ...scoutEdits,
   ...notificationEdits,
 };
 

@@ -17,8 +17,6 @@ export interface EditContext {
 }
 
 export interface EditDefinition<Arguments> {
-  /** False sends this call directly, so that it fails without a connection. */
-  canQueue?: (editArguments: Arguments) => boolean;
   /** The edit in the seller's words, for the list of unsent and rejected changes. */
   describe: (editArguments: Arguments, context: EditContext) => string;
   /** The records that show a pending mark, such as `product:7`. */
