@@ -938,6 +938,34 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "event", name=op.f("pk_muted_events")),
     )
     op.create_table(
+        "order_history_gaps",
+        sa.Column(
+            "organization_id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False
+        ),
+        sa.Column("marketplace_id", sa.String(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column("store_id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organization_id"],
+            ["organizations.id"],
+            name=op.f("fk_order_history_gaps_organization_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["store_id"],
+            ["stores.id"],
+            name=op.f("fk_order_history_gaps_store_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "organization_id", "marketplace_id", "start_date", name=op.f("pk_order_history_gaps")
+        ),
+    )
+    op.create_index(
+        op.f("ix_order_history_gaps_store_id"), "order_history_gaps", ["store_id"], unique=False
+    )
+    op.create_table(
         "orders",
         sa.Column("id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False),
         sa.Column(
@@ -1424,8 +1452,10 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("price", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=True),
+        sa.Column("price_read_at", sa.DateTime(), nullable=True),
         sa.Column("condition", sa.String(), nullable=True),
         sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.Column("status_read_at", sa.DateTime(), nullable=True),
         sa.Column("listed_on", sa.Date(), nullable=True),
         sa.Column(
             "estimated_unit_fee",
