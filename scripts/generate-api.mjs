@@ -1,6 +1,7 @@
 // Generates the app's endpoints and types from server/openapi.json.
 // With --check it writes nothing, and exits with status 1 when the committed file is stale.
 import { generateEndpoints } from '@rtk-query/codegen-openapi';
+import { createHash } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
 import { format, resolveConfig } from 'prettier';
 
@@ -36,8 +37,15 @@ function isArgument(_, parameter) {
   return parameter.in !== 'header';
 }
 
+// The app discards stored responses when this changes, because their shapes may have changed.
+const schemaHash = createHash('sha256').update(source).digest('hex').slice(0, 12);
+const footer = `export const API_SCHEMA_HASH = '${schemaHash}';\n`;
+
 const prettierOptions = await resolveConfig(OUTPUT_FILE);
-const expectedSource = await format(HEADER + source, { ...prettierOptions, filepath: OUTPUT_FILE });
+const expectedSource = await format(HEADER + source + footer, {
+  ...prettierOptions,
+  filepath: OUTPUT_FILE,
+});
 
 if (!process.argv.includes('--check')) {
   await writeFile(OUTPUT_FILE, expectedSource);

@@ -2,6 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 import { Axios } from 'axios';
 
 import { createAccount } from './support/devApi';
+import { waitUntilStored } from './support/offlineApp';
 import { renderApp } from './support/renderApp';
 
 const SELLER = {
@@ -48,6 +49,8 @@ test('changing the range, channel or comparison sends no request', async () => {
   const requestSpy = jest.spyOn(Axios.prototype, 'request');
   const user = await openDashboard();
   expect(requestSpy).toHaveBeenCalledWith(expect.objectContaining({ url: '/sync' }));
+  // Favourites are the last page that this tier prefetches.
+  await waitUntilStored('"is_favourite",true');
   requestSpy.mockClear();
   expect(getFigure('revenue').getByLabelText('Up 150.0%')).toBeOnTheScreen();
 

@@ -37,7 +37,7 @@ test('cost keypad', async ({ app, page }) => {
   await app.capture('costs-keypad', 'Steel bottle');
   await app.expectNoAccessibilityViolations();
 
-  await app.failRequests(/^\/products/);
+  await app.failRequests(/^\/products/, 403, 'role_required');
   await saveCost();
   await page.getByLabel('Unit cost').fill('310');
   await app.capture('costs-keypad-failed', '1 cost wasn’t saved');

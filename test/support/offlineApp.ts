@@ -9,9 +9,9 @@ import { renderApp } from './renderApp';
 let proxy: FaultProxy | undefined;
 afterEach(() => proxy?.close());
 
-export async function waitUntilStored(keyPrefix: string): Promise<void> {
+export async function waitUntilStored(keyFragment: string): Promise<void> {
   await waitFor(async () =>
-    expect(await AsyncStorage.getAllKeys()).toContainEqual(expect.stringContaining(keyPrefix)),
+    expect(await AsyncStorage.getAllKeys()).toContainEqual(expect.stringContaining(keyFragment)),
   );
 }
 

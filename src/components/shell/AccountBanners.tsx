@@ -3,6 +3,7 @@ import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common/Banner';
+import { DemoBanner } from '@/components/demo/DemoBanner';
 import { EditQueueBanners } from '@/components/offline/EditQueueBanners';
 import { useCanEdit } from '@/hooks/useAccess';
 import { useAccount, useSync } from '@/hooks/useAccount';
@@ -48,6 +49,7 @@ function RevokedStoreBanner() {
 export function AccountBanners() {
   return (
     <>
+      <DemoBanner />
       <OfflineBanner />
       <EditQueueBanners />
       <RevokedStoreBanner />
