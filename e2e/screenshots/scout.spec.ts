@@ -28,7 +28,8 @@ test('camera, results and favourites', async ({ app, page, context }) => {
   await app.capture('scout-result-loss', 'Loses money');
   await page.getByText('View on Amazon').scrollIntoViewIfNeeded();
   await app.capture('scout-price-history');
-  await lookUpCode(page, '1');
+  const closeButton = page.getByRole('button', { name: 'Scan next' });
+  if (await closeButton.isVisible()) await closeButton.click();
   await app.capture('scout-camera', 'Recent scans');
 
   await page.getByLabel('Favourites', { exact: true }).first().click();
@@ -43,6 +44,8 @@ test('camera, results and favourites', async ({ app, page, context }) => {
   await page.mouse.up();
   await app.capture('scout-favourites-undo', 'Removed from Favourites');
   await expect(row).toHaveCount(0);
+  await page.getByText('Undo').click();
+  await app.capture('scout-favourites-restored', '3 products');
   await page.getByRole('button', { name: /Marble run.*Starred at/ }).click();
   await app.capture('scout-product', 'Check price now');
 });

@@ -1,6 +1,9 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import ReanimatedSwipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { AppText } from '@/components/common/AppText';
 import { ChangeIndicator } from '@/components/common/ChangeIndicator';
@@ -11,6 +14,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { ProductTile } from '@/components/common/ProductTile';
 import { Row } from '@/components/common/Row';
 import { Stack } from '@/components/common/Stack';
+import { PendingMark } from '@/components/offline/PendingMark';
 import { radius, spacing } from '@/constants/spacing';
 import type { Theme } from '@/constants/theme';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
@@ -28,7 +32,21 @@ type Props = { entry: ScoutListEntry; canRemove: boolean; onRemove: () => void }
 export function FavouriteRow({ entry: { product, item }, canRemove, onRemove }: Props) {
   const { t } = useTranslation('scout', { keyPrefix: 'favourites' });
   const styles = useThemedStyles(createStyles);
+  const swipeable = useRef<SwipeableMethods>(null);
+  // A browser also reports the end of a mouse drag as a click on the row.
+  const isSwiping = useRef(false);
   const { currency } = product;
+
+  function openProduct() {
+    if (!isSwiping.current) navigate('ScoutProduct', { scoutProductId: product.id });
+  }
+
+  function completeSwipe() {
+    // The list recycles rows, and the next favourite must not inherit an open swipe.
+    swipeable.current?.reset();
+    isSwiping.current = false;
+    onRemove();
+  }
 
   const renderSwipeAction = () => (
     <View aria-hidden style={styles.swipeAction}>
@@ -41,11 +59,16 @@ export function FavouriteRow({ entry: { product, item }, canRemove, onRemove }: 
 
   return (
     <ReanimatedSwipeable
-      // The list recycles rows, and another favourite must not inherit an open swipe.
-      key={item.id}
+      ref={swipeable}
       enabled={canRemove}
       renderRightActions={renderSwipeAction}
-      onSwipeableOpen={onRemove}
+      onSwipeableOpenStartDrag={() => {
+        isSwiping.current = true;
+      }}
+      onSwipeableClose={() => {
+        isSwiping.current = false;
+      }}
+      onSwipeableOpen={completeSwipe}
     >
       <Row gap="xs" style={styles.row}>
         <Fill>
@@ -74,7 +97,8 @@ export function FavouriteRow({ entry: { product, item }, canRemove, onRemove }: 
               </Stack>
             }
             hasChevron={false}
-            onPress={() => navigate('ScoutProduct', { scoutProductId: product.id })}
+            footer={<PendingMark recordKey={`scoutProduct:${product.id}`} />}
+            onPress={openProduct}
           />
         </Fill>
         <IconButton

@@ -128,7 +128,9 @@ export function PhoneScanner({ lookup, camera, subtitle }: Props) {
           contentContainerStyle={styles.content}
         >
           {appBanner}
-          {!hasResult && !isScan && <CodeForm lookup={lookup} autoFocus={isTypingRequested} />}
+          {!hasResult && !isScan && (
+            <CodeForm lookup={lookup} autoFocus={isTypingRequested && isIdle} />
+          )}
           <LookupOutcome lookup={lookup} idleContent={<RecentScans />} />
         </ScrollView>
         {hasResult && !isKeyboardOpen && (

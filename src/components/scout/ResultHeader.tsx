@@ -5,6 +5,7 @@ import { playSelectionHaptic } from '@/components/common/haptics';
 import { IconButton } from '@/components/common/IconButton';
 import { ListRow } from '@/components/common/ListRow';
 import { ProductTile } from '@/components/common/ProductTile';
+import { PendingMark } from '@/components/offline/PendingMark';
 import { useCanEdit } from '@/hooks/useAccess';
 import type { ScoutProductDetail } from '@/lib/api/generated';
 import { formatOfferCount } from '@/lib/scout/format';
@@ -39,6 +40,7 @@ export function ResultHeader({ detail }: { detail: ScoutProductDetail }) {
       title={product.title}
       titleLines={3}
       subtitle={`${product.asin} · ${formatOfferCount(product.offer_count)}`}
+      footer={<PendingMark recordKey={`scoutProduct:${product.id}`} />}
       trailing={
         <IconButton
           variant="tinted"

@@ -17,7 +17,8 @@ export default function FavouritesScreen() {
   const query = useListScoutItemsQuery({ isFavourite: true });
   const saveItem = useSaveItem();
   const canEdit = useCanEdit('viewer');
-  const storedEntries = query.currentData?.items ?? [];
+  // A star that was removed offline stays in the stored list until the edit is sent.
+  const storedEntries = query.currentData?.items.filter(({ item }) => item.is_favourite) ?? [];
   // A removed row is hidden at once, and forgotten when the server's list no longer has it.
   const [hiddenIds, setHiddenIds] = useState<string[]>([]);
   const listedHiddenIds = hiddenIds.filter((id) =>
