@@ -62,12 +62,20 @@ def load_intraday_totals(
     organization_id: int,
     marketplace: Marketplace,
     now: datetime,
+    end_minute: int,
 ) -> tuple[list[Totals], list[HourlyTotals]]:
     """Return the partial-day totals and the hourly totals that `SyncResponse` describes."""
     today = marketplace.get_local_date(now)
     last_year_date = today - relativedelta(years=1)
     partial_dates = {last_year_date, *(today - timedelta(days) for days in PRESET_RANGE_DAYS)}
-    hourly_dates = {today, today - timedelta(days=1), last_year_date}
+    yesterday = today - timedelta(days=1)
+    hourly_dates = {
+        today,
+        yesterday,
+        last_year_date,
+        yesterday - timedelta(days=1),
+        yesterday - relativedelta(years=1),
+    }
     day_versions = session.execute(
         select(DailyTotal.date, func.max(DailyTotal.version))
         .where(
@@ -86,13 +94,12 @@ def load_intraday_totals(
             lambda: _load_channel_days(session, organization_id, marketplace, local_date),
         )
 
-    current_minute = marketplace.get_local_minute(now)
     partial_totals: list[Totals] = []
     hourly_totals: list[HourlyTotals] = []
     for local_date, version in day_versions:
         for channel_day in get_channel_days(local_date, version):
             if local_date in partial_dates:
-                partial_totals.append(channel_day.sum_through_minute(current_minute))
+                partial_totals.append(channel_day.sum_through_minute(end_minute))
             if local_date in hourly_dates:
                 hourly_totals.extend(channel_day.hourly_totals)
     return partial_totals, hourly_totals

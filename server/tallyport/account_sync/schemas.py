@@ -59,6 +59,13 @@ class StoreState(BaseModel):
     backfill_percent: int | None
 
 
+class HistoryGap(BaseModel):
+    """The days from `start_date` to before `end_date`, which no import covers."""
+
+    start_date: datetime.date
+    end_date: datetime.date
+
+
 class MarketplaceState(BaseModel):
     id: str
     store_id: int
@@ -69,14 +76,17 @@ class MarketplaceState(BaseModel):
     today: datetime.date
     history_start_date: datetime.date | None
     history_end_date: datetime.date | None
+    history_gaps: list[HistoryGap]
+    comparison_end_minute: int
     missing_cost_count: int
 
 
 class SyncResponse(BaseModel):
     """When `is_incremental`, `daily_totals` holds only changed rows; all else is complete.
 
-    `partial_day_totals` are the comparison days (1, 7 and 30 days and one year ago) cut at the
-    current time of day. `hourly_totals` cover today, yesterday and the same date last year.
+    `partial_day_totals` are the comparison days (1, 7 and 30 days and one year ago) cut after
+    `comparison_end_minute`, the time of day up to which today's orders are known. `hourly_totals`
+    cover today, yesterday and the comparison days of both.
     """
 
     server_time: datetime.datetime

@@ -6,9 +6,11 @@ from datetime import datetime, timedelta
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from tallyport.account_sync.history import find_history_end
 from tallyport.account_sync.intraday import load_intraday_totals
 from tallyport.account_sync.schemas import (
     AccountState,
+    HistoryGap,
     HourlyTotals,
     MarketplaceState,
     StoreState,
@@ -20,7 +22,13 @@ from tallyport.marketplaces import MARKETPLACES, MARKETPLACES_BY_ID
 from tallyport.models.accounts import Organization, User
 from tallyport.models.products import Listing
 from tallyport.models.sql import get_table
-from tallyport.models.stores import Store, StoreMarketplace
+from tallyport.models.stores import (
+    DateRange,
+    Store,
+    StoreMarketplace,
+    StoreStatus,
+    load_history_gaps,
+)
 from tallyport.models.totals import DailyTotal
 from tallyport.rollups.missing_costs import build_missing_cost_condition
 
@@ -37,8 +45,19 @@ def build_snapshot(session: Session, caller: Caller, since_version: int | None) 
         )
     ).all()
     missing_cost_counts = Counter(marketplace_id for _, marketplace_id in listings_without_cost)
+    stores = session.scalars(
+        select(Store).where(Store.organization_id == organization.id).order_by(Store.id)
+    ).all()
+    statuses = {store.id: store.status for store in stores}
+    gaps = load_history_gaps(session, organization.id)
     marketplaces = [
-        _build_marketplace_state(row, missing_cost_counts[row.marketplace_id], caller.now)
+        _build_marketplace_state(
+            row,
+            statuses[row.store_id],
+            gaps.get(row.marketplace_id, []),
+            missing_cost_counts[row.marketplace_id],
+            caller.now,
+        )
         for row in _load_marketplaces(session, organization.id)
     ]
     partial_day_totals: list[Totals] = []
@@ -50,12 +69,10 @@ def build_snapshot(session: Session, caller: Caller, since_version: int | None) 
             organization.id,
             MARKETPLACES_BY_ID[state.id],
             caller.now,
+            state.comparison_end_minute,
         )
         partial_day_totals.extend(partial_rows)
         hourly_totals.extend(hourly_rows)
-    stores = session.scalars(
-        select(Store).where(Store.organization_id == organization.id).order_by(Store.id)
-    )
     return SyncResponse(
         server_time=caller.now,
         version=organization.data_version,
@@ -94,14 +111,15 @@ def _load_marketplaces(session: Session, organization_id: int) -> list[StoreMark
 
 
 def _build_marketplace_state(
-    row: StoreMarketplace, missing_cost_count: int, now: datetime
+    row: StoreMarketplace,
+    status: StoreStatus,
+    gaps: list[DateRange],
+    missing_cost_count: int,
+    now: datetime,
 ) -> MarketplaceState:
     marketplace = MARKETPLACES_BY_ID[row.marketplace_id]
     utc_offset = now.astimezone(marketplace.time_zone).utcoffset() or timedelta()
-    history_end_date = None
-    if row.orders_covered_until is not None:
-        last_covered_time = row.orders_covered_until - timedelta(microseconds=1)
-        history_end_date = marketplace.get_local_date(last_covered_time)
+    history_end = find_history_end(row, status, now)
     return MarketplaceState(
         id=marketplace.id,
         store_id=row.store_id,
@@ -111,7 +129,9 @@ def _build_marketplace_state(
         utc_offset_minutes=utc_offset // timedelta(minutes=1),
         today=marketplace.get_local_date(now),
         history_start_date=row.history_start_date,
-        history_end_date=history_end_date,
+        history_end_date=history_end.last_date,
+        history_gaps=[HistoryGap(start_date=start, end_date=end) for start, end in gaps],
+        comparison_end_minute=history_end.comparison_end_minute,
         missing_cost_count=missing_cost_count,
     )
 

@@ -1,25 +1,27 @@
 """Validates one uploaded report as a whole, then applies it in short transactions."""
 
 from collections import defaultdict
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
 from datetime import timedelta
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
-from tallyport.amazon.records import OrderRecord
+from tallyport.amazon.records import ListingRecord, OrderLineRecord, OrderRecord, StockRecord
 from tallyport.amazon.reports.documents import open_report
 from tallyport.amazon.reports.listings import parse_fba_inventory_report, parse_listings_report
 from tallyport.amazon.reports.orders import OrdersReport, parse_orders_report
 from tallyport.enums import Region
 from tallyport.imports.report_kinds import detect_report_kind
 from tallyport.imports.schemas import ImportErrorCode
+from tallyport.imports.sku_matching import find_sku_repairs
 from tallyport.jobs.definitions import JobContext
 from tallyport.marketplaces import MARKETPLACES_BY_ID, Marketplace
+from tallyport.models.products import Product
 from tallyport.models.report_imports import ReportImport, ReportImportStatus, ReportKind
 from tallyport.models.stores import Store, StoreMarketplace, StoreStatus
-from tallyport.store_sync.coverage import record_order_coverage
+from tallyport.store_sync.coverage import close_short_gaps, record_order_coverage
 from tallyport.store_sync.order_writer import split_into_batches, write_orders
 from tallyport.store_sync.product_writer import write_listings
 from tallyport.store_sync.stock_writer import write_stock_levels
@@ -36,7 +38,7 @@ class ImportRejectedError(Exception):
 
 
 class ReportImporter:
-    """Raises `TableError` or `ImportRejectedError` before it changes any data. Safe to repeat."""
+    """Rejects a faulty file before it changes any data. An import is safe to repeat."""
 
     def __init__(self, job: JobContext, record: ReportImport) -> None:
         self._job = job
@@ -70,9 +72,11 @@ class ReportImporter:
                 raise ImportRejectedError("no_rows")
             marketplaces = report.marketplaces or [self._resolve_marketplace()]
             report.default_marketplace = marketplaces[0]
+            complete_skus = self._match_skus(report.skus, marketplaces)
             written_count = 0
             for batch in split_into_batches(report.iterate_orders()):
                 written_count += len(batch)
+                _replace_skus((line for order in batch for line in order.lines), complete_skus)
                 with self._write() as (session, record):
                     record.new_order_count += self._write_orders(session, batch)
                     record.progress_percent = _compute_percent(
@@ -100,6 +104,7 @@ class ReportImporter:
                 record_order_coverage(
                     session, store, marketplace.id, first, min(end, record.created_at)
                 )
+                close_short_gaps(session, store, marketplace.id)
             record.first_order_date = marketplaces[0].get_local_date(first)
             record.last_order_date = marketplaces[0].get_local_date(last)
             _mark_succeeded(record, marketplaces[0], report.order_count)
@@ -111,12 +116,14 @@ class ReportImporter:
         listings, levels = snapshot.listings, snapshot.stock_levels
         if not listings:
             raise ImportRejectedError("no_rows")
+        complete_skus = self._match_skus({listing.sku for listing in listings}, [marketplace])
+        _replace_skus([*listings, *levels], complete_skus)
         outdated_count = len(levels)
         for start in range(0, len(listings), _SNAPSHOT_BATCH_LENGTH):
             batch = slice(start, start + _SNAPSHOT_BATCH_LENGTH)
             with self._write() as (session, record):
                 store = self._get_store(session, marketplace.region)
-                write_listings(session, store, marketplace, listings[batch])
+                write_listings(session, store, marketplace, listings[batch], record.downloaded_at)
                 outdated_count -= write_stock_levels(
                     session, store, marketplace, levels[batch], record.downloaded_at
                 )
@@ -126,6 +133,29 @@ class ReportImporter:
         with self._write() as (_, record):
             record.outdated_stock_count = outdated_count
             _mark_succeeded(record, marketplace, len({listing.sku for listing in listings}))
+
+    def _match_skus(self, file_skus: set[str], marketplaces: list[Marketplace]) -> dict[str, str]:
+        """Restore the leading zeros of stored SKUs, and return the file's SKUs that lack theirs."""
+        stores = select(Store.id).where(
+            Store.organization_id == self._upload.organization_id,
+            Store.region.in_({marketplace.region for marketplace in marketplaces}),
+        )
+        with self._job.services.database.read() as session:
+            stored_skus = set(
+                session.scalars(select(Product.sku).where(Product.store_id.in_(stores)))
+            )
+        repairs = find_sku_repairs(file_skus, stored_skus)
+        if repairs.stored_skus:
+            # A SKU that came from Amazon is exact.
+            is_uploaded = Product.store_id.in_(stores.where(Store.seller_id.is_(None)))
+            with self._write() as (session, _):
+                for sku, complete_sku in repairs.stored_skus.items():
+                    session.execute(
+                        update(Product)
+                        .where(is_uploaded, Product.sku == sku)
+                        .values(sku=complete_sku)
+                    )
+        return repairs.file_skus
 
     def _resolve_marketplace(self) -> Marketplace:
         """Return the marketplace that the seller chose, else the organization's only one."""
@@ -152,6 +182,14 @@ class ReportImporter:
             store.status = StoreStatus.UPLOADED
             store.last_sync_at = self._upload.created_at
         return store
+
+
+def _replace_skus(
+    records: Iterable[OrderLineRecord | ListingRecord | StockRecord], new_skus: dict[str, str]
+) -> None:
+    if new_skus:
+        for record in records:
+            record.sku = new_skus.get(record.sku, record.sku)
 
 
 def _compute_percent(count: int, total_count: int, start_percent: int, end_percent: int) -> int:

@@ -6,6 +6,7 @@ from tallyport.imports.files import get_upload_directory, get_upload_path
 from tallyport.imports.importer import ImportRejectedError, ReportImporter
 from tallyport.imports.queue import IMPORT_JOB_NAME, select_unfinished_imports
 from tallyport.imports.schemas import ReportImportError
+from tallyport.imports.sku_matching import AmbiguousSkuError
 from tallyport.jobs.definitions import JobContext, JobDefinition, JobQueue
 from tallyport.models.report_imports import ReportImport, ReportImportStatus
 from tallyport.tabular.errors import TableError
@@ -46,6 +47,8 @@ def _attempt_import(job: JobContext, record: ReportImport) -> ReportImportError 
         return ReportImportError(
             code=error.code, column=error.column, line_number=error.line_number, value=error.value
         )
+    except AmbiguousSkuError as error:
+        return ReportImportError(code="ambiguous_sku", value=error.sku)
     except ImportRejectedError as error:
         return ReportImportError(code=error.code)
     return None

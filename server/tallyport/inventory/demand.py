@@ -38,7 +38,7 @@ class DemandHistory:
     start_date: date
     unit_counts: IntArray
     is_unavailable: BoolArray
-    """True where the series is known to have been out of stock or not yet listed."""
+    """True where the series is known to have been unable to sell, or its sales are unknown."""
 
     @property
     def day_count(self) -> int:
@@ -79,16 +79,21 @@ def get_weekdays(start_date: date, day_count: int) -> IntArray:
     return (start_date.weekday() + np.arange(day_count, dtype=np.int64)) % DAYS_PER_WEEK
 
 
-def compute_weekday_ratios(daily_unit_counts: IntArray, end_date: date) -> FloatArray:
+def compute_weekday_ratios(
+    daily_unit_counts: IntArray, end_date: date, is_gap: BoolArray | None = None
+) -> FloatArray:
     """Return seven ratios that average 1, Monday first, from a marketplace's daily totals.
 
-    `daily_unit_counts` ends on the day before `end_date`. Days before its first sale are left
-    out. Every ratio is 1 when the rest has no sale or covers less than a week.
+    `daily_unit_counts` ends on the day before `end_date`. Days before its first sale and days
+    in a gap are left out. Every ratio is 1 when the rest has no sale or lacks a weekday.
     """
     window = np.trim_zeros(daily_unit_counts, "f")[-WEEKDAY_WINDOW_DAYS:]
-    if len(window) < DAYS_PER_WEEK or not window.any():
-        return np.ones(DAYS_PER_WEEK)
     weekdays = get_weekdays(end_date - timedelta(days=len(window)), len(window))
+    if is_gap is not None:
+        is_covered = ~is_gap[len(is_gap) - len(window) :]
+        window, weekdays = window[is_covered], weekdays[is_covered]
+    if len(np.unique(weekdays)) < DAYS_PER_WEEK or not window.any():
+        return np.ones(DAYS_PER_WEEK)
     weekday_means = np.bincount(weekdays, weights=window) / np.bincount(weekdays)
     return np.asarray(weekday_means / weekday_means.mean(), dtype=np.float64)
 

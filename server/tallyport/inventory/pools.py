@@ -11,9 +11,9 @@ from sqlalchemy.orm import Session
 
 from tallyport.enums import Channel
 from tallyport.inventory.availability import Availability, load_availability
-from tallyport.inventory.demand import FloatArray, compute_weekday_ratios
+from tallyport.inventory.demand import BoolArray, FloatArray, compute_weekday_ratios
 from tallyport.marketplaces import MARKETPLACES_BY_ID, Marketplace, get_inventory_pool
-from tallyport.models.stores import StoreMarketplace
+from tallyport.models.stores import StoreMarketplace, load_history_gaps
 from tallyport.models.totals import DailyTotal
 
 
@@ -30,6 +30,8 @@ class Pool:
     history_start_date: date
     history_end_date: date
     """The day after the last complete day that the order data covers."""
+    is_history_gap: BoolArray
+    """For each day from `history_start_date`, whether the first marketplace's orders skip it."""
     weekday_ratios: FloatArray
     daily_sales: Sequence[tuple[int, ...]]
     """Each marketplace's units and revenue, for each day from `history_start_date`."""
@@ -125,6 +127,11 @@ def _load_pool(
         MARKETPLACES_BY_ID[marketplace_id]
         for marketplace_id in sorted(marketplace_units, key=lambda key: -marketplace_units[key])
     )
+    is_history_gap = np.zeros(len(daily_unit_counts), dtype=bool)
+    for gap_start, gap_end in load_history_gaps(session, organization_id).get(
+        marketplaces[0].id, []
+    ):
+        is_history_gap[(gap_start - start_date).days : (gap_end - start_date).days] = True
     return Pool(
         id=pool_id,
         organization_id=organization_id,
@@ -134,7 +141,10 @@ def _load_pool(
         today=marketplaces[0].get_local_date(now),
         history_start_date=start_date,
         history_end_date=end_date,
-        weekday_ratios=compute_weekday_ratios(np.array(daily_unit_counts), end_date),
+        is_history_gap=is_history_gap,
+        weekday_ratios=compute_weekday_ratios(
+            np.array(daily_unit_counts), end_date, is_history_gap
+        ),
         daily_sales=daily_sales,
         availability=load_availability(session, organization_id, pool_id, list(marketplace_units)),
     )

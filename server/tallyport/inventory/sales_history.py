@@ -37,7 +37,7 @@ class SalesBaseline:
     forecast_rate: SalesRate
     """The rate over the last 28 of those days, or `rate` when none of them was sellable."""
     excluded_day_count: int
-    """The days on which the SKU was out of stock or not yet listed."""
+    """The days on which the SKU was out of stock or not yet listed, or that no import covers."""
     revenue_amounts: Mapping[str, int]
     """By currency."""
     priced_unit_count: int
@@ -77,7 +77,7 @@ class SalesReader:
         """Return one row per entry of `product_ids`, for the covered days before `end_date`."""
         start_date, end_date = self._clip_window(end_date, day_count)
         sales = self._query_sales(product_ids, start_date, end_date)
-        return self._pool.availability.build_history(product_ids, start_date, sales.unit_counts)
+        return self._build_history(product_ids, start_date, sales.unit_counts)
 
     def load_baselines(
         self, product_ids: Sequence[int], end_date: date
@@ -88,7 +88,7 @@ class SalesReader:
             (tuple(product_ids), self._pool.get_sales_fingerprint(start_date, end_date)),
             lambda: self._query_sales(product_ids, start_date, end_date),
         )
-        history = self._pool.availability.build_history(product_ids, start_date, sales.unit_counts)
+        history = self._build_history(product_ids, start_date, sales.unit_counts)
         rates = compute_sales_rates(history, AVERAGE_WINDOW_DAYS)
         forecast_rates = compute_sales_rates(history, FORECAST_WINDOW_DAYS)
         day_count = history.day_count
@@ -117,6 +117,14 @@ class SalesReader:
             baselines = self.load_baselines(product_ids, start_date)
             results.update({stockout: baselines[stockout.product_id] for stockout in group})
         return results
+
+    def _build_history(
+        self, product_ids: Sequence[int], start_date: date, unit_counts: IntArray
+    ) -> DemandHistory:
+        history = self._pool.availability.build_history(product_ids, start_date, unit_counts)
+        start_index = (start_date - self._pool.history_start_date).days
+        is_gap = self._pool.is_history_gap[start_index : start_index + history.day_count]
+        return DemandHistory(start_date, unit_counts, history.is_unavailable | is_gap)
 
     def _clip_window(self, end_date: date, day_count: int) -> tuple[date, date]:
         end_date = min(end_date, self._pool.history_end_date)

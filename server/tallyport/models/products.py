@@ -52,8 +52,12 @@ class Listing(Base):
     currency: Mapped[str]
     channel: Mapped[Channel]
     price: Mapped[int | None]
+    price_read_at: Mapped[datetime | None]
+    """The time of the newest report with a price. An older one keeps `price` and `channel`."""
     condition: Mapped[str | None]
     is_active: Mapped[bool] = mapped_column(default=True)
+    status_read_at: Mapped[datetime | None]
+    """The time of the newest report with a status. An older one keeps `is_active`."""
     listed_on: Mapped[date | None]
     estimated_unit_fee: Mapped[int | None]
     """The latest posted fee per unit, else Amazon's estimate."""

@@ -3,11 +3,14 @@
 from datetime import date, datetime
 from enum import StrEnum
 
-from sqlalchemy import UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import UniqueConstraint, select
+from sqlalchemy.orm import Mapped, Session, mapped_column
 
 from tallyport.enums import Region
 from tallyport.models.base import Base, OrganizationId, StoreId
+
+DateRange = tuple[date, date]
+"""A first day, and the day after the last."""
 
 
 class StoreStatus(StrEnum):
@@ -59,4 +62,29 @@ class StoreMarketplace(Base):
     history_start_date: Mapped[date | None]
     """The first local date that the imported orders cover."""
     orders_covered_until: Mapped[datetime | None]
-    """The time up to which the imported orders are complete."""
+    """The time up to which the imported orders are complete, apart from any gaps."""
+
+
+class OrderHistoryGap(Base):
+    """Days inside a marketplace's history that no import covers, so their sales are unknown."""
+
+    __tablename__ = "order_history_gaps"
+
+    organization_id: Mapped[OrganizationId] = mapped_column(primary_key=True)
+    marketplace_id: Mapped[str] = mapped_column(primary_key=True)
+    start_date: Mapped[date] = mapped_column(primary_key=True)
+    end_date: Mapped[date]
+    """The first covered day after the gap."""
+    store_id: Mapped[StoreId] = mapped_column(index=True)
+
+
+def load_history_gaps(session: Session, organization_id: int) -> dict[str, list[DateRange]]:
+    """Return the gaps by marketplace id, oldest first."""
+    gaps: dict[str, list[DateRange]] = {}
+    for marketplace_id, start_date, end_date in session.execute(
+        select(OrderHistoryGap.marketplace_id, OrderHistoryGap.start_date, OrderHistoryGap.end_date)
+        .filter_by(organization_id=organization_id)
+        .order_by(OrderHistoryGap.start_date)
+    ):
+        gaps.setdefault(marketplace_id, []).append((start_date, end_date))
+    return gaps

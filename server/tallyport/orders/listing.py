@@ -1,9 +1,9 @@
-"""Pages of orders, newest first."""
+"""Pages of orders, by purchase time."""
 
 from typing import Annotated
 
 from pydantic import AwareDatetime, Field, TypeAdapter
-from sqlalchemy import literal, select, tuple_
+from sqlalchemy import asc, desc, literal, select, tuple_
 from sqlalchemy.orm import Session
 
 from tallyport.api.fields import RecordId
@@ -18,19 +18,27 @@ _SORT_KEY = TypeAdapter(
 
 
 def load_orders(
-    session: Session, organization_id: int, filters: OrderFilters, cursor: str | None, limit: int
+    session: Session,
+    organization_id: int,
+    filters: OrderFilters,
+    cursor: str | None,
+    limit: int,
+    *,
+    is_oldest_first: bool = False,
 ) -> tuple[list[Order], str | None]:
     """Return up to `limit` orders after `cursor`, and the cursor of the next page."""
+    direction = asc if is_oldest_first else desc
     statement = (
         select(Order)
         .where(*build_order_conditions(session, organization_id, filters))
-        .order_by(Order.purchased_at.desc(), Order.id.desc())
+        .order_by(direction(Order.purchased_at), direction(Order.id))
         .limit(limit + 1)
     )
     if cursor is not None:
         purchased_at, order_id = decode_cursor(cursor, _SORT_KEY)
         last_key = tuple_(literal(purchased_at, Order.purchased_at.type), literal(order_id))
-        statement = statement.where(tuple_(Order.purchased_at, Order.id) < last_key)
+        key = tuple_(Order.purchased_at, Order.id)
+        statement = statement.where(key > last_key if is_oldest_first else key < last_key)
     orders = list(session.scalars(statement))
     if len(orders) <= limit:
         return orders, None

@@ -17,7 +17,12 @@ router = APIRouter(prefix="/orders", tags=["orders"])
 def list_orders(caller: Viewer, query: Annotated[OrderPageQuery, Query()]) -> OrderPage:
     with caller.read() as session:
         orders, next_cursor = load_orders(
-            session, caller.organization_id, query, query.cursor, query.limit
+            session,
+            caller.organization_id,
+            query,
+            query.cursor,
+            query.limit,
+            is_oldest_first=query.is_oldest_first,
         )
         return OrderPage(items=[*load_order_figures(session, orders)], next_cursor=next_cursor)
 

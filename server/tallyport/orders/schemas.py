@@ -23,6 +23,7 @@ class OrderFilters(BaseModel):
 
 
 class OrderPageQuery(OrderFilters):
+    is_oldest_first: bool = False
     cursor: Cursor | None = None
     limit: PageSize = DEFAULT_PAGE_SIZE
 

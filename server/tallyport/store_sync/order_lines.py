@@ -11,7 +11,6 @@ _ZERO_AMOUNTS = LineAmounts(0, 0, 0)
 
 
 class ListingTerms(NamedTuple):
-    price: int | None
     estimated_unit_fee: int | None
 
 
@@ -87,9 +86,6 @@ def _build_sale(
         return LineValues(product_id, LineKind.SALE, quantity, *amounts, False, fee)
     if stored is not None and stored.sales_amount is not None:
         return stored._replace(estimated_fee_amount=fee)
-    if order.status is OrderStatus.PENDING and terms.price is not None:
-        estimate = terms.price * quantity
-        return LineValues(product_id, LineKind.SALE, quantity, estimate, estimate, None, True, fee)
     return LineValues(product_id, LineKind.SALE, quantity, None, None, None, False, fee)
 
 

@@ -14,7 +14,7 @@ from tallyport.models.stores import Store
 from tallyport.store_sync.order_lines import ListingTerms
 from tallyport.store_sync.product_writer import add_listings, add_products
 
-_UNKNOWN_TERMS = ListingTerms(price=None, estimated_unit_fee=None)
+_UNKNOWN_TERMS = ListingTerms(estimated_unit_fee=None)
 
 
 def add_order_products(
@@ -41,12 +41,11 @@ def add_order_products(
 def _add_marketplace_listings(
     session: Session, store: Store, marketplace_id: str, channels: dict[int, Channel]
 ) -> dict[int, ListingTerms]:
-    query = select(Listing.product_id, Listing.price, Listing.estimated_unit_fee).where(
+    query = select(Listing.product_id, Listing.estimated_unit_fee).where(
         Listing.marketplace_id == marketplace_id, Listing.product_id.in_(channels)
     )
     terms = {
-        product_id: ListingTerms(price, fee)
-        for product_id, price, fee in session.connection().execute(query)
+        product_id: ListingTerms(fee) for product_id, fee in session.connection().execute(query)
     }
     unlisted = {product_id: channels[product_id] for product_id in channels.keys() - terms.keys()}
     add_listings(session, store, MARKETPLACES_BY_ID[marketplace_id], unlisted)

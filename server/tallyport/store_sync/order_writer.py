@@ -10,6 +10,7 @@ from sqlalchemy import delete, func, insert, or_, select
 from sqlalchemy.orm import Session
 
 from tallyport.amazon.records import OrderRecord
+from tallyport.enums import OrderStatus
 from tallyport.marketplaces import MARKETPLACES_BY_ID
 from tallyport.models.orders import Order, OrderLine
 from tallyport.models.sql import build_upsert, get_table
@@ -17,6 +18,7 @@ from tallyport.models.stores import Store
 from tallyport.rollups.rebuild import find_order_dates, rebuild_daily_totals
 from tallyport.store_sync.order_lines import LineValues, build_line_values
 from tallyport.store_sync.order_products import add_order_products
+from tallyport.store_sync.pending_prices import estimate_pending_prices
 
 MAX_BATCH_LINE_COUNT = 2_000
 """Keeps one transaction short enough that other writers do not notice it."""
@@ -70,6 +72,10 @@ def write_orders(session: Session, store: Store, orders: Sequence[OrderRecord]) 
     accepted.sort(key=lambda order: order.purchased_at)
     order_ids = _upsert_orders(session, store, accepted)
     _replace_lines(session, store, accepted, order_ids, stored_orders)
+    for marketplace_id in {
+        order.marketplace_id for order in accepted if order.status is OrderStatus.PENDING
+    }:
+        estimate_pending_prices(session, store, MARKETPLACES_BY_ID[marketplace_id])
     return [
         NewOrder(order_ids[order.amazon_order_id], order)
         for order in accepted

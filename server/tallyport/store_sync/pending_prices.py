@@ -1,6 +1,9 @@
-"""Prices pending orders that were imported before their listings."""
+"""Estimates the amounts of pending orders, for which Amazon gives no price."""
 
-from sqlalchemy import select, update
+from fractions import Fraction
+from typing import Any
+
+from sqlalchemy import ColumnElement, and_, bindparam, select, update
 from sqlalchemy.orm import Session
 
 from tallyport.enums import OrderStatus
@@ -11,35 +14,90 @@ from tallyport.models.sql import get_table
 from tallyport.models.stores import Store
 from tallyport.rollups.rebuild import rebuild_daily_totals
 
+_TAX_SAMPLE_LINE_COUNT = 20
+
 
 def estimate_pending_prices(session: Session, store: Store, marketplace: Marketplace) -> None:
     """Give the listing price to the pending lines in `marketplace` that have no price yet."""
-    pending_order_ids = select(Order.id).where(
-        Order.organization_id == store.organization_id,
-        Order.status == OrderStatus.PENDING,
-        Order.marketplace_id == marketplace.id,
-    )
-    price = (
-        select(Listing.price)
-        .where(Listing.product_id == OrderLine.product_id, Listing.marketplace_id == marketplace.id)
-        .scalar_subquery()
-    )
-    estimate = price * OrderLine.quantity
-    statement = (
-        update(get_table(OrderLine))
+    lines = session.execute(
+        select(
+            OrderLine.order_id,
+            OrderLine.product_id,
+            OrderLine.purchase_date,
+            (Listing.price * OrderLine.quantity).label("sales_amount"),
+        )
+        .select_from(Order)
+        .join(OrderLine, OrderLine.order_id == Order.id)
+        .join(Listing, Listing.product_id == OrderLine.product_id)
         .where(
-            OrderLine.order_id.in_(pending_order_ids),
+            Order.organization_id == store.organization_id,
+            Order.status == OrderStatus.PENDING,
+            Order.marketplace_id == marketplace.id,
             OrderLine.kind == LineKind.SALE,
             OrderLine.sales_amount.is_(None),
-            price.is_not(None),
+            Listing.marketplace_id == marketplace.id,
+            Listing.price.is_not(None),
         )
-        .values(sales_amount=estimate, revenue_amount=estimate, is_price_estimated=True)
-        .returning(OrderLine.purchase_date, OrderLine.product_id)
+    ).all()
+    if not lines:
+        return
+    product_ids = {line.product_id for line in lines}
+    tax_shares = _estimate_tax_shares(session, store, marketplace, product_ids)
+    rows = []
+    for order_id, product_id, _, sales_amount in lines:
+        tax_share = tax_shares.get(product_id)
+        tax_amount = None if tax_share is None else round(sales_amount * tax_share)
+        rows.append(
+            {
+                "target_order_id": order_id,
+                "target_product_id": product_id,
+                "sales_amount": sales_amount,
+                "revenue_amount": sales_amount - (tax_amount or 0),
+                "tax_amount": tax_amount,
+                "is_price_estimated": True,
+            }
+        )
+    statement = update(get_table(OrderLine)).where(
+        OrderLine.order_id == bindparam("target_order_id"),
+        OrderLine.product_id == bindparam("target_product_id"),
+        OrderLine.kind == LineKind.SALE,
     )
-    lines = session.execute(statement).all()
-    rebuild_daily_totals(
-        session,
-        store.organization_id,
-        dates={line.purchase_date for line in lines},
-        product_ids={line.product_id for line in lines},
+    session.execute(statement, rows)
+    dates = {line.purchase_date for line in lines}
+    rebuild_daily_totals(session, store.organization_id, dates=dates, product_ids=product_ids)
+
+
+def _estimate_tax_shares(
+    session: Session, store: Store, marketplace: Marketplace, product_ids: set[int]
+) -> dict[int, Fraction | None]:
+    """Return the VAT in a price, as in the product's latest sales, else the marketplace's."""
+    if not marketplace.prices_include_tax:
+        return {}
+    is_priced_sale = and_(
+        OrderLine.marketplace_id == marketplace.id,
+        OrderLine.kind == LineKind.SALE,
+        OrderLine.revenue_amount > 0,
+        ~OrderLine.is_price_estimated,
     )
+
+    def load_tax_share(
+        condition: ColumnElement[bool], newest_first: ColumnElement[Any]
+    ) -> Fraction | None:
+        sales = session.execute(
+            select(OrderLine.revenue_amount, OrderLine.tax_amount)
+            .where(is_priced_sale, condition)
+            .order_by(newest_first)
+            .limit(_TAX_SAMPLE_LINE_COUNT)
+        ).all()
+        tax_amount = sum(sale.tax_amount or 0 for sale in sales)
+        gross_amount = sum(sale.revenue_amount for sale in sales) + tax_amount
+        return Fraction(tax_amount, gross_amount) if gross_amount else None
+
+    marketplace_share = load_tax_share(
+        OrderLine.organization_id == store.organization_id, OrderLine.purchase_date.desc()
+    )
+    shares = {}
+    for product_id in product_ids:
+        share = load_tax_share(OrderLine.product_id == product_id, OrderLine.purchased_at.desc())
+        shares[product_id] = marketplace_share if share is None else share
+    return shares

@@ -1,10 +1,11 @@
 """Creates and updates products and their listings."""
 
 from collections.abc import Collection, Sequence
+from datetime import datetime
 from itertools import islice
 from typing import Any
 
-from sqlalchemy import bindparam, case, func, insert, select, update
+from sqlalchemy import and_, bindparam, case, func, insert, or_, select, update
 from sqlalchemy.orm import Session
 
 from tallyport.amazon.records import ListingRecord
@@ -17,6 +18,8 @@ from tallyport.store_sync.coverage import add_store_marketplaces
 from tallyport.store_sync.pending_prices import estimate_pending_prices
 
 _MAX_PARAMETER_COUNT = 10_000
+_DATED_COLUMN_NAMES = {"price_read_at": ("price", "channel"), "status_read_at": ("is_active",)}
+"""The listing columns that an older report must not change, by the column that dates the first."""
 
 
 def find_product_ids(session: Session, store: Store, skus: Collection[str]) -> dict[str, int]:
@@ -72,16 +75,20 @@ def add_listings(
 
 
 def write_listings(
-    session: Session, store: Store, marketplace: Marketplace, listings: Sequence[ListingRecord]
+    session: Session,
+    store: Store,
+    marketplace: Marketplace,
+    listings: Sequence[ListingRecord],
+    read_at: datetime,
 ) -> dict[str, int]:
-    """Apply `listings` and return each SKU's product id. Other SKUs are left as they are."""
+    """Apply `listings` as of `read_at` and return each SKU's product id. Other SKUs stay."""
     if not listings:
         return {}
     product_ids = add_products(session, store, listings)
     channels = {product_ids[listing.sku]: listing.channel or Channel.FBM for listing in listings}
     add_listings(session, store, marketplace, channels)
     _update_products(session, listings, product_ids)
-    _update_listings(session, marketplace, listings, product_ids)
+    _update_listings(session, marketplace, listings, product_ids, read_at)
     estimate_pending_prices(session, store, marketplace)
     return product_ids
 
@@ -115,12 +122,20 @@ def _update_listings(
     marketplace: Marketplace,
     listings: Sequence[ListingRecord],
     product_ids: dict[str, int],
+    read_at: datetime,
 ) -> None:
     table = get_table(Listing)
-    values: dict[str, Any] = {
-        name: func.coalesce(bindparam(f"new_{name}", type_=table.c[name].type), table.c[name])
-        for name in ("price", "channel", "condition", "is_active", "listed_on")
-    }
+    names = ("price", "channel", "condition", "is_active", "listed_on")
+    new = {name: bindparam(f"new_{name}", type_=table.c[name].type) for name in names}
+    values: dict[str, Any] = {name: func.coalesce(new[name], table.c[name]) for name in names}
+    new_read_at = bindparam("new_read_at", read_at, type_=Listing.price_read_at.type)
+    for time_name, dated_names in _DATED_COLUMN_NAMES.items():
+        stored_read_at = table.c[time_name]
+        is_newest = or_(stored_read_at.is_(None), stored_read_at <= new_read_at)
+        for name in dated_names:
+            values[name] = case((is_newest, values[name]), else_=table.c[name])
+        has_value = new[dated_names[0]].is_not(None)
+        values[time_name] = case((and_(is_newest, has_value), new_read_at), else_=stored_read_at)
     session.execute(
         update(table)
         .where(

@@ -61,7 +61,7 @@ def _import_listings(
     snapshot = parse_listings_report(table, marketplace)
     taken_at = request.requested_at or step.now
     with step.job.write() as session:
-        write_listings(session, step.store, marketplace, snapshot.listings)
+        write_listings(session, step.store, marketplace, snapshot.listings, taken_at)
         write_stock_levels(session, step.store, marketplace, snapshot.stock_levels, taken_at)
         for name in (SyncJobName.FBA_STOCK, SyncJobName.CATALOG, SyncJobName.FEE_ESTIMATES):
             schedule_store_job(session, step.store, name, step.now)

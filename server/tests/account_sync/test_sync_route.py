@@ -72,3 +72,10 @@ def test_today_is_the_marketplace_date(owner, clock):
     clock.advance_by(timedelta(hours=11))
 
     assert get_sync(owner)["marketplaces"][0]["today"] == "2026-07-15"
+
+
+def test_hourly_totals_include_the_day_that_yesterday_compares_with(owner, clock):
+    purchased_at = clock.get_time() - timedelta(days=2)
+    owner.add_order(Line(owner.add_product(), 1, 2000), purchased_at=purchased_at)
+
+    assert [row["date"] for row in get_sync(owner)["hourly_totals"]] == ["2026-07-13"]

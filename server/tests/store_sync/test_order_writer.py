@@ -39,7 +39,7 @@ def write(owner: Account, *orders: OrderRecord) -> list[NewOrder]:
 def write_listing(owner: Account, listing: ListingRecord) -> None:
     store = owner.add_store()
     with owner.write() as session:
-        write_listings(session, store, US, [listing])
+        write_listings(session, store, US, [listing], LATER)
 
 
 def read_day(owner: Account) -> DailyTotal:

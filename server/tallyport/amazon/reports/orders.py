@@ -34,6 +34,7 @@ class OrdersReport:
         self.default_marketplace = default_marketplace
         """The marketplace that multi-channel orders are assigned to."""
         self.order_counts_by_marketplace_id: Counter[str | None] = Counter()
+        self.skus: set[str] = set()
         self._first_timestamp = math.inf
         self._last_timestamp = -math.inf
         self._sorter = ExternalSorter[_Order](lambda order: order[0].purchased_at, _RUN_LENGTH)
@@ -58,6 +59,7 @@ class OrdersReport:
 
     def add_order(self, fields: OrderFields, lines: list[LineFields]) -> None:
         self._sorter.add_item((fields, lines))
+        self.skus.update(line[0] for line in lines)
         self.order_counts_by_marketplace_id[fields.marketplace_id] += 1
         self._first_timestamp = min(self._first_timestamp, fields.purchased_at)
         self._last_timestamp = max(self._last_timestamp, fields.purchased_at)
