@@ -1,30 +1,21 @@
 """The `tallyport` command."""
 
 import argparse
-import signal
 import subprocess
 import sys
-import threading
 from pathlib import Path
 
-import uvicorn
 from dotenv import load_dotenv
 from sqlalchemy import select
 
 from tallyport.database import Database
-from tallyport.jobs.runner import JobRunner
-from tallyport.jobs.worker import Worker
-from tallyport.main import create_app
 from tallyport.migrations.upgrade import is_schema_current, upgrade_database
 from tallyport.models.accounts import Membership, Organization, Role, Tier, User
 from tallyport.operations.backup import create_backup
-from tallyport.operations.logs import configure_logging
-from tallyport.registry import JOB_DEFINITIONS
-from tallyport.services import Services, create_production_adapters
+from tallyport.operations.serving import run_worker, serve_api
+from tallyport.services import create_production_adapters
 from tallyport.settings.loading import InvalidSettingsError, load_settings
-from tallyport.settings.server import DatabaseSettings
-
-MAX_WEBSOCKET_MESSAGE_BYTE_COUNT = 16 * 1024
+from tallyport.settings.server import DatabaseSettings, Settings
 
 
 def main(argv: list[str] | None = None) -> None:
@@ -77,35 +68,23 @@ def _require_current_schema(database: Database) -> None:
         sys.exit("the database schema does not match this version; run `tallyport migrate`")
 
 
-def _serve_api(arguments: argparse.Namespace) -> None:
+def _load_checked_settings() -> Settings:
+    """Return the settings, after checking that the database has the current schema."""
     settings = load_settings()
-    configure_logging()
-    app = create_app(settings, create_production_adapters(settings))
-    _require_current_schema(app.state.services.database)
+    database = _open_database()
+    _require_current_schema(database)
+    database.close()
+    return settings
+
+
+def _serve_api(arguments: argparse.Namespace) -> None:
+    settings = _load_checked_settings()
     print(f"Serving on http://{arguments.host}:{arguments.port}", flush=True)
-    uvicorn.run(
-        app,
-        host=arguments.host,
-        port=arguments.port,
-        log_config=None,
-        access_log=False,
-        server_header=False,
-        ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTE_COUNT,
-    )
+    serve_api(settings, create_production_adapters, arguments.host, arguments.port)
 
 
 def _run_worker(_arguments: argparse.Namespace) -> None:
-    settings = load_settings()
-    configure_logging()
-    services = Services(settings, create_production_adapters(settings))
-    _require_current_schema(services.database)
-    stop_requested = threading.Event()
-    for signal_number in (signal.SIGINT, signal.SIGTERM):
-        signal.signal(signal_number, lambda *_: stop_requested.set())
-    worker = Worker(JobRunner(services, JOB_DEFINITIONS))
-    worker.start()
-    stop_requested.wait()
-    worker.stop()
+    run_worker(_load_checked_settings(), create_production_adapters)
 
 
 def _migrate_database(_arguments: argparse.Namespace) -> None:

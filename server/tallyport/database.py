@@ -9,6 +9,7 @@ from typing import Any
 from sqlalchemy import Connection, Engine, create_engine, event, make_url, update
 from sqlalchemy.orm import Session
 
+from tallyport.catalog_version import track_catalog_changes
 from tallyport.errors import NotFoundError, ServiceUnavailableError
 from tallyport.models.accounts import Organization
 
@@ -61,7 +62,8 @@ class Database:
             )
             if data_version is None:
                 raise NotFoundError("organization", organization_id)
-            yield session
+            with track_catalog_changes(session, organization_id):
+                yield session
 
     def close(self) -> None:
         self.engine.dispose()

@@ -49,6 +49,8 @@ class Organization(Base):
     buyer_key_secret: Mapped[str] = mapped_column(default=lambda: secrets.token_hex(32))
     data_version: Mapped[int] = mapped_column(default=0)
     """Incremented by every transaction that changes the organization's data."""
+    catalog_version: Mapped[int] = mapped_column(default=0)
+    """Incremented by the transactions that change products, costs, stock, suppliers or plans."""
     totals_reset_version: Mapped[int] = mapped_column(default=0)
     """The latest `data_version` at which rows of `daily_totals` were deleted."""
 
