@@ -1,5 +1,4 @@
-import { lazy, Suspense, useState } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
+import { lazy, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common/Banner';
@@ -8,6 +7,8 @@ import { editsRemoved } from '@/store/editQueue/editQueueSlice';
 import { selectUserEdits } from '@/store/editQueue/selectors';
 import type { QueuedEdit } from '@/store/editQueue/types';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+
+import { LazyOverlay } from './LazyOverlay';
 
 const EditQueueSheet = lazy(() => import('./EditQueueSheet'));
 
@@ -27,6 +28,7 @@ export function EditQueueBanners() {
   const pendingEdits = edits.filter(({ status }) => status === 'pending');
   const rejectedEdits = edits.filter(({ status }) => status === 'rejected');
   const [rejectedEdit] = rejectedEdits;
+  const closeSheet = () => setIsSheetOpen(false);
   const reviewAction = { label: t('unsent.action'), onPress: () => setIsSheetOpen(true) };
 
   return (
@@ -59,12 +61,9 @@ export function EditQueueBanners() {
         />
       )}
       {isSheetOpen && (
-        // A browser that is offline may be unable to load the sheet's code.
-        <ErrorBoundary fallback={null} onError={() => setIsSheetOpen(false)}>
-          <Suspense>
-            <EditQueueSheet onClose={() => setIsSheetOpen(false)} />
-          </Suspense>
-        </ErrorBoundary>
+        <LazyOverlay onClose={closeSheet}>
+          <EditQueueSheet onClose={closeSheet} />
+        </LazyOverlay>
       )}
     </>
   );

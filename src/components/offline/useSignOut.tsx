@@ -1,31 +1,27 @@
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { lazy, useState } from 'react';
 
-import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { selectUnsentEditCount } from '@/store/editQueue/selectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { signOut } from '@/store/sessionThunks';
 
+import { LazyOverlay } from './LazyOverlay';
+
+const SignOutDialog = lazy(() => import('./SignOutDialog'));
+
 /** Signs out at once, or after `signOutDialog` is confirmed if that would discard unsent edits. */
 export function useSignOut() {
-  const { t } = useTranslation('offline', { keyPrefix: 'signOut' });
   const dispatch = useAppDispatch();
   const count = useAppSelector(selectUnsentEditCount);
   const [isConfirming, setIsConfirming] = useState(false);
   const endSession = () => void dispatch(signOut());
+  const closeDialog = () => setIsConfirming(false);
 
   return {
     requestSignOut: count > 0 ? () => setIsConfirming(true) : endSession,
-    signOutDialog: (
-      <ConfirmDialog
-        isOpen={isConfirming}
-        isDestructive
-        title={t('title')}
-        message={t('warning', { count })}
-        confirmLabel={t('confirm')}
-        onConfirm={endSession}
-        onCancel={() => setIsConfirming(false)}
-      />
+    signOutDialog: isConfirming && (
+      <LazyOverlay onClose={closeDialog}>
+        <SignOutDialog unsentEditCount={count} onConfirm={endSession} onCancel={closeDialog} />
+      </LazyOverlay>
     ),
   };
 }

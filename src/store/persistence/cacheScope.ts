@@ -1,13 +1,15 @@
 import Constants from 'expo-constants';
 
+import { API_SCHEMA_HASH } from '@/lib/api/generated';
+
 import type { SessionState } from '../sessionSlice';
 import { computeChecksum } from './recordStorage';
 
 export const CACHE_KEY_PREFIX = 'cache/';
 
-/** Includes the app's version, because another version may expect other response shapes. */
+/** Includes the app's and the API's versions, because others may have stored other shapes. */
 export function getSessionScope(token: string): string {
-  return `${Constants.expoConfig?.version}/${computeChecksum(token)}`;
+  return `${Constants.expoConfig?.version}/${API_SCHEMA_HASH}/${computeChecksum(token)}`;
 }
 
 /** Identifies whose responses may be read and written now. Null while that is unknown. */

@@ -1,0 +1,114 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { api } from '@/lib/api/generated';
+import type { ApiRequest, ApiResult, Transport } from '@/lib/api/transport';
+import { createTestServices } from '@test/support/createTestServices';
+
+import { accountSyncApi } from '../accountSync';
+import { connectivityChanged } from '../connectivitySlice';
+import { createAccountStore } from '../createAccountStore';
+import type { AppStore } from '../createStore';
+import { organizationSelected } from '../sessionSlice';
+import { selectAllEdits } from './editQueueSlice';
+
+const sendWrite = jest.fn<Promise<ApiResult>, [ApiRequest, number | null]>();
+let store: AppStore;
+let stopStore: () => void;
+
+const transport: Transport = async (request, { organizationId }) => {
+  if (request.method) return sendWrite(request, organizationId);
+  const account = { user_id: 'user', organization_id: organizationId ?? 7 };
+  return { data: { account, daily_totals: [], partial_day_totals: [], hourly_totals: [] } };
+};
+
+async function resolveAfter<Result>(promise: PromiseLike<Result>, delayMs = 100) {
+  await jest.advanceTimersByTimeAsync(delayMs);
+  return promise;
+}
+
+function loadAccount() {
+  return resolveAfter(store.dispatch(accountSyncApi.endpoints.syncAccount.initiate()));
+}
+
+function deleteSupplier(supplierId: string, delayMs?: number) {
+  const request = api.endpoints.deleteSupplier.initiate({ supplierId });
+  return resolveAfter(store.dispatch(request), delayMs);
+}
+
+function listStatuses() {
+  return selectAllEdits(store.getState()).map(({ status }) => status);
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  sendWrite.mockReset().mockResolvedValue({ data: null });
+  const accountStore = createAccountStore({ ...createTestServices('token'), transport });
+  store = accountStore.store;
+  stopStore = accountStore.startStore();
+  await jest.advanceTimersByTimeAsync(100);
+  await loadAccount();
+});
+
+afterEach(() => {
+  stopStore();
+  jest.useRealTimers();
+});
+
+test.each([429, 500, 503])('a %i is retried before any later edit is sent', async (status) => {
+  const failure = { error: { status, code: 'unknown_error' } };
+  sendWrite.mockResolvedValueOnce(failure).mockResolvedValueOnce(failure);
+
+  await deleteSupplier('a');
+  await deleteSupplier('b');
+  await jest.advanceTimersByTimeAsync(5_000);
+
+  expect(sendWrite.mock.calls.map(([{ url }]) => url.at(-1))).toEqual(['a', 'a', 'a', 'b']);
+  expect(listStatuses()).toEqual([]);
+});
+
+test('a prompt rejection goes to the form and leaves nothing in the queue', async () => {
+  sendWrite.mockResolvedValue({ error: { status: 403, code: 'role_required' } });
+
+  expect(await deleteSupplier('a')).toMatchObject({ error: { code: 'role_required' } });
+  expect(listStatuses()).toEqual([]);
+});
+
+test('a form stops waiting for a slow server, and its edit becomes pending', async () => {
+  sendWrite.mockReturnValue(new Promise(() => {}));
+
+  expect(await deleteSupplier('a', 6_000)).toEqual({ data: null });
+  expect(listStatuses()).toEqual(['pending']);
+});
+
+test('an edit is sent to the organization in which it was made', async () => {
+  store.dispatch(connectivityChanged(false));
+  await deleteSupplier('a');
+  store.dispatch(organizationSelected(8));
+
+  store.dispatch(connectivityChanged(true));
+  await loadAccount();
+
+  expect(sendWrite.mock.calls).toEqual([[expect.anything(), 7]]);
+});
+
+test('an offline edit that the device cannot store fails', async () => {
+  store.dispatch(connectivityChanged(false));
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('quota exceeded'));
+
+  expect(await deleteSupplier('a')).toMatchObject({ error: { code: 'device_storage_full' } });
+});
+
+test('the repricer and feedback toggles are never queued', async () => {
+  sendWrite.mockResolvedValue({ error: { status: null, code: 'network_error' } });
+  const { toggleRepricing, setFeedbackActivation } = api.endpoints;
+  const repricingToggle = { listings: [], is_on: true };
+  const activation = { campaignId: 'a', feedbackActivation: { is_active: true } };
+
+  const results = [
+    await resolveAfter(store.dispatch(toggleRepricing.initiate({ repricingToggle }))),
+    await resolveAfter(store.dispatch(setFeedbackActivation.initiate(activation))),
+  ];
+
+  expect(results).toMatchObject([{ error: { status: null } }, { error: { status: null } }]);
+  expect(listStatuses()).toEqual([]);
+});
