@@ -10,13 +10,13 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ToastHost } from '@/components/common/ToastHost';
 import { fontAssets } from '@/constants/fonts';
+import { DemoOrAccountProvider } from '@/demo/DemoOrAccountProvider';
 import { useIsWide } from '@/hooks/useIsWide';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { ServicesContext } from '@/services/ServicesContext';
 import type { Services } from '@/services/types';
 import { useAppSelector } from '@/store/hooks';
 import { selectSession } from '@/store/sessionSlice';
-import { StoreProvider } from '@/store/StoreProvider';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -47,9 +47,9 @@ export function App({ services }: { services: Services }) {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <ServicesContext value={services}>
-          <StoreProvider>
+          <DemoOrAccountProvider>
             <AppContent />
-          </StoreProvider>
+          </DemoOrAccountProvider>
         </ServicesContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>

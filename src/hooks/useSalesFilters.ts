@@ -1,6 +1,8 @@
+import { NavigationRouteContext } from '@react-navigation/native';
+import { use } from 'react';
+
 import { getComparisonRange, resolvePeriod } from '@/lib/dates/periods';
 import { coversRange, getDefaultPeriod, getHistory } from '@/lib/sales/history';
-import { getLocalMinute } from '@/lib/sales/salesReport';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import {
   salesFiltersChanged,
@@ -8,20 +10,28 @@ import {
   selectSalesFilters,
 } from '@/store/salesFiltersSlice';
 
-import { useSync } from './useAccount';
+import { useIsDemo } from './useAccess';
 import { useMarketplaceScope } from './useMarketplaceScope';
 import { useServerToday } from './useServerToday';
+
+/** Outside the Dashboard, the demo has only the preset periods and their previous periods. */
+function useAvailableFilters(): SalesFiltersState {
+  const filters = useAppSelector(selectSalesFilters);
+  const isDemo = useIsDemo();
+  if (!isDemo || use(NavigationRouteContext)?.name === 'Dashboard') return filters;
+  const period = filters.period?.preset === 'custom' ? { preset: '30d' as const } : filters.period;
+  return { ...filters, period, comparisonKind: 'previous' };
+}
 
 /** The period, channel and comparison that the sales screens share, with their explicit bounds. */
 export function useSalesFilters() {
   const dispatch = useAppDispatch();
-  const filters = useAppSelector(selectSalesFilters);
-  const { server_time: serverTime, stores } = useSync();
+  const filters = useAvailableFilters();
   const { marketplaces } = useMarketplaceScope();
 
   const [firstMarketplace] = marketplaces;
   const today = useServerToday();
-  const history = getHistory(marketplaces, stores);
+  const history = getHistory(marketplaces);
   const period = filters.period ?? getDefaultPeriod(history, today);
   const range = resolvePeriod(period, today);
   const comparisonRange = getComparisonRange(range, filters.comparisonKind);
@@ -34,9 +44,7 @@ export function useSalesFilters() {
     comparisonRange,
     /** The last included minute of the comparison's last day. Undefined when whole days compare. */
     comparisonEndMinute:
-      period.preset !== 'custom' && firstMarketplace
-        ? getLocalMinute(serverTime, firstMarketplace)
-        : undefined,
+      period.preset === 'custom' ? undefined : firstMarketplace?.comparison_end_minute,
     /** False when the order history does not cover both ranges, so a change would mislead. */
     isComparable: coversRange(history, range) && coversRange(history, comparisonRange),
     /** `channel` as an API argument. */

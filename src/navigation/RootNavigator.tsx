@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountShell } from '@/components/shell/AccountShell';
+import { useDemoControls } from '@/demo/DemoContext';
 import { useTheme } from '@/hooks/useTheme';
 import { WelcomeScreen } from '@/screens/auth/WelcomeScreen';
 import { useAppSelector } from '@/store/hooks';
@@ -34,12 +35,16 @@ export function RootNavigator() {
   const hasAccount = useAppSelector(selectHasAccount);
   const theme = useNavigationTheme();
   const [linking] = useState(createLinkingOptions);
+  const { hasOpenedDemo } = useDemoControls();
+  // Opening or closing the demo remounts the container, and the last URL names another store's records.
+  const homeState = { routes: [{ name: hasAccount ? 'Tabs' : 'Welcome' }] };
 
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={theme}
       linking={linking}
+      initialState={hasOpenedDemo ? homeState : undefined}
       documentTitle={{
         formatter: (options) =>
           options?.title ? t('pageTitle', { title: options.title }) : t('appName'),

@@ -26,6 +26,7 @@ export function ItemRow<Item>({
       {hasDivider && <Divider />}
       {onPressRow ? (
         <Touchable
+          testID="item-row"
           aria-label={getRowLabel?.(item)}
           onPress={() => onPressRow(item)}
           style={styles.row}

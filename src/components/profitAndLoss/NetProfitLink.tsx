@@ -6,6 +6,7 @@ import { Button } from '@/components/common/Button';
 import { Sheet } from '@/components/common/Sheet';
 import { TextLink } from '@/components/common/TextLink';
 import { useHasAccess } from '@/hooks/useAccess';
+import { useIsPeriodAvailable } from '@/hooks/useIsPeriodAvailable';
 import { usePeriodArguments } from '@/hooks/usePeriodArguments';
 import { useServerToday } from '@/hooks/useServerToday';
 import { useGetProfitAndLossQuery } from '@/lib/api/generated';
@@ -22,9 +23,10 @@ type Props = { report: SalesReport; isOnHeader?: boolean };
 /** The net profit of `report`'s period, which opens its statement. Absent while profit is unknown. */
 export function NetProfitLink(props: Props) {
   const hasTier = useHasAccess({ tier: 'starter' });
+  const isPeriodAvailable = useIsPeriodAvailable();
   const { report } = props;
   const isKnown = getMetricValue('profit', report.current.sums, report) !== null;
-  return hasTier && isKnown ? <NetProfit {...props} /> : null;
+  return hasTier && isKnown && isPeriodAvailable ? <NetProfit {...props} /> : null;
 }
 
 function NetProfit({ report, isOnHeader = false }: Props) {

@@ -5,7 +5,6 @@ import { analyticsRoutes, type AnalyticsParamList } from './analytics';
 import { billingRoutes, type BillingParamList } from './billing';
 import { costsRoutes, type CostsParamList } from './costs';
 import { dashboardRoutes, type DashboardParamList } from './dashboard';
-import { demoRoutes, type DemoParamList } from './demo';
 import { feedbackRoutes, type FeedbackParamList } from './feedback';
 import { importsRoutes, type ImportsParamList } from './imports';
 import { inventoryRoutes, type InventoryParamList } from './inventory';
@@ -39,8 +38,7 @@ export type AppParamList = MoreParamList &
   FeedbackParamList &
   NotificationsParamList &
   AccountParamList &
-  BillingParamList &
-  DemoParamList;
+  BillingParamList;
 
 export type RouteName = keyof AppParamList;
 
@@ -63,7 +61,6 @@ export const routes: Record<RouteName, RouteDefinition> = {
   ...notificationsRoutes,
   ...accountRoutes,
   ...billingRoutes,
-  ...demoRoutes,
   ...moreRoutes,
 };
 

@@ -9,6 +9,7 @@ import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { Stack } from '@/components/common/Stack';
+import { TryDemoButton } from '@/components/demo/TryDemoButton';
 import { spacing } from '@/constants/spacing';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useAppSelector } from '@/store/hooks';
@@ -26,6 +27,7 @@ function WelcomeActions() {
     <Stack>
       {hasExpired && <Banner tone="info" message={t('welcome.sessionExpired')} />}
       <Button label={t('welcome.signIn')} onPress={() => navigation.navigate('SignInEmail')} />
+      <TryDemoButton />
       <AppText variant="caption" color="secondary" align="center">
         {t('welcome.noCard')}
       </AppText>

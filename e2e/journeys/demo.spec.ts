@@ -1,0 +1,22 @@
+import { getApiUrl } from '../../test/support/devApi';
+import { expect, test } from '../support/fixtures';
+
+test('a visitor tries the demo without a request to the API, then signs up', async ({
+  app,
+  page,
+}) => {
+  const apiRequests: string[] = [];
+  page.on('request', (request) => {
+    if (request.url().startsWith(getApiUrl())) apiRequests.push(request.url());
+  });
+  await app.open();
+
+  await page.getByRole('button', { name: 'Try demo' }).click();
+  await page.getByText('Steel bottle, 750 ml').first().click();
+  await page.getByText('Sign up').filter({ visible: true }).last().click();
+
+  await expect(page.getByRole('button', { name: 'Sign in / Create account' })).toBeVisible();
+  await expect(page).toHaveURL(/\/app\/welcome$/);
+  expect(apiRequests).toEqual([]);
+  expect(await page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+});

@@ -1,0 +1,1 @@
+"""Records the app's demo sample from the real server."""
