@@ -55,24 +55,29 @@ def seed_repricer(
             is_price_war = product.trait is Trait.PRICE_WAR
             if listing is None or listing.price is None or (index % 4 == 3 and not is_price_war):
                 continue
+            fake_listing = store.seller.listings[marketplace.id, product.sku]
             strategy = beat_lowest if is_price_war else match_strategies[index % 2]
+            if not has_failure and not is_price_war and _needs_price_change(fake_listing):
+                strategy, has_failure = match_strategies[-1], True
+                fake_listing.patch_behavior = "reject"
+                listing.repricing_failure = RepricingFailure.REJECTED
             listing.min_price = listing.price * 92 // 100
             listing.max_price = listing.price * 110 // 100
             listing.strategy_id, listing.is_repricing_on = strategy.id, True
             listing.repricing_tick_at = now - CYCLE_INTERVAL
             history = _PRICE_WAR_HISTORY if is_price_war else _STABLE_HISTORY
             changes += _build_changes(listing, strategy, history, now - index * CYCLE_INTERVAL)
-            fake_listing = store.seller.listings[marketplace.id, product.sku]
-            if not has_failure and not is_price_war and _has_competitor(fake_listing):
-                fake_listing.patch_behavior, has_failure = "reject", True
-                listing.repricing_failure = RepricingFailure.REJECTED
+            if listing.repricing_failure:
                 changes.append(_build_rejected_change(listing, strategy, now))
         changes.sort(key=lambda change: change.tick_at)
         session.add_all(changes)
 
 
-def _has_competitor(listing: FakeListing) -> bool:
-    return any(offer.is_fba for offer in listing.item.offers.get(listing.marketplace_id, []))
+def _needs_price_change(listing: FakeListing) -> bool:
+    """Whether matching the lowest FBA offer changes the price, so that live cycles fail too."""
+    offers = listing.item.offers.get(listing.marketplace_id, [])
+    prices = [offer.price for offer in offers if offer.is_fba]
+    return min(prices, default=listing.price) != listing.price
 
 
 def _build_rejected_change(listing: Listing, strategy: Strategy, now: datetime) -> PriceChange:

@@ -2,8 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
 import { KeyValueRow } from '@/components/common/KeyValueRow';
+import { PendingMark } from '@/components/offline/PendingMark';
 import type { PricePreview, RepricerListing } from '@/lib/api/generated';
 import { formatMoney } from '@/lib/money/format';
+import { getListingId } from '@/lib/repricer/listingKey';
 import { describeStrategy } from '@/lib/repricer/text';
 import { i18n } from '@/locales';
 
@@ -37,6 +39,7 @@ export function LimitRows({ listing, preview }: Props) {
         detail={strategy ? describeStrategy(strategy) : undefined}
         value={strategy?.name ?? t('panel.notSet')}
       />
+      <PendingMark recordKey={`listing:${getListingId(listing)}`} />
       {isProfitUnknown && (
         <AppText variant="caption" color="secondary">
           {t(preview.has_cost ? 'panel.noProfit' : 'panel.noCost')}

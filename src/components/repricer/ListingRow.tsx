@@ -6,10 +6,12 @@ import { Fill } from '@/components/common/Fill';
 import { ProductTile } from '@/components/common/ProductTile';
 import { Row } from '@/components/common/Row';
 import { Touchable } from '@/components/common/Touchable';
+import { PendingMark } from '@/components/offline/PendingMark';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useMarketplaceScope } from '@/hooks/useMarketplaceScope';
 import type { RepricerListing } from '@/lib/api/generated';
-import { formatLimits, formatPrice } from '@/lib/repricer/text';
+import { getListingId } from '@/lib/repricer/listingKey';
+import { findCountryCode, formatLimits, formatPrice } from '@/lib/repricer/text';
 
 import { openPricing } from './openPricing';
 
@@ -19,10 +21,9 @@ export function ListingRow({ listing }: { listing: RepricerListing }) {
   const isWide = useIsWide();
   const { marketplaces } = useMarketplaceScope();
   const { product, strategy } = listing;
-  const marketplace = marketplaces.find(({ id }) => id === listing.marketplace_id);
   const details = [
     product.sku,
-    marketplaces.length > 1 && marketplace?.country_code,
+    findCountryCode(listing, marketplaces),
     !isWide && (strategy?.name ?? t('listings.noStrategy')),
   ];
   return (
@@ -39,6 +40,7 @@ export function ListingRow({ listing }: { listing: RepricerListing }) {
               {product.title}
             </AppText>
             {listing.failure && <Badge label={t('listings.filters.failing')} tone="negative" />}
+            <PendingMark recordKey={`listing:${getListingId(listing)}`} />
           </Row>
           {!isWide && (
             <AppText variant="caption" color="secondary">

@@ -22,7 +22,7 @@ import { useMarketplaceScope } from '@/hooks/useMarketplaceScope';
 import { usePagedList } from '@/hooks/usePagedList';
 import { api, type RepricerListing, useGetRepricerOverviewQuery } from '@/lib/api/generated';
 import { getListingId } from '@/lib/repricer/listingKey';
-import { formatLimits, formatPrice } from '@/lib/repricer/text';
+import { findCountryCode, formatLimits, formatPrice } from '@/lib/repricer/text';
 import { i18n } from '@/locales';
 import { navigate } from '@/navigation/navigate';
 
@@ -72,7 +72,7 @@ function createColumns(): TableColumn<RepricerListing>[] {
 export function ListingsView({ screenProps }: { screenProps: ScreenProps }) {
   const { t } = useTranslation(['repricer', 'common']);
   const canEdit = useCanEdit();
-  const { marketplaceId } = useMarketplaceScope();
+  const { marketplaceId, marketplaces } = useMarketplaceScope();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<(typeof STATUS_FILTERS)[number]>('all');
   const search = useDebouncedValue(searchText.trim()) || undefined;
@@ -93,9 +93,12 @@ export function ListingsView({ screenProps }: { screenProps: ScreenProps }) {
       title={listing.product.title}
       subtitle={[
         listing.product.sku,
+        findCountryCode(listing, marketplaces),
         formatLimits(listing),
         t(listing.is_on ? 'listings.filters.on' : 'listings.filters.off'),
-      ].join(' · ')}
+      ]
+        .filter(Boolean)
+        .join(' · ')}
       isSelected={selection.isSelected(listing)}
       onPress={() => selection.toggleListing(listing)}
     />

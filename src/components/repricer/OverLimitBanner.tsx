@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common/Banner';
+import { Button } from '@/components/common/Button';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { ErrorBanner } from '@/components/shell/ErrorBanner';
 import { useKeepBestSellersMutation } from '@/lib/api/generated';
@@ -23,7 +24,12 @@ export function OverLimitBanner({ count, limit }: { count: number; limit: number
       <Banner
         title={t('title', { limit })}
         message={t('message', { limit, excess: count - limit })}
-        action={canToggle ? { label: t('keep'), onPress: () => setIsConfirming(true) } : undefined}
+      />
+      <Button
+        variant="secondary"
+        label={t('keep')}
+        disabled={!canToggle}
+        onPress={() => setIsConfirming(true)}
       />
       <ConfirmDialog
         isOpen={isConfirming}

@@ -33,6 +33,8 @@ export function PriceChart({ pricing }: { pricing: ListingPricing }) {
     ...createPoints('new_price'),
     { x: endTime, y: pricing.price },
   ];
+  // A line that matches every price would be hidden behind the seller's own.
+  const hasCompetitorLine = changes.some((row) => row.competitor_amount !== row.new_price);
   const formatAxisTime = (time: number) => {
     const instant = new Date(time).toISOString();
     if (endTime - startTime < DAY_MILLISECONDS) return formatTime(instant, timeZone);
@@ -47,7 +49,7 @@ export function PriceChart({ pricing }: { pricing: ListingPricing }) {
           { key: 'own', points: ownPoints, curve: 'step' },
           {
             key: 'competitor',
-            points: createPoints('competitor_amount'),
+            points: hasCompetitorLine ? createPoints('competitor_amount') : [],
             curve: 'step',
             tone: 'accent',
             isDashed: true,
@@ -67,12 +69,14 @@ export function PriceChart({ pricing }: { pricing: ListingPricing }) {
         }}
         summary={t('chartSummary', { count: changes.length })}
       />
-      <ChartLegend
-        items={[
-          { label: t('you'), tone: 'brand' },
-          { label: t('competitor'), tone: 'accent' },
-        ]}
-      />
+      {hasCompetitorLine && (
+        <ChartLegend
+          items={[
+            { label: t('you'), tone: 'brand' },
+            { label: t('competitor'), tone: 'accent' },
+          ]}
+        />
+      )}
     </>
   );
 }

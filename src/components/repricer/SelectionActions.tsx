@@ -12,13 +12,14 @@ import { type RepricerListing, useToggleRepricingMutation } from '@/lib/api/gene
 import { getListingKey } from '@/lib/repricer/listingKey';
 
 import { AssignSheet } from './AssignSheet';
-import { useCanToggle } from './useCanToggle';
+import { useCanSwitchOn, useCanToggle } from './useCanToggle';
 
 type Props = { listings: RepricerListing[]; onDone: () => void };
 
 export function SelectionActions({ listings, onDone }: Props) {
   const { t } = useTranslation('repricer');
   const canToggle = useCanToggle();
+  const canSwitchOn = useCanSwitchOn();
   const [openDialog, setOpenDialog] = useState<'assign' | 'switchOn'>();
   const [toggleRepricing, { isLoading }] = useToggleRepricingMutation();
   const count = listings.length;
@@ -49,7 +50,7 @@ export function SelectionActions({ listings, onDone }: Props) {
             <Button
               variant="secondary"
               label={t('toggle.on')}
-              disabled={isToggleDisabled}
+              disabled={isToggleDisabled || !canSwitchOn}
               onPress={() => setOpenDialog('switchOn')}
             />
           </Fill>

@@ -7,6 +7,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { RowGroup } from '@/components/common/RowGroup';
 import { Screen } from '@/components/common/Screen';
 import type { ScreenProps } from '@/components/common/screenTypes';
+import { PendingMark } from '@/components/offline/PendingMark';
 import { ScreenState } from '@/components/shell/ScreenState';
 import { useCanEdit } from '@/hooks/useAccess';
 import { type StrategyDetail, useListStrategiesQuery } from '@/lib/api/generated';
@@ -48,6 +49,7 @@ export function StrategiesView({ screenProps }: { screenProps: ScreenProps }) {
                   key={strategy.id}
                   leading={<IconTile {...TILES[strategy.type]} />}
                   title={strategy.name}
+                  footer={<PendingMark recordKey={`strategy:${strategy.id}`} />}
                   subtitle={describeStrategy(strategy)}
                   value={t('productCount', { count: strategy.product_count })}
                   onPress={canEdit ? () => setForm({ strategy }) : undefined}

@@ -11,7 +11,7 @@ import { getListingKey } from '@/lib/repricer/listingKey';
 import { LimitRows } from './LimitRows';
 import { OfferRows } from './OfferRows';
 import { PreviewNotices } from './PreviewNotices';
-import { useCanToggle } from './useCanToggle';
+import { useCanSwitchOn } from './useCanToggle';
 import { usePricePreview } from './usePricePreview';
 
 const VISIBLE_OFFER_COUNT = 3;
@@ -20,7 +20,7 @@ type Props = { listing: RepricerListing; onClose: () => void };
 
 export function SwitchOnSheet({ listing, onClose }: Props) {
   const { t } = useTranslation('repricer');
-  const canToggle = useCanToggle();
+  const canSwitchOn = useCanSwitchOn();
   const { currentData: preview, error: previewError, isLoading } = usePricePreview(listing);
   const [toggleRepricing, mutation] = useToggleRepricingMutation();
   const { currency } = listing;
@@ -39,7 +39,7 @@ export function SwitchOnSheet({ listing, onClose }: Props) {
       footer={
         <Button
           label={t('toggle.on')}
-          disabled={isLoading || !canToggle}
+          disabled={isLoading || !canSwitchOn}
           isLoading={mutation.isLoading}
           onPress={() => void switchOn()}
         />

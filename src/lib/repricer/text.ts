@@ -23,6 +23,15 @@ export function formatLimits({ min_price, max_price, currency }: RepricerListing
   });
 }
 
+/** Distinguishes a SKU's listings where a list covers several marketplaces. */
+export function findCountryCode(
+  listing: RepricerListing,
+  marketplaces: readonly { id: string; country_code: string }[],
+): string | undefined {
+  if (marketplaces.length < 2) return undefined;
+  return marketplaces.find(({ id }) => id === listing.marketplace_id)?.country_code;
+}
+
 export function formatPriceChange({ old_price, new_price, currency }: PriceChangeEntry): string {
   const from = formatPrice(old_price, currency);
   if (new_price === null) return from;
