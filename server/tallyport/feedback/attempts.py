@@ -90,7 +90,7 @@ class SendAttempt:
     def _notify_failure(
         self, session: Session, status: FeedbackStatus, reason: FeedbackReason | None, now: datetime
     ) -> None:
-        campaign = self.send.campaign_id and session.get(FeedbackCampaign, self.send.campaign_id)
+        campaign = session.get(FeedbackCampaign, self.send.campaign_id)
         if campaign is None:
             return
         failure_kind = f"{status}/{reason}"

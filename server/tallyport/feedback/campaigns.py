@@ -6,7 +6,7 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from tallyport.errors import ConflictError, InvalidFieldError
-from tallyport.feedback.eligibility import choose_campaign, find_skip_reason
+from tallyport.feedback.eligibility import assign_campaigns, choose_campaign, find_skip_reason
 from tallyport.feedback.jobs import schedule_queueing
 from tallyport.feedback.order_queries import list_connected_stores, list_unassigned_orders
 from tallyport.feedback.queue import list_active_campaigns, release_inactive_sends
@@ -67,9 +67,10 @@ def calculate_coverage(
     due_times = [
         order.calculate_due_time(campaign)
         for store in list_connected_stores(session, campaign.organization_id)
-        for order in list_unassigned_orders(session, store, now, now)
-        if choose_campaign(campaigns, is_refunded=order.is_refunded) is campaign
-        and find_skip_reason(order, campaign, now) is None
+        for order, assigned_campaign in assign_campaigns(
+            list_unassigned_orders(session, store, now, now), campaigns
+        )
+        if assigned_campaign is campaign and find_skip_reason(order, campaign, now) is None
     ]
     due_count = sum(due_at <= now for due_at in due_times)
     earliest_campaign = choose_campaign(campaigns, is_refunded=False)

@@ -1,8 +1,8 @@
 """Which orders get a review request, when, and from which campaign."""
 
-from collections.abc import Sequence
-from dataclasses import dataclass
+from collections.abc import Iterable, Iterator, Sequence
 from datetime import datetime, timedelta
+from typing import NamedTuple
 
 from sqlalchemy import ColumnElement, and_, or_
 
@@ -20,8 +20,7 @@ _MAX_PURCHASE_TO_DELIVERY = timedelta(days=60)
 """Bounds the range of the purchase time index that a scan for delivered orders reads."""
 
 
-@dataclass(frozen=True, slots=True)
-class OrderFacts:
+class OrderFacts(NamedTuple):
     id: int
     amazon_order_id: str
     marketplace_id: str
@@ -77,6 +76,15 @@ def choose_campaign(
             campaign.id,
         ),
     )
+
+
+def assign_campaigns(
+    orders: Iterable[OrderFacts], campaigns: Sequence[FeedbackCampaign]
+) -> Iterator[tuple[OrderFacts, FeedbackCampaign]]:
+    default_campaign = choose_campaign(campaigns, is_refunded=False)
+    refund_campaign = choose_campaign(campaigns, is_refunded=True)
+    for order in orders:
+        yield order, refund_campaign if order.is_refunded else default_campaign
 
 
 def find_skip_reason(

@@ -115,7 +115,8 @@ def find_review_request(session: Session, order: Order, now: datetime) -> Review
     ):
         return None
     if send is not None:
-        return _describe_send(send, now)
+        is_campaign_active = any(campaign.id == send.campaign_id for campaign in campaigns)
+        return _describe_send(send, now) if is_campaign_active else None
     [facts] = load_order_facts(session, Order.id == order.id)
     campaign = choose_campaign(campaigns, is_refunded=facts.is_refunded)
     if find_skip_reason(facts, campaign, now):

@@ -33,7 +33,7 @@ def load_order_facts(session: Session, *conditions: ColumnElement[bool]) -> list
         Order.shipped_at,
         Order.estimated_delivery_at,
     )
-    return [OrderFacts(*row) for row in session.execute(statement.where(*conditions))]
+    return list(map(OrderFacts._make, session.connection().execute(statement.where(*conditions))))
 
 
 def list_connected_stores(session: Session, organization_id: int) -> list[Store]:

@@ -7,7 +7,7 @@ from typing import Any
 from sqlalchemy import delete, exists, select
 from sqlalchemy.orm import Session
 
-from tallyport.feedback.eligibility import choose_campaign, find_skip_reason
+from tallyport.feedback.eligibility import assign_campaigns, find_skip_reason
 from tallyport.feedback.order_queries import list_unassigned_orders
 from tallyport.models.accounts import Organization, Tier
 from tallyport.models.feedback import FeedbackCampaign, FeedbackSend, FeedbackStatus
@@ -31,8 +31,8 @@ def build_due_sends(
     """Return a `FeedbackSend` row for each order that is due and has none."""
     min_delay = timedelta(days=min(campaign.delay_days for campaign in campaigns))
     rows = []
-    for order in list_unassigned_orders(session, store, now - min_delay, now):
-        campaign = choose_campaign(campaigns, is_refunded=order.is_refunded)
+    orders = list_unassigned_orders(session, store, now - min_delay, now)
+    for order, campaign in assign_campaigns(orders, campaigns):
         due_at = order.calculate_due_time(campaign)
         if due_at > now:
             continue

@@ -29,7 +29,7 @@ export function ActivationDialog({ campaign, isSaving, onConfirm, onCancel }: Pr
         count: coverage.due_count,
         formatted: formatInteger(coverage.due_count),
       })
-    : t('activation.counting');
+    : t(error ? 'activation.countFailed' : 'activation.counting');
 
   return (
     <ConfirmDialog

@@ -9,6 +9,7 @@ import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { Row } from '@/components/common/Row';
 import { Touchable } from '@/components/common/Touchable';
+import { PendingMark } from '@/components/offline/PendingMark';
 import { MIN_TOUCH_SIZE } from '@/constants/spacing';
 import type { FeedbackCampaignDetail, FeedbackStatus } from '@/lib/api/generated';
 import { describeCampaign } from '@/lib/feedback/feedbackText';
@@ -38,6 +39,7 @@ export function CampaignCard({ campaign }: { campaign: FeedbackCampaignDetail })
         </Fill>
         <CampaignSwitch campaign={campaign} />
       </Row>
+      <PendingMark recordKey={`campaign:${campaign.id}`} />
       <OfflineSwitchNote />
       <Divider />
       <Row wrap>

@@ -11,9 +11,9 @@ import { type CampaignForm, campaignSchema } from '@/lib/feedback/campaignForm';
 
 import { METHOD_STYLES } from './statusStyles';
 
-type Props = Pick<CampaignForm, 'control'> & { senderAddress: string };
+type Props = { form: CampaignForm; senderAddress: string };
 
-export function MethodFields({ control, senderAddress }: Props) {
+export function MethodFields({ form: { control, clearErrors }, senderAddress }: Props) {
   const { t } = useTranslation('feedback');
   const disabled = !useCanEdit();
   const { field: method } = useController({ control, name: 'method' });
@@ -30,7 +30,10 @@ export function MethodFields({ control, senderAddress }: Props) {
           title={t(`methods.${option}`)}
           subtitle={t(`editor.methodHints.${option}`)}
           isSelected={method.value === option}
-          onPress={() => method.onChange(option)}
+          onPress={() => {
+            method.onChange(option);
+            clearErrors('is_sender_approved');
+          }}
           disabled={disabled}
         />
       ))}

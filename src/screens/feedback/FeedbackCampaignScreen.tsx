@@ -58,7 +58,8 @@ function CampaignSends({ campaign, initialStatus }: Props) {
 
   return (
     <ListScreen
-      title={campaign.name}
+      title={t('campaign.title')}
+      subtitle={campaign.name}
       actions={
         <>
           <IconButton

@@ -87,7 +87,7 @@ function CampaignEditor({ list, campaign }: Props) {
       <ReadOnlyNotice />
       <Columns>
         <ScheduleFields control={form.control} />
-        <MethodFields control={form.control} senderAddress={list.sender_address} />
+        <MethodFields form={form} senderAddress={list.sender_address} />
       </Columns>
       <Columns>
         <TemplateFields form={form} />
