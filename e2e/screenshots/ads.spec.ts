@@ -77,7 +77,7 @@ test('connecting a store without campaigns', async ({ app, page }) => {
   await app.restoreRequests();
   await app.open('ads');
   await app.capture('ads-empty', 'No ad activity');
-  await findText(page, 'Spent with no sales').click();
+  await app.open('ads/no-sales');
   await app.capture('ads-no-sales-empty', 'Nothing wasted');
 });
 

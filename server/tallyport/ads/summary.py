@@ -24,6 +24,9 @@ from tallyport.models.sql import get_table, sum_integers
 from tallyport.models.stores import StoreMarketplace
 from tallyport.models.totals import DailyTotal
 
+_MIN_MARGIN_PERIOD = timedelta(days=30)
+"""A shorter period has too few orders for a stable break-even."""
+
 _STORE_TOTALS = select(
     sum_integers(DailyTotal.sales_amount).label("sales_amount"),
     sum_integers(DailyTotal.profit_amount).label("profit_amount"),
@@ -40,7 +43,9 @@ def load_summary(
 
     scope = load_scope(AdLevel.KEYWORD if query.keyword_id else AdLevel.CAMPAIGN)
     date_range = scope.clip_range(query.date_range)
-    store = session.execute(_STORE_TOTALS, sales_scope.get_parameters(query.date_range)).one()
+    margin_start_date = min(query.start_date, query.end_date - _MIN_MARGIN_PERIOD)
+    margin_range = DateRange(margin_start_date, query.end_date)
+    store = session.execute(_STORE_TOTALS, sales_scope.get_parameters(margin_range)).one()
     return AdSummary(
         subject=load_subject(session, scope),
         period=_load_period(session, sales_scope, scope, date_range) if date_range else None,

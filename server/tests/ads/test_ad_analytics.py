@@ -118,3 +118,12 @@ def test_another_organization_sees_nothing(other_owner, campaigns):
     assert list_rows(other_owner, "campaign") == []
     response = other_owner.client.get("/ads/summary", params=JULY | {"campaign_id": "1"})
     assert response.status_code == 404
+
+
+def test_a_short_period_takes_its_break_even_from_30_days(owner, clock):
+    line = Line(owner.add_product(unit_cost=5000), 1, 10_000, posted_fee=1500)
+    owner.add_order(line, purchased_at=clock.get_time() - timedelta(days=20))
+
+    summary = fetch_summary(owner, start_date="2026-07-15", end_date="2026-07-16")
+
+    assert summary["break_even_acos"] == 0.35

@@ -6,6 +6,7 @@ import { ChartLegend } from '@/components/charts/ChartLegend';
 import { LineChart } from '@/components/charts/LineChart';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
+import { Fill } from '@/components/common/Fill';
 import { Row } from '@/components/common/Row';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { Switch } from '@/components/common/Switch';
@@ -64,7 +65,7 @@ export function AdChartCard({ summary, period, currency }: Props) {
         ]}
         referenceLines={
           metric === 'acos' && breakEvenAcos !== null && breakEvenAcos > 0
-            ? [{ key: 'breakEven', y: breakEvenAcos, label: t('breakEven.label'), tone: 'warning' }]
+            ? [{ key: 'breakEven', y: breakEvenAcos, label: t('breakEven.label'), tone: 'neutral' }]
             : undefined
         }
         hasIntegerValues={metric !== 'acos'}
@@ -77,16 +78,18 @@ export function AdChartCard({ summary, period, currency }: Props) {
           value: formatAdMetric(metric, period.totals, currency),
         })}
       />
-      <Row wrap justify="between">
-        <ChartLegend
-          items={[
-            { label: rangeLabel, tone: 'brand' },
-            ...(previous ? [previous] : []).map((entry) => ({
-              label: formatDateRange(getPeriodRange(entry), period.start_date),
-              tone: 'accent' as const,
-            })),
-          ]}
-        />
+      <Row>
+        <Fill>
+          <ChartLegend
+            items={[
+              { label: rangeLabel, tone: 'brand' },
+              ...(previous ? [previous] : []).map((entry) => ({
+                label: formatDateRange(getPeriodRange(entry), period.start_date),
+                tone: 'accent' as const,
+              })),
+            ]}
+          />
+        </Fill>
         <Row>
           <AppText aria-hidden variant="caption" color="secondary">
             {t('dashboard:comparison.toggle')}

@@ -49,7 +49,8 @@ export function AdReport({ campaignId, keywordId, getScreenProps, notice, ...pro
   const filters = { ...rangeArguments, campaignId, keywordId };
   const summaryQuery = useGetAdSummaryQuery({ ...filters, ...comparisonArguments });
   const summary = summaryQuery.currentData;
-  const period = summary?.period;
+  const hasActivity = Object.values(summary?.period?.totals ?? {}).some((value) => value !== 0);
+  const period = hasActivity ? summary?.period : undefined;
   const subject = summaryQuery.data?.subject ?? undefined;
   const level = getListLevel(subject);
   const rowFilters = { ...filters, level, ...sortArguments };
@@ -90,7 +91,7 @@ export function AdReport({ campaignId, keywordId, getScreenProps, notice, ...pro
           >
             <AdChange
               metric="spend"
-              comparison={summary.comparison}
+              comparison={summary?.comparison ?? null}
               currency={currency}
               variant="header"
             />
@@ -115,10 +116,10 @@ export function AdReport({ campaignId, keywordId, getScreenProps, notice, ...pro
       {notice}
       <ScreenState query={summaryQuery} skeleton={<SkeletonCard height={320} />}>
         {(loaded) =>
-          loaded.period ? (
+          period ? (
             <AdOverview
               summary={loaded}
-              period={loaded.period}
+              period={period}
               currency={currency}
               aside={
                 !campaignId &&
@@ -130,8 +131,8 @@ export function AdReport({ campaignId, keywordId, getScreenProps, notice, ...pro
           ) : (
             <EmptyState
               icon="calendar-outline"
-              title={t('period.unreportedTitle')}
-              message={t('period.unreportedMessage')}
+              title={t(loaded.period ? 'empty.title' : 'period.unreportedTitle')}
+              message={t(loaded.period ? 'empty.message' : 'period.unreportedMessage')}
             />
           )
         }

@@ -55,17 +55,15 @@ export function getAdListProps(options: Options) {
     const label = hasLabel && isRatio ? t('row.acos', { value }) : value;
     return <Badge label={label} tone={getAcosTone(row, breakEvenAcos)} />;
   };
-  const buildSubtitle = (row: AdRow) =>
-    [
-      describeRow(row, options),
-      row.sales_amount && t('row.sales', { value: formatAdMetric('sales', row, currency) }),
-      t('row.clicks', {
-        count: row.click_count ?? 0,
-        value: formatAdMetric('clicks', row, currency),
-      }),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+  const buildSubtitle = (row: AdRow) => {
+    const sales = t('row.sales', { value: formatAdMetric('sales', row, currency) });
+    const clicks = t('row.clicks', {
+      count: row.click_count ?? 0,
+      value: formatAdMetric('clicks', row, currency),
+    });
+    const lines = [describeRow(row, options), row.sales_amount ? `${sales} · ${clicks}` : clicks];
+    return lines.filter(Boolean).join(isWasted ? ' · ' : '\n');
+  };
 
   const columns: TableColumn<AdRow>[] = [
     {
