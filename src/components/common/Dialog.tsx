@@ -6,6 +6,8 @@ import { radius, spacing } from '@/constants/spacing';
 import type { Theme } from '@/constants/theme';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 
+import { ToastHost } from './ToastHost';
+
 type OverlayProps = { label: string; onRequestClose: () => void; children: ReactNode };
 
 /** A modal layer with a scrim. The scrim, Android's back button and the Escape key request closing. */
@@ -29,6 +31,7 @@ export function Overlay({ label, onRequestClose, children }: OverlayProps) {
         style={[StyleSheet.absoluteFill, styles.scrim]}
       />
       {children}
+      <ToastHost position="top" />
     </Modal>
   );
 }

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
@@ -11,7 +12,8 @@ import { Fill } from './Fill';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { TextLink } from './TextLink';
-import type { ToastOptions } from './toast';
+import { clearLatestToast, presentLatestToast, type ToastOptions } from './toast';
+import { useIsTopToastHost } from './useIsTopToastHost';
 
 const ICONS = {
   positive: 'checkmark-circle',
@@ -49,13 +51,22 @@ const TOAST_CONFIG = {
     isVisible ? <ToastMessage {...props} /> : null,
 };
 
-export function ToastHost() {
+/** Shows the toasts. Each modal has its own host, and a toast moves to the topmost one. */
+export function ToastHost({ position = 'bottom' }: { position?: 'top' | 'bottom' }) {
   const insets = useSafeAreaInsets();
+  const isTop = useIsTopToastHost();
+  useEffect(() => {
+    if (isTop) presentLatestToast();
+  }, [isTop]);
+
+  if (!isTop) return null;
   return (
     <Toast
       config={TOAST_CONFIG}
-      position="bottom"
+      position={position}
+      topOffset={insets.top + spacing.md}
       bottomOffset={insets.bottom + TAB_BAR_CLEARANCE}
+      onHide={clearLatestToast}
     />
   );
 }

@@ -13,13 +13,27 @@ export type ToastOptions = {
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
 
+let latestToast: { options: ToastOptions; expiresAt: number } | undefined;
+
+/** Shows the latest toast for the rest of its duration. */
+export function presentLatestToast(): void {
+  const remainingMs = (latestToast?.expiresAt ?? 0) - Date.now();
+  if (remainingMs > 0) {
+    Toast.show({ type: 'message', props: latestToast?.options, visibilityTime: remainingMs });
+  }
+}
+
+export function clearLatestToast(): void {
+  latestToast = undefined;
+}
+
 export function showToast(options: ToastOptions): void {
   const isLong = options.action !== undefined || options.tone === 'negative';
-  Toast.show({
-    type: 'message',
-    props: options,
-    visibilityTime: isLong ? LONG_DURATION_MS : SHORT_DURATION_MS,
-  });
+  latestToast = {
+    options,
+    expiresAt: Date.now() + (isLong ? LONG_DURATION_MS : SHORT_DURATION_MS),
+  };
+  presentLatestToast();
   AccessibilityInfo.announceForAccessibility(options.message);
 }
 

@@ -21,7 +21,7 @@ function renderProfitCell(order: OrderSummary) {
   );
 }
 
-function listColumns(): TableColumn<OrderSummary>[] {
+function listColumns(isSortable: boolean): TableColumn<OrderSummary>[] {
   const t = i18n.getFixedT(null, 'orders', 'columns');
   return [
     {
@@ -44,7 +44,12 @@ function listColumns(): TableColumn<OrderSummary>[] {
         />
       ),
     },
-    { key: 'time', title: t('time'), render: (order) => formatMinuteOfDay(order.purchase_minute) },
+    {
+      key: 'time',
+      title: t('time'),
+      isSortable,
+      render: (order) => formatMinuteOfDay(order.purchase_minute),
+    },
     { key: 'channel', title: t('channel'), width: 60, render: (order) => order.channel },
     {
       key: 'status',
@@ -65,9 +70,9 @@ function listColumns(): TableColumn<OrderSummary>[] {
 }
 
 /** The ListScreen props that show orders and open their details. */
-export function getOrderListProps() {
+export function getOrderListProps({ isSortable = false } = {}) {
   return {
-    columns: listColumns(),
+    columns: listColumns(isSortable),
     getKey: (order: OrderSummary) => order.id,
     renderRow: (order: OrderSummary) => <OrderRow order={order} />,
     onPressRow: (order: OrderSummary) => navigate('Order', { orderId: order.id }),

@@ -1,44 +1,55 @@
-import type { MarketplaceState, StoreState } from '@/lib/api/generated';
+import { greatest } from 'd3-array';
+
+import type { MarketplaceState } from '@/lib/api/generated';
 import { addDays, type IsoDate } from '@/lib/dates/calendar';
-import { type DateRange, type PeriodSelection, resolvePeriod } from '@/lib/dates/periods';
+import type { DateRange, PeriodSelection } from '@/lib/dates/periods';
 
 const DEFAULT_PERIOD: PeriodSelection = { preset: '7d' };
+const STALE_PERIOD_DAY_COUNT = 30;
 
-function getMarketplaceHistory(
-  marketplace: MarketplaceState,
-  stores: readonly StoreState[],
-): DateRange[] {
-  const { history_start_date: start, history_end_date: lastDate, today } = marketplace;
+/** The days on which one marketplace's orders are known: the range without its gaps. */
+export type MarketplaceHistory = DateRange & { gaps: DateRange[] };
+
+function getMarketplaceHistory(marketplace: MarketplaceState): MarketplaceHistory[] {
+  const { history_start_date: start, history_end_date: lastDate } = marketplace;
   if (start === null || lastDate === null) return [];
-  // Until the first poll after midnight, an active store's coverage still ends yesterday.
-  const isActive = stores.some(
-    ({ id, status }) => id === marketplace.store_id && status === 'active',
-  );
-  const isCurrent = isActive && lastDate >= addDays(today, -1);
-  return [{ start, end: addDays(isCurrent ? today : lastDate, 1) }];
+  const gaps = (marketplace.history_gaps ?? []).map((gap) => ({
+    start: gap.start_date,
+    end: gap.end_date,
+  }));
+  return [{ start, end: addDays(lastDate, 1), gaps }];
 }
 
-/** The days for which the orders are known, one range per marketplace that has any. */
-export function getHistory(
-  marketplaces: readonly MarketplaceState[],
-  stores: readonly StoreState[],
-): DateRange[] {
-  return marketplaces.flatMap((marketplace) => getMarketplaceHistory(marketplace, stores));
+/** One entry per marketplace that has any orders imported. */
+export function getHistory(marketplaces: readonly MarketplaceState[]): MarketplaceHistory[] {
+  return marketplaces.flatMap(getMarketplaceHistory);
 }
 
-export function coversRange(history: readonly DateRange[], range: DateRange): boolean {
+/** The first gap that overlaps `range`. */
+export function findGap(
+  history: readonly MarketplaceHistory[],
+  range: DateRange,
+): DateRange | undefined {
+  return history
+    .flatMap(({ gaps }) => gaps)
+    .find(({ start, end }) => start < range.end && range.start < end);
+}
+
+export function coversRange(history: readonly MarketplaceHistory[], range: DateRange): boolean {
   return (
     history.length > 0 &&
-    history.every(({ start, end }) => start <= range.start && range.end <= end)
+    history.every(({ start, end }) => start <= range.start && range.end <= end) &&
+    !findGap(history, range)
   );
 }
 
-/** The last 7 days, or the history's last 30 days when it ends before those, as after an old upload. */
+/** The last 7 days, or the history's last 30 days when it ends before yesterday, as after an upload. */
 export function getDefaultPeriod(history: readonly DateRange[], today: IsoDate): PeriodSelection {
-  const end = history
-    .map((range) => range.end)
-    .sort()
-    .at(-1);
-  if (end === undefined || end > resolvePeriod(DEFAULT_PERIOD, today).start) return DEFAULT_PERIOD;
-  return { preset: 'custom', range: { start: addDays(end, -30), end } };
+  const latest = greatest(history, ({ end }) => end);
+  if (latest === undefined || latest.end >= today) return DEFAULT_PERIOD;
+  const start = addDays(latest.end, -STALE_PERIOD_DAY_COUNT);
+  return {
+    preset: 'custom',
+    range: { start: start < latest.start ? latest.start : start, end: latest.end },
+  };
 }

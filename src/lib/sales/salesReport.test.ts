@@ -1,6 +1,7 @@
 import type { MarketplaceState, StoreState, Totals } from '@/lib/api/generated';
 
 import { getDefaultPeriod } from './history';
+import { formatLastUpdate } from './lastUpdate';
 import { formatMetricFigure, getMetricChange, getPartialCoverage } from './metrics';
 import { buildSalesReports, type ReportFilters, type SalesData } from './salesReport';
 import { sumRows } from './totals';
@@ -22,6 +23,8 @@ const US: MarketplaceState = {
   today: '2026-07-15',
   history_start_date: '2025-01-01',
   history_end_date: '2026-07-15',
+  history_gaps: [],
+  comparison_end_minute: 9 * 60 + 30,
   missing_cost_count: 0,
 };
 const FILTERS: ReportFilters = {
@@ -45,7 +48,6 @@ function createRow(date: string, revenue: number, overrides: Partial<Totals> = {
 
 function createData(overrides: Partial<SalesData>): SalesData {
   return {
-    server_time: '2026-07-15T16:30:00Z',
     stores: [STORE],
     daily_totals: [],
     partial_day_totals: [],
@@ -193,4 +195,53 @@ test('an old history opens on its last 30 days', () => {
     preset: 'custom',
     range: { start: '2025-12-01', end: '2025-12-31' },
   });
+});
+
+test('a history shorter than 30 days opens on all of it', () => {
+  const range = { start: '2026-07-01', end: '2026-07-12' };
+
+  expect(getDefaultPeriod([range], '2026-07-15')).toEqual({ preset: 'custom', range });
+});
+
+test('there is no comparison with a period that has a gap', () => {
+  const gaps = [{ start_date: '2026-07-03', end_date: '2026-07-06' }];
+
+  expect(buildReport(COMPARISON_ROWS, {}, { ...US, history_gaps: gaps }).comparison).toBeNull();
+});
+
+test('days in a gap are unknown, not zero', () => {
+  const gaps = [{ start_date: '2026-07-10', end_date: '2026-07-11' }];
+
+  const { buckets } = buildReport({}, {}, { ...US, history_gaps: gaps }).current;
+
+  expect(buckets.slice(0, 3).map((sums) => sums?.revenue_amount)).toEqual([0, undefined, 0]);
+});
+
+test('yesterday is compared hour by hour', () => {
+  const report = buildReport(
+    { hourly_totals: [{ ...createRow('2026-07-13', 250), hour: 8 }] },
+    { period: { preset: 'custom', range: { start: '2026-07-14', end: '2026-07-15' } } },
+  );
+
+  expect(report.comparison?.buckets[8]?.revenue_amount).toBe(250);
+});
+
+test('a disconnected store keeps its profit', () => {
+  const row = createRow('2026-07-15', 100, {
+    known_fee_revenue_amount: 100,
+    covered_revenue_amount: 100,
+    profit_amount: 40,
+  });
+
+  const report = buildReport({ stores: [{ ...STORE, status: 'uploaded' }], daily_totals: [row] });
+
+  expect(formatMetricFigure('profit', report)).toBe('$0.40');
+});
+
+test('the last update of a store that stopped syncing is the date of its last sync', () => {
+  const stores = [{ ...STORE, last_sync_at: '2026-07-03T12:00:00Z' }];
+
+  expect(formatLastUpdate({ server_time: '2026-07-15T16:30:00Z', stores }, [US])).toMatch(
+    /^Jul [34]$/,
+  );
 });

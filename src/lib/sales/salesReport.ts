@@ -13,10 +13,8 @@ import {
   resolvePeriod,
 } from '@/lib/dates/periods';
 
-import { coversRange, getHistory } from './history';
+import { coversRange, getHistory, type MarketplaceHistory } from './history';
 import { type ChannelFilter, matchesChannel, sumRows, type Sums } from './totals';
-
-const MINUTES_PER_DAY = 24 * 60;
 
 export type ReportFilters = {
   period: PeriodSelection;
@@ -27,7 +25,7 @@ export type ReportFilters = {
 
 export type SalesData = Pick<
   SyncResponse,
-  'server_time' | 'stores' | 'daily_totals' | 'partial_day_totals' | 'hourly_totals'
+  'stores' | 'daily_totals' | 'partial_day_totals' | 'hourly_totals'
 >;
 
 /** Null sums are unknown: the day or hour is in the future or outside the order history. */
@@ -40,19 +38,13 @@ export type SalesReport = {
   current: PeriodReport;
   /** Null when the comparison is off, or the history does not cover both periods. */
   comparison: PeriodReport | null;
-  history: DateRange[];
+  history: MarketplaceHistory[];
   /** Uploaded reports carry no fees or refunds. */
   isUploadOnly: boolean;
 };
 
 /** The rows of one day or hour. Null when that time is unknown. */
 type RowBucket = Totals[] | null;
-
-export function getLocalMinute(serverTime: string, marketplace: MarketplaceState): number {
-  return (
-    (Math.floor(Date.parse(serverTime) / 60_000) + marketplace.utc_offset_minutes) % MINUTES_PER_DAY
-  );
-}
 
 function createRowSelector(
   marketplace: MarketplaceState,
@@ -65,7 +57,7 @@ function createRowSelector(
     containsDate(range, row.date);
 }
 
-/** One marketplace's rows for each day of `range`. With `isCut`, the last day ends at the current time. */
+/** One marketplace's rows for each day of `range`. With `isCut`, the last day ends at the time that today’s orders reach. */
 function groupByDay(
   data: SalesData,
   marketplace: MarketplaceState,
@@ -82,10 +74,12 @@ function groupByDay(
       data.partial_day_totals.filter((row) => isSelected(row) && row.date === lastDate),
     );
   }
-  const [history] = getHistory([marketplace], data.stores);
+  const [history] = getHistory([marketplace]);
+  const isCovered = (date: IsoDate) =>
+    history && containsDate(history, date) && !history.gaps.some((gap) => containsDate(gap, date));
   return listDates(range).map((date) => {
     const rows = rowsByDate.get(date) ?? [];
-    return rows.length > 0 || (history && containsDate(history, date)) ? rows : null;
+    return rows.length > 0 || isCovered(date) ? rows : null;
   });
 }
 
@@ -100,9 +94,7 @@ function groupByHour(
     (row) => row.hour,
   );
   const lastHour =
-    range.start === marketplace.today
-      ? Math.floor(getLocalMinute(data.server_time, marketplace) / 60)
-      : 23;
+    range.start === marketplace.today ? Math.floor(marketplace.comparison_end_minute / 60) : 23;
   return listIndexes(24).map((hour) => (hour > lastHour ? null : (rowsByHour.get(hour) ?? [])));
 }
 
@@ -118,6 +110,16 @@ function isSingleDay(range: DateRange, date: IsoDate): boolean {
   return range.start === date && getLastDate(range) === date;
 }
 
+/** A disconnected store also has the status `uploaded`, but keeps the fees that it synced. */
+function isFedOnlyByUploads(data: SalesData, marketplace: MarketplaceState): boolean {
+  return (
+    data.stores.some(({ id, status }) => id === marketplace.store_id && status === 'uploaded') &&
+    !data.daily_totals.some(
+      (row) => row.marketplace_id === marketplace.id && row.known_fee_revenue_amount !== 0,
+    )
+  );
+}
+
 function buildReport(
   data: SalesData,
   marketplaces: MarketplaceState[],
@@ -129,14 +131,11 @@ function buildReport(
   const getRange = ({ today }: MarketplaceState) => resolvePeriod(period, today);
   const getEarlierRange = (marketplace: MarketplaceState) =>
     getComparisonRange(getRange(marketplace), filters.comparisonKind);
-  const isToday = isSingleDay(getRange(firstMarketplace), firstMarketplace.today);
-  const isHourly =
-    isToday || isSingleDay(getRange(firstMarketplace), addDays(firstMarketplace.today, -1));
+  const isHourly = [firstMarketplace.today, addDays(firstMarketplace.today, -1)].some((date) =>
+    isSingleDay(getRange(firstMarketplace), date),
+  );
 
-  const buildPeriod = (
-    getPeriodRange: typeof getRange,
-    { isCut = false, hasHours = true } = {},
-  ): PeriodReport => {
+  const buildPeriod = (getPeriodRange: typeof getRange, { isCut = false } = {}): PeriodReport => {
     const days = sumBuckets(
       marketplaces.map((marketplace) =>
         groupByDay(data, marketplace, channel, getPeriodRange(marketplace), isCut),
@@ -149,7 +148,7 @@ function buildReport(
       buckets: days,
     };
     if (!isHourly) return report;
-    if (!hasHours || report.sums === null) return { ...report, buckets: [] };
+    if (report.sums === null) return { ...report, buckets: [] };
     return {
       ...report,
       buckets: sumBuckets(
@@ -160,11 +159,11 @@ function buildReport(
     };
   };
 
-  const history = getHistory(marketplaces, data.stores);
+  const history = getHistory(marketplaces);
   const isComparable =
     history.length > 0 &&
     marketplaces.every((marketplace) => {
-      const ownHistory = getHistory([marketplace], data.stores);
+      const ownHistory = getHistory([marketplace]);
       return (
         ownHistory.length === 0 ||
         [getRange, getEarlierRange].every((getPeriodRange) =>
@@ -178,15 +177,12 @@ function buildReport(
     marketplaces,
     bucketUnit: isHourly ? 'hour' : 'day',
     current: buildPeriod(getRange),
-    // GET /sync has hours for today's comparison days, but not for yesterday's.
     comparison:
       filters.isComparing && isComparable
-        ? buildPeriod(getEarlierRange, { isCut: period.preset !== 'custom', hasHours: isToday })
+        ? buildPeriod(getEarlierRange, { isCut: period.preset !== 'custom' })
         : null,
     history,
-    isUploadOnly: marketplaces.every(({ store_id: storeId }) =>
-      data.stores.some(({ id, status }) => id === storeId && status === 'uploaded'),
-    ),
+    isUploadOnly: marketplaces.every((marketplace) => isFedOnlyByUploads(data, marketplace)),
   };
 }
 

@@ -18,7 +18,7 @@ import { useIsWide } from '@/hooks/useIsWide';
 import { useMarketplaceScope } from '@/hooks/useMarketplaceScope';
 import { useSalesFilters } from '@/hooks/useSalesFilters';
 import { getMarketplaceName } from '@/lib/account/marketplaceName';
-import { formatTime } from '@/lib/dates/format';
+import { formatLastUpdate } from '@/lib/sales/lastUpdate';
 import { getMetricValue, type Metric } from '@/lib/sales/metrics';
 import { buildSalesReports, type SalesReport } from '@/lib/sales/salesReport';
 
@@ -82,7 +82,10 @@ export default function DashboardScreen() {
     <Screen
       level="tab"
       title={t('title')}
-      subtitle={t('subtitle', { scope: scope.label, time: formatTime(sync.server_time) })}
+      subtitle={t('subtitle', {
+        scope: scope.label,
+        time: formatLastUpdate(sync, scope.marketplaces),
+      })}
       actions={<MarketplaceButton />}
       headerContent={<SalesHeaderControls />}
       hero={

@@ -5,6 +5,7 @@ import { Banner } from '@/components/common/Banner';
 import { IconButton } from '@/components/common/IconButton';
 import { ListScreen } from '@/components/common/ListScreen';
 import { SearchField } from '@/components/common/SearchField';
+import type { TableSort } from '@/components/common/tableTypes';
 import { Tabs } from '@/components/common/Tabs';
 import { ExportButton } from '@/components/exports/ExportButton';
 import { PermissionInvitation } from '@/components/notifications/PermissionInvitation';
@@ -41,6 +42,7 @@ export default function OrdersScreen() {
   const { exportFile } = useExport();
   const [status, setStatus] = useState<(typeof STATUS_TABS)[number]>('all');
   const [filters, setFilters] = useState(NO_ORDER_FILTERS);
+  const [sort, setSort] = useState<TableSort>({ key: 'time', direction: 'desc' });
   const [isFiltering, setIsFiltering] = useState(false);
   const [searchText, setSearchText] = useState('');
   const [isSearching, setIsSearching] = useState(false);
@@ -57,7 +59,10 @@ export default function OrdersScreen() {
     buyerKey,
     search: search || undefined,
   };
-  const query = usePagedList(api.endpoints.listOrders, queryArguments);
+  const query = usePagedList(api.endpoints.listOrders, {
+    ...queryArguments,
+    isOldestFirst: isWide && sort.direction === 'asc' ? true : undefined,
+  });
 
   const exportRequest = createOrderExportRequest(queryArguments);
 
@@ -93,7 +98,9 @@ export default function OrdersScreen() {
     <>
       <ListScreen
         {...query.listProps}
-        {...getOrderListProps()}
+        {...getOrderListProps({ isSortable: true })}
+        sort={sort}
+        onSortChange={setSort}
         level="tab"
         title={t('title')}
         subtitle={subtitleParts.filter(Boolean).join(' · ')}

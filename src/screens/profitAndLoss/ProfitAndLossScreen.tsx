@@ -6,6 +6,7 @@ import { CurrencyScope } from '@/components/analytics/CurrencyScope';
 import { Screen } from '@/components/common/Screen';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { SkeletonCard } from '@/components/common/SkeletonCard';
+import { HistoryNotice } from '@/components/dashboard/HistoryNotice';
 import { ExportButton } from '@/components/exports/ExportButton';
 import { MonthlyStatements } from '@/components/profitAndLoss/MonthlyStatements';
 import { MarketplaceButton } from '@/components/shell/MarketplaceButton';
@@ -75,6 +76,7 @@ function ProfitAndLoss({ report }: { report: SalesReport }) {
       }
     >
       <CurrencyChips value={currency} />
+      <HistoryNotice history={history} range={range} canUpload={report.isUploadOnly} />
       <ScreenState
         query={query}
         skeleton={
