@@ -70,4 +70,4 @@ export function BreakEvenCard({ summary, period: { totals }, currency }: Props) 
   );
 }
 
-const styles = StyleSheet.create({ card: { flexGrow: 1 } });
+const styles = StyleSheet.create({ card: { flexGrow: 1, justifyContent: 'space-between' } });
