@@ -28,6 +28,7 @@ test('offline edits', async ({ app, page }) => {
   await app.restoreRequests();
   await app.failRequests(/^\/products\/\d+$/, 403, 'role_required');
   await app.open('products');
+  await page.getByText('BLK-100').filter({ visible: true }).first().waitFor();
   await app.capture('offline-rejected', 'A change wasn’t saved');
   await app.expectNoAccessibilityViolations();
 });

@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { routes } from '@/navigation/routes';
+
 import type { TestAccount } from './devApi';
 import { startFaultProxy, type FaultProxy } from './faultProxy';
 import { renderApp } from './renderApp';
@@ -17,6 +19,8 @@ export async function waitUntilStored(keyFragment: string): Promise<void> {
 
 /** Launches the app behind a fault proxy, and waits until it has stored the prefetched pages. */
 export async function launchAppBehindProxy(account: TestAccount, path: string) {
+  // Compiling a large screen blocks the proxy for longer than the app's request timeout.
+  await Promise.all([routes.Dashboard.load(), routes.Product.load()]);
   const appProxy = await startFaultProxy();
   proxy = appProxy;
   let notifyApp: (state: NetInfoState) => void = () => {};
