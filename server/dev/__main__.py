@@ -1,6 +1,5 @@
 """Entry point of `python -m dev`."""
 
-import gc
 import logging
 
 import uvicorn
@@ -9,15 +8,13 @@ from dev.application import create_dev_app
 from dev.options import DevOptions, parse_options
 from dev.seed.logins import TEST_LOGINS, seed_test_logins
 from dev.sign_in import TEST_CODE, TEST_DOMAINS
-
-_GC_THRESHOLD = 200_000
-"""With the default of 700, garbage collection takes a quarter of the seed's time."""
+from tallyport.operations.serving import configure_garbage_collector
 
 
 def main() -> None:
     options = parse_options()
     logging.basicConfig(level=logging.WARNING)
-    gc.set_threshold(_GC_THRESHOLD)
+    configure_garbage_collector()
     app = create_dev_app(options)
     if options.should_seed:
         print("Syncing the test logins' stores from fake Amazon…", flush=True)

@@ -2,11 +2,13 @@
 
 import sqlite3
 import threading
+import time
 from collections.abc import Iterator
 from contextlib import contextmanager
 from typing import Any
 
 from sqlalchemy import Connection, Engine, create_engine, event, make_url, update
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
 from tallyport.catalog_version import track_catalog_changes
@@ -14,6 +16,14 @@ from tallyport.errors import NotFoundError, ServiceUnavailableError
 from tallyport.models.accounts import Organization
 
 WRITE_LOCK_TIMEOUT_SECONDS = 60
+_WRITE_LOCK_POLL_MILLISECONDS = 5
+SQLITE_STORAGE_PRAGMAS = """
+PRAGMA journal_mode = WAL;
+PRAGMA synchronous = NORMAL;
+PRAGMA cache_size = -32000;
+-- With the default of 1,000 pages, every batch of an import would end in a checkpoint.
+PRAGMA wal_autocheckpoint = 20000;
+"""
 
 
 class Database:
@@ -22,9 +32,7 @@ class Database:
         if self.is_sqlite:
             self.engine = _create_sqlite_engine(url)
             self._read_engine: Engine = self.engine
-            self._write_engine: Engine = self.engine.execution_options(
-                begin_statement="BEGIN IMMEDIATE"
-            )
+            self._write_engine: Engine = self.engine.execution_options(is_write=True)
         else:
             self.engine = _create_postgresql_engine(url)
             self._read_engine = self.engine.execution_options(isolation_level="REPEATABLE READ")
@@ -111,11 +119,32 @@ def _create_sqlite_engine(url: str) -> Engine:
 def _configure_sqlite_connection(connection: sqlite3.Connection, _record: Any) -> None:
     # The driver would defer BEGIN until the first write, which loses concurrent updates.
     connection.isolation_level = None
-    connection.execute("PRAGMA journal_mode = WAL")
-    connection.execute("PRAGMA synchronous = NORMAL")
+    connection.executescript(SQLITE_STORAGE_PRAGMAS)
     connection.execute("PRAGMA foreign_keys = ON")
-    connection.execute("PRAGMA cache_size = -32000")
 
 
 def _begin_sqlite_transaction(connection: Connection) -> None:
-    connection.exec_driver_sql(connection.get_execution_options().get("begin_statement", "BEGIN"))
+    if connection.get_execution_options().get("is_write"):
+        _begin_sqlite_write(connection)
+    else:
+        connection.exec_driver_sql("BEGIN")
+
+
+def _begin_sqlite_write(connection: Connection) -> None:
+    """Poll for the write lock more often than SQLite does.
+
+    Its busy handler backs off to 100 ms, and so misses the gaps between another process's batches.
+    """
+    deadline = time.monotonic() + WRITE_LOCK_TIMEOUT_SECONDS
+    connection.exec_driver_sql(f"PRAGMA busy_timeout = {_WRITE_LOCK_POLL_MILLISECONDS}")
+    try:
+        while True:
+            try:
+                connection.exec_driver_sql("BEGIN IMMEDIATE")
+                return
+            except OperationalError as error:
+                is_busy = getattr(error.orig, "sqlite_errorname", "").startswith("SQLITE_BUSY")
+                if not is_busy or time.monotonic() > deadline:
+                    raise
+    finally:
+        connection.exec_driver_sql(f"PRAGMA busy_timeout = {WRITE_LOCK_TIMEOUT_SECONDS * 1000}")

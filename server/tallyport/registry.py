@@ -34,6 +34,7 @@ from tallyport.repricer.jobs import REPRICER_JOBS
 from tallyport.repricer.router import router as repricer_router
 from tallyport.scout.jobs import SCOUT_JOBS
 from tallyport.scout.router import router as scout_router
+from tallyport.store_sync.store_purge import PURGE_STORE_JOB
 from tallyport.store_sync.sync_jobs import SYNC_JOBS
 from tallyport.stores.marketplace_router import router as marketplaces_router
 from tallyport.stores.reauthorization import REMINDER_JOB
@@ -68,6 +69,7 @@ ROUTERS: list[APIRouter] = [
 
 JOB_DEFINITIONS: list[JobDefinition] = [
     PURGE_ORGANIZATION_JOB,
+    PURGE_STORE_JOB,
     VERIFY_SUBSCRIPTIONS_JOB,
     *FEEDBACK_JOBS,
     *IMPORT_JOBS,

@@ -7,7 +7,7 @@ from typing import Any
 import numpy as np
 from dateutil.relativedelta import relativedelta
 from numpy.typing import NDArray
-from sqlalchemy import Select, and_, bindparam, func, select
+from sqlalchemy import Integer, Select, and_, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from tallyport.account_sync.schemas import TOTAL_NAMES, HourlyTotals, Totals
@@ -21,10 +21,12 @@ from tallyport.rollups.measures import select_costed_entries, sum_measures
 
 PRESET_RANGE_DAYS = (1, 7, 30)
 
+_MINUTES_PER_HOUR = 60
+
 
 @dataclass(frozen=True)
 class _ChannelDay:
-    """One channel's totals of a day, by minute and by hour."""
+    """One channel's totals of a day, by hour and by buckets that start at `minutes`."""
 
     identity: dict[str, Any]
     minutes: NDArray[np.int64]
@@ -35,7 +37,7 @@ class _ChannelDay:
         return Totals(**self.identity, **_sum_rows(self.totals[self.minutes <= last_minute]))
 
 
-def _select_minute_totals() -> Select[*tuple[Any, ...]]:
+def _select_bucket_totals() -> Select[*tuple[Any, ...]]:
     in_marketplace = OrderLine.marketplace_id == bindparam("marketplace_id")
     entries = select_costed_entries(
         and_(
@@ -49,11 +51,22 @@ def _select_minute_totals() -> Select[*tuple[Any, ...]]:
             in_marketplace,
         ),
     )
-    group_columns = (entries.c.channel, entries.c.minute)
+    bucket = entries.c.minute // bindparam("bucket_minutes", type_=Integer)
+    group_columns = (entries.c.channel, bucket.label("bucket"))
     return select(*group_columns, *sum_measures(entries, TOTAL_NAMES)).group_by(*group_columns)
 
 
-_MINUTE_TOTALS = _select_minute_totals()
+_BUCKET_TOTALS = _select_bucket_totals()
+_DAY_VERSIONS = (
+    select(DailyTotal.date, func.max(DailyTotal.version))
+    .where(
+        DailyTotal.organization_id == bindparam("organization_id"),
+        DailyTotal.date.in_(bindparam("dates", expanding=True)),
+        DailyTotal.marketplace_id == bindparam("marketplace_id"),
+    )
+    .group_by(DailyTotal.date)
+    .order_by(DailyTotal.date)
+)
 
 
 def load_intraday_totals(
@@ -76,22 +89,21 @@ def load_intraday_totals(
         yesterday - timedelta(days=1),
         yesterday - relativedelta(years=1),
     }
-    day_versions = session.execute(
-        select(DailyTotal.date, func.max(DailyTotal.version))
-        .where(
-            DailyTotal.organization_id == organization_id,
-            DailyTotal.date.in_(partial_dates | hourly_dates),
-            DailyTotal.marketplace_id == marketplace.id,
-        )
-        .group_by(DailyTotal.date)
-        .order_by(DailyTotal.date)
-    ).all()
+    parameters = {"organization_id": organization_id, "marketplace_id": marketplace.id}
+    day_versions = (
+        session.connection()
+        .execute(_DAY_VERSIONS, {**parameters, "dates": list(partial_dates | hourly_dates)})
+        .all()
+    )
 
     def get_channel_days(local_date: date, version: int) -> list[_ChannelDay]:
+        # Today is reread after each new order, and is never cut, so whole hours are enough.
+        bucket_minutes = 1 if local_date in partial_dates else _MINUTES_PER_HOUR
+        query = {**parameters, "local_date": local_date, "bucket_minutes": bucket_minutes}
         return cache.get_or_compute(
-            ("intraday", organization_id, marketplace.id, local_date),
+            ("intraday", *query.values()),
             version,
-            lambda: _load_channel_days(session, organization_id, marketplace, local_date),
+            lambda: _load_channel_days(session, marketplace, query),
         )
 
     partial_totals: list[Totals] = []
@@ -106,27 +118,22 @@ def load_intraday_totals(
 
 
 def _load_channel_days(
-    session: Session, organization_id: int, marketplace: Marketplace, local_date: date
+    session: Session, marketplace: Marketplace, query: dict[str, Any]
 ) -> list[_ChannelDay]:
-    parameters = {
-        "organization_id": organization_id,
-        "marketplace_id": marketplace.id,
-        "local_date": local_date,
-    }
-    rows = session.connection().execute(_MINUTE_TOTALS, parameters).all()
+    rows = session.connection().execute(_BUCKET_TOTALS, query).all()
     channel_days = []
     for channel in Channel:
         matrix = np.array([row[1:] for row in rows if row[0] == channel], dtype=np.int64)
         if matrix.size == 0:
             continue
         identity: dict[str, Any] = {
-            "date": local_date,
+            "date": query["local_date"],
             "marketplace_id": marketplace.id,
             "currency": marketplace.currency,
             "channel": channel,
         }
-        minutes, totals = matrix[:, 0], matrix[:, 1:]
-        hours = minutes // 60
+        minutes, totals = matrix[:, 0] * query["bucket_minutes"], matrix[:, 1:]
+        hours = minutes // _MINUTES_PER_HOUR
         hourly_totals = [
             HourlyTotals(**identity, hour=hour, **_sum_rows(totals[hours == hour]))
             for hour in np.unique(hours).tolist()

@@ -1,13 +1,13 @@
 """Builds the response of `GET /sync` from one database snapshot."""
 
-from collections import Counter
 from datetime import datetime, timedelta
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from tallyport.account_sync.history import find_history_end
 from tallyport.account_sync.intraday import load_intraday_totals
+from tallyport.account_sync.missing_costs import get_missing_cost_counts
 from tallyport.account_sync.schemas import (
     AccountState,
     HistoryGap,
@@ -20,7 +20,6 @@ from tallyport.account_sync.schemas import (
 from tallyport.auth.access import Caller
 from tallyport.marketplaces import MARKETPLACES, MARKETPLACES_BY_ID
 from tallyport.models.accounts import Organization, User
-from tallyport.models.products import Listing
 from tallyport.models.sql import get_table
 from tallyport.models.stores import (
     DateRange,
@@ -30,7 +29,15 @@ from tallyport.models.stores import (
     load_history_gaps,
 )
 from tallyport.models.totals import DailyTotal
-from tallyport.rollups.missing_costs import build_missing_cost_condition
+
+# Building a statement takes longer than running it, and clients send this request most often.
+_STORES = select(Store).filter_by(organization_id=bindparam("organization_id")).order_by(Store.id)
+_MARKETPLACES = select(StoreMarketplace).filter_by(organization_id=bindparam("organization_id"))
+_USER_NAME = select(User.name).filter_by(id=bindparam("user_id"))
+_DAILY_TOTALS = select(*(get_table(DailyTotal).c[name] for name in Totals.model_fields)).where(
+    DailyTotal.organization_id == bindparam("organization_id"),
+    DailyTotal.version > bindparam("since_version"),
+)
 
 
 def build_snapshot(session: Session, caller: Caller, since_version: int | None) -> SyncResponse:
@@ -39,15 +46,8 @@ def build_snapshot(session: Session, caller: Caller, since_version: int | None) 
         organization.totals_reset_version <= since_version <= organization.data_version
     ):
         since_version = None
-    listings_without_cost = session.execute(
-        select(Listing.product_id, Listing.marketplace_id).where(
-            Listing.organization_id == organization.id, build_missing_cost_condition()
-        )
-    ).all()
-    missing_cost_counts = Counter(marketplace_id for _, marketplace_id in listings_without_cost)
-    stores = session.scalars(
-        select(Store).where(Store.organization_id == organization.id).order_by(Store.id)
-    ).all()
+    missing_costs = get_missing_cost_counts(session, caller.services.cache, organization)
+    stores = session.scalars(_STORES, {"organization_id": organization.id}).all()
     statuses = {store.id: store.status for store in stores}
     gaps = load_history_gaps(session, organization.id)
     marketplaces = [
@@ -55,7 +55,7 @@ def build_snapshot(session: Session, caller: Caller, since_version: int | None) 
             row,
             statuses[row.store_id],
             gaps.get(row.marketplace_id, []),
-            missing_cost_counts[row.marketplace_id],
+            missing_costs.counts_by_marketplace_id[row.marketplace_id],
             caller.now,
         )
         for row in _load_marketplaces(session, organization.id)
@@ -80,7 +80,7 @@ def build_snapshot(session: Session, caller: Caller, since_version: int | None) 
         account=_build_account_state(session, caller, organization),
         stores=[StoreState.model_validate(store, from_attributes=True) for store in stores],
         marketplaces=marketplaces,
-        missing_cost_count=len({product_id for product_id, _ in listings_without_cost}),
+        missing_cost_count=missing_costs.product_count,
         daily_totals=_load_daily_totals(session, organization.id, since_version),
         partial_day_totals=partial_day_totals,
         hourly_totals=hourly_totals,
@@ -94,7 +94,7 @@ def _build_account_state(
     return AccountState(
         user_id=caller.user_id,
         email=caller.email,
-        name=session.scalar(select(User.name).where(User.id == caller.user_id)),
+        name=session.connection().scalar(_USER_NAME, {"user_id": caller.user_id}),
         organization_id=organization.id,
         organization_name=organization.name,
         role=caller.role,
@@ -104,9 +104,7 @@ def _build_account_state(
 
 
 def _load_marketplaces(session: Session, organization_id: int) -> list[StoreMarketplace]:
-    rows = session.scalars(
-        select(StoreMarketplace).where(StoreMarketplace.organization_id == organization_id)
-    )
+    rows = session.scalars(_MARKETPLACES, {"organization_id": organization_id})
     return sorted(rows, key=lambda row: MARKETPLACES.index(MARKETPLACES_BY_ID[row.marketplace_id]))
 
 
@@ -139,11 +137,11 @@ def _build_marketplace_state(
 def _load_daily_totals(
     session: Session, organization_id: int, since_version: int | None
 ) -> list[Totals]:
-    table = get_table(DailyTotal)
-    statement = select(*(table.c[name] for name in Totals.model_fields)).where(
-        table.c.organization_id == organization_id
-    )
-    if since_version is not None:
-        statement = statement.where(table.c.version > since_version)
-    rows = [Totals(**row) for row in session.execute(statement).mappings()]
+    parameters = {
+        "organization_id": organization_id,
+        "since_version": -1 if since_version is None else since_version,
+    }
+    names = tuple(Totals.model_fields)
+    result = session.connection().execute(_DAILY_TOTALS, parameters)
+    rows = [Totals(**dict(zip(names, row, strict=True))) for row in result]
     return sorted(rows, key=lambda row: (row.date, row.marketplace_id, row.channel))

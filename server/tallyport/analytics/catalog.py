@@ -10,6 +10,7 @@ from tallyport.analytics.keyed_totals import IntArray, KeyArray
 from tallyport.analytics.reader import SalesReader
 from tallyport.analytics.schemas import ProductLabel, RankingDimension
 from tallyport.analytics.statements import UNKNOWN_KEY
+from tallyport.catalog_version import read_catalog_version
 from tallyport.models.products import Product
 from tallyport.models.suppliers import Supplier
 
@@ -45,7 +46,9 @@ def get_product_groups(reader: SalesReader, dimension: str) -> ProductGroups:
         )
 
     return reader.cache.get_or_compute(
-        ("product_groups", organization_id, dimension), reader.get_data_version(), load_groups
+        ("product_groups", organization_id, dimension),
+        read_catalog_version(reader.session, organization_id),
+        load_groups,
     )
 
 

@@ -8,7 +8,7 @@ from uuid import UUID
 
 from fastapi import Depends, Header
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from tallyport.api.dependencies import ServicesDependency
@@ -22,6 +22,16 @@ from tallyport.services import Services
 ModelT = TypeVar("ModelT", bound=Base)
 
 _bearer_scheme = HTTPBearer(auto_error=False)
+
+_MEMBERSHIPS = (
+    select(User.email, Membership.role, Organization)
+    .join(Membership, Membership.user_id == User.id)
+    .join(Organization, Organization.id == Membership.organization_id)
+    .where(User.id == bindparam("user_id"))
+    .order_by(Organization.id.is_distinct_from(User.default_organization_id))
+    .order_by(Membership.created_at)
+)
+_MEMBERSHIP_IN_ORGANIZATION = _MEMBERSHIPS.where(Organization.id == bindparam("organization_id"))
 
 
 @dataclass(frozen=True)
@@ -57,17 +67,9 @@ def resolve_caller(services: Services, token: str, organization_id: int | None) 
     now = services.clock.get_time()
     with services.database.read() as session:
         auth_session = resolve_session_token(services, session, token)
-        statement = (
-            select(User.email, Membership.role, Organization)
-            .join(Membership, Membership.user_id == User.id)
-            .join(Organization, Organization.id == Membership.organization_id)
-            .where(User.id == auth_session.user_id)
-            .order_by(Organization.id.is_distinct_from(User.default_organization_id))
-            .order_by(Membership.created_at)
-        )
-        if organization_id is not None:
-            statement = statement.where(Organization.id == organization_id)
-        row = session.execute(statement).first()
+        statement = _MEMBERSHIPS if organization_id is None else _MEMBERSHIP_IN_ORGANIZATION
+        parameters = {"user_id": auth_session.user_id, "organization_id": organization_id}
+        row = session.execute(statement, parameters).first()
     if row is None:
         raise NotFoundError("organization", organization_id)
     email, role, organization = row

@@ -73,7 +73,7 @@ def load_pools(
     ]
 
 
-def _find_history_bounds(rows: Sequence[StoreMarketplace], now: datetime) -> tuple[date, date]:
+def find_history_bounds(rows: Sequence[StoreMarketplace], now: datetime) -> tuple[date, date]:
     """Return the half-open range of complete days that the orders of `rows` cover."""
     end_dates = [
         MARKETPLACES_BY_ID[row.marketplace_id].get_local_date(min(row.orders_covered_until, now))
@@ -93,7 +93,7 @@ def _load_pool(
     now: datetime,
 ) -> Pool:
     organization_id = rows[0].organization_id
-    start_date, end_date = _find_history_bounds(rows, now)
+    start_date, end_date = find_history_bounds(rows, now)
     daily_unit_counts = [0] * (end_date - start_date).days
     daily_sales: list[tuple[int, ...]] = [()] * len(daily_unit_counts)
     marketplace_units = {row.marketplace_id: 0 for row in rows}

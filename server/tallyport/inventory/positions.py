@@ -24,10 +24,9 @@ from tallyport.inventory.restock import (
     compute_restock_advice,
 )
 from tallyport.inventory.sales_history import SalesBaseline, SalesReader
+from tallyport.inventory.versions import read_inventory_version
 from tallyport.marketplaces import MARKETPLACES_BY_ID, Marketplace
-from tallyport.models.accounts import Organization
 from tallyport.models.inventory import StockLevel
-from tallyport.models.stores import StoreMarketplace
 from tallyport.services import Services
 
 
@@ -90,20 +89,11 @@ class Inventory:
 def get_inventory(
     services: Services, organization_id: int, now: datetime, marketplace_id: str | None = None
 ) -> Inventory:
-    """Return the committed stock positions, cached by data version and local date."""
+    """Return the committed stock positions, cached until one of their inputs changes."""
     with services.database.read() as session:
-        version = tuple(
-            (data_version, MARKETPLACES_BY_ID[calendar_id].get_local_date(now))
-            for data_version, calendar_id in session.execute(
-                select(Organization.data_version, StoreMarketplace.marketplace_id)
-                .join(StoreMarketplace, StoreMarketplace.organization_id == Organization.id)
-                .where(Organization.id == organization_id)
-                .order_by(StoreMarketplace.marketplace_id)
-            )
-        )
         inventory = services.cache.get_or_compute(
             ("inventory", organization_id),
-            version,
+            read_inventory_version(session, organization_id, now),
             lambda: _load_inventory(session, services.cache, organization_id, now),
         )
     if marketplace_id is None:

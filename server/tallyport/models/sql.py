@@ -2,7 +2,16 @@
 
 from typing import Any, cast
 
-from sqlalchemy import BigInteger, ColumnElement, SQLColumnExpression, Table, func
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    SQLColumnExpression,
+    Table,
+    bindparam,
+    delete,
+    func,
+    select,
+)
 from sqlalchemy.dialects import postgresql, sqlite
 from sqlalchemy.orm import Session
 
@@ -18,6 +27,18 @@ def build_upsert(session: Session, model: type[Base]) -> sqlite.Insert | postgre
     dialect = sqlite if session.get_bind().dialect.name == "sqlite" else postgresql
     statement: sqlite.Insert | postgresql.Insert = dialect.insert(get_table(model))
     return statement
+
+
+def delete_batch(session: Session, table: Table, condition: ColumnElement[bool], limit: int) -> int:
+    """Delete up to `limit` of the rows that meet `condition`, and return their count."""
+    connection = session.connection()
+    batch = select(*table.primary_key).where(condition).limit(limit)
+    keys = connection.execute(batch).mappings().all()
+    if keys:
+        # For `(a, b) IN (subquery)`, SQLite can search by the first column alone.
+        has_key = (column == bindparam(column.name) for column in table.primary_key)
+        connection.execute(delete(table).where(*has_key), keys)
+    return len(keys)
 
 
 def sum_integers(expression: SQLColumnExpression[Any]) -> ColumnElement[int]:

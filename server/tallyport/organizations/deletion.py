@@ -2,7 +2,7 @@
 
 from datetime import datetime
 
-from sqlalchemy import Table, delete, select, tuple_, update
+from sqlalchemy import Table, delete, select, update
 from sqlalchemy.orm import Session
 
 from tallyport.auth.access import Caller
@@ -17,6 +17,7 @@ from tallyport.models.billing import Subscription
 from tallyport.models.invitations import Invitation
 from tallyport.models.jobs import Job
 from tallyport.models.report_imports import ReportImport
+from tallyport.models.sql import delete_batch
 from tallyport.models.stores import Store, StoreStatus
 from tallyport.organizations.tables import list_tenant_tables
 from tallyport.services import Services
@@ -102,10 +103,6 @@ def _delete_uploaded_files(services: Services, organization_id: int) -> None:
 
 
 def _delete_batch(services: Services, table: Table, organization_id: int) -> int:
-    key_columns = list(table.primary_key)
-    batch = select(*key_columns).where(table.c.organization_id == organization_id)
     with services.database.write() as session:
-        statement = delete(table).where(
-            tuple_(*key_columns).in_(batch.limit(BATCH_ROW_COUNT).correlate(None))
-        )
-        return session.connection().execute(statement).rowcount
+        is_owned = table.c.organization_id == organization_id
+        return delete_batch(session, table, is_owned, BATCH_ROW_COUNT)

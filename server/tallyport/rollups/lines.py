@@ -63,11 +63,11 @@ def select_entries(
     ).subquery("entries")
 
 
-def _list_dimensions() -> list[Any]:
+def _list_dimensions(buyer_key: SQLColumnExpression[str | None]) -> list[Any]:
     return [
         OrderLine.organization_id,
         OrderLine.order_id,
-        Order.buyer_key,
+        buyer_key.label("buyer_key"),
         OrderLine.product_id,
         OrderLine.marketplace_id,
         OrderLine.channel,
@@ -107,7 +107,7 @@ def _select_line_entries(condition: ColumnElement[bool]) -> Select[*tuple[Any, .
     revenue = func.coalesce(OrderLine.revenue_amount, _ZERO)
     return (
         select(
-            *_list_dimensions(),
+            *_list_dimensions(func.max(Order.buyer_key)),
             OrderLine.purchase_date.label("date"),
             OrderLine.purchase_minute.label("minute"),
             _keep_if(is_sale, func.coalesce(OrderLine.sales_amount, _ZERO)).label("sales_amount"),
@@ -132,7 +132,8 @@ def _select_line_entries(condition: ColumnElement[bool]) -> Select[*tuple[Any, .
         .join(Order, Order.id == OrderLine.order_id)
         .outerjoin(shipment, _match_shipments(shipment))
         .where(condition, OrderLine.kind != LineKind.CANCELED)
-        .group_by(OrderLine.order_id, OrderLine.product_id, OrderLine.kind, Order.buyer_key)
+        # One group per line, in the order of the date index, so that no sort is needed.
+        .group_by(OrderLine.purchase_date, OrderLine.product_id, OrderLine.order_id, OrderLine.kind)
     )
 
 
@@ -147,7 +148,7 @@ def _select_refund_entries(condition: ColumnElement[bool]) -> Select[*tuple[Any,
     )
     return (
         select(
-            *_list_dimensions(),
+            *_list_dimensions(Order.buyer_key),
             refund.posted_date.label("date"),
             refund.posted_minute.label("minute"),
             _ZERO.label("sales_amount"),

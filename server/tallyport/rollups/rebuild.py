@@ -3,9 +3,10 @@
 Call these functions inside `Database.write_organization`, after changing an input.
 """
 
-from collections.abc import Collection
+import operator
+from collections.abc import Callable, Collection, Sequence
 from datetime import date
-from functools import cache
+from functools import cache, partial
 from typing import Any
 
 from sqlalchemy import (
@@ -31,7 +32,12 @@ from tallyport.models.orders import Order, OrderLine
 from tallyport.models.sql import get_table
 from tallyport.models.totals import DailyTotal, ProductDailyTotal
 from tallyport.rollups.lines import select_entries, select_unit_cost
-from tallyport.rollups.measures import BASE_MEASURE_NAMES, MEASURE_NAMES, sum_measures
+from tallyport.rollups.measures import (
+    BASE_MEASURE_NAMES,
+    COST_MEASURE_NAMES,
+    MEASURE_NAMES,
+    sum_measures,
+)
 
 _PRODUCT_TOTALS = get_table(ProductDailyTotal)
 _DAILY_TOTALS = get_table(DailyTotal)
@@ -146,16 +152,23 @@ def _build_statements(
     scope = _Scope(has_dates, has_product_ids)
     totals = ProductDailyTotal
     in_scope = scope.build_condition(totals, totals.date)
-    recomputation: list[Executable]
-    if is_cost_change:
-        unit_cost = select_unit_cost(totals.product_id, totals.currency, totals.date)
-        recomputation = [update(_PRODUCT_TOTALS).where(in_scope).values(unit_cost=unit_cost)]
-    else:
-        recomputation = [delete(_PRODUCT_TOTALS).where(in_scope), _insert_product_totals(scope)]
+    write_sums = partial(_write_daily_totals, dialect_name, in_scope)
+    if not is_cost_change:
+        return [
+            write_sums(MEASURE_NAMES, operator.sub),
+            delete(_PRODUCT_TOTALS).where(in_scope),
+            _insert_product_totals(scope),
+            write_sums(MEASURE_NAMES, operator.add),
+        ]
+    unit_cost = select_unit_cost(totals.product_id, totals.currency, totals.date)
+    update_costs = update(_PRODUCT_TOTALS).where(in_scope).values(unit_cost=unit_cost)
+    if not has_product_ids:
+        # The scope covers whole days, so its sums replace the stored ones.
+        return [update_costs, write_sums(COST_MEASURE_NAMES, lambda _stored, new: new)]
     return [
-        _add_to_daily_totals(dialect_name, in_scope, sign=-1),
-        *recomputation,
-        _add_to_daily_totals(dialect_name, in_scope, sign=1),
+        write_sums(COST_MEASURE_NAMES, operator.sub),
+        update_costs,
+        write_sums(COST_MEASURE_NAMES, operator.add),
     ]
 
 
@@ -176,9 +189,19 @@ def _insert_product_totals(scope: _Scope) -> Executable:
     )
 
 
-def _add_to_daily_totals(dialect_name: str, in_scope: ColumnElement[bool], sign: int) -> Executable:
+def _write_daily_totals(
+    dialect_name: str,
+    in_scope: ColumnElement[bool],
+    measure_names: Sequence[str],
+    combine: Callable[[ColumnElement[int], ColumnElement[int]], ColumnElement[int]],
+) -> Executable:
+    """Set each of `measure_names` to `combine(stored value, sum of the scope's product rows)`.
+
+    Every product row has its daily row, so only the sums of new product rows are ever inserted.
+    """
     group_names = [*_DAILY_KEY_NAMES, "currency"]
     group_columns = [_PRODUCT_TOTALS.c[name] for name in group_names]
+    other_names = [name for name in MEASURE_NAMES if name not in measure_names]
     data_version = (
         select(Organization.data_version)
         .where(Organization.id == bindparam("scope_organization_id"))
@@ -188,16 +211,19 @@ def _add_to_daily_totals(dialect_name: str, in_scope: ColumnElement[bool], sign:
         select(
             *group_columns,
             data_version,
-            *(total * literal(sign) for total in sum_measures(_PRODUCT_TOTALS)),
+            *sum_measures(_PRODUCT_TOTALS, measure_names),
+            *(literal(0) for _ in other_names),
         )
         .where(in_scope)
         .group_by(*group_columns)
     )
     dialect: Any = sqlite if dialect_name == "sqlite" else postgresql
     statement = dialect.insert(_DAILY_TOTALS).from_select(
-        [*group_names, "version", *MEASURE_NAMES], rows
+        [*group_names, "version", *measure_names, *other_names], rows
     )
-    sums = {name: _DAILY_TOTALS.c[name] + statement.excluded[name] for name in MEASURE_NAMES}
+    sums = {
+        name: combine(_DAILY_TOTALS.c[name], statement.excluded[name]) for name in measure_names
+    }
     upsert: Executable = statement.on_conflict_do_update(
         index_elements=_DAILY_KEY_NAMES, set_={"version": statement.excluded.version, **sums}
     )
