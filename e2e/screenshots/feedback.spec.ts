@@ -51,7 +51,7 @@ test('the first campaign', async ({ app, page }) => {
   const defaultBody = await message.inputValue();
   await message.fill('Order  for {price}');
   await message.press('Home');
-  for (const _ of 'Order ') await message.press('ArrowRight');
+  for (let index = 0; index < 'Order '.length; index++) await message.press('ArrowRight');
   await page.getByText('Order ID', { exact: true }).click();
   await expect(message).toHaveValue('Order {order_id} for {price}');
   await pressButton('Save campaign');
