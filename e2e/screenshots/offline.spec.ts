@@ -20,7 +20,7 @@ test('offline edits', async ({ app, page }) => {
   await app.capture('offline-changes', 'Your changes');
 
   await app.open('dashboard');
-  await app.capture('offline-dashboard', 'Update pending');
+  await app.capture('offline-dashboard', 'Profit is out of date until then.');
   await app.open('account');
   await page.getByText('Sign out', { exact: true }).click();
   await app.capture('offline-sign-out', /Signing out discards it/);
