@@ -59,7 +59,7 @@ test('a new order’s push shows its total, and a tap opens the order', async ()
 
 test('a tap that launches the app opens the order, with and without a cache', async () => {
   const orderId = await fetchFirstOrderId();
-  for (const _launch of ['first', 'second']) {
+  for (let launchCount = 0; launchCount < 2; launchCount += 1) {
     push.openOrder(orderId, account.organization_id);
 
     await renderApp({ account, services: { push } });
