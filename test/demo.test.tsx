@@ -38,6 +38,16 @@ test('"Sign up" returns to Welcome, and nothing of the demo stays on the device'
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
 
+test('the comparison with last year works on the Dashboard', async () => {
+  const { user, failedRequests } = await renderDemo();
+
+  await user.press(screen.getByRole('button', { name: 'Change the comparison' }));
+  await user.press(await screen.findByText('Same period last year'));
+
+  expect(await screen.findByText(/^In the demo, top products/)).toBeOnTheScreen();
+  expect(failedRequests).toEqual([]);
+});
+
 test('a custom period works on the Dashboard, and other screens show 30 days', async () => {
   const { user, failedRequests } = await renderDemo();
 

@@ -1,13 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
-import { getRecordedBody, type RouteTemplate } from '@/demo/sample';
-import type {
-  AdRowPage,
-  ProductPage,
-  ScoutItemList,
-  StockPage,
-  SyncResponse,
-} from '@/lib/api/generated';
+import { getRecordedBody, getRecordedRoute, type RouteTemplate } from '@/demo/sample';
+import type { ProductPage, ScoutItemList, StockPage, SyncResponse } from '@/lib/api/generated';
 import { goBack, navigate, navigationRef } from '@/navigation/navigate';
 import { routeNames, type AppParamList, type RouteName } from '@/navigation/routes';
 
@@ -25,14 +19,17 @@ function getFirstId<Id>(template: RouteTemplate): Id {
 
 const { product_id: productId, brand } = getFirstItem<StockPage>('/inventory');
 const supplierId = getFirstItem<ProductPage>('/products').supplier_id ?? '';
-const adRow = getFirstItem<AdRowPage>('/ads/rows');
+const keywordParams = getRecordedRoute('/ads/rows').responses.find(
+  ({ params }) => params.keyword_id,
+)?.params;
+const campaignId = String(keywordParams?.campaign_id);
 
 /** Its type requires an entry for each screen that has mandatory parameters. */
 const PARAMS_BY_ROUTE: {
   [Name in RouteName as undefined extends AppParamList[Name] ? never : Name]: AppParamList[Name];
 } = {
-  AdCampaign: { campaignId: adRow.campaign_id },
-  AdKeyword: { campaignId: adRow.campaign_id, keywordId: adRow.keyword_id ?? '' },
+  AdCampaign: { campaignId },
+  AdKeyword: { campaignId, keywordId: String(keywordParams?.keyword_id) },
   AnalyticsOrders: { dimension: 'product', rowKey: String(productId) },
   AnalyticsProducts: { dimension: 'brand', rowKey: brand ?? '' },
   FeedbackCampaign: { campaignId: getFirstId('/feedback-campaigns') },

@@ -1,8 +1,9 @@
 import { useIsDemo } from './useAccess';
 import { useSalesFilters } from './useSalesFilters';
 
-/** False for a custom period in the demo, whose sample has only daily totals for it. */
+/** False in the demo for a custom period or last year's comparison, which have only daily totals. */
 export function useIsPeriodAvailable(): boolean {
-  const { period } = useSalesFilters();
-  return !useIsDemo() || period.preset !== 'custom';
+  const { period, isComparing, comparisonKind } = useSalesFilters();
+  const isRecorded = period.preset !== 'custom' && !(isComparing && comparisonKind === 'last_year');
+  return !useIsDemo() || isRecorded;
 }

@@ -33,7 +33,8 @@ _FEEDBACK_SEND_COUNT = 20
 def record_requests(recorder: Recorder) -> None:
     (marketplace,) = recorder.record_response("/sync")["marketplaces"]
     currency = marketplace["currency"]
-    periods = list_preset_periods(date.fromisoformat(marketplace["today"]))
+    today = date.fromisoformat(marketplace["today"])
+    periods = list_preset_periods(today)
     for template in _ROUTES_WITHOUT_PARAMETERS:
         recorder.record_response(template)
     for store in recorder.record_response("/stores")["stores"]:
@@ -43,7 +44,7 @@ def record_requests(recorder: Recorder) -> None:
 
     _record_products(recorder, currency)
     _record_inventory(recorder)
-    _record_statements(recorder, marketplace, periods)
+    _record_statements(recorder, currency, today, periods)
     _record_ads(recorder, currency, periods)
     _record_repricer(recorder)
     _record_scout(recorder)
@@ -78,12 +79,12 @@ def _record_inventory(recorder: Recorder) -> None:
 
 
 def _record_statements(
-    recorder: Recorder, marketplace: dict[str, Any], periods: list[Period]
+    recorder: Recorder, currency: str, today: date, periods: list[Period]
 ) -> None:
-    """The history is shorter than 12 months, so the statement screen requests all of it."""
-    history = periods[0].dates | {"start_date": marketplace["history_start_date"]}
-    for dates in (history, *(period.dates for period in periods)):
-        recorder.record_response("/profit-and-loss", currency=marketplace["currency"], **dates)
+    first_month = date(today.year - 1 + today.month // 12, today.month % 12 + 1, 1)
+    last_twelve_months = periods[0].dates | {"start_date": first_month.isoformat()}
+    for dates in (last_twelve_months, *(period.dates for period in periods)):
+        recorder.record_response("/profit-and-loss", currency=currency, **dates)
 
 
 def _record_sales_lists(recorder: Recorder, sales_filters: list[Parameters]) -> None:

@@ -13,7 +13,7 @@ RECORDING_TIME = datetime(2026, 11, 17, 5, 40, tzinfo=UTC)
 """21:40 on a Monday in Los Angeles, so that Today has most of its orders."""
 
 STORE_OPTIONS = StoreOptions(
-    RECORDING_TIME, seed=27, sku_count=14, order_count=4_400, day_count=260, marketplace_ids=(US,)
+    RECORDING_TIME, seed=35, sku_count=14, order_count=6_700, day_count=400, marketplace_ids=(US,)
 )
 """With this `seed`, sales and profit grow in all three preset periods."""
 
@@ -25,6 +25,9 @@ _NAMES_BY_EMAIL = {_OWNER_EMAIL: "Maya Lindgren", _OPERATOR_EMAIL: "Jonas Okafor
 def seed_demo_store(context: DevContext) -> str:
     """Return the owner's session token."""
     services = context.services
+    # The app shows these settings, and the development values lead nowhere.
+    services.settings.smtp.sender = "Tallyport <reviews@tallyport.example>"
+    services.settings.billing.terms_url = services.settings.billing.privacy_url = None
     organization_id = create_organization(
         services, _OWNER_EMAIL, STORE_OPTIONS.name, Tier.ALL_INCLUSIVE
     )

@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { ListRow } from '@/components/common/ListRow';
 import { RowGroup } from '@/components/common/RowGroup';
 import { SettingsRow } from '@/components/common/SettingsRow';
+import { useCanEdit } from '@/hooks/useAccess';
 import { useIsWide } from '@/hooks/useIsWide';
 import type { Role, Team, TeamInvitation, TeamMember } from '@/lib/api/generated';
 import { formatInstantDate } from '@/lib/dates/formatInstantDate';
@@ -18,6 +19,7 @@ import { SentInvitationSheet } from './SentInvitationSheet';
 export function TeamRoster({ team: { members, invitations } }: { team: Team }) {
   const { t } = useTranslation(['account', 'navigation']);
   const isWide = useIsWide();
+  const canEdit = useCanEdit('owner');
   const [openMember, setOpenMember] = useState<TeamMember | null>(null);
   const [openInvitation, setOpenInvitation] = useState<TeamInvitation | null>(null);
   const getRoleName = (role: Role) => t(`navigation:roles.${role}`);
@@ -38,7 +40,7 @@ export function TeamRoster({ team: { members, invitations } }: { team: Team }) {
             trailing={
               isWide && <Badge label={getRoleName(member.role)} tone={ROLE_TONES[member.role]} />
             }
-            onPress={member.role === 'owner' ? undefined : () => setOpenMember(member)}
+            onPress={canEdit && member.role !== 'owner' ? () => setOpenMember(member) : undefined}
           />
         ))}
       </RowGroup>

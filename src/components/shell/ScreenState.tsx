@@ -23,7 +23,7 @@ interface Props<Data> {
   isEmpty?: (data: Data) => boolean;
   /** Given only while a search or filter is active: empty data then means "no results". */
   onClearFilters?: () => void;
-  /** The content has write controls, so viewers and demo visitors get a notice above it. */
+  /** The content has write controls, so viewers get a notice above it. */
   isEditable?: boolean;
   /** Omitted in a ListScreen's placeholder, which renders only when the list has no rows. */
   children?: (data: Data) => ReactNode;
