@@ -804,6 +804,7 @@ def upgrade() -> None:
                 "refunded",
                 "replacement",
                 "window_closed",
+                "already_asked",
                 "not_eligible",
                 "amazon_refused",
                 "amazon_unavailable",
