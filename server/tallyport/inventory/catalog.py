@@ -65,13 +65,13 @@ def load_catalog(session: Session, organization_id: int) -> Catalog:
     products = session.connection().execute(
         select(*product_columns).where(Product.organization_id == organization_id)
     )
-    products_by_id = {product.id: product for product in map(StockedProduct._make, products)}
+    products_by_id = {product.id: product for product in map(StockedProduct._make, products.all())}
     listings = session.connection().execute(
         select(Listing.product_id, Listing.marketplace_id).where(
             Listing.organization_id == organization_id
         )
     )
-    listing_keys = {(product_id, marketplace_id) for product_id, marketplace_id in listings}
+    listing_keys = {(product_id, marketplace_id) for product_id, marketplace_id in listings.all()}
     suppliers = session.scalars(select(Supplier).where(Supplier.organization_id == organization_id))
     return Catalog(
         products=products_by_id,
@@ -91,4 +91,4 @@ def load_unit_costs(session: Session, pool: Pool) -> dict[tuple[int, str], int]:
         )
         .order_by(ProductCost.effective_date)
     )
-    return {(product_id, currency): unit_cost for product_id, currency, unit_cost in rows}
+    return {(product_id, currency): unit_cost for product_id, currency, unit_cost in rows.all()}

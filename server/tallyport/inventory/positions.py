@@ -125,7 +125,7 @@ def _load_inventory(
 ) -> Inventory:
     catalog = load_catalog(session, organization_id)
     levels: dict[tuple[int, str], dict[int, _Level]] = defaultdict(dict)
-    for product_id, pool_id, available, inbound, taken_at in session.connection().execute(
+    rows = session.connection().execute(
         select(
             StockLevel.product_id,
             StockLevel.pool,
@@ -133,7 +133,8 @@ def _load_inventory(
             StockLevel.inbound,
             StockLevel.taken_at,
         ).where(StockLevel.organization_id == organization_id)
-    ):
+    )
+    for product_id, pool_id, available, inbound, taken_at in rows.all():
         store_id = catalog.products[product_id].store_id
         levels[store_id, pool_id][product_id] = _Level(available, inbound, taken_at)
     pools = load_pools(session, organization_id, now, levels)

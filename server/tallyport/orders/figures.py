@@ -81,7 +81,8 @@ _LINES = _select_lines()
 def load_order_figures(session: Session, orders: Sequence[Order]) -> list[OrderDetail]:
     """Return each of `orders` with its lines and their profit, in the same sequence."""
     lines_by_order_id: defaultdict[int, list[OrderLineDetail]] = defaultdict(list)
-    for row in session.connection().execute(_LINES, {"order_ids": [order.id for order in orders]}):
+    rows = session.connection().execute(_LINES, {"order_ids": [order.id for order in orders]})
+    for row in rows.all():
         lines_by_order_id[row.order_id].append(_build_line(row))
     return [_build_order(order, lines_by_order_id[order.id]) for order in orders]
 

@@ -8,10 +8,13 @@ from sqlalchemy.orm import Session
 from tallyport.errors import ConflictError
 from tallyport.jobs.definitions import JobContext, JobDefinition, JobQueue
 from tallyport.jobs.scheduling import schedule_job
+from tallyport.models.ads import AdAccount, AdDailyMetric, AdProfile
 from tallyport.models.base import Base
 from tallyport.models.finances import OrderTransaction
 from tallyport.models.jobs import Job
 from tallyport.models.orders import Order
+from tallyport.models.products import Product
+from tallyport.models.repricer import PriceChange
 from tallyport.models.sql import delete_batch, get_table
 from tallyport.models.store_sync import TransactionPairing
 from tallyport.models.stores import Store, StoreMarketplace
@@ -65,11 +68,15 @@ def _list_marketplace_ids(session: Session, store: Store) -> list[str]:
 
 
 def _delete_next_batch(session: Session, store: Store) -> bool:
-    """Delete from the tables that grow with the orders. Return whether rows may be left."""
+    """Delete from the tables that grow without bound. Return whether rows may be left."""
+    product_ids = select(Product.id).filter_by(store_id=store.id)
+    profile_ids = select(AdProfile.id).join(AdAccount).where(AdAccount.store_id == store.id)
     conditions: dict[type[Base], ColumnElement[bool]] = {
         Order: Order.store_id == store.id,
         OrderTransaction: OrderTransaction.store_id == store.id,
         TransactionPairing: TransactionPairing.store_id == store.id,
+        AdDailyMetric: AdDailyMetric.profile_id.in_(profile_ids),
+        PriceChange: PriceChange.product_id.in_(product_ids),
         ProductDailyTotal: (ProductDailyTotal.organization_id == store.organization_id)
         & ProductDailyTotal.marketplace_id.in_(_list_marketplace_ids(session, store)),
     }

@@ -11,8 +11,8 @@ from tallyport.models.ads import AdConnection, AdConnectionStatus
 from tallyport.models.jobs import Job
 from tallyport.models.store_sync import ReportRequest
 from tallyport.models.stores import Store, StoreMarketplace, StoreStatus
-from tallyport.rollups.rebuild import delete_marketplace_totals
 from tallyport.store_sync.store_jobs import SyncJobName, schedule_store_job
+from tallyport.store_sync.store_purge import reject_during_purge, start_store_purge
 from tallyport.stores.reauthorization import REMINDER_JOB
 
 _REFRESHED_JOB_NAMES = (
@@ -32,6 +32,7 @@ def activate_store(
     now: datetime,
 ) -> Store:
     """Create, adopt or reconnect the organization's store in `region`, and start its sync."""
+    reject_during_purge(session, organization_id)
     store = session.scalar(select(Store).filter_by(organization_id=organization_id, region=region))
     if store is None:
         store = Store(organization_id=organization_id, region=region, created_at=now)
@@ -78,9 +79,6 @@ def remove_authorization(session: Session, store: Store) -> None:
     store.encrypted_refresh_token = store.authorized_at = store.backfill_percent = None
 
 
-def delete_store(session: Session, store: Store) -> None:
-    marketplace_ids = session.scalars(
-        select(StoreMarketplace.marketplace_id).filter_by(store_id=store.id)
-    ).all()
-    delete_marketplace_totals(session, store.organization_id, marketplace_ids)
-    session.delete(store)
+def delete_store(session: Session, store: Store, now: datetime) -> None:
+    remove_authorization(session, store)
+    start_store_purge(session, store, now)

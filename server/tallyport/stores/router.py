@@ -93,6 +93,6 @@ def disconnect_store(caller: Owner, store_id: RecordId, delete_data: bool = Fals
     with caller.write() as session:
         store = caller.get_record(session, Store, store_id)
         if delete_data:
-            lifecycle.delete_store(session, store)
+            lifecycle.delete_store(session, store, caller.now)
         else:
             lifecycle.remove_authorization(session, store)

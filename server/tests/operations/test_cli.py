@@ -1,9 +1,19 @@
+import signal
+import subprocess
+import sys
+import time
+from contextlib import closing
+
 import pytest
+from sqlalchemy import select
 
 from tallyport.auth.users import get_or_create_user
 from tallyport.cli import main
 from tallyport.database import Database
 from tallyport.models.accounts import Organization, Tier
+from tallyport.models.jobs import Job
+
+PROCESS_TIMEOUT_SECONDS = 120
 
 
 @pytest.fixture
@@ -56,3 +66,36 @@ def test_grant_tier_sets_the_tier_of_the_owner(tmp_path, clock):
     with database.read() as session:
         organization = session.get_one(Organization, user.default_organization_id)
     assert organization.get_effective_tier(clock.get_time()) == Tier.STARTER
+
+
+def wait_until_jobs_are_scheduled(database):
+    deadline = time.monotonic() + PROCESS_TIMEOUT_SECONDS
+    while time.monotonic() < deadline:
+        with database.read() as session:
+            if session.scalar(select(Job.id).limit(1)) is not None:
+                return
+        time.sleep(0.1)
+    raise TimeoutError(f"no job within {PROCESS_TIMEOUT_SECONDS} seconds")
+
+
+@pytest.mark.parametrize(
+    ("signal_number", "expected_exit_code"),
+    [(signal.SIGTERM, 0), (signal.SIGKILL, -signal.SIGKILL)],
+)
+def test_the_worker_process_ends_with_the_server(
+    environment, tmp_path, signal_number, expected_exit_code
+):
+    main(["migrate"])
+    command = [sys.executable, "-m", "tallyport", "serve", "--port", "0"]
+    with (
+        closing(Database(f"sqlite:///{tmp_path / 'tallyport.db'}")) as database,
+        subprocess.Popen(command, stdout=subprocess.PIPE) as server,
+    ):
+        try:
+            wait_until_jobs_are_scheduled(database)
+        finally:
+            server.send_signal(signal_number)
+        # The worker inherits the pipe, which therefore closes only when it has exited too.
+        server.communicate(timeout=PROCESS_TIMEOUT_SECONDS)
+
+    assert server.returncode == expected_exit_code
