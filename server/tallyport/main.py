@@ -13,13 +13,13 @@ from sqlalchemy import select
 from tallyport.api.body_limit import BodyLimitMiddleware
 from tallyport.api.dependencies import ServicesDependency
 from tallyport.api.error_handlers import register_error_handlers
+from tallyport.api.request_log import RequestLogMiddleware
 from tallyport.api.security_headers import SecurityHeadersMiddleware
 from tallyport.errors import ErrorResponse
 from tallyport.jobs.runner import JobRunner
 from tallyport.jobs.worker import Worker
 from tallyport.live.versions import VersionReader
 from tallyport.models.accounts import Organization
-from tallyport.operations.logs import RequestLogMiddleware
 from tallyport.registry import JOB_DEFINITIONS, ROUTERS
 from tallyport.services import Adapters, Services
 from tallyport.settings.server import Settings

@@ -23,6 +23,7 @@ from tallyport.live.router import router as live_router
 from tallyport.notifications.delivery import SEND_PUSH_JOB
 from tallyport.notifications.router import router as notifications_router
 from tallyport.notifications.stock_risks import STOCK_RISK_JOBS
+from tallyport.order_detail.router import router as order_detail_router
 from tallyport.orders.router import router as orders_router
 from tallyport.organizations.deletion import PURGE_ORGANIZATION_JOB
 from tallyport.organizations.router import router as organizations_router
@@ -57,6 +58,7 @@ ROUTERS: list[APIRouter] = [
     imports_router,
     marketplaces_router,
     orders_router,
+    order_detail_router,
     notifications_router,
     live_router,
     analytics_router,

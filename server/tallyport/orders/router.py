@@ -2,13 +2,10 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from tallyport.api.fields import RecordId
 from tallyport.auth.access import Viewer
-from tallyport.feedback.history import find_review_request
-from tallyport.models.orders import Order
 from tallyport.orders.figures import load_order_figures
 from tallyport.orders.listing import load_orders
-from tallyport.orders.schemas import OrderDetail, OrderPage, OrderPageQuery
+from tallyport.orders.schemas import OrderPage, OrderPageQuery
 
 router = APIRouter(prefix="/orders", tags=["orders"])
 
@@ -25,12 +22,3 @@ def list_orders(caller: Viewer, query: Annotated[OrderPageQuery, Query()]) -> Or
             is_oldest_first=query.is_oldest_first,
         )
         return OrderPage(items=[*load_order_figures(session, orders)], next_cursor=next_cursor)
-
-
-@router.get("/{order_id}")
-def get_order(caller: Viewer, order_id: RecordId) -> OrderDetail:
-    with caller.read() as session:
-        order = caller.get_record(session, Order, order_id)
-        [detail] = load_order_figures(session, [order])
-        detail.review_request = find_review_request(session, order, caller.now)
-        return detail

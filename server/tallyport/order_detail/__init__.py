@@ -1,0 +1,1 @@
+"""One order with its review request, which needs both `orders` and `feedback`."""
