@@ -47,12 +47,12 @@ def encode_account_transaction(seller: Seller, transaction: AccountTransaction) 
     posted_at, description = transaction.posted_at, transaction.description
     detail = _Breakdown(description, transaction.amount)
     if transaction.transaction_type == "ServiceFee":
-        detail = _group("AmazonFees", detail)
+        detail = _create_group("AmazonFees", detail)
     return _encode_transaction(
         seller,
         MARKETPLACES_BY_ID[transaction.marketplace_id],
         {"ORDER_ID": transaction.order_id} if transaction.order_id else {},
-        [_group("Expenses" if transaction.amount < 0 else "Sales", detail)],
+        [_create_group("Expenses" if transaction.amount < 0 else "Sales", detail)],
         transactionId=(
             f"{description}-{transaction.marketplace_id}-{posted_at:%Y%m%d%H%M%S}"
             f"-{abs(transaction.amount)}"
@@ -65,13 +65,13 @@ def encode_account_transaction(seller: Seller, transaction: AccountTransaction) 
     )
 
 
-def _group(name: str, *children: _Breakdown) -> _Breakdown:
+def _create_group(name: str, *children: _Breakdown) -> _Breakdown:
     nonzero_children = [child for child in children if child.amount]
     return _Breakdown(name, sum(child.amount for child in children), nonzero_children)
 
 
 def _create_fee(name: str, amount: int) -> _Breakdown:
-    return _group(name, _Breakdown("Base", amount))
+    return _create_group(name, _Breakdown("Base", amount))
 
 
 def _encode_shipment(
@@ -90,7 +90,10 @@ def _encode_shipment(
         seller,
         order.marketplace,
         identifiers | link if order.has_release_link else identifiers,
-        [_group("Sales", _Breakdown("ProductCharges", revenue)), _group("Expenses", fees)],
+        [
+            _create_group("Sales", _Breakdown("ProductCharges", revenue)),
+            _create_group("Expenses", fees),
+        ],
         transactionId=transaction_id,
         transactionType="Shipment",
         transactionStatus=status,
@@ -108,15 +111,15 @@ def _break_down_line(order: Order, line: OrderLine) -> list[_Breakdown]:
     if order.is_fba:
         commission = min(commission, round(line.revenue_amount * REFERRAL_FEE_RATE))
     return [
-        _group("ProductCharges", _Breakdown("OurPricePrincipal", line.item_amount)),
-        _group("Shipping", _Breakdown("ShippingPrincipal", line.shipping_amount)),
-        _group("PromoRebates", _Breakdown("OurPriceDiscount", -line.discount_amount)),
-        _group(
+        _create_group("ProductCharges", _Breakdown("OurPricePrincipal", line.item_amount)),
+        _create_group("Shipping", _Breakdown("ShippingPrincipal", line.shipping_amount)),
+        _create_group("PromoRebates", _Breakdown("OurPriceDiscount", -line.discount_amount)),
+        _create_group(
             "Tax",
             _Breakdown("OurPriceTax", line.tax_amount),
             _Breakdown("MarketplaceFacilitatorTax-Principal", -line.tax_amount),
         ),
-        _group(
+        _create_group(
             "AmazonFees",
             _create_fee("Commission", -commission),
             _create_fee("FBAPerUnitFulfillmentFee", commission - line.fee_amount),
@@ -126,13 +129,13 @@ def _break_down_line(order: Order, line: OrderLine) -> list[_Breakdown]:
 
 def _encode_refund(seller: Seller, order: Order, refund: Refund, refund_id: str) -> JsonObject:
     line = next(line for line in order.lines if line.sku == refund.sku)
-    charges = _group("ProductCharges", _Breakdown("OurPricePrincipal", -refund.amount))
-    fees = _group("AmazonFees", _create_fee("Commission", refund.fee_credit_amount))
+    charges = _create_group("ProductCharges", _Breakdown("OurPricePrincipal", -refund.amount))
+    fees = _create_group("AmazonFees", _create_fee("Commission", refund.fee_credit_amount))
     return _encode_transaction(
         seller,
         order.marketplace,
         {"ORDER_ID": order.id, "REFUND_ID": refund_id},
-        [_group("Refunded Sales", charges), _group("Refunded Expenses", fees)],
+        [_create_group("Refunded Sales", charges), _create_group("Refunded Expenses", fees)],
         transactionId=refund_id,
         transactionType="Refund",
         transactionStatus="RELEASED",

@@ -144,7 +144,7 @@ def _calibrate_horizon(
     if sample_count < _MIN_HORIZON_SAMPLE_COUNT:
         return None
     stratum_count = min(max(sample_count // _MIN_STRATUM_SAMPLE_COUNT, 1), _MAX_STRATUM_COUNT)
-    strata = _stratify(rates, stratum_count)
+    strata = _split_into_strata(rates, stratum_count)
     mirrored_ratios = _mirror_store_trend(ratios, forecast_units, np.nonzero(is_valid)[1])
     bounds = np.array(
         [_find_central_bounds(np.append(ratios[rows], mirrored_ratios[rows])) for rows in strata]
@@ -168,7 +168,7 @@ def _mirror_store_trend(
     return np.divide(ratios, store_ratios**2, out=mirrored_ratios, where=store_ratios > 0)
 
 
-def _stratify(rates: FloatArray, stratum_count: int) -> list[IntArray]:
+def _split_into_strata(rates: FloatArray, stratum_count: int) -> list[IntArray]:
     """Split the indexes of `rates` at its quantiles. Equal rates share a stratum."""
     edges = np.quantile(rates, np.linspace(0, 1, stratum_count + 1)[1:-1])
     labels = np.searchsorted(edges, rates)

@@ -33,7 +33,7 @@ def delete_batch(session: Session, table: Table, condition: ColumnElement[bool],
     """Delete up to `limit` of the rows that meet `condition`, and return their count."""
     connection = session.connection()
     batch = select(*table.primary_key).where(condition).limit(limit)
-    keys = connection.execute(batch).mappings().all()
+    keys = [dict(key) for key in connection.execute(batch).mappings()]
     if keys:
         # For `(a, b) IN (subquery)`, SQLite can search by the first column alone.
         has_key = (column == bindparam(column.name) for column in table.primary_key)

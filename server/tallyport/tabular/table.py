@@ -45,10 +45,6 @@ class Table:
         """Return the row that matches `columns` best, even if it lacks required ones."""
         return self._select_source(columns)[1]
 
-    def has_columns(self, columns: Sequence[Column]) -> bool:
-        """Return whether the header has all the required ones of `columns`."""
-        return not self.read_header(columns).missing_columns
-
     def iterate_rows(
         self, columns: Sequence[Column], *, is_generated: bool = False
     ) -> Iterator["Row"]:
@@ -152,9 +148,6 @@ class Row:
     _cells: list[str]
     _indexes: dict[str, int]
     _body: _Body
-
-    def has_column(self, column: str) -> bool:
-        return column in self._indexes
 
     def get_text(self, column: str) -> str:
         index = self._indexes.get(column)

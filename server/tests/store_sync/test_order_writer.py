@@ -30,7 +30,7 @@ def build_order(*lines: OrderLineRecord, **fields: Any) -> OrderRecord:
     return replace(order, **fields)
 
 
-def write(owner: Account, *orders: OrderRecord) -> list[NewOrder]:
+def write_order_records(owner: Account, *orders: OrderRecord) -> list[NewOrder]:
     store = owner.add_store()
     with owner.write() as session:
         return write_orders(session, store, orders)
@@ -53,7 +53,7 @@ def read_line(owner: Account) -> OrderLine:
 
 
 def test_an_order_counts_on_the_marketplaces_day(owner: Account) -> None:
-    write(owner, build_order(build_line()))
+    write_order_records(owner, build_order(build_line()))
 
     assert read_day(owner).date == date(2026, 7, 1)
 
@@ -61,8 +61,8 @@ def test_an_order_counts_on_the_marketplaces_day(owner: Account) -> None:
 def test_identical_lines_count_once_each_however_often_imported(owner: Account) -> None:
     order = build_order(build_line(), build_line())
 
-    write(owner, order)
-    write(owner, order)
+    write_order_records(owner, order)
+    write_order_records(owner, order)
 
     day = read_day(owner)
     assert (day.unit_count, day.sales_amount, day.order_count) == (2, 2000, 1)
@@ -71,43 +71,49 @@ def test_identical_lines_count_once_each_however_often_imported(owner: Account) 
 def test_only_the_first_import_reports_an_order_as_new(owner: Account) -> None:
     order = build_order(build_line())
 
-    assert [new_order.record for new_order in write(owner, order, order)] == [order]
-    assert write(owner, replace(order, updated_at=LATER)) == []
+    assert [new_order.record for new_order in write_order_records(owner, order, order)] == [order]
+    assert write_order_records(owner, replace(order, updated_at=LATER)) == []
 
 
 def test_a_newer_update_replaces_the_lines_as_a_set(owner: Account) -> None:
-    write(owner, build_order(build_line("MUG"), build_line("CUP")))
+    write_order_records(owner, build_order(build_line("MUG"), build_line("CUP")))
 
-    write(owner, build_order(build_line("CUP", 3, 900), updated_at=LATER))
+    write_order_records(owner, build_order(build_line("CUP", 3, 900), updated_at=LATER))
 
     assert (read_day(owner).unit_count, read_day(owner).sales_amount) == (3, 900)
 
 
 def test_an_older_update_is_ignored(owner: Account) -> None:
-    write(owner, build_order(build_line(), status=OrderStatus.CANCELED, updated_at=LATER))
+    write_order_records(
+        owner, build_order(build_line(), status=OrderStatus.CANCELED, updated_at=LATER)
+    )
 
-    write(owner, build_order(build_line()))
+    write_order_records(owner, build_order(build_line()))
 
     assert read_line(owner).kind == "canceled"
 
 
 def test_a_cancellation_leaves_the_totals(owner: Account) -> None:
-    write(owner, build_order(build_line()))
+    write_order_records(owner, build_order(build_line()))
 
-    write(owner, build_order(build_line(), status=OrderStatus.CANCELED, updated_at=LATER))
+    write_order_records(
+        owner, build_order(build_line(), status=OrderStatus.CANCELED, updated_at=LATER)
+    )
 
     assert (read_day(owner).order_count, read_day(owner).sales_amount) == (0, 0)
 
 
 def test_an_order_whose_first_line_has_no_units_still_counts(owner: Account) -> None:
-    write(owner, build_order(build_line("CUP", 0, None), build_line("MUG", 1, 1200)))
+    write_order_records(owner, build_order(build_line("CUP", 0, None), build_line("MUG", 1, 1200)))
 
     day = read_day(owner)
     assert (day.order_count, day.unit_count, day.revenue_amount) == (1, 1, 1200)
 
 
 def test_a_multi_channel_order_counts_only_as_demand(owner: Account) -> None:
-    write(owner, build_order(build_line(quantity=2, amount=None), is_multi_channel=True))
+    write_order_records(
+        owner, build_order(build_line(quantity=2, amount=None), is_multi_channel=True)
+    )
 
     day = read_day(owner)
     assert (day.order_count, day.unit_count, day.demand_unit_count) == (0, 0, 2)
@@ -116,16 +122,20 @@ def test_a_multi_channel_order_counts_only_as_demand(owner: Account) -> None:
 def test_a_pending_order_is_estimated_until_its_price_arrives(owner: Account) -> None:
     owner.add_product("MUG", price=1900)
 
-    write(owner, build_order(build_line(quantity=2, amount=None), status=OrderStatus.PENDING))
+    write_order_records(
+        owner, build_order(build_line(quantity=2, amount=None), status=OrderStatus.PENDING)
+    )
     estimate = read_line(owner)
-    write(owner, build_order(build_line(quantity=2, amount=4000), updated_at=LATER))
+    write_order_records(owner, build_order(build_line(quantity=2, amount=4000), updated_at=LATER))
 
     assert (estimate.sales_amount, estimate.is_price_estimated) == (3800, True)
     assert (read_day(owner).revenue_amount, read_line(owner).is_price_estimated) == (4000, False)
 
 
 def test_a_listing_that_arrives_later_prices_a_pending_order(owner: Account) -> None:
-    write(owner, build_order(build_line(quantity=2, amount=None), status=OrderStatus.PENDING))
+    write_order_records(
+        owner, build_order(build_line(quantity=2, amount=None), status=OrderStatus.PENDING)
+    )
     assert read_line(owner).sales_amount is None
 
     write_listing(owner, ListingRecord("MUG", price_amount=1900))
@@ -139,7 +149,7 @@ def test_the_fee_estimate_is_stored_once(owner: Account) -> None:
     for unit_fee in (300, 999):
         with owner.write() as session:
             session.execute(update(Listing).values(estimated_unit_fee=unit_fee))
-        write(owner, build_order(build_line(quantity=2)))
+        write_order_records(owner, build_order(build_line(quantity=2)))
 
     assert read_line(owner).estimated_fee_amount == 600
 
