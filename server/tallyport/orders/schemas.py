@@ -3,7 +3,7 @@ from enum import StrEnum
 
 from pydantic import BaseModel, Field
 
-from tallyport.api.fields import CalendarDate, MarketplaceId, RecordId, SearchText
+from tallyport.api.fields import CalendarDate, Currency, MarketplaceId, RecordId, SearchText
 from tallyport.api.pagination import DEFAULT_PAGE_SIZE, Cursor, PageSize
 from tallyport.enums import Channel, OrderStatus
 from tallyport.feedback.schemas import ReviewRequest
@@ -13,6 +13,7 @@ class OrderFilters(BaseModel):
     """`search` matches the start or the last group of an order id, a SKU, an ASIN or a title."""
 
     marketplace_id: MarketplaceId | None = None
+    currency: Currency | None = None
     channel: Channel | None = None
     status: OrderStatus | None = None
     start_date: CalendarDate | None = None
