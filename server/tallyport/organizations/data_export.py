@@ -4,6 +4,7 @@ import io
 import re
 import zipfile
 from collections.abc import Iterator
+from datetime import timedelta
 from typing import Any
 
 from sqlalchemy import JSON, ColumnElement, Date, Enum, Executable, String, Table, func, select
@@ -11,9 +12,12 @@ from sqlalchemy import JSON, ColumnElement, Date, Enum, Executable, String, Tabl
 from tallyport.database import Database
 from tallyport.models.accounts import Membership, Organization, User
 from tallyport.models.base import UtcDateTime
+from tallyport.organizations.rate_limits import RateLimit
 from tallyport.organizations.tables import list_tenant_tables
 from tallyport.tabular.csv_writer import encode_csv
 
+# Each export holds a pooled connection and a snapshot until its download ends.
+EXPORT_LIMIT = RateLimit("too_many_exports", 5, timedelta(hours=1))
 FETCH_SIZE = 2000
 TIMESTAMP_LENGTH = len("2026-07-15 19:00:00")
 SECRET_COLUMN_PATTERN = re.compile("token|secret|hash|encrypted|password|^external_id$")

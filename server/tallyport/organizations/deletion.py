@@ -1,5 +1,6 @@
 """Deletion of a user and of the organizations that they own."""
 
+from collections.abc import Sequence
 from datetime import datetime
 
 from sqlalchemy import Table, delete, select, update
@@ -26,11 +27,8 @@ BATCH_ROW_COUNT = 5000
 BATCHES_PER_STEP = 3
 
 
-def delete_user(caller: Caller, code: str) -> None:
-    """Delete the user at once. A job finishes the purge of an organization too large for one step.
-
-    Rows go in batches, because one cascading delete would block all writers for its duration.
-    """
+def delete_user(caller: Caller, code: str) -> Sequence[int]:
+    """Delete the user. Return the ids of their organizations, closed and scheduled for a purge."""
     services = caller.services
     consume_code(services, caller.email, code)
     with services.database.write() as session:
@@ -42,12 +40,14 @@ def delete_user(caller: Caller, code: str) -> None:
             session.execute(delete(model).filter_by(email=caller.email))
         for organization_id in organization_ids:
             _close_organization(session, organization_id, caller.now)
-    for organization_id in organization_ids:
-        purge_organization(services, organization_id)
+    return organization_ids
 
 
 def purge_organization(services: Services, organization_id: int) -> bool:
-    """Delete a bounded number of the organization's rows. Return whether none is left."""
+    """Delete a bounded number of the organization's rows. Return whether none is left.
+
+    Rows go in batches, because one cascading delete would block all writers for its duration.
+    """
     _delete_uploaded_files(services, organization_id)
     full_batch_count = 0
     for table in reversed(list_tenant_tables()):

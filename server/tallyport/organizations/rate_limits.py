@@ -1,4 +1,4 @@
-"""Per-organization limits on actions that send mail or call another service."""
+"""Per-organization limits on actions that send mail, call another service or read all data."""
 
 import math
 from dataclasses import dataclass

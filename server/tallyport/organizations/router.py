@@ -1,15 +1,16 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, BackgroundTasks
 from fastapi.responses import StreamingResponse
 
 from tallyport.auth.access import Owner, Viewer
 from tallyport.models.accounts import Organization, Role
 from tallyport.models.invitations import Invitation
-from tallyport.organizations.data_export import stream_archive
-from tallyport.organizations.deletion import delete_user
+from tallyport.organizations.data_export import EXPORT_LIMIT, stream_archive
+from tallyport.organizations.deletion import delete_user, purge_organization
 from tallyport.organizations.invitations import answer_invitation, send_invitation
 from tallyport.organizations.profile import apply_profile_update, load_profile
+from tallyport.organizations.rate_limits import consume_rate_limit
 from tallyport.organizations.schemas import (
     AcceptedInvitation,
     AccountDeletionRequest,
@@ -42,9 +43,11 @@ def update_profile(body: ProfileUpdate, caller: Viewer) -> None:
 
 
 @router.post("/account/deletion", status_code=204)
-def delete_account(body: AccountDeletionRequest, caller: Viewer) -> None:
+def delete_account(body: AccountDeletionRequest, caller: Viewer, tasks: BackgroundTasks) -> None:
     """Delete the caller and the organizations that they own. `code` is a fresh sign-in code."""
-    delete_user(caller, body.code)
+    for organization_id in delete_user(caller, body.code):
+        # The response must reach the app before its live connection reports a revoked session.
+        tasks.add_task(purge_organization, caller.services, organization_id)
 
 
 @router.post("/account/invitations/{invitation_id}/accept")
@@ -66,6 +69,8 @@ def update_organization(body: OrganizationUpdate, caller: Owner) -> None:
 
 @router.get("/organization/export", response_class=ZipResponse)
 def export_organization(caller: Owner) -> ZipResponse:
+    with caller.services.database.write() as session:
+        consume_rate_limit(session, caller.organization_id, EXPORT_LIMIT, caller.now)
     file_name = f"tallyport-data-{caller.now.date()}.zip"
     return ZipResponse(
         stream_archive(caller.services.database, caller.organization_id),

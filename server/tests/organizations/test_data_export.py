@@ -3,7 +3,7 @@ import io
 import re
 import zipfile
 
-from tallyport.organizations.data_export import INTERNAL_TABLE_NAMES
+from tallyport.organizations.data_export import EXPORT_LIMIT, INTERNAL_TABLE_NAMES
 from tallyport.organizations.tables import list_tenant_tables
 from tests.factories import Line
 from tests.organizations.sample_rows import fill_all_tables
@@ -29,6 +29,14 @@ def test_export_has_the_rows_of_every_table_and_of_no_other_organization(owner, 
 
     table_names = {table.name for table in list_tenant_tables()} - INTERNAL_TABLE_NAMES
     assert row_counts == dict.fromkeys(table_names | {"organization", "users"}, 1)
+
+
+def test_exports_are_rate_limited_per_organization(owner, other_owner):
+    for _ in range(EXPORT_LIMIT.max_count):
+        download_tables(owner)
+
+    assert owner.client.get("/organization/export").json()["code"] == "too_many_exports"
+    assert other_owner.client.get("/organization/export").status_code == 200
 
 
 def test_export_contains_no_credential(owner):

@@ -1,12 +1,14 @@
 import re
+from unittest.mock import Mock
 
 import pytest
+from fastapi.testclient import TestClient
 from sqlalchemy import select
 
 from tallyport.imports.files import get_upload_path
 from tallyport.models.accounts import Organization, Role
 from tallyport.models.base import Base
-from tallyport.organizations import deletion
+from tallyport.organizations import deletion, router
 from tallyport.organizations.tables import list_tenant_tables
 from tests.billing.requests import restore_order, subscribe
 from tests.factories import Line
@@ -102,6 +104,22 @@ def test_job_finishes_the_purge_of_a_large_organization(
 
     with database.read() as session:
         assert sum(count_rows_by_table(session).values()) == 0
+
+
+def test_deletion_succeeds_although_the_first_purge_step_fails(
+    owner, client, mailer, app, database, worker, monkeypatch
+):
+    client.post("/auth/request-code", json={"email": owner.email})
+    code = re.search(r"\d{6}", mailer.sent_mails[-1].subject)[0]
+    monkeypatch.setattr(router, "purge_organization", Mock(side_effect=OSError))
+    lenient_client = TestClient(app, headers=owner.client.headers, raise_server_exceptions=False)
+
+    response = lenient_client.post("/account/deletion", json={"code": code})
+    worker.run_due_jobs()
+
+    assert response.status_code == 204
+    with database.read() as session:
+        assert session.get(Organization, owner.organization_id) is None
 
 
 def test_deletion_requires_a_valid_code(owner):
