@@ -35,7 +35,8 @@ const { result } = concurrently(
     {
       name: 'app',
       command: `expo start dev --port ${appPort}`,
-      env: { EXPO_PUBLIC_API_PORT: apiPort },
+      // Without lazy bundling every screen opens offline, as it does in a release.
+      env: { EXPO_PUBLIC_API_PORT: apiPort, EXPO_NO_METRO_LAZY: '1' },
       // Expo prints its QR code and reads its shortcuts only when attached to the terminal.
       raw: true,
     },
