@@ -19,12 +19,12 @@ from tallyport.feedback.schemas import (
     FeedbackSendItem,
     FeedbackSendPage,
     FeedbackSendQuery,
-    ReviewRequest,
 )
 from tallyport.marketplaces import MARKETPLACES_BY_ID
 from tallyport.models.feedback import FeedbackCampaign, FeedbackSend, FeedbackStatus
 from tallyport.models.orders import Order
 from tallyport.models.stores import Store
+from tallyport.orders.schemas import ReviewRequest
 
 _SORT_KEY_TYPE = TypeAdapter(tuple[AwareDatetime, SearchText])
 

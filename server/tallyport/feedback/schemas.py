@@ -1,4 +1,3 @@
-import datetime
 from typing import Annotated
 from uuid import UUID
 
@@ -8,7 +7,8 @@ from tallyport.api.fields import Name, RequestModel
 from tallyport.api.pagination import DEFAULT_PAGE_SIZE, Cursor, PageSize
 from tallyport.feedback.eligibility import WINDOW_END_DAYS, WINDOW_START_DAYS
 from tallyport.feedback.templates import PlaceholderValues
-from tallyport.models.feedback import FeedbackMethod, FeedbackReason, FeedbackStatus
+from tallyport.models.feedback import FeedbackMethod, FeedbackStatus
+from tallyport.orders.schemas import ReviewRequest
 
 Subject = Annotated[
     str, StringConstraints(min_length=1, max_length=120, pattern=r"^[^\x00-\x1f\x7f]*$")
@@ -96,14 +96,6 @@ class FeedbackSendQuery(RequestModel):
     status: FeedbackStatus
     cursor: Cursor | None = None
     limit: PageSize = DEFAULT_PAGE_SIZE
-
-
-class ReviewRequest(BaseModel):
-    status: FeedbackStatus
-    reason: FeedbackReason | None
-    method: FeedbackMethod | None
-    date: datetime.date
-    """The marketplace's date of the next attempt while queued, else of the result."""
 
 
 class FeedbackSendItem(ReviewRequest):

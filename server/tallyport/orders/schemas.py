@@ -6,7 +6,7 @@ from pydantic import BaseModel, Field
 from tallyport.api.fields import CalendarDate, Currency, MarketplaceId, RecordId, SearchText
 from tallyport.api.pagination import DEFAULT_PAGE_SIZE, Cursor, PageSize
 from tallyport.enums import Channel, OrderStatus
-from tallyport.feedback.schemas import ReviewRequest
+from tallyport.models.feedback import FeedbackMethod, FeedbackReason, FeedbackStatus
 
 
 class OrderFilters(BaseModel):
@@ -95,6 +95,14 @@ class OrderSummary(BaseModel):
 class OrderPage(BaseModel):
     items: list[OrderSummary]
     next_cursor: str | None
+
+
+class ReviewRequest(BaseModel):
+    status: FeedbackStatus
+    reason: FeedbackReason | None
+    method: FeedbackMethod | None
+    date: datetime.date
+    """The marketplace's date of the next attempt while queued, else of the result."""
 
 
 class OrderDetail(OrderSummary):
