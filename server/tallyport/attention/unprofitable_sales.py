@@ -4,10 +4,15 @@ from collections.abc import Iterator, Mapping
 
 from sqlalchemy import func, literal, select
 
+from tallyport.analytics.scope import build_scope_condition
 from tallyport.attention.context import AttentionContext, Finding
 from tallyport.attention.schemas import UnprofitableSalesFacts
 from tallyport.models.products import Listing
+from tallyport.models.sql import get_table, sum_integers
+from tallyport.models.totals import ProductDailyTotal
 from tallyport.rollups.lines import select_unit_cost
+
+_TOTALS = get_table(ProductDailyTotal)
 
 
 def find_unprofitable_sales(context: AttentionContext) -> Iterator[Finding]:
@@ -19,10 +24,13 @@ def find_unprofitable_sales(context: AttentionContext) -> Iterator[Finding]:
         return
     totals = totals.filter_rows(is_unprofitable)
     terms = _load_current_terms(context, totals.keys.tolist())
+    commission_amounts = _load_commission_amounts(context, totals.keys.tolist())
     for index, loss in enumerate(losses[is_unprofitable].tolist()):
         product_id = int(totals.keys[index])
         measures = totals.get_row(index)
-        unit_improvement = _compute_unit_improvement(measures, *terms.get(product_id, (None, None)))
+        price, unit_cost = terms.get(product_id, (None, None))
+        commission_amount = commission_amounts.get(product_id, 0)
+        unit_improvement = _compute_unit_improvement(measures, commission_amount, price, unit_cost)
         if unit_improvement * measures["covered_unit_count"] >= loss:
             continue
         yield Finding(
@@ -40,12 +48,16 @@ def find_unprofitable_sales(context: AttentionContext) -> Iterator[Finding]:
 
 
 def _compute_unit_improvement(
-    measures: Mapping[str, int], price: int | None, unit_cost: int | None
+    measures: Mapping[str, int], commission_amount: int, price: int | None, unit_cost: int | None
 ) -> float:
     """Return how much more a unit earns at `price` and `unit_cost` than it did in the window."""
     improvement = 0.0
+    sales_amount = measures["sales_amount"]
     if price is not None:
-        improvement += price - measures["sales_amount"] / measures["unit_count"]
+        # VAT and the referral fee take their share of a higher price.
+        retained_amount = min(measures["revenue_amount"], sales_amount) - commission_amount
+        retained_ratio = retained_amount / sales_amount if sales_amount else 1
+        improvement += (price - sales_amount / measures["unit_count"]) * max(retained_ratio, 0)
     if unit_cost is not None:
         improvement += measures["cost_amount"] / measures["covered_unit_count"] - unit_cost
     return improvement
@@ -65,3 +77,14 @@ def _load_current_terms(
         .group_by(Listing.product_id, Listing.currency)
     )
     return {product_id: (price, cost) for product_id, price, cost in rows}
+
+
+def _load_commission_amounts(context: AttentionContext, product_ids: list[int]) -> dict[int, int]:
+    """Return the window's posted referral fees by product id."""
+    statement = (
+        select(_TOTALS.c.product_id, sum_integers(_TOTALS.c.commission_amount))
+        .where(build_scope_condition(_TOTALS), _TOTALS.c.product_id.in_(product_ids))
+        .group_by(_TOTALS.c.product_id)
+    )
+    rows = context.session.execute(statement, context.scope.get_parameters(context.window))
+    return dict(rows.all())

@@ -51,7 +51,12 @@ def resolve_lead_time(
     supplier_production_days: int | None = None,
     supplier_lead_days: int | None = None,
 ) -> LeadTime:
-    """Take each part from the SKU, else from its supplier, else count it as 0."""
+    """Take each part from the SKU, else from its supplier, else count it as 0.
+
+    A supplier whose defaults are both 0, as after a cost import, has no lead time.
+    """
+    if not supplier_production_days and not supplier_lead_days:
+        supplier_production_days = supplier_lead_days = None
     production = supplier_production_days if production_days is None else production_days
     lead = supplier_lead_days if lead_days is None else lead_days
     return LeadTime(production or 0, lead or 0, is_set=production is not None or lead is not None)

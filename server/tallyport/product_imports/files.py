@@ -41,7 +41,9 @@ def open_product_file(content: bytes, currency: str, mapping: ColumnMapping | No
     Of a workbook, the first worksheet that has those columns is used, else the first worksheet.
     """
     if not is_workbook(content):
-        return _match_columns(read_text_table(content), currency, mapping)
+        # The bytes of £ and 円 are valid in both code pages, so the currency decides.
+        table = read_text_table(content, code_pages=["cp932" if currency == "JPY" else "cp1252"])
+        return _match_columns(table, currency, mapping)
     first_file = None
     try:
         for table in read_workbook_tables(content, MAX_ROW_COUNT + _MAX_TITLE_ROW_COUNT):

@@ -6,10 +6,10 @@ from sqlalchemy.orm import Session
 
 from tallyport.errors import InvalidFieldError
 from tallyport.models.products import Product
-from tallyport.models.suppliers import Supplier
 from tallyport.products.costs import CostEdit, apply_cost_edits, get_currency_date
 from tallyport.products.queries import list_currencies, load_listings
 from tallyport.products.schemas import CostUpdate, ProductUpdate
+from tallyport.suppliers.queries import check_supplier_exists
 
 _NULLABLE_FIELD_NAMES = {"supplier_id", "production_days", "lead_days", "case_size"}
 _CLOCK_TOLERANCE = timedelta(hours=3)
@@ -21,12 +21,8 @@ def edit_product(session: Session, product: Product, update: ProductUpdate, now:
     costs = update.costs or []
     for index, cost in enumerate(costs):
         _validate_cost(cost, f"costs.{index}", currencies, now)
-    if update.supplier_id is not None:
-        supplier = session.get(Supplier, update.supplier_id)
-        if supplier is None or supplier.organization_id != product.organization_id:
-            raise InvalidFieldError(
-                "supplier_id", "unknown_supplier", f"no supplier has the id {update.supplier_id}"
-            )
+    check_supplier_exists(session, product.organization_id, update.supplier_id)
+
     for name in update.model_fields_set & _NULLABLE_FIELD_NAMES:
         setattr(product, name, getattr(update, name))
     if update.is_discontinued is False:

@@ -47,7 +47,7 @@ def allocate_budget(needs: Sequence[RestockNeed], budget_amount: int) -> list[Al
     """Return one allocation per entry of `needs`, which together cost at most `budget_amount`.
 
     A case that exceeds the remaining amount is skipped, and cheaper cases still qualify.
-    Among equal ratios the earlier entry of `needs` wins.
+    Needs with an unknown `unit_profit` come last. Among equal ratios the earlier entry wins.
     """
     groups = [group for index, need in enumerate(needs) for group in _group_cases(index, need)]
     groups.sort(key=lambda group: -group.profit_ratio)
@@ -62,13 +62,14 @@ def allocate_budget(needs: Sequence[RestockNeed], budget_amount: int) -> list[Al
 
 def _group_cases(need_index: int, need: RestockNeed) -> Iterator[_CaseGroup]:
     """Yield the full cases, then the last case, whose surplus units protect no profit."""
-    if need.unit_cost is None or need.unit_profit is None or need.unit_profit <= 0:
+    if need.unit_cost is None or (need.unit_profit is not None and need.unit_profit <= 0):
         return
     case_cost = need.unit_cost * need.case_size
     full_case_count, remainder = divmod(need.restock_quantity, need.case_size)
     for case_count, needed_unit_count in ((full_case_count, need.case_size), (1, remainder)):
         if case_count and needed_unit_count:
-            ratio = needed_unit_count * need.unit_profit / case_cost if case_cost else math.inf
+            profit_amount = needed_unit_count * (need.unit_profit or 0)
+            ratio = profit_amount / case_cost if case_cost else math.inf
             yield _CaseGroup(ratio, need_index, case_count, case_cost)
 
 

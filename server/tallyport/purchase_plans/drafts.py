@@ -8,9 +8,9 @@ from sqlalchemy.orm import Session
 
 from tallyport.errors import ConflictError
 from tallyport.models.suppliers import PurchasePlan, PurchasePlanStatus
-from tallyport.purchase_plans.lifecycle import check_supplier_exists
 from tallyport.purchase_plans.lines import save_lines
 from tallyport.purchase_plans.schemas import PlanCreation
+from tallyport.suppliers.queries import check_supplier_exists
 
 
 def save_draft(

@@ -1,22 +1,17 @@
 """The status transitions of a purchase plan. Repeating a transition changes nothing."""
 
 from datetime import date, datetime, timedelta
-from uuid import UUID
 
 from sqlalchemy import exists, select
 from sqlalchemy.orm import Session
 
 from tallyport.errors import ConflictError, InvalidFieldError
-from tallyport.models.suppliers import (
-    CLOSED_PLAN_STATUSES,
-    PurchasePlan,
-    PurchasePlanLine,
-    Supplier,
-)
+from tallyport.models.suppliers import CLOSED_PLAN_STATUSES, PurchasePlan, PurchasePlanLine
 from tallyport.models.suppliers import PurchasePlanStatus as Status
 from tallyport.products.costs import CostEdit, apply_cost_edits, get_currency_date
 from tallyport.purchase_plans.queries import load_restock_days
 from tallyport.purchase_plans.schemas import PlanReceipt, PlanUpdate
+from tallyport.suppliers.queries import check_supplier_exists
 
 _NEXT_STATUSES = {
     Status.DRAFT: {Status.ORDERED, Status.CANCELED},
@@ -28,15 +23,6 @@ _NEXT_STATUSES = {
 def check_plan_is_open(plan: PurchasePlan) -> None:
     if plan.status in CLOSED_PLAN_STATUSES:
         raise ConflictError("plan_closed", f"a plan with status {plan.status} is read-only")
-
-
-def check_supplier_exists(session: Session, organization_id: int, supplier_id: UUID | None) -> None:
-    if supplier_id is None:
-        return
-    supplier = session.get(Supplier, supplier_id)
-    if supplier is None or supplier.organization_id != organization_id:
-        detail = f"no supplier has the id {supplier_id}"
-        raise InvalidFieldError("supplier_id", "unknown_supplier", detail)
 
 
 def edit_plan(session: Session, plan: PurchasePlan, update: PlanUpdate, now: datetime) -> None:

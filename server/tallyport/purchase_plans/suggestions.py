@@ -68,14 +68,15 @@ def build_suggestions(
         _build_plan(inventory, supplier_id, lines, draft_supplier_ids)
         for supplier_id, lines in lines_by_supplier_id.items()
     ]
-    protected_profit_amount = sum(entry.protected_profit_amount for entry in allocations)
     return RestockSuggestions(
         currencies=currencies,
         currency=currency,
         budget_amount=query.budget_amount,
         total_amount=sum(plan.total_amount for plan in plans),
         missing_cost_count=sum(plan.missing_cost_count for plan in plans),
-        protected_profit_amount=None if query.budget_amount is None else protected_profit_amount,
+        protected_profit_amount=(
+            sum(entry.protected_profit_amount for entry in allocations) if unit_profits else None
+        ),
         plans=sorted(plans, key=lambda plan: plan.supplier_id is None),
         omitted_lines=omitted_lines,
     )

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import func, or_, select
 from sqlalchemy.orm import Session
 
+from tallyport.errors import InvalidFieldError
 from tallyport.models.products import Product
 from tallyport.models.suppliers import CLOSED_PLAN_STATUSES, PurchasePlan, Supplier
 from tallyport.suppliers.schemas import SupplierDetail
@@ -37,3 +38,13 @@ def load_suppliers(
     if supplier_id is not None:
         statement = statement.where(Supplier.id == supplier_id)
     return [SupplierDetail.model_validate(row) for row in session.execute(statement).mappings()]
+
+
+def check_supplier_exists(session: Session, organization_id: int, supplier_id: UUID | None) -> None:
+    """Raise a field error unless `supplier_id` is None or belongs to the organization."""
+    if supplier_id is None:
+        return
+    supplier = session.get(Supplier, supplier_id)
+    if supplier is None or supplier.organization_id != organization_id:
+        detail = f"no supplier has the id {supplier_id}"
+        raise InvalidFieldError("supplier_id", "unknown_supplier", detail)

@@ -3,7 +3,7 @@
 import csv
 import io
 import re
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from functools import partial
 
 import charset_normalizer
@@ -12,24 +12,27 @@ from tallyport.tabular.errors import TableError, TableErrorCode
 from tallyport.tabular.table import Table
 
 _MAX_LINE_LENGTH = 1_000_000
-_ENCODINGS = ["utf_8", "utf_16", "cp1252", "cp932"]
+_UNICODE_ENCODINGS = ("utf_8", "utf_16")
+_CODE_PAGES = ("cp1252", "cp932")
 """What Amazon's reports and spreadsheets' text exports use."""
 
 _OPEN_QUOTED_CELL = re.compile(r'"(?:[^"]|"")*')
 _QUOTED_CELL = re.compile(r'"(?:[^"]|"")*"')
 
 
-def read_text_table(content: bytes, encoding: str | None = None) -> Table:
-    """Open `content` as a table. Without `encoding`, charset-normalizer determines it."""
-    encoding = encoding or _detect_encoding(content)
+def read_text_table(
+    content: bytes, encoding: str | None = None, code_pages: Sequence[str] = _CODE_PAGES
+) -> Table:
+    """Open `content`. Without `encoding`, charset-normalizer picks Unicode or a code page."""
+    encoding = encoding or _detect_encoding(content, [*_UNICODE_ENCODINGS, *code_pages])
     return Table(
         partial(_read_tab_separated_rows, content, encoding),
         *(partial(_read_csv_rows, content, encoding, separator) for separator in ",;|"),
     )
 
 
-def _detect_encoding(content: bytes) -> str:
-    matches = charset_normalizer.from_bytes(content, cp_isolation=_ENCODINGS, threshold=1)
+def _detect_encoding(content: bytes, encodings: list[str]) -> str:
+    matches = charset_normalizer.from_bytes(content, cp_isolation=encodings, threshold=1)
     if not matches:
         raise TableError(TableErrorCode.UNREADABLE_FILE)
     # Short files match several encodings about equally, and valid UTF-8 is never a coincidence.

@@ -71,6 +71,15 @@ def test_a_loss_ends_when_the_price_covers_it(owner, unprofitable_product):
     assert list_amounts(owner) == []
 
 
+def test_a_loss_stays_when_the_referral_fee_takes_part_of_the_higher_price(
+    owner, unprofitable_product
+):
+    with owner.write() as session:
+        session.execute(update(Listing).values(price=2300))
+
+    assert list_amounts(owner) == [("unprofitable_sales", 600)]
+
+
 def test_a_refund_spike_risks_the_refunds_above_the_previous_rate(owner):
     product = owner.add_product(unit_cost=500)
     for days, quantity in ((45, 2), (5, 8)):

@@ -134,3 +134,7 @@ def test_ordering_the_suggestion_clears_it() -> None:
         quantity = compute_advice(available, daily_units).restock_quantity
 
         assert compute_advice(available, daily_units, inbound=quantity).restock_quantity == 0
+
+
+def test_supplier_without_default_days_sets_no_lead_time() -> None:
+    assert not resolve_lead_time(None, None, 0, 0).is_set

@@ -40,7 +40,8 @@ def allocate_case_by_case(needs: list[RestockNeed], budget_amount: int) -> list[
             needed_count = min(need.restock_quantity - quantities[index], need.case_size)
             profit = max(needed_count, 0) * (need.unit_profit or 0)
             cost = None if need.unit_cost is None else need.unit_cost * need.case_size
-            if cost is not None and cost <= remaining_amount and profit > 0:
+            is_worth_buying = needed_count > 0 and (need.unit_profit is None or profit > 0)
+            if cost is not None and cost <= remaining_amount and is_worth_buying:
                 ratios[index] = profit / cost if cost else float("inf")
         if not ratios:
             return quantities
@@ -91,11 +92,18 @@ def test_surplus_units_of_the_last_case_protect_no_profit() -> None:
     assert allocate_quantities(needs, 2000) == [10, 10]
 
 
+def test_unknown_profit_is_funded_last_in_the_given_order() -> None:
+    unknown_need = RestockNeed(10, 1, 100, unit_profit=None)
+    needs = [unknown_need, unknown_need, RestockNeed(10, 1, 100, unit_profit=1)]
+
+    assert allocate_quantities(needs, 2500) == [10, 5, 10]
+
+
 def test_each_omission_names_its_reason() -> None:
     needs = [
         RestockNeed(1, 1, unit_cost=500, unit_profit=100),
         RestockNeed(1, 1, unit_cost=None, unit_profit=None),
-        RestockNeed(1, 1, unit_cost=1, unit_profit=None),
+        RestockNeed(1, 1, unit_cost=500, unit_profit=None),
         RestockNeed(1, 1, unit_cost=1, unit_profit=0),
     ]
 

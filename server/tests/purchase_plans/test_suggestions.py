@@ -61,7 +61,7 @@ def test_budget_funds_the_best_return_and_lists_the_rest(owner: Account) -> None
     add_selling_product(owner, "GOOD", unit_cost=500, case_size=12)
     add_selling_product(owner, "LOSS", unit_cost=1500)
     add_selling_product(owner, "NO-COST")
-    add_stocked_product(owner, 30, sku="NO-FEES", unit_cost=100)
+    add_stocked_product(owner, 30, sku="NO-FEES", unit_cost=1100)
 
     suggestions = get_suggestions(owner, budget_amount=25_000)
 
@@ -74,6 +74,15 @@ def test_budget_funds_the_best_return_and_lists_the_rest(owner: Account) -> None
         ("NO-COST", 60, "missing_cost"),
         ("NO-FEES", 60, "unknown_profit"),
     ]
+
+
+def test_store_without_fees_can_restock_within_a_budget(owner: Account) -> None:
+    add_stocked_product(owner, 30, sku="NO-FEES", unit_cost=100)
+
+    suggestions = get_suggestions(owner, budget_amount=2500)
+
+    assert list_quantities(suggestions) == [(None, "NO-FEES", 25)]
+    assert suggestions["protected_profit_amount"] is None
 
 
 def test_draft_is_flagged_and_does_not_count_as_inbound(owner: Account) -> None:
