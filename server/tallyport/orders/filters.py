@@ -5,7 +5,7 @@ import re
 from sqlalchemy import ColumnElement, Select, and_, exists, false, or_, select
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
-from tallyport.marketplaces import MARKETPLACES_BY_ID
+from tallyport.marketplaces import MARKETPLACES, MARKETPLACES_BY_ID
 from tallyport.models.orders import Order, OrderLine
 from tallyport.models.products import Product
 from tallyport.models.stores import Store, StoreMarketplace
@@ -41,6 +41,9 @@ def build_order_conditions(
         conditions.append(Order.organization_id == organization_id)
     if filters.marketplace_id is not None:
         conditions.append(Order.marketplace_id == filters.marketplace_id)
+    if filters.currency is not None:
+        marketplace_ids = [entry.id for entry in MARKETPLACES if entry.currency == filters.currency]
+        conditions.append(Order.marketplace_id.in_(marketplace_ids))
     if filters.channel is not None:
         conditions.append(Order.channel == filters.channel)
     if filters.status is not None:

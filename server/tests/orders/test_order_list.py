@@ -78,3 +78,10 @@ def test_product_filter_cannot_reach_another_organization(owner, other_owner):
 
 def test_damaged_cursor_is_a_field_error(owner):
     assert owner.client.get("/orders", params={"cursor": "abc"}).json()["code"] == "invalid_cursor"
+
+
+def test_filters_by_currency(owner):
+    owner.add_order(Line(owner.add_product()))
+    expected = owner.add_order(Line(owner.add_product(marketplace=UK)), marketplace=UK)
+
+    assert list_order_ids(owner, currency="GBP") == [expected.id]

@@ -25,7 +25,8 @@ export function AttentionSheet({ item, onClose }: Props) {
   const canEdit = useCanEdit();
   const [snoozeItem, snooze] = useSnoozeAttentionItemMutation();
   const [restoreItem, restoration] = useRestoreAttentionItemMutation();
-  const { title, subtitle, description, rows, actionLabel, openFix } = describeAttentionItem(item);
+  const { title, subtitle, description, rows, isEstimate, actionLabel, openFix } =
+    describeAttentionItem(item);
   const itemKey = item.key;
   const isDisabled = !canEdit || snooze.isLoading || restoration.isLoading;
 
@@ -53,7 +54,11 @@ export function AttentionSheet({ item, onClose }: Props) {
       description={description}
       rows={[
         ...rows,
-        { label: t('atStake'), value: formatMoney(item.amount, item.currency), isTotal: true },
+        {
+          label: t('atStake'),
+          value: formatMoney(item.amount, item.currency, { isEstimate }),
+          isTotal: true,
+        },
       ]}
       footer={<Button label={actionLabel} onPress={handleFixPress} />}
     >

@@ -17,8 +17,11 @@ export function SourcingCard({ product }: { product: ProductDetail }) {
   const supplierId = product.supplier_id;
   const supplier = useListSuppliersQuery().data?.items.find(({ id }) => id === supplierId);
 
+  const hasDefaultDays =
+    supplier !== undefined && supplier.default_production_days + supplier.default_lead_days > 0;
+
   const describeDays = (ownDays: number | null, supplierDays?: number) => {
-    const count = ownDays ?? supplierDays;
+    const count = ownDays ?? (hasDefaultDays ? supplierDays : undefined);
     if (count === undefined) return { value: t('sourcing.notSet') };
     const detail = ownDays === null ? t('sourcing.fromSupplier') : undefined;
     return { value: t('dayCount', { count }), detail };

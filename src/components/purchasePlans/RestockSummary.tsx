@@ -7,6 +7,7 @@ import { KeyValueRow } from '@/components/common/KeyValueRow';
 import { Stack } from '@/components/common/Stack';
 import { Headline } from '@/components/inventory/Headline';
 import type { RestockSuggestions } from '@/lib/api/generated';
+import { UNKNOWN_VALUE } from '@/lib/format/numbers';
 import { formatCount, getCountValues } from '@/lib/inventory/format';
 import { formatMoney } from '@/lib/money/format';
 import { formatTotal } from '@/lib/purchasePlans/format';
@@ -19,6 +20,9 @@ export function RestockSummary({ suggestions, currency, budgetField }: Props) {
   const { t } = useTranslation('purchasePlans', { keyPrefix: 'restock' });
   const { plans, budget_amount: budget, protected_profit_amount: profit } = suggestions;
   const lineCount = plans.reduce((sum, { lines }) => sum + lines.length, 0);
+  const hasUnknownProfit = plans.some(({ lines }) =>
+    lines.some((line) => line.unit_profit === null),
+  );
   return (
     <Card>
       <Columns>
@@ -32,12 +36,15 @@ export function RestockSummary({ suggestions, currency, budgetField }: Props) {
         </Stack>
         {budgetField}
       </Columns>
-      {budget !== null && profit !== null && (
+      {budget !== null && (
         <Stack gap="xs">
           <KeyValueRow
             label={t('protectedProfit')}
-            value={formatMoney(profit, currency, { isEstimate: true })}
-            tone="positive"
+            value={
+              profit === null ? UNKNOWN_VALUE : formatMoney(profit, currency, { isEstimate: true })
+            }
+            detail={hasUnknownProfit ? t('unknownProfit') : undefined}
+            tone={profit === null ? undefined : 'positive'}
           />
           <KeyValueRow
             label={t('remaining')}

@@ -24,6 +24,8 @@ export type AttentionDescription = {
   description: string;
   /** The arithmetic that leads to the item's amount. The sheet adds that total. */
   rows: KeyValueRowProps[];
+  /** Whether the item's amount is a forecast. */
+  isEstimate?: boolean;
   actionLabel: string;
   openFix: () => void;
 };
@@ -57,6 +59,7 @@ function describeStockShortage(
       { label: t('stock.units'), value: formatDecimal(facts.lost_unit_count) },
       { label: t('stock.price'), value: formatMoney(averagePrice, currency, { isEstimate: true }) },
     ],
+    isEstimate: true,
     actionLabel: t('stock.action'),
     openFix: () =>
       product && navigate('Product', { productId: product.id, tab: 'forecast', pool: facts.pool }),

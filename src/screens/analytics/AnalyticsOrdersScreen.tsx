@@ -37,7 +37,9 @@ function RowOrders({ report }: { report: SalesReport }) {
     startDate,
     endDate,
     channel,
-    marketplaceId: report.marketplaces.length === 1 ? report.marketplaces[0]?.id : undefined,
+    ...(report.marketplaces.length === 1
+      ? { marketplaceId: report.marketplaces[0]?.id }
+      : { currency: report.currency }),
     productId,
     buyerKey: dimension === 'customer' ? rowKey : undefined,
   });

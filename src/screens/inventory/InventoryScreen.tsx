@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
@@ -30,11 +31,14 @@ import { navigate } from '@/navigation/navigate';
 import { INVENTORY_TABS } from '@/navigation/routes/inventory';
 import { useRouteParams } from '@/navigation/useRouteParams';
 
+// A narrower header has no room for its title beside three buttons.
+const MIN_HEADER_SEARCH_WIDTH = 360;
+
 function useSubtitle(summary: InventorySummary | undefined): string | undefined {
   const { t } = useTranslation('inventory');
   const { marketplace } = useMarketplaceScope();
   const hasSeveralMarketplaces = useAccount().marketplaces.length > 1;
-  if (!summary) return undefined;
+  if (!summary?.sku_count) return undefined;
   const counts = t('subtitle', {
     count: summary.sku_count,
     total: formatInteger(summary.sku_count),
@@ -48,6 +52,8 @@ export default function InventoryScreen() {
   const params = useRouteParams('Inventory');
   const tab = INVENTORY_TABS.find((candidate) => candidate === params?.tab) ?? 'stock';
   const isWide = useIsWide();
+  const { width } = useWindowDimensions();
+  const hasHeaderSearch = !isWide && width >= MIN_HEADER_SEARCH_WIDTH;
   const isDemo = useIsDemo();
   const { marketplaceId } = useMarketplaceScope();
   const { currentData: summary, refetch } = useGetInventorySummaryQuery({ marketplaceId });
@@ -66,7 +72,7 @@ export default function InventoryScreen() {
       value={search}
       onChangeText={setSearch}
       placeholder={t('searchPlaceholder')}
-      autoFocus={!isWide && search === ''}
+      autoFocus={hasHeaderSearch && search === ''}
     />
   );
   const toggleSearch = () => {
@@ -81,7 +87,7 @@ export default function InventoryScreen() {
     actions: (
       <>
         <MarketplaceButton />
-        {isFilterable && !isWide && (
+        {isFilterable && hasHeaderSearch && (
           <IconButton
             variant="header"
             icon={isSearchOpen ? 'close' : 'search'}
@@ -110,7 +116,7 @@ export default function InventoryScreen() {
           value={tab}
           onChange={(nextTab) => navigate('Inventory', { ...params, tab: nextTab })}
         />
-        {isFilterable && !isWide && isSearchOpen && searchField}
+        {isFilterable && hasHeaderSearch && isSearchOpen && searchField}
       </>
     ),
     banner: isFilterable && summary?.stale_history_date && (
@@ -128,7 +134,7 @@ export default function InventoryScreen() {
     onClearFilters: hasFilters || criteria.search ? clearAll : undefined,
     filterBar: (
       <>
-        {isWide && searchField}
+        {!hasHeaderSearch && searchField}
         <ActiveFilterChips
           filters={filters}
           suppliers={summary?.suppliers}

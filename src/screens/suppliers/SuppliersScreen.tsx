@@ -5,7 +5,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { ListScreen } from '@/components/common/ListScreen';
-import type { TableColumn } from '@/components/common/tableTypes';
+import type { TableColumn, TableSort } from '@/components/common/tableTypes';
 import { PendingMark } from '@/components/offline/PendingMark';
 import { ReadOnlyNotice } from '@/components/shell/ReadOnlyNotice';
 import { RefreshErrorBanner } from '@/components/shell/RefreshErrorBanner';
@@ -23,6 +23,13 @@ const COUNT_COLUMN_KEYS = [
   'open_plan_count',
 ] as const;
 
+/** Sorts `suppliers`, which the server lists by name. */
+function sortSuppliers(suppliers: SupplierDetail[], { key, direction }: TableSort) {
+  const countKey = COUNT_COLUMN_KEYS.find((candidate) => candidate === key);
+  const sorted = [...suppliers].sort((a, b) => (countKey ? a[countKey] - b[countKey] : 0));
+  return direction === 'asc' ? sorted : sorted.reverse();
+}
+
 const openSupplier = (supplierId: string) => navigate('Supplier', { supplierId });
 
 export default function SuppliersScreen() {
@@ -30,7 +37,8 @@ export default function SuppliersScreen() {
   const canEdit = useCanEdit();
   const query = useListSuppliersQuery();
   const [isCreating, setIsCreating] = useState(false);
-  const suppliers = query.data?.items;
+  const [sort, setSort] = useState<TableSort>({ key: 'name', direction: 'asc' });
+  const suppliers = query.data && sortSuppliers(query.data.items, sort);
   const icon = <IconTile icon="business-outline" size={44} />;
 
   const describeSupplier = (supplier: SupplierDetail) =>
@@ -49,6 +57,7 @@ export default function SuppliersScreen() {
       key: 'name',
       title: t('products:form.supplier'),
       flex: 3,
+      isSortable: true,
       render: ({ id, name }) => (
         <ListRow
           leading={icon}
@@ -61,6 +70,7 @@ export default function SuppliersScreen() {
       key,
       title: t(`list.columns.${key}`),
       align: 'right' as const,
+      isSortable: true,
       render: (supplier: SupplierDetail) => formatInteger(supplier[key]),
     })),
   ];
@@ -84,6 +94,8 @@ export default function SuppliersScreen() {
         onRefresh={query.refetch}
         items={suppliers}
         columns={columns}
+        sort={sort}
+        onSortChange={setSort}
         getKey={({ id }) => id}
         onPressRow={({ id }) => openSupplier(id)}
         renderRow={(supplier) => (
