@@ -11,6 +11,7 @@ from tallyport.jobs.definitions import JobContext, JobDefinition, JobQueue
 from tallyport.jobs.scheduling import schedule_job
 from tallyport.models.accounts import Organization, Tier
 from tallyport.models.notifications import AnnouncedStockRisk, NotificationEvent
+from tallyport.models.report_imports import ReportImport, ReportImportStatus
 from tallyport.models.stores import Store, StoreStatus
 from tallyport.notifications.outbox import Notification, enqueue_notifications
 
@@ -19,14 +20,21 @@ _MAX_NAMED_SKU_COUNT = 3
 
 
 def schedule_stock_risk_checks(job: JobContext) -> None:
-    """Cover the organizations that have Inventory, an active store and no running backfill."""
+    """Cover the organizations that have Inventory, an active store and no running import."""
     now = job.services.clock.get_time()
-    has_store = exists().where(Store.organization_id == Organization.id)
+    has_active_store = exists().where(
+        Store.organization_id == Organization.id, Store.status == StoreStatus.ACTIVE
+    )
+    has_unfinished_upload = exists().where(
+        ReportImport.organization_id == Organization.id,
+        ReportImport.status.in_([ReportImportStatus.QUEUED, ReportImportStatus.RUNNING]),
+    )
     with job.write() as session:
         organizations = session.scalars(
             select(Organization).where(
-                has_store.where(Store.status == StoreStatus.ACTIVE),
-                ~has_store.where(Store.backfill_percent.is_not(None)),
+                has_active_store,
+                ~has_active_store.where(Store.backfill_percent.is_not(None)),
+                ~has_unfinished_upload,
             )
         ).all()
         for organization in organizations:

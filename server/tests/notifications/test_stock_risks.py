@@ -1,9 +1,12 @@
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 
-from tallyport.enums import Channel
+from tallyport.enums import Channel, Region
 from tallyport.models.inventory import StockLevel
+from tallyport.models.report_imports import ReportImport, ReportImportStatus
+from tallyport.models.stores import Store, StoreStatus
 from tests.factories import US, Line
 
 
@@ -60,3 +63,44 @@ def test_several_skus_share_one_push(add_selling_product, check_stock, delivered
     check_stock([add_selling_product("Bottle"), add_selling_product("Mug")], 30)
 
     assert [push.title for push in delivered_pushes] == ["2 products are running out"]
+
+
+def test_no_push_during_an_upload(owner, clock, add_selling_product, check_stock, delivered_pushes):
+    with owner.write() as session:
+        session.add(
+            ReportImport(
+                id=uuid4(),
+                organization_id=owner.organization_id,
+                sequence_number=1,
+                file_name="orders.txt",
+                created_at=clock.get_time(),
+                downloaded_at=clock.get_time(),
+                status=ReportImportStatus.RUNNING,
+            )
+        )
+
+    check_stock([add_selling_product("Bottle")], 30)
+
+    assert list(delivered_pushes) == []
+
+
+@pytest.mark.parametrize(
+    ("status", "expected_count"), [(StoreStatus.ACTIVE, 0), (StoreStatus.REVOKED, 1)]
+)
+def test_unfinished_backfill_suppresses_pushes_only_while_it_runs(
+    owner, clock, add_selling_product, check_stock, delivered_pushes, status, expected_count
+):
+    with owner.write() as session:
+        session.add(
+            Store(
+                organization_id=owner.organization_id,
+                region=Region.EUROPE,
+                status=status,
+                backfill_percent=40,
+                created_at=clock.get_time(),
+            )
+        )
+
+    check_stock([add_selling_product("Bottle")], 30)
+
+    assert len(delivered_pushes) == expected_count
