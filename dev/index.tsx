@@ -20,6 +20,8 @@ const services: Services = {
   ...createServices(getDevApiUrl()),
   createBilling: fakeBilling.createService,
   push: fakePush,
+  // With EXPO_NO_METRO_LAZY, Metro serves every screen in the entry bundle.
+  shouldPreloadModules: false,
 };
 
 registerRootComponent(() => <App services={services} />);

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { createServerBilling } from './billing/createServerBilling';
 import { fileService } from './fileService';
 import { createLiveUpdates } from './live/createLiveUpdates';
@@ -14,5 +16,6 @@ export function createServices(apiUrl: string): Services {
     createBilling: createServerBilling,
     push: createDevicePush(),
     liveUpdates: createLiveUpdates(apiUrl),
+    shouldPreloadModules: Platform.OS === 'web',
   };
 }

@@ -44,4 +44,6 @@ export interface Services {
   createBilling: BillingFactory;
   push: PushService;
   liveUpdates: LiveUpdateService;
+  /** Whether screens are separate downloads, which must be fetched before going offline. */
+  shouldPreloadModules: boolean;
 }

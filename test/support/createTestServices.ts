@@ -31,6 +31,7 @@ export function createTestServices(token: string | null): Services {
     push: new FakePush(getApiUrl(), () => {}),
     // Without live updates, only a test's own actions change what is on screen.
     liveUpdates: { subscribe: () => () => {} },
+    shouldPreloadModules: false,
   };
 }
 

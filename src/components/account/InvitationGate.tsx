@@ -1,9 +1,10 @@
-import { lazy, Suspense, useState, type ReactNode } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
+import { useState, type ReactNode } from 'react';
 
+import { LazyOverlay } from '@/components/shell/LazyOverlay';
 import { useProfileQuery } from '@/hooks/useProfileQuery';
+import { createLazyModule } from '@/lib/async/lazyModule';
 
-const InvitationPrompt = lazy(() => import('./InvitationPrompt'));
+const promptModule = createLazyModule(() => import('./InvitationPrompt'));
 
 /** Asks the user about each open invitation. `children` render once none is left to answer. */
 export function InvitationGate({ children }: { children: ReactNode }) {
@@ -13,15 +14,12 @@ export function InvitationGate({ children }: { children: ReactNode }) {
 
   if (isLoading) return null;
   if (!invitation) return children;
+  const dismissInvitation = () => setDismissedIds([...dismissedIds, invitation.id]);
   return (
-    <ErrorBoundary fallback={null}>
-      <Suspense>
-        <InvitationPrompt
-          key={invitation.id}
-          invitation={invitation}
-          onClose={() => setDismissedIds([...dismissedIds, invitation.id])}
-        />
-      </Suspense>
-    </ErrorBoundary>
+    <LazyOverlay key={invitation.id} lazyModule={promptModule} onClose={dismissInvitation}>
+      {({ default: InvitationPrompt }) => (
+        <InvitationPrompt invitation={invitation} onClose={dismissInvitation} />
+      )}
+    </LazyOverlay>
   );
 }

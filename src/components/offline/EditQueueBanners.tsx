@@ -1,16 +1,16 @@
-import { lazy, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common/Banner';
+import { LazyOverlay } from '@/components/shell/LazyOverlay';
 import { getRejectionMessage } from '@/lib/api/rejectionMessage';
+import { createLazyModule } from '@/lib/async/lazyModule';
 import { editsRemoved } from '@/store/editQueue/editQueueSlice';
 import { selectUserEdits } from '@/store/editQueue/selectors';
 import type { QueuedEdit } from '@/store/editQueue/types';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
-import { LazyOverlay } from './LazyOverlay';
-
-const EditQueueSheet = lazy(() => import('./EditQueueSheet'));
+const sheetModule = createLazyModule(() => import('./EditQueueSheet'));
 
 function getMessageKey(edits: QueuedEdit[]) {
   const figures = edits.flatMap(({ derivedFigures }) => derivedFigures);
@@ -61,8 +61,8 @@ export function EditQueueBanners() {
         />
       )}
       {isSheetOpen && (
-        <LazyOverlay onClose={closeSheet}>
-          <EditQueueSheet onClose={closeSheet} />
+        <LazyOverlay lazyModule={sheetModule} onClose={closeSheet}>
+          {({ default: EditQueueSheet }) => <EditQueueSheet onClose={closeSheet} />}
         </LazyOverlay>
       )}
     </>

@@ -1,12 +1,12 @@
-import { lazy, useState } from 'react';
+import { useState } from 'react';
 
+import { LazyOverlay } from '@/components/shell/LazyOverlay';
+import { createLazyModule } from '@/lib/async/lazyModule';
 import { selectUnsentEditCount } from '@/store/editQueue/selectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { signOut } from '@/store/sessionThunks';
 
-import { LazyOverlay } from './LazyOverlay';
-
-const SignOutDialog = lazy(() => import('./SignOutDialog'));
+const dialogModule = createLazyModule(() => import('./SignOutDialog'));
 
 /** Signs out at once, or after `signOutDialog` is confirmed if that would discard unsent edits. */
 export function useSignOut() {
@@ -19,8 +19,10 @@ export function useSignOut() {
   return {
     requestSignOut: count > 0 ? () => setIsConfirming(true) : endSession,
     signOutDialog: isConfirming && (
-      <LazyOverlay onClose={closeDialog}>
-        <SignOutDialog unsentEditCount={count} onConfirm={endSession} onCancel={closeDialog} />
+      <LazyOverlay lazyModule={dialogModule} onClose={closeDialog}>
+        {({ default: SignOutDialog }) => (
+          <SignOutDialog unsentEditCount={count} onConfirm={endSession} onCancel={closeDialog} />
+        )}
       </LazyOverlay>
     ),
   };

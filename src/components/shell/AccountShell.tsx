@@ -6,6 +6,7 @@ import { ScreenBannerContext } from '@/components/common/ScreenBannerContext';
 import { Sidebar } from '@/components/web/Sidebar';
 import { useAccountSync } from '@/hooks/useAccountSync';
 import { useIsWide } from '@/hooks/useIsWide';
+import { useModulePreload } from '@/hooks/useModulePreload';
 import { usePrefetch } from '@/hooks/usePrefetch';
 import { usePushRegistration } from '@/hooks/usePushRegistration';
 import { useOnboardingRedirect } from '@/navigation/useOnboardingRedirect';
@@ -22,6 +23,7 @@ function OnboardingRedirect() {
 function LoadedAccountShell({ children }: { children: ReactNode }) {
   const isWide = useIsWide();
   usePrefetch();
+  useModulePreload();
   usePushRegistration();
 
   return (

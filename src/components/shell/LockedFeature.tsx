@@ -1,32 +1,31 @@
-import { lazy, Suspense } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/common/EmptyState';
-import { SkeletonList } from '@/components/common/SkeletonList';
 import { useHasAccess } from '@/hooks/useAccess';
 import type { Tier } from '@/lib/api/generated';
+import { createLazyModule } from '@/lib/async/lazyModule';
 
-const SubscriptionPanel = lazy(() => import('@/components/billing/SubscriptionPanel'));
+import { LazyContent } from './LazyContent';
+
+const panelModule = createLazyModule(() => import('@/components/billing/SubscriptionPanel'));
 
 /** Shown in place of a feature that needs `requiredTier`, until the organization has it. */
 export function LockedFeature({ requiredTier }: { requiredTier: Tier }) {
   const { t } = useTranslation(['states', 'navigation']);
   const isOwner = useHasAccess({ role: 'owner' });
-  const explanation = (
-    <EmptyState
-      icon="lock-closed-outline"
-      title={t('locked.title', { tier: t(`navigation:tiers.${requiredTier}`) })}
-      message={t(isOwner ? 'locked.ownerMessage' : 'locked.staffMessage')}
-    />
-  );
 
-  if (!isOwner) return explanation;
+  if (!isOwner) {
+    return (
+      <EmptyState
+        icon="lock-closed-outline"
+        title={t('locked.title', { tier: t(`navigation:tiers.${requiredTier}`) })}
+        message={t('locked.staffMessage')}
+      />
+    );
+  }
   return (
-    <ErrorBoundary fallback={explanation}>
-      <Suspense fallback={<SkeletonList />}>
-        <SubscriptionPanel requiredTier={requiredTier} />
-      </Suspense>
-    </ErrorBoundary>
+    <LazyContent lazyModule={panelModule}>
+      {({ default: SubscriptionPanel }) => <SubscriptionPanel requiredTier={requiredTier} />}
+    </LazyContent>
   );
 }
