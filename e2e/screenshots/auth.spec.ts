@@ -6,7 +6,13 @@ test('welcome and sign-in', async ({ app, page }) => {
   await app.open();
   await app.capture('auth-welcome', 'No payment card needed');
 
-  await page.getByRole('button', { name: 'Sign in / Create account' }).click();
+  const signInButton = page.getByRole('button', { name: 'Sign in / Create account' });
+  await app.disconnectApi();
+  await signInButton.click();
+  await app.capture('auth-welcome-unreachable', 'We can’t reach Tallyport');
+
+  await app.restoreRequests();
+  await signInButton.click();
   await app.capture('auth-email', 'What’s your email?');
 
   await app.disconnectApi();

@@ -1,4 +1,5 @@
 import type { SyncResponse } from '../../src/lib/api/generated';
+import { addDays } from '../../src/lib/dates/calendar';
 import { createAccount, test } from '../support/fixtures';
 
 test('the Dashboard with its ranges and sheets', async ({ app, page }) => {
@@ -37,16 +38,26 @@ test('the Dashboard with very large amounts', async ({ app }) => {
   await app.capture('dashboard-extreme', 'Margin');
 });
 
-test('the Dashboard of a store fed by uploads', async ({ app }) => {
+test('the Dashboard of a store fed by uploads', async ({ app, page }) => {
   await app.signIn(await createAccount({ scenario: 'small', tier: 'none' }));
   const withoutFees = { profit_amount: 0, covered_revenue_amount: 0, known_fee_revenue_amount: 0 };
   await app.transformResponses<SyncResponse>('/sync', (body) => ({
     ...body,
     stores: body.stores.map((store) => ({ ...store, status: 'uploaded' })),
+    marketplaces: body.marketplaces.map((marketplace) => ({
+      ...marketplace,
+      history_gaps: [
+        { start_date: addDays(marketplace.today, -20), end_date: addDays(marketplace.today, -15) },
+      ],
+    })),
     daily_totals: body.daily_totals.map((row) => ({ ...row, ...withoutFees })),
   }));
   await app.open('dashboard');
   await app.capture('dashboard-uploaded', 'Not in uploads');
+
+  await page.getByRole('tab', { name: '30 days' }).click();
+  await page.getByText(/are missing/).scrollIntoViewIfNeeded();
+  await app.capture('dashboard-history-gap');
 });
 
 test('the Dashboard of a revoked store', async ({ app }) => {

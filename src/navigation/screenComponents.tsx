@@ -15,8 +15,8 @@ function getHeaderLevel({ tabIndex, menu }: RouteDefinition) {
 
 /** A route's screen, which mounts only while the account meets the route's requirements. */
 function createGuardedScreen(route: RouteDefinition): ComponentType {
-  const renderFrame = (state: ReactNode) => (
-    <Screen title={route.getTitle()} level={getHeaderLevel(route)}>
+  const renderFrame = (state: ReactNode, isCentered = false) => (
+    <Screen title={route.getTitle()} level={getHeaderLevel(route)} isCentered={isCentered}>
       {state}
     </Screen>
   );
@@ -24,7 +24,11 @@ function createGuardedScreen(route: RouteDefinition): ComponentType {
 
   return function GuardedScreen() {
     const refusal = useAccessRefusal(route.requires);
-    return refusal ? renderFrame(<RefusalState refusal={refusal} />) : <LazyScreen />;
+    return refusal ? (
+      renderFrame(<RefusalState refusal={refusal} />, refusal.reason !== 'tier')
+    ) : (
+      <LazyScreen />
+    );
   };
 }
 

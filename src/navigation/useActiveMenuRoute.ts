@@ -8,15 +8,27 @@ function subscribeToNavigation(onChange: () => void): () => void {
   return navigationRef.addListener('state', onChange);
 }
 
+/** The route itself if it has a menu entry, else the menu route that its path lies under. */
+function findMenuRoute(name: RouteName): RouteName | undefined {
+  if (routes[name].menu) return name;
+  return (Object.keys(routes) as RouteName[]).find(
+    (parentName) =>
+      routes[parentName].menu && routes[name].path.startsWith(`${routes[parentName].path}/`),
+  );
+}
+
 function findActiveMenuRoute(): RouteName | undefined {
   const stack = navigationRef.isReady() ? (navigationRef.getRootState()?.routes ?? []) : [];
   const names = stack.map(({ name, state }) =>
     name === 'Tabs' ? (state?.routes[state.index ?? 0]?.name ?? tabRouteNames[0]) : name,
   ) as RouteName[];
-  return names.filter((name) => name in routes && routes[name].menu).pop();
+  return names
+    .filter((name) => name in routes)
+    .flatMap((name) => findMenuRoute(name) ?? [])
+    .pop();
 }
 
-/** The topmost open screen that has a menu entry. */
+/** The menu entry of the topmost open screen that belongs to one. */
 export function useActiveMenuRoute(): RouteName | undefined {
   return useSyncExternalStore(subscribeToNavigation, findActiveMenuRoute);
 }

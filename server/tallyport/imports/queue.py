@@ -11,6 +11,7 @@ from tallyport.imports.schemas import ReportUploadFields
 from tallyport.jobs.scheduling import schedule_job
 from tallyport.models.accounts import Organization
 from tallyport.models.report_imports import ReportImport, ReportImportStatus
+from tallyport.store_sync.store_purge import reject_during_purge
 
 IMPORT_JOB_NAME = "import_reports"
 MAX_UNFINISHED_IMPORT_COUNT = 100
@@ -29,6 +30,7 @@ def enqueue_import(
     caller: Caller, import_id: UUID, file_name: str | None, fields: ReportUploadFields
 ) -> ReportImport:
     with caller.write() as session:
+        reject_during_purge(session, caller.organization_id)
         unfinished = select_unfinished_imports().filter_by(organization_id=caller.organization_id)
         unfinished_count = session.scalar(select(func.count()).select_from(unfinished.subquery()))
         if (unfinished_count or 0) >= MAX_UNFINISHED_IMPORT_COUNT:

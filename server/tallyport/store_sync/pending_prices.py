@@ -44,13 +44,14 @@ def estimate_pending_prices(session: Session, store: Store, marketplace: Marketp
     product_ids = {line.product_id for line in lines}
     tax_shares = _estimate_tax_shares(session, store, marketplace, product_ids)
     rows = []
-    for order_id, product_id, _, sales_amount in lines:
-        tax_share = tax_shares.get(product_id)
+    for line in lines:
+        sales_amount: int = line.sales_amount
+        tax_share = tax_shares.get(line.product_id)
         tax_amount = None if tax_share is None else round(sales_amount * tax_share)
         rows.append(
             {
-                "target_order_id": order_id,
-                "target_product_id": product_id,
+                "target_order_id": line.order_id,
+                "target_product_id": line.product_id,
                 "sales_amount": sales_amount,
                 "revenue_amount": sales_amount - (tax_amount or 0),
                 "tax_amount": tax_amount,

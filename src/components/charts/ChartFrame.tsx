@@ -79,10 +79,15 @@ export function ChartFrame({
             styles.readout,
             {
               backgroundColor: colors.tooltip,
-              left: Math.max(
-                0,
-                Math.min(activePosition - readoutWidth / 2, layout.width - readoutWidth - 1),
-              ),
+              // Unlike `left`, a translation does not narrow the width that the text can use.
+              transform: [
+                {
+                  translateX: Math.max(
+                    0,
+                    Math.min(activePosition - readoutWidth / 2, layout.width - readoutWidth),
+                  ),
+                },
+              ],
             },
           ]}
         >
@@ -117,6 +122,7 @@ const styles = StyleSheet.create({
   readout: {
     position: 'absolute',
     top: 0,
+    left: 0,
     maxWidth: '100%',
     minHeight: READOUT_HEIGHT,
     justifyContent: 'center',

@@ -22,4 +22,4 @@ export function Screen(props: ScreenProps) {
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingBottom: spacing.xl } });
+const styles = StyleSheet.create({ content: { flexGrow: 1, paddingBottom: spacing.xl } });

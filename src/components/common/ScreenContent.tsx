@@ -12,7 +12,8 @@ import { ScreenTitleBar } from './ScreenTitleBar';
 import type { ScreenProps } from './screenTypes';
 import { getCardSurface } from './surfaces';
 
-const OVERLAP_HEIGHT = 48;
+/** Less than the height of a one-line banner, which would otherwise end on the header's edge. */
+const OVERLAP_HEIGHT = 32;
 
 /** Applies the screen's horizontal margins and maximum width. */
 export function ScreenColumn({
@@ -42,7 +43,7 @@ export function ScreenContent({
   isListHeader = false,
   ...props
 }: ScreenProps & { isListHeader?: boolean }) {
-  const { hero, toolbar, hasOverlap = false, banner, isNarrow, children } = props;
+  const { hero, toolbar, hasOverlap = false, banner, isNarrow, isCentered, children } = props;
   const styles = useThemedStyles(createStyles);
   const isWide = useIsWide();
   const appBanner = use(ScreenBannerContext);
@@ -75,11 +76,12 @@ export function ScreenContent({
           styles.column,
           hasOverlap && styles.overlappingColumn,
           isListHeader && !children && styles.bannerColumn,
+          isCentered && styles.fullHeight,
         ]}
       >
         {appBanner}
         {banner}
-        {children}
+        {isCentered ? <View style={[styles.fullHeight, styles.center]}>{children}</View> : children}
       </ScreenColumn>
     </>
   );
@@ -90,6 +92,8 @@ const createStyles = (theme: Theme) =>
     column: { paddingTop: spacing.md, gap: spacing.md },
     // Banners move down into the list's own top padding, so that without any the column takes no space.
     bannerColumn: { paddingTop: 0, top: spacing.sm },
+    fullHeight: { flexGrow: 1 },
+    center: { justifyContent: 'center', gap: spacing.md },
     overlappingColumn: { paddingTop: 0 },
     hero: { paddingHorizontal: spacing.lg, backgroundColor: theme.colors.headerEnd },
     filledHero: { paddingBottom: spacing.md },

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
@@ -53,6 +53,7 @@ const TOAST_CONFIG = {
 
 /** Shows the toasts. Each modal has its own host, and a toast moves to the topmost one. */
 export function ToastHost({ position = 'bottom' }: { position?: 'top' | 'bottom' }) {
+  const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const isTop = useIsTopToastHost();
   useEffect(() => {
@@ -61,18 +62,22 @@ export function ToastHost({ position = 'bottom' }: { position?: 'top' | 'bottom'
 
   if (!isTop) return null;
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      position={position}
-      topOffset={insets.top + spacing.md}
-      bottomOffset={insets.bottom + TAB_BAR_CLEARANCE}
-      onHide={clearLatestToast}
-    />
+    <View style={[StyleSheet.absoluteFill, styles.clip]}>
+      <Toast
+        config={TOAST_CONFIG}
+        position={position}
+        topOffset={insets.top + spacing.md}
+        bottomOffset={insets.bottom + TAB_BAR_CLEARANCE}
+        onHide={clearLatestToast}
+      />
+    </View>
   );
 }
 
 const createStyles = ({ colors, shadows }: Theme) =>
   StyleSheet.create({
+    // A hidden toast waits outside the window, where it would make a web page scrollable.
+    clip: { overflow: 'hidden', pointerEvents: 'box-none' },
     toast: {
       width: '92%',
       maxWidth: 480,

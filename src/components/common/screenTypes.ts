@@ -21,5 +21,7 @@ export type ScreenProps = {
   onRefresh?: () => unknown;
   /** Limits the width on wide windows, for forms. */
   isNarrow?: boolean;
+  /** Centers `children` vertically on phones, for a screen that shows only a state. */
+  isCentered?: boolean;
   children?: ReactNode;
 };

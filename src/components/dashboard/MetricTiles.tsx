@@ -4,6 +4,7 @@ import { AppText } from '@/components/common/AppText';
 import { Grid } from '@/components/common/Grid';
 import type { IconName } from '@/components/common/Icon';
 import { StatTile } from '@/components/common/StatTile';
+import { PendingMark } from '@/components/offline/PendingMark';
 import type { Tone } from '@/constants/colors';
 import { useIsWide } from '@/hooks/useIsWide';
 import {
@@ -54,13 +55,16 @@ export function MetricTiles({ metrics, report, onExplain }: Props) {
           accessibilityHint={t('explainHint')}
           onPress={() => onExplain(metric)}
           footer={
-            getMetricValue(metric, report.current.sums, report) === null ? (
-              <AppText variant="micro" color="secondary">
-                {t(`unknown.${getUnknownReason(report)}`)}
-              </AppText>
-            ) : (
-              <MetricChange metric={metric} report={report} />
-            )
+            <>
+              {getMetricValue(metric, report.current.sums, report) === null ? (
+                <AppText variant="micro" color="secondary">
+                  {t(`unknown.${getUnknownReason(report)}`)}
+                </AppText>
+              ) : (
+                <MetricChange metric={metric} report={report} />
+              )}
+              {metric === 'profit' && <PendingMark figure="profit" />}
+            </>
           }
         />
       ))}

@@ -13,6 +13,7 @@ import { PendingMark } from '@/components/offline/PendingMark';
 import type { OrderDetail } from '@/lib/api/generated';
 import { formatPercent } from '@/lib/format/numbers';
 import { formatMoney } from '@/lib/money/format';
+import { explainMissingProfit } from '@/lib/orders/orderText';
 import { sumProfitParts } from '@/lib/orders/profitParts';
 
 const DEDUCTION_TONES = { cost: 'brand', fees: 'accent', refunds: 'negative' } as const;
@@ -40,7 +41,7 @@ export function OrderProfitCard({ order }: { order: OrderDetail }) {
             {t(`profitStatus.${status}`)}
           </AppText>
           <AppText variant="label" color="secondary">
-            {t(`profitReason.${status}`)}
+            {explainMissingProfit(status, order.lines)}
           </AppText>
         </Stack>
       </Card>

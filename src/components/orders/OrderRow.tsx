@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
@@ -9,13 +10,14 @@ import type { OrderSummary } from '@/lib/api/generated';
 import {
   describeOrderProfit,
   formatOrderFacts,
-  formatOrderTitle,
   formatOrderTotal,
+  formatOtherLines,
 } from '@/lib/orders/orderText';
 
 import { OrderStatusBadge } from './OrderStatusBadge';
 
 export function OrderRow({ order }: { order: OrderSummary }) {
+  const { t } = useTranslation('orders');
   const profit = describeOrderProfit(order);
   return (
     <Row gap="md">
@@ -23,9 +25,21 @@ export function OrderRow({ order }: { order: OrderSummary }) {
       <Fill>
         <Row>
           <Fill>
-            <AppText weight="semibold" numberOfLines={1}>
-              {formatOrderTitle(order)}
-            </AppText>
+            <Row gap="xs">
+              <AppText weight="semibold" numberOfLines={1} style={styles.title}>
+                {order.title || t('untitled')}
+              </AppText>
+              {order.line_count > 1 && (
+                <AppText
+                  variant="caption"
+                  color="secondary"
+                  numberOfLines={1}
+                  style={styles.otherLines}
+                >
+                  {formatOtherLines(order.line_count)}
+                </AppText>
+              )}
+            </Row>
           </Fill>
           <AppText weight="semibold">{formatOrderTotal(order)}</AppText>
         </Row>
@@ -49,6 +63,8 @@ export function OrderRow({ order }: { order: OrderSummary }) {
 }
 
 const styles = StyleSheet.create({
+  title: { flexShrink: 1 },
+  otherLines: { flexShrink: 0 },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,4 +1,4 @@
-import type { OrderSummary } from '@/lib/api/generated';
+import type { OrderLineDetail, OrderSummary } from '@/lib/api/generated';
 import { formatMinuteOfDay } from '@/lib/dates/format';
 import { UNKNOWN_VALUE } from '@/lib/format/numbers';
 import { formatMoney } from '@/lib/money/format';
@@ -16,11 +16,13 @@ export function formatOrderTotal(order: OrderSummary): string {
   return formatKnownMoney(order.total_amount, order.currency, order.is_total_estimated);
 }
 
+export function formatOtherLines(lineCount: number): string {
+  return i18n.t('orders:otherLines', { count: lineCount - 1 });
+}
+
 export function formatOrderTitle({ title, line_count: lineCount }: OrderSummary): string {
   const knownTitle = title || i18n.t('orders:untitled');
-  return lineCount > 1
-    ? i18n.t('orders:titleWithMore', { title: knownTitle, count: lineCount - 1 })
-    : knownTitle;
+  return lineCount > 1 ? `${knownTitle} ${formatOtherLines(lineCount)}` : knownTitle;
 }
 
 export function formatOrderFacts(order: OrderSummary): string {
@@ -51,6 +53,15 @@ export function describeOrderProfit(order: OrderSummary, { isAmountOnly = false 
         amount: format(Math.abs(amount)),
       });
   return { text, color: isLoss ? 'negative' : 'positive' } as const;
+}
+
+/** Why an order has no profit. A cost alone does not give one while the fees are unknown too. */
+export function explainMissingProfit(
+  status: OrderSummary['profit_status'],
+  lines: readonly Pick<OrderLineDetail, 'fee_amount'>[],
+): string {
+  const lacksBoth = status === 'cost_missing' && lines.every((line) => line.fee_amount === null);
+  return i18n.t(`orders:profitReason.${lacksBoth ? 'cost_and_fees_missing' : status}`);
 }
 
 /** Amazon's return reason code in plain words. Seller-fulfilled codes have a `CR-` prefix. */

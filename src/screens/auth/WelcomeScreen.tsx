@@ -1,13 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AuthSplitLayout } from '@/components/auth/AuthSplitLayout';
+import { SignInButton } from '@/components/auth/SignInButton';
 import { WelcomeHero } from '@/components/auth/WelcomeHero';
 import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
-import { Button } from '@/components/common/Button';
 import { Stack } from '@/components/common/Stack';
 import { TryDemoButton } from '@/components/demo/TryDemoButton';
 import { spacing } from '@/constants/spacing';
@@ -20,13 +19,12 @@ const MIN_ILLUSTRATED_HEIGHT = 760;
 
 function WelcomeActions() {
   const { t } = useTranslation('auth');
-  const navigation = useNavigation();
   const { hasExpired } = useAppSelector(selectSession);
 
   return (
     <Stack>
       {hasExpired && <Banner tone="info" message={t('welcome.sessionExpired')} />}
-      <Button label={t('welcome.signIn')} onPress={() => navigation.navigate('SignInEmail')} />
+      <SignInButton />
       <TryDemoButton />
       <AppText variant="caption" color="secondary" align="center">
         {t('welcome.noCard')}

@@ -24,9 +24,9 @@ import { buildSalesReports, type SalesReport } from '@/lib/sales/salesReport';
 
 /** Profit leads, unless it is unknown while sales are known. */
 function getHeroMetric(report: SalesReport): Metric {
-  return report.current.sums && getMetricValue('profit', report.current.sums, report) === null
-    ? 'sales'
-    : 'profit';
+  const { sums } = report.current;
+  const isProfitUnknown = sums !== null && getMetricValue('profit', sums, report) === null;
+  return report.isUploadOnly || isProfitUnknown ? 'sales' : 'profit';
 }
 
 export default function DashboardScreen() {
@@ -61,6 +61,7 @@ export default function DashboardScreen() {
       <Screen
         level="tab"
         title={t('title')}
+        isCentered
         subtitle={refusal ? t('noStore') : undefined}
         banner={<ImportBanner />}
         onRefresh={refreshAccount}
