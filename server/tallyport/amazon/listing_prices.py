@@ -33,7 +33,11 @@ class _PatchResponse(CamelCaseModel):
 def patch_listing_price(
     client: SellerClient, marketplace_id: str, sku: str, price_amount: int
 ) -> PatchResult:
-    """Merge the price, which keeps the sale price and the limits set in Seller Central."""
+    """Merge the price, which keeps the sale price and the limits set in Seller Central.
+
+    No `VALIDATION_PREVIEW` precedes it: an invalid patch returns the same issues and has no
+    effect, and a second request would halve the number of changes that fit in a cycle.
+    """
     currency = MARKETPLACES_BY_ID[marketplace_id].currency
     price = float(convert_to_decimal(price_amount, currency))
     offer = {

@@ -16,10 +16,12 @@ class ListingsItem:
     sku: str
     product_type: str | None
     price_amount: int | None
+    condition: str | None
 
 
 class _Summary(CamelCaseModel):
     product_type: str | None = None
+    condition_type: str | None = None
 
 
 class _Price(CamelCaseModel):
@@ -53,8 +55,10 @@ def fetch_listings_item(client: SellerClient, marketplace_id: str, sku: str) -> 
         query={"marketplaceIds": marketplace_id, "includedData": ["summaries", "offers"]},
     )
     price = next((offer.price for offer in response.offers if offer.offer_type == "B2C"), None)
+    summary = next(iter(response.summaries), _Summary())
     return ListingsItem(
         sku=response.sku,
-        product_type=response.summaries[0].product_type if response.summaries else None,
+        product_type=summary.product_type,
+        condition=summary.condition_type,
         price_amount=convert_to_minor_units(price.amount, price.currency_code) if price else None,
     )

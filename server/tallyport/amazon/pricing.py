@@ -23,29 +23,25 @@ _GET_ITEM_OFFERS = Operation("getItemOffers", 0.5, 1)
 class Offer:
     price_amount: int
     shipping_amount: int = 0
-    points_amount: int = 0
     is_fba: bool = True
     is_own: bool = False
     is_buy_box_winner: bool = False
+    is_seller_known: bool = True
+    """False if Amazon omitted both `SellerId` and `MyOffer`. The offer may then be our own."""
 
     @property
     def landed_amount(self) -> int:
-        """What the buyer pays: price plus shipping minus points."""
-        return self.price_amount + self.shipping_amount - self.points_amount
-
-
-class _Points(PascalCaseModel):
-    points_monetary_value: Money | None = None
+        """Price plus shipping. Japan's reward points are not deducted, for any seller."""
+        return self.price_amount + self.shipping_amount
 
 
 class _Offer(PascalCaseModel):
     listing_price: Money
     shipping: Money
-    points: _Points = _Points()
     sub_condition: str
     is_fulfilled_by_amazon: bool
     seller_id: str | None = None
-    my_offer: bool = False
+    my_offer: bool | None = None
     is_buy_box_winner: bool = False
 
 
@@ -128,12 +124,10 @@ def _convert_offers(payload: _Payload, own_seller_id: str) -> list[Offer]:
         Offer(
             price_amount=offer.listing_price.minor_units,
             shipping_amount=offer.shipping.minor_units,
-            points_amount=points.minor_units
-            if (points := offer.points.points_monetary_value)
-            else 0,
             is_fba=offer.is_fulfilled_by_amazon,
             is_own=offer.my_offer or offer.seller_id == own_seller_id,
             is_buy_box_winner=offer.is_buy_box_winner,
+            is_seller_known=offer.seller_id is not None or offer.my_offer is not None,
         )
         for offer in payload.offers
         if offer.sub_condition.lower() == "new"

@@ -134,5 +134,5 @@ def _check_is_ready(listing: Listing) -> None:
         raise InvalidFieldError("is_on", "price_limits_required", f"{subject} lacks a price limit")
     if listing.strategy_id is None:
         raise InvalidFieldError("is_on", "strategy_required", f"{subject} has no strategy")
-    if not is_new_condition(listing):
+    if not is_new_condition(listing.condition):
         raise InvalidFieldError("is_on", "condition_unsupported", f"{subject} is not new")

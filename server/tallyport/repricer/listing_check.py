@@ -77,7 +77,7 @@ class ListingCheck:
             listing.min_price,
             listing.max_price,
         )
-        is_enabled = listing.is_repricing_on and is_new_condition(listing)
+        is_enabled = listing.is_repricing_on and is_new_condition(listing.condition)
         if state != RepricerState.RUNNING or not is_enabled or rule is None:
             return None
         if market is None:

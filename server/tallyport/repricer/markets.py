@@ -2,6 +2,7 @@
 
 import logging
 from collections.abc import Callable, Sequence
+from dataclasses import replace
 
 from tallyport.amazon.client import SellerClient
 from tallyport.amazon.errors import InvalidResponseError, RequestRejectedError, UnavailableError
@@ -10,6 +11,7 @@ from tallyport.amazon.pricing import Offer, fetch_item_offers_batch, fetch_listi
 from tallyport.enums import Channel
 from tallyport.models.products import Listing, Product
 from tallyport.repricer.decision import Market
+from tallyport.repricer.rules import is_new_condition
 
 logger = logging.getLogger(__name__)
 
@@ -50,13 +52,29 @@ def resolve_market(
     if offers is None:
         return None
     is_fba = listing.channel == Channel.FBA
-    price = listing.price
-    if not any(
-        offer.is_own and offer.is_fba == is_fba and offer.price_amount == price for offer in offers
-    ):
-        try:
-            price = fetch_listings_item(client, listing.marketplace_id, sku).price_amount
-        except _REQUEST_ERRORS as error:
-            logger.warning("price of product %s is unavailable: %s", listing.product_id, error)
-            return None
-    return None if price is None else Market(price, is_fba, offers)
+    own_prices = {offer.price_amount for offer in offers if offer.is_own and offer.is_fba == is_fba}
+    # With several own prices, an offer that has the stored one may belong to another SKU.
+    if listing.price is not None and own_prices == {listing.price}:
+        return Market(listing.price, is_fba, offers)
+    try:
+        item = fetch_listings_item(client, listing.marketplace_id, sku)
+    except _REQUEST_ERRORS as error:
+        logger.warning("price of product %s is unavailable: %s", listing.product_id, error)
+        return None
+    if item.price_amount is None:
+        return None
+    if not is_new_condition(item.condition):
+        return Market(item.price_amount, is_fba, offers=[])
+    if not own_prices:
+        offers = _mark_own_offers(offers, item.price_amount, is_fba=is_fba)
+    return Market(item.price_amount, is_fba, offers)
+
+
+def _mark_own_offers(offers: list[Offer], price: int, *, is_fba: bool) -> list[Offer]:
+    """Treat an anonymous offer with our price and channel as ours, so that it is not undercut."""
+    return [
+        replace(offer, is_own=True)
+        if not offer.is_seller_known and (offer.price_amount, offer.is_fba) == (price, is_fba)
+        else offer
+        for offer in offers
+    ]

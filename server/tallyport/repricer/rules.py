@@ -1,13 +1,12 @@
 """Converts a listing's stored settings to the input of the decision."""
 
-from tallyport.models.products import Listing
 from tallyport.models.repricer import Strategy
 from tallyport.repricer.decision import PricingRule
 
 
-def is_new_condition(listing: Listing) -> bool:
+def is_new_condition(condition: str | None) -> bool:
     """Only offers in new condition are read, so no other listing can be compared with them."""
-    return listing.condition in (None, "new_new")
+    return condition in (None, "new_new")
 
 
 def build_pricing_rule(

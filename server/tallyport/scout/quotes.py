@@ -39,10 +39,7 @@ def fetch_quotes(
         for asin, offers in offers_by_asin.items()
         if offers
     }
-    # Points are not deducted: Amazon charges its fees on price plus shipping.
-    prices = {
-        asin: offer.price_amount + offer.shipping_amount for asin, offer in leading_offers.items()
-    }
+    prices = {asin: offer.landed_amount for asin, offer in leading_offers.items()}
     fees = _fetch_fees(client, marketplace_id, prices)
     return {
         asin: Quote(
