@@ -50,7 +50,7 @@ def load_summary(
         subject=load_subject(session, scope),
         period=_load_period(session, sales_scope, scope, date_range) if date_range else None,
         comparison=_load_comparison(session, sales_scope, scope, query),
-        break_even_acos=_divide(store.profit_amount, store.covered_revenue_amount),
+        break_even_acos=_calculate_ratio(store.profit_amount, store.covered_revenue_amount),
         wasted_spend=get_wasted_spend(
             session, cache, load_scope(AdLevel.SEARCH_TERM), query.date_range
         ),
@@ -110,8 +110,8 @@ def _load_spend_share(
         return None
     store = session.execute(_STORE_TOTALS, sales_scope.get_parameters(shared_range)).one()
     spend_amount = sum(day.spend_amount or 0 for day in days if shared_range.includes(day.date))
-    return _divide(spend_amount, store.sales_amount)
+    return _calculate_ratio(spend_amount, store.sales_amount)
 
 
-def _divide(numerator: int, denominator: int) -> float | None:
+def _calculate_ratio(numerator: int, denominator: int) -> float | None:
     return numerator / denominator if denominator > 0 else None

@@ -2,7 +2,7 @@
 
 from datetime import datetime, timedelta
 
-from sqlalchemy import Update, exists, update
+from sqlalchemy import Update, exists, select, update
 from sqlalchemy.orm import Session
 
 from tallyport.jobs.definitions import JobContext
@@ -14,6 +14,7 @@ from tallyport.models.feedback import (
     FeedbackStatus,
 )
 from tallyport.models.notifications import NotificationEvent
+from tallyport.models.stores import Store
 from tallyport.notifications.outbox import Notification, enqueue_notifications
 
 RETRY_DELAY = timedelta(minutes=30)
@@ -43,7 +44,10 @@ class SendAttempt:
         with self._job.write(is_data_change=False) as session:
             statement = self._build_update().where(is_campaign_active)
             statement = statement.values(method=method, next_attempt_at=recovery_at)
-            is_claimed = session.connection().execute(statement).rowcount == 1
+            is_duplicate = self._has_attempt_in_other_organization(session)
+            is_claimed = not is_duplicate and session.connection().execute(statement).rowcount == 1
+        if is_duplicate:
+            self.finish_send(FeedbackStatus.SKIPPED, FeedbackReason.ALREADY_ASKED)
         if is_claimed:
             self._expected_attempt_at = recovery_at
         return is_claimed
@@ -59,6 +63,22 @@ class SendAttempt:
         method: FeedbackMethod | None = None,
     ) -> None:
         self._record_state(status, reason, method, None)
+
+    def _has_attempt_in_other_organization(self, session: Session) -> bool:
+        """Two organizations can connect one seller. Locking its stores serializes their claims."""
+        seller_id = session.get_one(Store, self._job.store_id).seller_id
+        organization_ids = session.scalars(
+            select(Store.organization_id)
+            .filter_by(seller_id=seller_id)
+            .order_by(Store.id)
+            .with_for_update(key_share=True)
+        )
+        has_attempt = exists().where(
+            FeedbackSend.organization_id.in_(set(organization_ids) - {self.send.organization_id}),
+            FeedbackSend.amazon_order_id == self.send.amazon_order_id,
+            FeedbackSend.method.is_not(None),
+        )
+        return session.execute(select(has_attempt)).scalar_one()
 
     def _record_state(
         self,

@@ -30,6 +30,8 @@ class FeedbackReason(StrEnum):
     REFUNDED = "refunded"
     REPLACEMENT = "replacement"
     WINDOW_CLOSED = "window_closed"
+    ALREADY_ASKED = "already_asked"
+    """Another organization that has connected the same seller has attempted a send."""
     NOT_ELIGIBLE = "not_eligible"
     AMAZON_REFUSED = "amazon_refused"
     AMAZON_UNAVAILABLE = "amazon_unavailable"

@@ -17,7 +17,7 @@ from tallyport.jobs.scheduling import schedule_job
 from tallyport.mail import MailOutcomeUnknownError
 from tallyport.models.stores import Store
 from tallyport.registry import JOB_DEFINITIONS
-from tests.feedback.scenario import CREATE_OPERATION, EMAIL_FIELDS
+from tests.feedback.scenario import CREATE_OPERATION, EMAIL_FIELDS, Scenario
 
 BOTH_METHODS = pytest.mark.parametrize("fields", [{}, EMAIL_FIELDS], ids=["amazon", "email"])
 
@@ -183,3 +183,18 @@ def test_pruned_send_is_not_repeated(scenario):
     scenario.run_jobs(hours=2)
 
     assert (scenario.read_sends(), scenario.count_messages()) == ([], 1)
+
+
+def test_two_organizations_with_one_seller_send_one_email(
+    scenario, other_owner, seller, worker, clock, mailer
+):
+    other_scenario = Scenario(other_owner, seller, worker, clock, mailer)
+    order = scenario.add_order()
+    other_scenario.add_order(amazon_order_id=order.amazon_order_id)
+    scenario.add_campaign(**EMAIL_FIELDS)
+    other_scenario.add_campaign(**EMAIL_FIELDS)
+
+    scenario.run_jobs()
+
+    assert scenario.count_messages() == 1
+    assert set(scenario.read_results()) == {("sent", None), ("skipped", "already_asked")}
