@@ -33,7 +33,17 @@ export function AdChartCard({ summary, period, currency }: Props) {
   const isWide = useIsWide();
   const [metric, setMetric] = useState<MainAdMetric>('spend');
   const { break_even_acos: breakEvenAcos } = summary;
+  const hasBreakEvenLine = metric === 'acos' && breakEvenAcos !== null && breakEvenAcos > 0;
   const previous = summary.comparison?.previous;
+  const lastIndex = period.days.length - 1;
+  // Today's figures are incomplete, which would otherwise read as a drop.
+  const todaySpan = {
+    key: 'today',
+    from: lastIndex - 1,
+    to: lastIndex,
+    label: t('chart.incomplete'),
+    tone: 'neutral',
+  } as const;
   const rangeLabel = formatDateRange(getPeriodRange(period), today);
 
   const listPoints = (source: AdPeriod | undefined) =>
@@ -63,11 +73,8 @@ export function AdChartCard({ summary, period, currency }: Props) {
           { key: 'current', points: listPoints(period), hasFill: true },
           { key: 'comparison', points: listPoints(previous), tone: 'accent', isDashed: true },
         ]}
-        referenceLines={
-          metric === 'acos' && breakEvenAcos !== null && breakEvenAcos > 0
-            ? [{ key: 'breakEven', y: breakEvenAcos, label: t('breakEven.label'), tone: 'neutral' }]
-            : undefined
-        }
+        referenceLines={hasBreakEvenLine ? [{ key: 'breakEven', y: breakEvenAcos }] : undefined}
+        spans={period.end_date > today ? [todaySpan] : undefined}
         hasIntegerValues={metric !== 'acos'}
         formatX={formatDay}
         formatY={(value) => formatAdAxisValue(metric, value, currency)}
@@ -87,6 +94,9 @@ export function AdChartCard({ summary, period, currency }: Props) {
                 label: formatDateRange(getPeriodRange(entry), period.start_date),
                 tone: 'accent' as const,
               })),
+              ...(hasBreakEvenLine
+                ? [{ label: t('breakEven.label'), tone: 'neutral' as const }]
+                : []),
             ]}
           />
         </Fill>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Switch } from '@/components/common/Switch';
 import { showToast } from '@/components/common/toast';
 import { useCanEdit } from '@/hooks/useAccess';
+import { useHasPendingEdit } from '@/hooks/useHasPendingEdit';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { getErrorMessage } from '@/lib/api/errorMessage';
 import { type FeedbackCampaignDetail, useSetFeedbackActivationMutation } from '@/lib/api/generated';
@@ -17,6 +18,8 @@ export function CampaignSwitch({ campaign }: { campaign: FeedbackCampaignDetail 
   const [isConfirming, setIsConfirming] = useState(false);
   const [setActivation, { isLoading }] = useSetFeedbackActivationMutation();
   const { id: campaignId, name } = campaign;
+  // Until a queued edit is sent, buyers would receive the campaign's previous version.
+  const isActivationBlocked = useHasPendingEdit(`campaign:${campaignId}`) && !campaign.is_active;
 
   const saveActivation = async (isActive: boolean) => {
     const { error } = await setActivation({
@@ -36,7 +39,7 @@ export function CampaignSwitch({ campaign }: { campaign: FeedbackCampaignDetail 
       <Switch
         label={t('campaign.switch', { name })}
         value={campaign.is_active}
-        disabled={!canEdit || !isOnline || isLoading}
+        disabled={!canEdit || !isOnline || isActivationBlocked || isLoading}
         onChange={(isActive) => (isActive ? setIsConfirming(true) : void saveActivation(false))}
       />
       {isConfirming && (

@@ -7,11 +7,11 @@ import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { ErrorBanner } from '@/components/shell/ErrorBanner';
 import { useKeepBestSellersMutation } from '@/lib/api/generated';
 
-import { useCanToggle } from './useCanToggle';
+import { useCanSwitchOn } from './useCanToggle';
 
 export function OverLimitBanner({ count, limit }: { count: number; limit: number }) {
   const { t } = useTranslation('repricer', { keyPrefix: 'limit' });
-  const canToggle = useCanToggle();
+  const canSwitchOn = useCanSwitchOn();
   const [isConfirming, setIsConfirming] = useState(false);
   const [keepBestSellers, { error, isLoading }] = useKeepBestSellersMutation();
 
@@ -28,7 +28,7 @@ export function OverLimitBanner({ count, limit }: { count: number; limit: number
       <Button
         variant="secondary"
         label={t('keep')}
-        disabled={!canToggle}
+        disabled={!canSwitchOn}
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmDialog

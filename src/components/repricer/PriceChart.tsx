@@ -35,6 +35,12 @@ export function PriceChart({ pricing }: { pricing: ListingPricing }) {
   ];
   // A line that matches every price would be hidden behind the seller's own.
   const hasCompetitorLine = changes.some((row) => row.competitor_amount !== row.new_price);
+  const hasLimit = pricing.min_price !== null || pricing.max_price !== null;
+  const legendItems = [
+    { label: t('you'), tone: 'brand', isShown: true },
+    { label: t('competitor'), tone: 'accent', isShown: hasCompetitorLine },
+    { label: t('limitLines'), tone: 'neutral', isShown: hasLimit },
+  ] as const;
   const formatAxisTime = (time: number) => {
     const instant = new Date(time).toISOString();
     if (endTime - startTime < DAY_MILLISECONDS) return formatTime(instant, timeZone);
@@ -57,7 +63,7 @@ export function PriceChart({ pricing }: { pricing: ListingPricing }) {
         ]}
         referenceLines={(['min', 'max'] as const).flatMap((limit) => {
           const y = pricing[`${limit}_price`];
-          return y === null ? [] : [{ key: limit, y, label: t(`${limit}Line`), tone: 'neutral' }];
+          return y === null ? [] : [{ key: limit, y, tone: 'neutral' }];
         })}
         xTicks={[startTime, (startTime + endTime) / 2, endTime]}
         formatX={formatAxisTime}
@@ -69,14 +75,7 @@ export function PriceChart({ pricing }: { pricing: ListingPricing }) {
         }}
         summary={t('chartSummary', { count: changes.length })}
       />
-      {hasCompetitorLine && (
-        <ChartLegend
-          items={[
-            { label: t('you'), tone: 'brand' },
-            { label: t('competitor'), tone: 'accent' },
-          ]}
-        />
-      )}
+      <ChartLegend items={legendItems.filter(({ isShown }) => isShown)} />
     </>
   );
 }

@@ -9,8 +9,9 @@ import { ErrorBanner } from '@/components/shell/ErrorBanner';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useZodForm } from '@/hooks/useZodForm';
 import { type RepricerListing, useUpdateListingPricingMutation } from '@/lib/api/generated';
+import { pickDirtyValues } from '@/lib/forms/dirtyValues';
 import { formatMoneyInput } from '@/lib/money/format';
-import { createPricingSchema, pickDirtyValues } from '@/lib/repricer/forms';
+import { createPricingSchema } from '@/lib/repricer/forms';
 import { getListingArguments } from '@/lib/repricer/listingKey';
 
 import { describeProfit } from './LimitRows';

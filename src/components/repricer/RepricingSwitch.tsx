@@ -6,6 +6,7 @@ import { showToast } from '@/components/common/toast';
 import { getErrorMessage } from '@/lib/api/errorMessage';
 import { type RepricerListing, useToggleRepricingMutation } from '@/lib/api/generated';
 import { getListingKey } from '@/lib/repricer/listingKey';
+import { findMissingSetting } from '@/lib/repricer/readiness';
 
 import { SwitchOnSheet } from './SwitchOnSheet';
 import { useCanToggle } from './useCanToggle';
@@ -20,10 +21,10 @@ export function RepricingSwitch({ listing, onSetUp }: Props) {
   const [toggleRepricing, { isLoading }] = useToggleRepricingMutation();
 
   const requestSwitchOn = () => {
-    const hasLimits = listing.min_price !== null && listing.max_price !== null;
-    if (hasLimits && listing.strategy) return setIsConfirming(true);
+    const errorCode = findMissingSetting(listing);
+    if (!errorCode) return setIsConfirming(true);
     showToast({
-      message: t(hasLimits ? 'errorCodes.strategy_required' : 'errorCodes.price_limits_required'),
+      message: t(`errorCodes.${errorCode}`),
       tone: 'negative',
       action: { label: t('toggle.setUp'), onPress: onSetUp },
     });

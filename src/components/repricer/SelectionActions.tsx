@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { Columns } from '@/components/common/Columns';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
@@ -10,9 +11,12 @@ import { showToast } from '@/components/common/toast';
 import { getErrorMessage } from '@/lib/api/errorMessage';
 import { type RepricerListing, useToggleRepricingMutation } from '@/lib/api/generated';
 import { getListingKey } from '@/lib/repricer/listingKey';
+import { findMissingSetting } from '@/lib/repricer/readiness';
 
 import { AssignSheet } from './AssignSheet';
 import { useCanSwitchOn, useCanToggle } from './useCanToggle';
+
+const NAMED_SKU_COUNT = 5;
 
 type Props = { listings: RepricerListing[]; onDone: () => void };
 
@@ -23,11 +27,26 @@ export function SelectionActions({ listings, onDone }: Props) {
   const [openDialog, setOpenDialog] = useState<'assign' | 'switchOn'>();
   const [toggleRepricing, { isLoading }] = useToggleRepricingMutation();
   const count = listings.length;
+  const readyListings = listings.filter((listing) => !findMissingSetting(listing));
+  const incompleteListings = listings.filter(findMissingSetting);
   const isToggleDisabled = count === 0 || !canToggle || isLoading;
   const closeDialog = () => setOpenDialog(undefined);
 
+  const requestSwitchOn = () => {
+    const [errorCode] = listings.map(findMissingSetting);
+    if (readyListings.length > 0 || !errorCode) return setOpenDialog('switchOn');
+    showToast({ message: t(`errorCodes.${errorCode}`), tone: 'negative' });
+  };
+
+  const describeIncompleteListings = () => {
+    const skus = incompleteListings.slice(0, NAMED_SKU_COUNT).map(({ product }) => product.sku);
+    if (incompleteListings.length > NAMED_SKU_COUNT) skus.push('…');
+    return t('selection.incomplete', { count: incompleteListings.length, skus: skus.join(', ') });
+  };
+
   const toggleListings = async (isOn: boolean) => {
-    const repricingToggle = { listings: listings.map(getListingKey), is_on: isOn };
+    const keys = (isOn ? readyListings : listings).map(getListingKey);
+    const repricingToggle = { listings: keys, is_on: isOn };
     const { error } = await toggleRepricing({ repricingToggle });
     closeDialog();
     if (error) showToast({ message: getErrorMessage(error), tone: 'negative' });
@@ -51,7 +70,7 @@ export function SelectionActions({ listings, onDone }: Props) {
               variant="secondary"
               label={t('toggle.on')}
               disabled={isToggleDisabled || !canSwitchOn}
-              onPress={() => setOpenDialog('switchOn')}
+              onPress={requestSwitchOn}
             />
           </Fill>
         </Row>
@@ -67,12 +86,14 @@ export function SelectionActions({ listings, onDone }: Props) {
       <ConfirmDialog
         isOpen={openDialog === 'switchOn'}
         isLoading={isLoading}
-        title={t('selection.confirmTitle', { count })}
+        title={t('selection.confirmTitle', { count: readyListings.length })}
         message={t('selection.confirmMessage')}
         confirmLabel={t('toggle.on')}
         onConfirm={() => void toggleListings(true)}
         onCancel={closeDialog}
-      />
+      >
+        {incompleteListings.length > 0 && <Banner message={describeIncompleteListings()} />}
+      </ConfirmDialog>
     </>
   );
 }

@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
+import { Row } from '@/components/common/Row';
 import { RowGroup } from '@/components/common/RowGroup';
 import { Screen } from '@/components/common/Screen';
 import type { ScreenProps } from '@/components/common/screenTypes';
 import { PendingMark } from '@/components/offline/PendingMark';
 import { ScreenState } from '@/components/shell/ScreenState';
 import { useCanEdit } from '@/hooks/useAccess';
+import { useIsWide } from '@/hooks/useIsWide';
 import { type StrategyDetail, useListStrategiesQuery } from '@/lib/api/generated';
 import { describeStrategy } from '@/lib/repricer/text';
 
@@ -24,9 +26,19 @@ const TILES = {
 export function StrategiesView({ screenProps }: { screenProps: ScreenProps }) {
   const { t } = useTranslation('repricer', { keyPrefix: 'strategy' });
   const canEdit = useCanEdit();
+  const isWide = useIsWide();
   const query = useListStrategiesQuery();
   const [form, setForm] = useState<{ strategy?: StrategyDetail }>();
   const openCreation = () => setForm({});
+  const addButton = (
+    <Button
+      variant="secondary"
+      icon="add"
+      label={t('add')}
+      disabled={!canEdit}
+      onPress={openCreation}
+    />
+  );
 
   return (
     <Screen {...screenProps} onRefresh={query.refetch}>
@@ -56,13 +68,7 @@ export function StrategiesView({ screenProps }: { screenProps: ScreenProps }) {
                 />
               ))}
             </RowGroup>
-            <Button
-              variant="secondary"
-              icon="add"
-              label={t('add')}
-              disabled={!canEdit}
-              onPress={openCreation}
-            />
+            {isWide ? <Row justify="end">{addButton}</Row> : addButton}
           </>
         )}
       </ScreenState>

@@ -22,8 +22,9 @@ import {
   useCreateStrategyMutation,
   useUpdateStrategyMutation,
 } from '@/lib/api/generated';
+import { pickDirtyValues } from '@/lib/forms/dirtyValues';
 import { formatMoneyInput } from '@/lib/money/format';
-import { pickDirtyValues, STRATEGY_TYPES, strategySchema } from '@/lib/repricer/forms';
+import { STRATEGY_TYPES, strategySchema } from '@/lib/repricer/forms';
 
 import { DeleteStrategyButton } from './DeleteStrategyButton';
 
@@ -60,11 +61,11 @@ export function StrategySheet({ strategy, defaultCurrency, onCreated, onClose }:
   const liveCount = strategy?.repriced_product_count ?? 0;
 
   const submitForm = handleSubmit(async (values) => {
-    // An amount has no meaning without its currency, so the two are always sent together.
-    const hasAmountEdit = dirtyFields.beat_by || dirtyFields.currency;
+    // The type, the amount and its currency depend on each other, so they are sent together.
+    const hasRuleEdit = dirtyFields.type || dirtyFields.beat_by || dirtyFields.currency;
     const editedFields = {
       ...dirtyFields,
-      ...(hasAmountEdit && { beat_by: true, currency: true }),
+      ...(hasRuleEdit && { type: true, beat_by: true, currency: true }),
     };
     const result = await (strategy
       ? updateStrategy({

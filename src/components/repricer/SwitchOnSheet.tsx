@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { Divider } from '@/components/common/Divider';
 import { Sheet } from '@/components/common/Sheet';
@@ -11,7 +12,7 @@ import { getListingKey } from '@/lib/repricer/listingKey';
 import { LimitRows } from './LimitRows';
 import { OfferRows } from './OfferRows';
 import { PreviewNotices } from './PreviewNotices';
-import { useCanSwitchOn } from './useCanToggle';
+import { useCanSwitchOn, useHasPendingPricingEdit } from './useCanToggle';
 import { usePricePreview } from './usePricePreview';
 
 const VISIBLE_OFFER_COUNT = 3;
@@ -21,6 +22,7 @@ type Props = { listing: RepricerListing; onClose: () => void };
 export function SwitchOnSheet({ listing, onClose }: Props) {
   const { t } = useTranslation('repricer');
   const canSwitchOn = useCanSwitchOn();
+  const hasPendingEdit = useHasPendingPricingEdit();
   const { currentData: preview, error: previewError, isLoading } = usePricePreview(listing);
   const [toggleRepricing, mutation] = useToggleRepricingMutation();
   const { currency } = listing;
@@ -45,6 +47,7 @@ export function SwitchOnSheet({ listing, onClose }: Props) {
         />
       }
     >
+      {hasPendingEdit && <Banner tone="info" message={t('status.pendingEdits')} />}
       {isLoading && <Skeleton height={120} />}
       {preview && (
         <>

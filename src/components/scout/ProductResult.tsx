@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
@@ -14,6 +13,8 @@ import { useIsDemo } from '@/hooks/useAccess';
 import type { Channel, ScoutProductDetail } from '@/lib/api/generated';
 import { formatDateTime } from '@/lib/dates/format';
 import { estimateProfit } from '@/lib/scout/profitEstimate';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { scoutChannelSelected, selectScoutChannel } from '@/store/preferencesSlice';
 
 import { OwnProducts } from './OwnProducts';
 import { PriceBreakdown } from './PriceBreakdown';
@@ -30,7 +31,8 @@ export function ProductResult({ detail, onCheckAgain }: Props) {
   const { t } = useTranslation('scout');
   const { product, assumptions } = detail;
   const isDemo = useIsDemo();
-  const [channel, setChannel] = useState<Channel>('FBA');
+  const dispatch = useAppDispatch();
+  const channel = useAppSelector(selectScoutChannel);
   const unitCost = useCostDraft(detail, 'unit_cost');
   const shippingCost = useCostDraft(detail, 'shipping_cost');
   const inputs = {
@@ -78,7 +80,7 @@ export function ProductResult({ detail, onCheckAgain }: Props) {
             label={t('result.channel')}
             options={CHANNELS.map((value) => ({ value, label: t(`result.channels.${value}`) }))}
             value={channel}
-            onChange={setChannel}
+            onChange={(value) => dispatch(scoutChannelSelected(value))}
           />
           <PriceBreakdown detail={detail} inputs={inputs} channel={channel} />
         </>

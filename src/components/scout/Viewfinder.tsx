@@ -6,7 +6,7 @@ import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
 import { Stack } from '@/components/common/Stack';
 import { brandColors } from '@/constants/colors';
-import { radius, spacing } from '@/constants/spacing';
+import { MIN_TOUCH_SIZE, radius, spacing } from '@/constants/spacing';
 
 import type { CameraAccess } from './useCameraAccess';
 
@@ -19,7 +19,7 @@ export function Viewfinder({ camera, isCompact = false }: Props) {
 
   if (status === 'granted' || status === 'checking') {
     return (
-      <Stack style={styles.content}>
+      <Stack style={[styles.content, styles.frameContent]}>
         <View style={[styles.frame, isCompact && styles.compactFrame]} />
         {!isCompact && (
           <AppText variant="label" color="onHeader" align="center" style={styles.hint}>
@@ -65,8 +65,11 @@ export function Viewfinder({ camera, isCompact = false }: Props) {
 
 const styles = StyleSheet.create({
   content: { alignItems: 'center', padding: spacing.lg },
+  // The padding keeps the frame clear of the torch button on a narrow phone.
+  frameContent: { paddingHorizontal: MIN_TOUCH_SIZE + spacing.xl },
   frame: {
-    width: 240,
+    width: '100%',
+    maxWidth: 240,
     height: 140,
     borderWidth: 3,
     borderRadius: radius.card,

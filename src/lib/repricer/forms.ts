@@ -19,7 +19,7 @@ export const strategySchema = z
     excludes_fbm: z.boolean(),
   })
   .transform((values, context) => {
-    if (values.type !== 'beat_lowest') return { ...values, beat_by: 0 };
+    if (values.type !== 'beat_lowest') return { ...values, beat_by: 0, currency: null };
     const { data, error } = createMoneySchema(values.currency, { min: 1 }).safeParse(
       values.beat_by,
     );
@@ -36,10 +36,4 @@ export function createPricingSchema({ currency, is_on: isOn }: RepricerListing) 
       path: ['max_price'],
       error: () => i18n.t('repricer:panel.maxBelowMin'),
     });
-}
-
-/** An update carries only the edited fields, so that it overwrites no one else's edit. */
-export function pickDirtyValues<Values extends object>(values: Values, dirtyFields: object) {
-  const entries = Object.entries(values).filter(([name]) => name in dirtyFields);
-  return Object.fromEntries(entries) as Partial<Values>;
 }

@@ -24,6 +24,7 @@ import {
   useUpdateFeedbackCampaignMutation,
 } from '@/lib/api/generated';
 import { campaignSchema, getCampaignFields } from '@/lib/feedback/campaignForm';
+import { pickDirtyValues } from '@/lib/forms/dirtyValues';
 import { goBack } from '@/navigation/navigate';
 import { useRouteParams } from '@/navigation/useRouteParams';
 
@@ -54,11 +55,10 @@ function CampaignEditor({ list, campaign }: Props) {
   }, [isSuccess]);
 
   const submitForm = form.handleSubmit(async (values) => {
-    const changedValues = Object.entries(values).filter(([name]) => name in dirtyFields);
     const result = await (campaign
       ? updateCampaign({
           campaignId: campaign.id,
-          feedbackCampaignUpdate: Object.fromEntries(changedValues),
+          feedbackCampaignUpdate: pickDirtyValues(values, dirtyFields),
         })
       : createCampaign({ feedbackCampaignCreation: { id: newId, ...values } }));
     if (result.error) return;

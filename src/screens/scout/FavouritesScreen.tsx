@@ -39,7 +39,6 @@ export default function FavouritesScreen() {
 
   return (
     <ListScreen
-      isNarrow
       level="section"
       title={t('title')}
       subtitle={entries.length > 0 ? t('productCount', { count: entries.length }) : undefined}
