@@ -16,7 +16,7 @@ const SCREENS: [name: string, path: string, ...pressedTexts: (string | RegExp)[]
   ['inventory-lost-sales', 'inventory?tab=lost'],
   ['inventory-value', 'inventory?tab=value'],
   ['products', 'products'],
-  ['product-forecast', 'products', 'Steel bottle, 750 ml'],
+  ['product-forecast', 'products', 'Steel bottle, 750 ml', 'Forecast'],
   ['product-sales', 'products', 'Steel bottle, 750 ml', 'Sales'],
   ['product-costs', 'products', 'Steel bottle, 750 ml', 'Costs'],
   ['product-pricing', 'products', 'Cedar candle', 'Pricing'],

@@ -1,5 +1,5 @@
-import type { ApiRequest } from '@/lib/api/transport';
 import type { OrderPage, RunOutTimeline, StockPage } from '@/lib/api/generated';
+import type { ApiRequest } from '@/lib/api/transport';
 
 import { sendDemoRequest } from './demoTransport';
 
@@ -36,6 +36,13 @@ test('orders are filtered by channel and found by SKU', async () => {
 
   expect(new Set(items.map(({ channel }) => channel))).toEqual(new Set(['FBM']));
   expect(items.map(({ title }) => title)).toContain('Walnut cutting board');
+});
+
+test('orders can be listed oldest first', async () => {
+  const { items } = await fetchPage<OrderPage>('/orders', { is_oldest_first: true });
+  const times = items.map((order) => Date.parse(order.purchased_at));
+
+  expect(times).toEqual([...times].sort((first, second) => first - second));
 });
 
 test('stock is sorted, then limited', async () => {

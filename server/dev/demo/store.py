@@ -13,7 +13,7 @@ RECORDING_TIME = datetime(2026, 11, 17, 5, 40, tzinfo=UTC)
 """21:40 on a Monday in Los Angeles, so that Today has most of its orders."""
 
 STORE_OPTIONS = StoreOptions(
-    RECORDING_TIME, seed=35, sku_count=14, order_count=6_700, day_count=400, marketplace_ids=(US,)
+    RECORDING_TIME, seed=21, sku_count=14, order_count=6_700, day_count=400, marketplace_ids=(US,)
 )
 """With this `seed`, sales and profit grow in all three preset periods."""
 
