@@ -105,7 +105,11 @@ def _create_postgresql_engine(url: str) -> Engine:
 def _create_sqlite_engine(url: str) -> Engine:
     engine = create_engine(
         url,
-        connect_args={"timeout": WRITE_LOCK_TIMEOUT_SECONDS},
+        connect_args={
+            "timeout": WRITE_LOCK_TIMEOUT_SECONDS,
+            # Each length of an IN list is a statement of its own, which can take a megabyte.
+            "cached_statements": 32,
+        },
         pool_size=10,
         max_overflow=-1,
         pool_use_lifo=True,

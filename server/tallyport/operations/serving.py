@@ -26,7 +26,7 @@ AdapterFactory = Callable[[Settings], Adapters]
 """Each process creates its own adapters, so the factory must be picklable."""
 
 MAX_WEBSOCKET_MESSAGE_BYTE_COUNT = 16 * 1024
-_GC_ALLOCATION_THRESHOLD = 50_000
+_GC_ALLOCATION_THRESHOLD = 10_000
 _SUPERVISION_INTERVAL_SECONDS = 1
 
 
