@@ -9,9 +9,10 @@ import { createTestServices } from '@test/support/createTestServices';
 import { accountSyncApi, refreshAccount, selectSync } from './accountSync';
 import { selectIsOnline } from './connectivitySlice';
 import { createStore, type AppStore } from './createStore';
-import { signedIn, signedOut } from './sessionSlice';
+import { sessionExpired, signedIn, signedOut } from './sessionSlice';
 
 const transport = jest.fn<ReturnType<Transport>, Parameters<Transport>>();
+const services = createTestServices(null);
 let store: AppStore;
 let syncResult: ApiResult;
 
@@ -28,7 +29,7 @@ beforeEach(async () => {
   transport
     .mockReset()
     .mockImplementation(async ({ url }) => (url === '/sync' ? syncResult : { data: {} }));
-  store = createStore({ ...createTestServices(null), transport });
+  store = createStore({ ...services, transport });
   store.dispatch(signedIn('token'));
   await store.dispatch(accountSyncApi.endpoints.syncAccount.initiate());
   await store.dispatch(api.endpoints.checkHealth.initiate());
@@ -82,6 +83,18 @@ test('signing out erases the cache', () => {
   store.dispatch(signedOut());
 
   expect(store.getState().api.queries).toEqual({});
+});
+
+test.each([
+  ['removes its own stored token', 'token', null],
+  ['keeps the token that another browser tab has stored', 'newer-token', 'newer-token'],
+])('an expired session %s', async (_, storedToken, expectedToken) => {
+  await services.tokenStorage.setToken(storedToken);
+
+  store.dispatch(sessionExpired());
+  await new Promise((resolve) => setTimeout(resolve));
+
+  expect(await services.tokenStorage.getToken()).toBe(expectedToken);
 });
 
 test('a late 401 for a previous token keeps the current session', async () => {

@@ -1,4 +1,4 @@
-import { configureStore, createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 
 import { baseApi } from '@/lib/api/baseApi';
 
@@ -8,14 +8,22 @@ import { rootReducer, type RootState } from './rootReducer';
 import { sessionExpired, signedIn, signedOut } from './sessionSlice';
 
 function createTokenListener({ tokenStorage }: StoreDependencies) {
-  const listener = createListenerMiddleware();
+  const listener = createListenerMiddleware<RootState>();
   listener.startListening({
     actionCreator: signedIn,
     effect: ({ payload }) => tokenStorage.setToken(payload),
   });
   listener.startListening({
-    matcher: isAnyOf(signedOut, sessionExpired),
+    actionCreator: signedOut,
     effect: () => tokenStorage.removeToken(),
+  });
+  listener.startListening({
+    actionCreator: sessionExpired,
+    effect: async (_, { getOriginalState }) => {
+      const expiredToken = getOriginalState().session.token;
+      // Another browser tab may have stored a newer session.
+      if ((await tokenStorage.getToken()) === expiredToken) await tokenStorage.removeToken();
+    },
   });
   return listener;
 }

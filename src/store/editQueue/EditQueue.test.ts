@@ -98,6 +98,32 @@ test('an offline edit that the device cannot store fails', async () => {
   expect(await deleteSupplier('a')).toMatchObject({ error: { code: 'device_storage_full' } });
 });
 
+test.each([
+  ['cannot be read', () => Promise.reject(new Error('disk I/O error'))],
+  ['is corrupt', () => Promise.resolve('truncated')],
+])('an edit whose stored record %s is still sent', async (_, getItem) => {
+  store.dispatch(connectivityChanged(false));
+  await deleteSupplier('a');
+  jest.mocked(AsyncStorage.getItem).mockImplementationOnce(getItem);
+
+  store.dispatch(connectivityChanged(true));
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(sendWrite).toHaveBeenCalledTimes(1);
+});
+
+test('an edit that another browser tab has sent is not sent again', async () => {
+  store.dispatch(connectivityChanged(false));
+  await deleteSupplier('a');
+  await AsyncStorage.clear();
+
+  store.dispatch(connectivityChanged(true));
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(sendWrite).not.toHaveBeenCalled();
+  expect(listStatuses()).toEqual([]);
+});
+
 test('the repricer and feedback toggles are never queued', async () => {
   sendWrite.mockResolvedValue({ error: { status: null, code: 'network_error' } });
   const { toggleRepricing, setFeedbackActivation } = api.endpoints;

@@ -18,7 +18,7 @@ import {
   createEditContext,
 } from './applyEdits';
 import { editsAdded, editsRemoved, editUpdated, selectAllEdits } from './editQueueSlice';
-import { isEditStored, readEdits, removeEdit, writeEdit } from './editStorage';
+import { isEditRemoved, readEdits, removeEdit, writeEdit } from './editStorage';
 import { selectPendingEdits, selectUserEdits, selectUserId } from './selectors';
 import type { EditDefinition, QueuedEdit } from './types';
 
@@ -152,10 +152,8 @@ export class EditQueue {
 
   private async sendEdit(edit: QueuedEdit): Promise<ApiResult> {
     // Another browser tab may have sent it already, and this user may have signed out meanwhile.
-    const isStored = await isEditStored(edit.id);
-    if (!isStored || this.findNextEdit()?.id !== edit.id) {
-      return isStored ? { error: { status: null, code: 'canceled' } } : { data: null };
-    }
+    if (await isEditRemoved(edit.id)) return { data: null };
+    if (this.findNextEdit()?.id !== edit.id) return { error: { status: null, code: 'canceled' } };
     const result = await this.store.dispatch(sendDirectRequest(edit.request, edit.organizationId));
     const isAlreadyDeleted =
       edit.request.method === 'DELETE' && result.error?.code === 'record_not_found';

@@ -1,4 +1,9 @@
-import { readRecord, readRecords, removeRecord, writeRecord } from '../persistence/recordStorage';
+import {
+  isRecordAbsent,
+  readRecords,
+  removeRecord,
+  writeRecord,
+} from '../persistence/recordStorage';
 import type { QueuedEdit } from './types';
 
 // One record an edit: a corrupt record loses only itself, and browser tabs never overwrite each other.
@@ -16,8 +21,8 @@ export async function readEdits(): Promise<QueuedEdit[]> {
   return (await readRecords(KEY_PREFIX, FORMAT_VERSION)).map((json) => JSON.parse(json));
 }
 
-export async function isEditStored(editId: string): Promise<boolean> {
-  return (await readRecord(KEY_PREFIX + editId, FORMAT_VERSION)) !== null;
+export function isEditRemoved(editId: string): Promise<boolean> {
+  return isRecordAbsent(KEY_PREFIX + editId);
 }
 
 export function removeEdit(editId: string): Promise<void> {

@@ -48,6 +48,14 @@ export function readRecord(key: string, scope: string): Promise<string | null> {
   return runInOrder(() => readValidJson(key, scope)).catch(() => null);
 }
 
+/** Resolves to true only when the storage confirms it. A failed read proves nothing. */
+export function isRecordAbsent(key: string): Promise<boolean> {
+  return runInOrder(() => AsyncStorage.getItem(key)).then(
+    (text) => text === null,
+    () => false,
+  );
+}
+
 /** Resolves to the JSON of each valid record whose key starts with `prefix`. */
 export async function readRecords(prefix: string, scope: string): Promise<string[]> {
   const keys = await runInOrder(() => listKeys(prefix)).catch(() => []);
