@@ -35,6 +35,7 @@ module.exports = defineConfig([
         {
           paths: [
             { name: '@expo/vector-icons', message: 'The index bundles every icon font. Use Icon.' },
+            { name: 'zod', message: 'Use zod/v3. Metro bundles all of Zod 4, with every locale.' },
           ],
           patterns: [
             {

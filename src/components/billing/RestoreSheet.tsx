@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
@@ -21,7 +21,7 @@ const schema = z.object({
   orderNumber: z
     .string()
     .trim()
-    .regex(/^([a-z\d][a-z\d.-]{4,63})?$/i, { error: () => i18n.t('billing:restore.invalid') }),
+    .regex(/^([a-z\d][a-z\d.-]{4,63})?$/i, i18n.t('billing:restore.invalid')),
 });
 
 export function RestoreSheet({ onClose }: { onClose: () => void }) {

@@ -1,7 +1,7 @@
 import '@/locales';
 
 import { render, screen, userEvent } from '@testing-library/react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { useZodForm } from '@/hooks/useZodForm';
 import { createMoneySchema, createOptionalIntegerSchema } from '@/lib/forms/schemas';

@@ -7,7 +7,7 @@ import { ChoiceRow } from '@/components/common/ChoiceRow';
 import { Divider } from '@/components/common/Divider';
 import { IconTile } from '@/components/common/IconTile';
 import { useCanEdit } from '@/hooks/useAccess';
-import { type CampaignForm, campaignSchema } from '@/lib/feedback/campaignForm';
+import { type CampaignForm, FEEDBACK_METHODS } from '@/lib/feedback/campaignForm';
 
 import { METHOD_STYLES } from './statusStyles';
 
@@ -22,7 +22,7 @@ export function MethodFields({ form: { control, clearErrors }, senderAddress }: 
 
   return (
     <Card title={t('editor.method')}>
-      {campaignSchema.shape.method.options.map((option) => (
+      {FEEDBACK_METHODS.map((option) => (
         <ChoiceRow
           key={option}
           kind="radio"

@@ -1,5 +1,5 @@
 import type { UseFormReturn } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { FeedbackCampaignDetail } from '@/lib/api/generated';
 import { formatInteger } from '@/lib/format/numbers';
@@ -8,6 +8,7 @@ import { i18n } from '@/locales';
 
 import { countCharacters, findUnknownPlaceholders, MAX_LENGTHS } from './template';
 
+export const FEEDBACK_METHODS = ['amazon_request', 'custom_email'] as const;
 const DEFAULT_DELAY_DAYS = 7;
 
 function findTemplateError(text: string, maxLength: number): string | null {
@@ -38,15 +39,18 @@ export const campaignSchema = z
     name: createTextSchema({ maxLength: 120 }),
     delay_days: createIntegerSchema({ min: 5, max: 29 }),
     skips_refunded: z.boolean(),
-    method: z.enum(['amazon_request', 'custom_email']),
+    method: z.enum(FEEDBACK_METHODS),
     is_sender_approved: z.boolean(),
     subject: createTemplateSchema(MAX_LENGTHS.subject),
     body: createTemplateSchema(MAX_LENGTHS.body),
   })
-  .refine((values) => values.method === 'amazon_request' || values.is_sender_approved, {
-    path: ['is_sender_approved'],
-    error: () => i18n.t('feedback:errorCodes.sender_not_approved'),
-  });
+  .refine(
+    (values) => values.method === 'amazon_request' || values.is_sender_approved,
+    () => ({
+      path: ['is_sender_approved'],
+      message: i18n.t('feedback:errorCodes.sender_not_approved'),
+    }),
+  );
 
 type CampaignFields = z.input<typeof campaignSchema>;
 

@@ -1,5 +1,5 @@
 import { getI18n } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { formatInteger } from '@/lib/format/numbers';
 import { formatMoney, formatMoneyInput } from '@/lib/money/format';
@@ -16,7 +16,8 @@ type NumberRules = Required<Bounds> & {
 const MAX_MONEY_AMOUNT = 1_000_000_000;
 const MAX_INTEGER = 1_000_000;
 
-const getRequiredMessage = () => getI18n().t('common:validation.required');
+const getRequiredError = () => ({ message: getI18n().t('common:validation.required') });
+const requiredNumberSchema = z.number({ errorMap: getRequiredError });
 
 function findNumberError(
   value: number | null,
@@ -36,7 +37,7 @@ function createOptionalNumberSchema(rules: NumberRules) {
       if (text === '') return null;
       const value = rules.parse(text);
       const message = findNumberError(value, rules);
-      if (message !== null) context.addIssue({ code: 'custom', message });
+      if (message !== null) context.addIssue({ code: 'custom', message, fatal: true });
       return value;
     });
 }
@@ -57,7 +58,7 @@ export function createOptionalMoneySchema(
 }
 
 export function createMoneySchema(currency: string, bounds?: Bounds) {
-  return createOptionalMoneySchema(currency, bounds).pipe(z.number({ error: getRequiredMessage }));
+  return createOptionalMoneySchema(currency, bounds).pipe(requiredNumberSchema);
 }
 
 export function createOptionalIntegerSchema({ min = 0, max = MAX_INTEGER }: Bounds = {}) {
@@ -71,7 +72,7 @@ export function createOptionalIntegerSchema({ min = 0, max = MAX_INTEGER }: Boun
 }
 
 export function createIntegerSchema(bounds?: Bounds) {
-  return createOptionalIntegerSchema(bounds).pipe(z.number({ error: getRequiredMessage }));
+  return createOptionalIntegerSchema(bounds).pipe(requiredNumberSchema);
 }
 
 export function createTextSchema({
@@ -84,15 +85,18 @@ export function createTextSchema({
   return z
     .string()
     .trim()
-    .min(isOptional ? 0 : 1, { error: getRequiredMessage })
-    .max(maxLength, {
-      error: () => getI18n().t('common:validation.maxLength', { max: formatInteger(maxLength) }),
-    });
+    .refine((text) => isOptional || text !== '', getRequiredError)
+    .refine(
+      (text) => text.length <= maxLength,
+      () => ({
+        message: getI18n().t('common:validation.maxLength', { max: formatInteger(maxLength) }),
+      }),
+    );
 }
 
 export function createEmailSchema() {
   return z
-    .string()
+    .string({ errorMap: () => ({ message: getI18n().t('common:validation.email') }) })
     .trim()
-    .pipe(z.email({ error: () => getI18n().t('common:validation.email') }));
+    .email();
 }

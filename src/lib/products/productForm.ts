@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { CostUpdate, ProductDetail, ProductUpdate } from '@/lib/api/generated';
 import type { IsoDate } from '@/lib/dates/calendar';

@@ -1,5 +1,5 @@
 import { range as listIntegers } from 'd3-array';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { ExpenseDetail } from '@/lib/api/generated';
 import { addMonths, getMonthStart, type IsoDate } from '@/lib/dates/calendar';
@@ -17,16 +17,16 @@ export function createExpenseSchema(currency: string) {
       amount: createMoneySchema(currency, { min: 1 }),
       marketplace_id: z.string(),
       is_monthly: z.boolean(),
-      date: z.iso.date({ error: () => i18n.t('common:validation.required') }),
+      date: z.string().date(i18n.t('common:validation.required')),
       firstMonth: z.string(),
       lastMonth: z.string().nullable(),
     })
     .refine(
       (values) => !values.is_monthly || !values.lastMonth || values.firstMonth <= values.lastMonth,
-      {
+      () => ({
         path: ['lastMonth'],
-        error: () => i18n.t('profitAndLoss:errorCodes.expense_ends_before_start'),
-      },
+        message: i18n.t('profitAndLoss:errorCodes.expense_ends_before_start'),
+      }),
     )
     .transform(({ date, firstMonth, lastMonth, ...values }) => ({
       ...values,

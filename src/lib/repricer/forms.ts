@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { RepricerListing } from '@/lib/api/generated';
 import {
@@ -32,8 +32,8 @@ export function createPricingSchema({ currency, is_on: isOn }: RepricerListing) 
   const limitSchema = (isOn ? createMoneySchema : createOptionalMoneySchema)(currency, { min: 1 });
   return z
     .object({ min_price: limitSchema, max_price: limitSchema, strategy_id: z.string().nullable() })
-    .refine(({ min_price: min, max_price: max }) => min === null || max === null || min <= max, {
-      path: ['max_price'],
-      error: () => i18n.t('repricer:panel.maxBelowMin'),
-    });
+    .refine(
+      ({ min_price: min, max_price: max }) => min === null || max === null || min <= max,
+      () => ({ path: ['max_price'], message: i18n.t('repricer:panel.maxBelowMin') }),
+    );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { SignInStep } from '@/components/auth/SignInStep';
 import { AppText } from '@/components/common/AppText';
