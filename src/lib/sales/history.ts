@@ -13,7 +13,7 @@ export type MarketplaceHistory = DateRange & { gaps: DateRange[] };
 function getMarketplaceHistory(marketplace: MarketplaceState): MarketplaceHistory[] {
   const { history_start_date: start, history_end_date: lastDate } = marketplace;
   if (start === null || lastDate === null) return [];
-  const gaps = (marketplace.history_gaps ?? []).map((gap) => ({
+  const gaps = marketplace.history_gaps.map((gap) => ({
     start: gap.start_date,
     end: gap.end_date,
   }));
