@@ -9,6 +9,8 @@ from pydantic import AfterValidator, BaseModel, ConfigDict, Field, StringConstra
 from tallyport.marketplaces import MARKETPLACES, MARKETPLACES_BY_ID
 from tallyport.money import MAX_AMOUNT
 
+MAX_DAY_COUNT = 730
+
 _CURRENCIES = frozenset(marketplace.currency for marketplace in MARKETPLACES)
 _SINGLE_LINE_PATTERN = r"^[^\x00-\x1f\x7f]*$"
 
@@ -54,3 +56,4 @@ Name = Annotated[
 SearchText = Annotated[
     str, StringConstraints(strip_whitespace=True, max_length=200, pattern=_SINGLE_LINE_PATTERN)
 ]
+DayCount = Annotated[int, Field(ge=0, le=MAX_DAY_COUNT, strict=True)]

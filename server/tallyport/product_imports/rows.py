@@ -6,7 +6,7 @@ from dataclasses import dataclass
 
 from pydantic import TypeAdapter, ValidationError
 
-from tallyport.api.fields import Name
+from tallyport.api.fields import MAX_DAY_COUNT, Name
 from tallyport.marketplaces import MARKETPLACES, Marketplace
 from tallyport.product_imports.columns import (
     AMOUNT_FIELDS,
@@ -15,7 +15,7 @@ from tallyport.product_imports.columns import (
     ImportField,
 )
 from tallyport.product_imports.problems import ProblemCode, RowError
-from tallyport.products.limits import MAX_CASE_SIZE, MAX_DAY_COUNT, MAX_UNIT_AMOUNT
+from tallyport.products.limits import MAX_CASE_SIZE, MAX_UNIT_AMOUNT
 from tallyport.tabular.csv_writer import unescape_text
 from tallyport.tabular.errors import TableError, TableErrorCode
 from tallyport.tabular.table import Row

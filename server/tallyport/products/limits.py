@@ -4,12 +4,10 @@ from typing import Annotated
 
 from pydantic import Field
 
-MAX_DAY_COUNT = 730
 MAX_CASE_SIZE = 100_000
 MAX_UNIT_AMOUNT = 1_000_000_000
 """The largest unit cost or price limit, in minor units."""
 
-DayCount = Annotated[int, Field(ge=0, le=MAX_DAY_COUNT, strict=True)]
 CaseSize = Annotated[int, Field(ge=1, le=MAX_CASE_SIZE, strict=True)]
 UnitAmount = Annotated[int, Field(ge=0, le=MAX_UNIT_AMOUNT, strict=True)]
 

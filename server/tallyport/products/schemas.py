@@ -4,10 +4,10 @@ from uuid import UUID
 
 from pydantic import BaseModel, Field
 
-from tallyport.api.fields import CalendarDate, Currency, RequestModel, SearchText
+from tallyport.api.fields import CalendarDate, Currency, DayCount, RequestModel, SearchText
 from tallyport.api.pagination import DEFAULT_PAGE_SIZE, Cursor, PageSize
 from tallyport.enums import Channel
-from tallyport.products.limits import CaseSize, DayCount, UnitAmount
+from tallyport.products.limits import CaseSize, UnitAmount
 
 
 class ProductListQuery(BaseModel):

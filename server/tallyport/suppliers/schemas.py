@@ -2,8 +2,7 @@ from uuid import UUID
 
 from pydantic import BaseModel
 
-from tallyport.api.fields import Name, RequestModel
-from tallyport.products.limits import DayCount
+from tallyport.api.fields import DayCount, Name, RequestModel
 
 
 class SupplierCreation(RequestModel):
