@@ -10,12 +10,15 @@ jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 
 const SELLER = { products: [{ sku: 'MUG' }] };
 
+const findEnabledConnectButton = () =>
+  screen.findByRole('button', { name: 'Connect ads', disabled: false });
+
 async function connectAds(decision: 'allow' | 'deny') {
   const account = await createAccount({ seller: SELLER });
   const { stores } = await callApi<StoreListResponse>('GET', '/stores', { token: account.token });
   stubBrowser((url) => answerConsent(url, decision, stores[0]?.seller_id ?? undefined));
   const { user } = await renderApp({ account, path: 'ads' });
-  await user.press(await screen.findByRole('button', { name: 'Connect ads' }));
+  await user.press(await findEnabledConnectButton());
   return user;
 }
 
@@ -27,14 +30,14 @@ test('the owner connects ads and disconnects them again', async () => {
   await user.press(screen.getByRole('button', { name: 'Disconnect' }));
   await user.press(await screen.findByRole('button', { name: 'Disconnect ads' }));
 
-  expect(await screen.findByRole('button', { name: 'Connect ads' })).toBeEnabled();
+  expect(await findEnabledConnectButton()).toBeOnTheScreen();
 });
 
 test('a denied authorization is explained and can be repeated', async () => {
   await connectAds('deny');
 
   expect(await screen.findByText(/Access wasn’t approved/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Connect ads' })).toBeEnabled();
+  expect(await findEnabledConnectButton()).toBeOnTheScreen();
 });
 
 test('an operator cannot connect ads', async () => {
@@ -66,7 +69,7 @@ describe('with imported campaigns', () => {
     await user.press(await screen.findByText('insulated bottle'));
 
     expect(await screen.findByText('insulated bottle with straw')).toBeOnTheScreen();
-    expect(screen.getByText('Phrase · Steel bottles')).toBeOnTheScreen();
+    expect(await screen.findByText('Phrase · Steel bottles')).toBeOnTheScreen();
     expect(screen.getByText('No sales')).toBeOnTheScreen();
     expect(screen.queryByText('gym water bottle')).toBeNull();
   });
@@ -77,7 +80,7 @@ describe('with imported campaigns', () => {
     await user.press(await screen.findByText('Discovery'));
 
     expect(await screen.findByText('gooseneck kettle')).toBeOnTheScreen();
-    expect(screen.getByText('Automatic campaign')).toBeOnTheScreen();
+    expect(await screen.findByText('Automatic campaign')).toBeOnTheScreen();
   });
 
   test('search terms without sales are listed and exported', async () => {
@@ -85,7 +88,7 @@ describe('with imported campaigns', () => {
 
     await user.press(await screen.findByText('Spent with no sales'));
     expect(await screen.findByText('thick yoga mat')).toBeOnTheScreen();
-    await user.press(screen.getByRole('button', { name: /Export/ }));
+    await user.press(await screen.findByRole('button', { name: /Export/ }));
 
     await waitFor(() => expect(services.files.saveFile).toHaveBeenCalledTimes(1));
   });

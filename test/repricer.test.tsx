@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
 import { callApi, createAccount } from './support/devApi';
+import { launchAppBehindProxy } from './support/offlineApp';
 import { renderApp } from './support/renderApp';
 
 const US = 'ATVPDKIKX0DER';
@@ -98,6 +99,35 @@ test('a strategy is assigned to several SKUs', async () => {
 
   expect(await screen.findByText('MUG · Undercut')).toBeOnTheScreen();
   expect(screen.getByText('CUP · Undercut')).toBeOnTheScreen();
+});
+
+test('switching on a selection names the incomplete SKUs and switches on the others', async () => {
+  const { account, setPricing } = await createRepricerAccount();
+  await setPricing({ min_price: 1000, max_price: 1500 });
+  const { user } = await renderApp({ account, path: 'repricer' });
+  await findSwitch();
+
+  await user.press(screen.getByText('Select'));
+  await user.press(await screen.findByText('Select all shown'));
+  await user.press(await findButton('Switch on'));
+  await screen.findByText(/^CUP stays off/);
+  await user.press(screen.getAllByRole('button', { name: 'Switch on' }).at(-1)!);
+
+  await screen.findByRole('switch', { name: 'Reprice MUG', checked: true });
+  expect(await findSwitch('Reprice CUP')).not.toBeChecked();
+});
+
+test('a strategy that is created offline shows its own rule', async () => {
+  const { account } = await createRepricerAccount();
+  const app = await launchAppBehindProxy(account, 'repricer?tab=strategies');
+  await screen.findByText('Undercut');
+  await app.setAirplaneMode(true);
+
+  await app.pressButton('New strategy');
+  await app.user.paste(await screen.findByLabelText('Name'), 'Follow');
+  await app.pressButton('Save strategy');
+
+  expect(await findButton(/Follow.*Match lowest/)).toBeOnTheScreen();
 });
 
 test('"Pause all" pauses the repricer', async () => {

@@ -45,10 +45,10 @@ async function emitFrames(frames: { type: string; data?: string }[]) {
   await act(async () => frames.forEach((frame) => onBarcodeScanned(frame)));
 }
 
-test('without camera permission, a viewer can type an ASIN and star the result', async () => {
+test('acceptance check 9: without camera permission, a typed ASIN can be starred', async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   const { user, lookUpCode, fetchItems } = await openScout('denied', { role: 'viewer' });
-  await user.press(screen.getByRole('button', { name: 'Open settings' }));
+  await user.press(await screen.findByRole('button', { name: 'Open settings' }));
   expect(openSettings).toHaveBeenCalled();
 
   await lookUpCode('B0SCOUT001');
@@ -59,9 +59,18 @@ test('without camera permission, a viewer can type an ASIN and star the result',
 
   await user.press(screen.getByRole('button', { name: 'Favourites' }));
   expect(await screen.findByText('Starred at $24.99')).toBeOnTheScreen();
-  await user.press(screen.getByRole('button', { name: /Remove Insulated lunch bag/ }));
-  expect(await screen.findByText('No favourites yet')).toBeOnTheScreen();
+});
+
+test('a removed favourite is restored by Undo', async () => {
+  const { user, lookUpCode, fetchItems } = await openScout('denied');
+  await lookUpCode('B0SCOUT001');
+  await user.press(await screen.findByRole('button', { name: 'Add to Favourites' }));
+  await user.press(screen.getByRole('button', { name: 'Favourites' }));
+
+  await user.press(await screen.findByRole('button', { name: /Remove Insulated lunch bag/ }));
+  expect(screen.getByText('No favourites yet')).toBeOnTheScreen();
   await user.press(await screen.findByText('Undo'));
+
   await waitFor(async () => expect(await fetchItems(true)).toHaveLength(1));
   expect(await screen.findByText('Starred at $24.99')).toBeOnTheScreen();
 });
@@ -100,11 +109,22 @@ test('a UPC-E with several matches shows a picker, and the typed cost outlives t
   await waitFor(async () => expect((await fetchItems(false))[0]?.item.unit_cost).toBe(1050));
 });
 
+test('the chosen channel applies to the next scan', async () => {
+  const { user } = await openScout('granted');
+  await emitFrames([{ type: 'upc_a', data: '612345000784' }]);
+  await user.press(await screen.findByRole('tab', { name: 'I ship' }));
+
+  await emitFrames([{ type: 'ean13', data: '4006381333931' }]);
+
+  await screen.findByText('Marble run, 80 pieces');
+  expect(screen.getByText('Amazon fees (FBM)')).toBeOnTheScreen();
+});
+
 test('a typo and an unknown code each say so, and use no scan', async () => {
   const { lookUpCode } = await openScout('denied', { tier: 'none' });
   await lookUpCode('612345000785');
   expect(await screen.findByText(/That code has a typo/)).toBeOnTheScreen();
   await lookUpCode('96385074');
   expect(await screen.findByText('No marketplace product found')).toBeOnTheScreen();
-  expect(screen.getByText('5 scans left today')).toBeOnTheScreen();
+  expect(await screen.findByText('5 scans left today')).toBeOnTheScreen();
 });

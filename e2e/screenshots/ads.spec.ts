@@ -91,3 +91,25 @@ test('loading and failure', async ({ app, page }) => {
   await selectTab(page, 'Today');
   await app.capture('ads-error', 'Try again');
 });
+
+test('all marketplaces, an unreported period, no profile and a pending confirmation', async ({
+  app,
+  page,
+}) => {
+  await app.signIn();
+  await app.open('ads');
+  await page.getByRole('button', { name: /marketplace/i }).click();
+  await findText(page, /^All marketplaces/).click();
+  await app.capture('ads-all-marketplaces', 'Campaigns');
+  await app.transformResponses<object>('/ads/summary', (body) => ({ ...body, period: null }));
+  await selectTab(page, 'Today');
+  await selectTab(page, '7 days');
+  await app.capture('ads-unreported', 'No ad reports for these days');
+
+  await app.transformResponses('/ads/connections', overrideConnection({ marketplace_ids: [] }));
+  await app.open('ads');
+  await app.capture('ads-no-profile', 'No ads in this marketplace');
+  await app.stallRequests(/^\/ads\/.*confirm/);
+  await app.open('ads?code=pending');
+  await app.capture('ads-confirming', 'Connecting your ads…');
+});

@@ -14,7 +14,14 @@ test('repricer with a price war and a failure', async ({ app, page }) => {
   await pressButton('Assign strategy');
   await app.capture('repricer-assign', 'Follow the Buy Box');
   await closeSheet();
+  await page.getByText('Select all shown').click();
+  await pressButton('Switch on');
+  await app.capture('repricer-switch-on-selection', /stay off until/);
+  await pressButton('Cancel');
+  await expect(page.getByText(/stay off until/)).toBeHidden();
   await page.getByText('Cancel', { exact: true }).click();
+  await page.getByRole('switch', { name: 'Pause all' }).click();
+  await app.capture('repricer-paused', 'Paused');
 
   await page.getByText('Strategies', { exact: true }).click();
   await app.capture('repricer-strategies', /Beat lowest by/);
@@ -29,6 +36,7 @@ test('repricer with a price war and a failure', async ({ app, page }) => {
   await app.capture('repricer-log', /Amazon rejected the price/);
   await pressButton(/Amazon rejected the price/);
   await app.capture('repricer-pricing-failure', /profit a unit/);
+  await expect(page.getByText(/^The repricer is paused/)).toBeVisible();
 });
 
 test('pricing of a SKU in a price war', async ({ app, page }) => {
@@ -79,8 +87,18 @@ test('repricer above the starter limit, loading and failed', async ({ app, page 
   await app.failRequests('/repricer/changes');
   await app.open('repricer');
   await app.capture('repricer-over-limit', 'Paused until you keep 100 SKUs');
+  await page.getByRole('button', { name: 'Keep best sellers' }).click();
+  await app.capture('repricer-best-sellers', 'Keep your 100 best sellers?');
+  await page.getByRole('button', { name: 'Cancel' }).click();
   await page.getByText('Strategies', { exact: true }).click();
   await app.capture('repricer-loading', 'Strategies');
   await page.getByText('Log', { exact: true }).click();
   await app.capture('repricer-error', 'Try again');
+});
+
+test('repricer for a viewer', async ({ app, page }) => {
+  await app.signIn('viewer@tallyport.test');
+  await app.open('repricer');
+  await app.capture('repricer-viewer', 'Pause all');
+  await expect(page.getByRole('switch', { name: 'Pause all' })).toBeDisabled();
 });

@@ -9,7 +9,11 @@ import { startFaultProxy, type FaultProxy } from './faultProxy';
 import { renderApp } from './renderApp';
 
 let proxy: FaultProxy | undefined;
-afterEach(() => proxy?.close());
+afterEach(() => {
+  // A test that ends in airplane mode must not leave the next one offline.
+  jest.mocked(NetInfo.addEventListener).mockImplementation(() => () => {});
+  return proxy?.close();
+});
 
 export async function waitUntilStored(keyFragment: string): Promise<void> {
   await waitFor(async () =>
