@@ -45,7 +45,10 @@ export function PoolForecastDetails({ forecast, salesPercent, onSalesPercentChan
   const horizonDate = projection.at(-1)?.date ?? forecast.stock_date;
   const hasSales = stock.days_left !== null;
   const daysLeftBadge = stock.days_left !== null && stock.available > 0 && (
-    <Badge tone={getStockTone(stock)} label={t('daysLeft', getCountValues(stock.days_left))} />
+    <Badge
+      tone={getStockTone(stock)}
+      label={t(arrivals.length > 0 ? 'daysOnHand' : 'daysLeft', getCountValues(stock.days_left))}
+    />
   );
 
   return (

@@ -4,7 +4,6 @@ import { Banner } from '@/components/common/Banner';
 import { ListScreen } from '@/components/common/ListScreen';
 import { SkeletonTiles } from '@/components/common/SkeletonTiles';
 import type { TableSort } from '@/components/common/tableTypes';
-import { TextLink } from '@/components/common/TextLink';
 import { RefreshErrorBanner } from '@/components/shell/RefreshErrorBanner';
 import { ScreenState } from '@/components/shell/ScreenState';
 import { usePagedList } from '@/hooks/usePagedList';
@@ -14,6 +13,7 @@ import { formatCount, getCountValues, getStockKey } from '@/lib/inventory/format
 import { navigate } from '@/navigation/navigate';
 
 import { openForecast } from './openForecast';
+import { RestockLink } from './RestockLink';
 import { StockListRow } from './StockListRow';
 import { StockSummaryTiles } from './StockSummaryTiles';
 import { useStockColumns } from './useStockColumns';
@@ -23,7 +23,7 @@ type Props = FilteredViewProps & { order: StockOrder; onOrderChange: (order: Sto
 
 export function StockView(props: Props) {
   const { frame, criteria, filterBar, onClearFilters, order, onOrderChange } = props;
-  const { t } = useTranslation(['inventory', 'purchasePlans']);
+  const { t } = useTranslation('inventory');
   const columns = useStockColumns();
   const summaryQuery = useGetInventorySummaryQuery({ marketplaceId: criteria.marketplaceId });
   const list = usePagedList(api.endpoints.listStock, { ...criteria, ...order });
@@ -32,18 +32,11 @@ export function StockView(props: Props) {
   const restockUrgency = list.data?.urgency_counts.find(
     ({ urgency, count }) => count > 0 && (urgency === 'order_now' || urgency === 'order_soon'),
   )?.urgency;
-  const restockLink = (
-    <TextLink
-      label={t('purchasePlans:restock.title')}
-      hasChevron
-      onPress={() => navigate('Restock')}
-    />
-  );
   const groups = list.data?.urgency_counts.map(({ urgency, count }) => ({
     key: urgency,
     title: t(`status.${urgency}`),
     detail: formatCount('skus', count),
-    action: urgency === restockUrgency && restockLink,
+    action: urgency === restockUrgency && <RestockLink />,
     items: list.listProps.items.filter((row) => row.urgency === urgency),
   }));
   const changeSort = ({ key, direction }: TableSort) => {

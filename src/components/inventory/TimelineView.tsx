@@ -17,6 +17,7 @@ import { formatCount, getCountValues, getStockKey } from '@/lib/inventory/format
 
 import { Headline } from './Headline';
 import { openForecast } from './openForecast';
+import { RestockLink } from './RestockLink';
 import { RunOutListRow, useRunOutColumns } from './RunOutRows';
 import type { FilteredViewProps } from './viewTypes';
 import { REAL_SALES_PERCENT, WhatIfControl } from './WhatIfControl';
@@ -66,7 +67,8 @@ export function TimelineView({ frame, criteria, filterBar, onClearFilters }: Fil
   const list = usePagedList(api.endpoints.listRunOuts, { ...criteria, salesPercent });
   const horizonDays = list.data?.horizon_days ?? 1;
   const columns = useRunOutColumns(horizonDays);
-  const hasRows = list.listProps.items.length > 0;
+  const [firstRow] = list.listProps.items;
+  const hasRows = firstRow !== undefined;
 
   return (
     <ListScreen
@@ -75,6 +77,7 @@ export function TimelineView({ frame, criteria, filterBar, onClearFilters }: Fil
       sections={GROUPS.map((group) => ({
         key: group,
         title: t(`groups.${group}`),
+        action: hasRows && group === getGroup(firstRow) && <RestockLink />,
         items: list.listProps.items.filter((row) => getGroup(row) === group),
       }))}
       getKey={getStockKey}

@@ -50,9 +50,14 @@ export function getForecastHeadline(input: HeadlineInput): ForecastHeadline {
     return { label: t('forecast.stockNow'), value: t('forecast.noSales'), detail };
   }
   const detail = describeRange(input);
+  const context = input.arrivals.length > 0 ? 'inbound' : undefined;
   if (input.run_out_date === null) {
     const value = t('forecast.pastHorizon', { date: formatDate(input.horizonDate) });
-    return { label: t('forecast.lasts'), value, detail };
+    return { label: t('forecast.lasts', { context }), value, detail };
   }
-  return { label: t('forecast.runsOut'), value: formatDate(input.run_out_date, 'weekday'), detail };
+  return {
+    label: t('forecast.runsOut', { context }),
+    value: formatDate(input.run_out_date, 'weekday'),
+    detail,
+  };
 }

@@ -22,6 +22,12 @@ test.each([
   expect(getForecastHeadline({ ...RUNNING_OUT, ...overrides })).toMatchObject({ value, detail });
 });
 
+test('the headline says when its date counts inbound units', () => {
+  const arrivals = [{ date: '2027-01-15', quantity: 40, is_estimated: false }];
+
+  expect(getForecastHeadline({ ...RUNNING_OUT, arrivals }).label).toMatch(/with inbound$/);
+});
+
 test('one sale a month does not read as zero a day', () => {
   expect(formatDailyUnits(1 / 30)).toBe('0.03');
 });
