@@ -46,18 +46,35 @@ test('a brand opens its chart and products, and a product opens its orders', asy
   const { user } = await renderApp({ account, path: 'analytics?tab=brand' });
   expect(await screen.findByText('Unknown')).toBeOnTheScreen();
 
-  await user.press(screen.getByText('Northpeak'));
+  await user.press(await screen.findByText('Northpeak'));
   expect(await screen.findByLabelText(/^Revenue chart for .*: \$80\.00/)).toBeOnTheScreen();
   await user.press(await screen.findByText('Steel bottle'));
 
   expect(await screen.findByText('111-0000000-0000001')).toBeOnTheScreen();
 });
 
+test('a ranking’s total explains itself', async () => {
+  const { user } = await renderApp({ account, path: 'analytics' });
+
+  await user.press(await screen.findByRole('button', { name: /^Profit.*\d/ }));
+
+  expect(await screen.findByText('Product costs')).toBeOnTheScreen();
+});
+
+test('a SKU’s profit tile shows its arithmetic', async () => {
+  const path = `products/${account.product_ids.TRAY}?tab=sales`;
+  const { user } = await renderApp({ account, path });
+
+  await user.press(await screen.findByRole('button', { name: /Profit.*3\.50/ }));
+
+  expect(await screen.findByText('−$13.50')).toBeOnTheScreen();
+});
+
 test('the Customers tab shows the repeat rate', async () => {
   await renderApp({ account, path: 'analytics?tab=customer' });
 
   expect(await screen.findByRole('button', { name: /Repeat rate.*100\.0%/ })).toBeOnTheScreen();
-  expect(screen.getByText(/^Customer [0-9A-F]{6}$/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Customer [0-9A-F]{6}$/)).toBeOnTheScreen();
 });
 
 test('the Refunds tab gives the reason in plain words', async () => {
@@ -80,8 +97,8 @@ test('the Dashboard explains the change in profit, down to the SKUs of a part', 
   await user.press(await screen.findByText('Units sold'));
 
   expect(await screen.findByText('Units sold by SKU')).toBeOnTheScreen();
-  expect(screen.getByText('+$36.00')).toBeOnTheScreen();
-  expect(screen.getByText('−$3.50')).toBeOnTheScreen();
+  expect(await screen.findByText('+$36.00')).toBeOnTheScreen();
+  expect(await screen.findByText('−$3.50')).toBeOnTheScreen();
 });
 
 test('an attention item shows its arithmetic, and can be snoozed and restored', async () => {

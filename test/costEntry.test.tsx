@@ -17,7 +17,8 @@ async function openKeypad() {
   const account = await createAccount({ seller: SELLER });
   const { user } = await renderApp({ account, path: 'costs/missing' });
   await screen.findByText('Mug');
-  const pressButton = (name: string) => user.press(screen.getByRole('button', { name }));
+  const pressButton = async (name: string) =>
+    user.press(await screen.findByRole('button', { name }));
   return {
     pressButton,
     enterCost: async (keys: string) => {

@@ -10,7 +10,7 @@ async function openImport() {
   const account = await createAccount({ seller: { products: [{ sku: 'MUG', unit_cost: 500 }] } });
   const { user, services } = await renderApp({ account, path: 'costs/import' });
   const pressButton = async (name: string | RegExp) =>
-    user.press(await screen.findByRole('button', { name }));
+    user.press(await screen.findByRole('button', { name, disabled: false }));
   return {
     user,
     services,

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createAccount } from './support/devApi';
 import { renderApp } from './support/renderApp';
@@ -29,6 +29,23 @@ test('30 available at 3 a day with 16 days to restock shows 10 days left and 60 
   expect(await screen.findByText('30 available · 0 inbound · 3.0 a day')).toBeOnTheScreen();
   expect(screen.getByText('10 days')).toBeOnTheScreen();
   expect(screen.getByText('Order 60')).toBeOnTheScreen();
+});
+
+test('the export holds the stock list', async () => {
+  const { user, services } = await renderApp({ account, path: 'inventory' });
+
+  await user.press(await screen.findByRole('button', { name: 'Filters' }));
+  await user.press(await screen.findByRole('button', { name: 'Export as CSV' }));
+
+  await waitFor(() => expect(services.files.saveFile).toHaveBeenCalledTimes(1));
+  const [file] = jest.mocked(services.files.saveFile).mock.calls[0] ?? [];
+  expect(new TextDecoder().decode(file?.content)).toContain('"BTL","Steel bottle"');
+});
+
+test('a forecast loss is marked as an estimate', async () => {
+  await renderApp({ account, path: 'dashboard/attention' });
+
+  expect(await screen.findByText(/^≈ \$360/)).toBeOnTheScreen();
 });
 
 test('a SKU without sales has infinite days left', async () => {
@@ -71,6 +88,14 @@ test('the timeline counts the SKUs that run out before an order could arrive', a
   await renderApp({ account, path: 'inventory?tab=forecast' });
 
   expect(await screen.findByText(/^1 runs out before an order/)).toBeOnTheScreen();
+});
+
+test('the timeline leads to the restock plan', async () => {
+  const { user } = await renderApp({ account, path: 'inventory?tab=forecast' });
+
+  await user.press(await screen.findByText('Plan restock'));
+
+  expect(await screen.findByText('To restock everything')).toBeOnTheScreen();
 });
 
 test('the stock value leaves out SKUs without a cost and counts them', async () => {

@@ -14,7 +14,8 @@ async function openCostsTab(role: Role = 'owner') {
   return {
     user,
     fetchProduct: () => callApi<ProductDetail>('GET', `/${path}`, { token: account.token }),
-    pressButton: async (name: string) => user.press(await screen.findByRole('button', { name })),
+    pressButton: async (name: string) =>
+      user.press(await screen.findByRole('button', { name, disabled: false })),
     fillField: async (label: string, text: string) =>
       user.paste(await screen.findByLabelText(label), text),
   };

@@ -17,7 +17,7 @@ test('the Dashboard shows net profit and says that costs are incomplete', async 
 
   await user.press(await screen.findByText('Net profit $24.00 · costs incomplete'));
 
-  expect(screen.getByText('Sales without cost or fees')).toBeOnTheScreen();
+  expect(await screen.findByText('Sales without cost or fees')).toBeOnTheScreen();
   expect(screen.getByText('−$8.50')).toBeOnTheScreen();
 });
 
@@ -25,16 +25,16 @@ test('an expense is created, edited and deleted', async () => {
   const account = await createAccount({ tier: 'starter', seller: SELLER });
   const { user } = await renderApp({ account, path: 'profit-and-loss' });
   const pressButton = async (name: string) =>
-    user.press(await screen.findByRole('button', { name }));
+    user.press(await screen.findByRole('button', { name, disabled: false }));
   await user.press(await screen.findByText('Expenses'));
 
   await pressButton('Add an expense');
-  await user.press(screen.getByRole('tab', { name: 'One-off' }));
+  await user.press(await screen.findByRole('tab', { name: 'One-off' }));
   await user.paste(screen.getByLabelText('Name'), 'Photos');
   await user.paste(screen.getByLabelText('Amount'), '5,50');
   await pressButton('Save expense');
   await user.press(await screen.findByText('$5.50'));
-  await user.paste(screen.getByLabelText('Amount'), '4');
+  await user.paste(await screen.findByLabelText('Amount'), '4');
   await pressButton('Save expense');
   expect(await screen.findAllByText('$20.00', { includeHiddenElements: true })).not.toEqual([]);
 

@@ -1,6 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
+import type { ProductDetail } from '@/lib/api/generated';
+
 import { callApi, createAccount } from './support/devApi';
 import { renderApp } from './support/renderApp';
 
@@ -32,7 +34,11 @@ async function openApp(getPath: (mugId?: number) => string, role: 'owner' | 'vie
     user.press(await screen.findByRole('button', { name, disabled: false }));
   const enterText = async (label: string, text: string) =>
     user.paste(await screen.findByLabelText(label), text);
-  return { user, services, pressButton, enterText };
+  const fetchMugCost = async () => {
+    const mug = await callApi<ProductDetail>('GET', `/products/${productIds.MUG}`, { token });
+    return mug.costs[0]?.unit_cost;
+  };
+  return { user, services, pressButton, enterText, fetchMugCost };
 }
 
 async function expectText(text: string | RegExp) {
@@ -47,7 +53,7 @@ async function openDraftFromForecast() {
 }
 
 test('a seller goes from the inventory to a received order with a new cost', async () => {
-  const { user, services, pressButton, enterText } = await openApp(() => 'inventory');
+  const { user, services, pressButton, enterText, fetchMugCost } = await openApp(() => 'inventory');
 
   await user.press(await screen.findByText('Plan restock'));
   await pressButton('Create purchase plan');
@@ -70,7 +76,8 @@ test('a seller goes from the inventory to a received order with a new cost', asy
   expect(await screen.findByRole('checkbox', { name: /From \$5.00 to \$5.50/ })).toBeChecked();
   await pressButton('Mark received');
 
-  await expectText('Order received');
+  await waitFor(async () => expect(await fetchMugCost()).toBe(550));
+  await waitFor(() => expect(screen.queryByText('Receive order')).not.toBeOnTheScreen());
   await expectText('Took 0 days, promised 16 days');
 });
 
@@ -107,7 +114,7 @@ test('a negative quantity gets an inline error and is not saved', async () => {
 test('lines can be added and removed', async () => {
   const { user, pressButton } = await openDraftFromForecast();
 
-  await user.press(screen.getByText('Add SKU'));
+  await user.press(await screen.findByText('Add SKU'));
   await pressButton(/Cup/);
   await expectText('2 SKUs · 120 units');
   await pressButton(/Mug/);

@@ -18,7 +18,7 @@ async function openSuppliers() {
   await callApi('PUT', `/products/${productIds.MUG}`, { token, body: { supplier_id: id } });
   const { user } = await renderApp({ account, path: 'suppliers' });
   const pressButton = async (name: string | RegExp) =>
-    user.press(await screen.findByRole('button', { name }));
+    user.press(await screen.findByRole('button', { name, disabled: false }));
 
   const submitSupplier = async (fields: Record<string, string>) => {
     for (const [label, text] of Object.entries(fields)) {
@@ -84,7 +84,7 @@ test('deleting a supplier in use first says what will happen', async () => {
 
   await pressButton(/Acme/);
   await pressButton('Delete supplier');
-  expect(screen.getByText('1 SKU will have no supplier. Its cost stays.')).toBeOnTheScreen();
+  expect(await screen.findByText('1 SKU will have no supplier. Its cost stays.')).toBeOnTheScreen();
   expect(screen.getByText(/1 SKU uses this supplier’s days/)).toBeOnTheScreen();
   await pressButton('Delete');
 

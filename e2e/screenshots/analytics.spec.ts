@@ -1,31 +1,26 @@
-import type { Page } from '@playwright/test';
-
+import type { SyncResponse } from '../../src/lib/api/generated';
+import { clickButton, findText, openTab } from '../support/actions';
 import { createAccount, test } from '../support/fixtures';
 
-function findText(page: Page, text: string | RegExp) {
-  return page.getByText(text).filter({ visible: true }).first();
-}
-
 test('the rankings and their details', async ({ app, page }) => {
-  const openTab = (name: string) => page.getByRole('tab', { name }).click();
   await app.signIn();
   await app.open('analytics');
-  await openTab('30 days');
+  await openTab(page, '30 days');
   await app.capture('analytics-products', /bottle/i);
   await app.expectNoAccessibilityViolations();
-  await openTab('Suppliers');
+  await openTab(page, 'Suppliers');
   await app.capture('analytics-suppliers', 'Vermont Homeworks');
-  await openTab('Customers');
+  await openTab(page, 'Customers');
   await app.capture('analytics-customers', 'Repeat rate');
   await findText(page, 'Repeat rate').click();
   await app.capture('analytics-customers-explanation', 'Ordered more than once');
   await page.getByRole('button', { name: 'Close' }).last().click();
-  await openTab('Refunds');
+  await openTab(page, 'Refunds');
   await app.capture('analytics-refunds', 'Reasons');
   await findText(page, /^\d+ of \d+/).click();
   await app.capture('analytics-refund-detail', 'Units refunded');
   await page.getByRole('button', { name: 'Close' }).last().click();
-  await openTab('Brands');
+  await openTab(page, 'Brands');
   await app.capture('analytics-brands', 'Northpeak');
   await findText(page, 'Northpeak').click();
   await app.capture('analytics-brand', 'Revenue by day');
@@ -79,4 +74,31 @@ test('Analytics with long titles and very large amounts', async ({ app }) => {
   await app.signIn(await createAccount({ scenario: 'extreme' }));
   await app.open('analytics');
   await app.capture('analytics-extreme', /^(Margin|[\d,]+ units?)/);
+});
+
+test('all marketplaces, an explained total and a snoozed item', async ({ app, page }) => {
+  await app.signIn(await createAccount({ scenario: 'small' }));
+  await app.open('analytics');
+  await clickButton(page, /^Profit.*\d/s);
+  await app.capture('analytics-explanation', 'Amazon fees');
+  await page.getByRole('button', { name: 'Close' }).last().click();
+  await clickButton(page, 'Choose a marketplace');
+  await page.getByRole('radio', { name: 'All marketplaces' }).click();
+  await app.capture('analytics-all-marketplaces', 'CAD');
+
+  await app.open('dashboard/attention');
+  await findText(page, /· order \d/).click();
+  await clickButton(page, '7 days');
+  await openTab(page, 'Snoozed');
+  await app.capture('insights-attention-snoozed', /Snoozed until/);
+});
+
+test('a store whose history is too short for a comparison', async ({ app }) => {
+  await app.signIn();
+  await app.transformResponses<SyncResponse>('/sync', (body) => ({
+    ...body,
+    marketplaces: body.marketplaces.map((entry) => ({ ...entry, history_start_date: entry.today })),
+  }));
+  await app.open('dashboard/profit-change');
+  await app.capture('insights-profit-change-unavailable', 'Nothing to compare yet');
 });

@@ -1,7 +1,7 @@
-import type { Page } from '@playwright/test';
-
-import { createAccount } from '../../test/support/devApi';
-import { test } from '../support/fixtures';
+import type { ProductForecast } from '../../src/lib/api/generated';
+import { addDays } from '../../src/lib/dates/calendar';
+import { clickButton, findText, openTab } from '../support/actions';
+import { callApi, createAccount, test } from '../support/fixtures';
 
 const SELLER = {
   products: [
@@ -20,36 +20,24 @@ const SELLER = {
   ],
 };
 
-async function openTab(page: Page, name: string) {
-  await page.getByRole('tab', { name, exact: true }).last().click();
-}
-
-async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name }).first().click();
-}
-
-async function scrollTo(page: Page, text: string) {
-  await page.getByText(text).first().scrollIntoViewIfNeeded();
-}
-
 test('inventory views', async ({ app, page }) => {
   await app.signIn();
   await app.open('inventory');
   await app.capture('inventory-stock', 'Order now');
   await app.expectNoAccessibilityViolations();
 
-  await pressButton(page, 'Filters');
+  await clickButton(page, 'Filters');
   await app.capture('inventory-filters', 'All brands');
-  await pressButton(page, 'Overstock');
-  await pressButton(page, 'Done');
+  await clickButton(page, 'Overstock');
+  await clickButton(page, 'Done');
   await app.capture('inventory-stock-filtered', 'Overstock');
-  await pressButton(page, /^Remove filter/);
+  await clickButton(page, /^Remove filter/);
 
   await openTab(page, 'Forecast');
   await app.capture('inventory-forecast', 'Running out in the next 60 days');
   await openTab(page, 'Lost sales');
   await app.capture('inventory-lost-sales', 'Revenue lost to stock-outs');
-  await pressButton(page, '12 months');
+  await clickButton(page, '12 months');
   await app.capture('inventory-lost-sales-year', 'Revenue lost to stock-outs');
   await openTab(page, 'Value');
   await app.capture('inventory-value', 'Stock value at cost');
@@ -60,16 +48,16 @@ test('inventory views', async ({ app, page }) => {
 test('forecast of a SKU in the sample store', async ({ app, page }) => {
   await app.signIn();
   await app.open('inventory?status=order_now');
-  await pressButton(page, /Out of stock/);
+  await clickButton(page, /Out of stock/);
   await app.capture('forecast-out-of-stock', 'Behind the figures');
 
-  await pressButton(page, 'Back');
-  await pressButton(page, /FB[AM] · (?!.*Out of stock)/s);
+  await clickButton(page, 'Back');
+  await clickButton(page, /FB[AM] · (?!.*Out of stock)/s);
   await app.capture('forecast-at-risk', 'Behind the figures');
   await app.expectNoAccessibilityViolations();
-  await pressButton(page, 'Increase sales rate');
+  await clickButton(page, 'Increase sales rate');
   await app.capture('forecast-what-if', 'Shown at 125%');
-  await scrollTo(page, 'Stock last counted');
+  await findText(page, 'Stock last counted').scrollIntoViewIfNeeded();
   await app.capture('forecast-basis', 'Stock last counted');
 });
 
@@ -82,13 +70,13 @@ test('forecast states', async ({ app, page }) => {
     ['Canvas tote', 'forecast-no-lead-time'],
     ['Greeting card', 'forecast-no-sales'],
   ] as const) {
-    await pressButton(page, title);
+    await clickButton(page, title);
     await app.capture(name, 'Behind the figures');
-    await pressButton(page, 'Back');
+    await clickButton(page, 'Back');
   }
 
   const searchField = page.getByPlaceholder('Title, SKU, ASIN or brand');
-  if (!(await searchField.isVisible())) await pressButton(page, 'Search');
+  if (!(await searchField.isVisible())) await clickButton(page, 'Search');
   await searchField.fill('teapot');
   await page.getByText('Steel bottle').waitFor({ state: 'hidden' });
   await app.capture('inventory-stock-no-results', 'Clear');
@@ -98,7 +86,7 @@ test('extreme values', async ({ app, page }) => {
   await app.signIn(await createAccount({ scenario: 'extreme' }));
   await app.open('inventory');
   await app.capture('inventory-stock-extreme', 'at risk');
-  await pressButton(page, /FB[AM]/);
+  await clickButton(page, /FB[AM]/);
   await app.capture('forecast-extreme', 'Behind the figures');
 });
 
@@ -129,10 +117,57 @@ test('loading and failed inventory', async ({ app, page }) => {
   await app.failRequests('/inventory/lost-sales');
   await openTab(page, 'Lost sales');
   await app.capture('inventory-lost-sales-error', 'Try again');
+
+  await app.failRequests('/inventory/timeline');
+  await openTab(page, 'Forecast');
+  await app.capture('inventory-forecast-error', 'Try again');
+  await app.stallRequests('/inventory/value');
+  await openTab(page, 'Value');
+  await app.capture('inventory-value-loading');
 });
 
 test('locked inventory', async ({ app }) => {
   await app.signIn('free@tallyport.test');
   await app.open('inventory');
   await app.capture('inventory-locked', 'Starter');
+});
+
+test('arrivals and a discontinued SKU', async ({ app, page }) => {
+  const products = SELLER.products.map((product) => ({ ...product, inbound_quantity: 40 }));
+  const { token, product_ids: productIds } = await createAccount({ seller: { products } });
+  const body = { is_discontinued: true };
+  await callApi('PUT', `/products/${productIds['TOTE-NAT']}`, { token, body });
+  await app.signIn({ token });
+  await app.open('inventory');
+  await findText(page, 'Discontinued').scrollIntoViewIfNeeded();
+  await app.capture('inventory-stock-discontinued');
+  await clickButton(page, 'Canvas tote');
+  await app.capture('forecast-discontinued', 'nothing to order');
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Steel bottle');
+  await app.capture('forecast-arrivals', 'On its way');
+});
+
+test('a viewer’s forecast: loading, failed and with stale orders', async ({ app, page }) => {
+  const forecastPath = /\/forecast$/;
+  const account = await createAccount({ role: 'viewer', seller: SELLER });
+  await app.signIn(account);
+  await app.stallRequests(forecastPath);
+  await app.open(`products/${account.product_ids['TOTE-NAT']}?tab=forecast`);
+  await app.capture('forecast-loading', 'Canvas tote');
+
+  await app.restoreRequests();
+  await app.failRequests(forecastPath);
+  await page.reload();
+  await app.capture('forecast-error', 'Try again');
+
+  await app.restoreRequests();
+  await app.transformResponses<ProductForecast>(forecastPath, ({ pools }) => ({
+    pools: pools.map((pool) => ({
+      ...pool,
+      basis: { ...pool.basis, is_stale: true, last_date: addDays(pool.basis.last_date, -9) },
+    })),
+  }));
+  await clickButton(page, 'Try again');
+  await app.capture('forecast-viewer-stale', 'Your orders end on');
 });

@@ -1,4 +1,5 @@
 import type { ProductPage } from '../../src/lib/api/generated';
+import { findText } from '../support/actions';
 import { callApi, createAccount, test } from '../support/fixtures';
 
 test('product list, sales, costs and the form', async ({ app, page }) => {
@@ -14,7 +15,7 @@ test('product list, sales, costs and the form', async ({ app, page }) => {
   await page.getByPlaceholder('Search title').fill('no such product');
   await app.capture('products-no-results', 'Clear');
   await page.getByPlaceholder('Search title').fill(product.sku);
-  await page.getByText(product.title).first().click();
+  await findText(page, product.title).click();
   await page.getByRole('button', { name: 'Edit cost' }).first().click();
   await page.getByLabel(/^Unit cost/).fill('7,25');
   await app.capture('products-cost-sheet', 'Correct all history');
@@ -27,6 +28,12 @@ test('product list, sales, costs and the form', async ({ app, page }) => {
 
   await page.getByRole('tab', { name: 'Sales' }).click();
   await app.capture('products-sales', 'Sold, by day');
+  await page
+    .getByRole('button', { name: /Profit.*\d/s })
+    .first()
+    .click();
+  await app.capture('products-sales-explanation', 'Fees, product costs and refunds');
+  await page.getByRole('button', { name: 'Close' }).last().click();
   await page.getByRole('tab', { name: '52 weeks' }).click();
   await app.capture('products-sales-year', 'Sold, by week');
 

@@ -24,3 +24,18 @@ test('the expenses of a viewer, when there are none', async ({ app }) => {
   await app.open('profit-and-loss/expenses');
   await app.capture('profit-and-loss-expenses-empty', 'No expenses yet');
 });
+
+test('the statement while loading and failed', async ({ app, page }) => {
+  await app.signIn();
+  await app.stallRequests('/profit-and-loss');
+  await app.open('profit-and-loss');
+  await app.capture('profit-and-loss-loading', '12 months');
+
+  await app.restoreRequests();
+  await app.failRequests('/profit-and-loss');
+  await page
+    .getByRole('tab', { name: /^\d{4}$/ })
+    .first()
+    .click();
+  await app.capture('profit-and-loss-error', 'Try again');
+});

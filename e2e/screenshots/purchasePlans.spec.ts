@@ -1,10 +1,7 @@
-import type { Page } from '@playwright/test';
-
+import type { PlanDetail } from '../../src/lib/api/generated';
+import { addDays } from '../../src/lib/dates/calendar';
+import { clickButton } from '../support/actions';
 import { createAccount, test } from '../support/fixtures';
-
-function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name }).filter({ visible: true }).first().click();
-}
 
 test('from the inventory to a received plan', async ({ app, page }) => {
   test.slow();
@@ -104,4 +101,35 @@ test('empty, loading and failed', async ({ app, page }) => {
   await app.restoreRequests();
   await clickButton(page, 'Try again');
   await app.capture('plans-restock-empty', 'Nothing to order');
+});
+
+test('a viewer’s plans: shipped and overdue, failed and loading', async ({ app, page }) => {
+  const planPath = /^\/purchase-plans\/[^/]+$/;
+  await app.signIn('viewer@tallyport.test');
+  await app.open('restock');
+  await app.capture('plans-restock-viewer', 'To restock everything');
+
+  await app.failRequests(planPath);
+  await clickButton(page, 'Purchase plans');
+  await app.capture('plans-list-viewer', 'Ordered');
+  await clickButton(page, /Ordered/);
+  await app.capture('plans-detail-error', 'Try again');
+
+  await app.restoreRequests();
+  await app.transformResponses<PlanDetail>(planPath, (plan) => ({
+    ...plan,
+    status: 'shipped',
+    is_overdue: true,
+    expected_arrival_date: addDays(plan.today, -3),
+  }));
+  await clickButton(page, 'Try again');
+  await app.capture('plans-shipped-overdue', 'Overdue');
+
+  await app.restoreRequests();
+  await app.stallRequests(planPath);
+  await Promise.all([
+    page.waitForRequest((request) => planPath.test(new URL(request.url()).pathname)),
+    page.reload(),
+  ]);
+  await app.capture('plans-detail-loading', 'Purchase plan');
 });

@@ -4,11 +4,23 @@ import axios from 'axios';
 import { Agent } from 'node:http';
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
+import type * as HttpTransportModule from '@/lib/api/httpTransport';
+
 // The server closes an idle connection while Jest compiles a module, and reusing it then fails.
 axios.defaults.httpAgent = new Agent({ keepAlive: false });
 
-// Screens wait for a real server.
-configure({ asyncUtilTimeout: 20_000 });
+// Compiling a screen on a loaded machine can block the event loop past the app's request timeout.
+jest.mock('@/lib/api/httpTransport', () => {
+  const actual = jest.requireActual<typeof HttpTransportModule>('@/lib/api/httpTransport');
+  return {
+    ...actual,
+    createHttpTransport: (apiUrl: string, timeoutMs = 120_000) =>
+      actual.createHttpTransport(apiUrl, timeoutMs),
+  };
+});
+
+// Screens wait for that compilation and for a real server.
+configure({ asyncUtilTimeout: 60_000 });
 
 // The bottom sheet package triggers a development warning from Reanimated on every render.
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
