@@ -59,5 +59,3 @@ export function useCostQueue(missingCosts: MissingCosts) {
     showPreviousItem: () => setIndex(Math.max(0, index - 1)),
   };
 }
-
-export type CostQueue = ReturnType<typeof useCostQueue>;

@@ -20,6 +20,7 @@ import {
   useDeletePlanLineMutation,
   useUpdatePlanLineMutation,
 } from '@/lib/api/generated';
+import { pickDirtyValues } from '@/lib/forms/dirtyValues';
 import { formatCount, formatPool } from '@/lib/inventory/format';
 import { formatMoneyInput } from '@/lib/money/format';
 import { formatCases } from '@/lib/purchasePlans/format';
@@ -47,10 +48,9 @@ export function LineEditSheet({ plan, line, onClose }: Props) {
   const lineKey = { planId: plan.id, productId: line.product_id, pool: line.pool };
 
   const submitForm = handleSubmit(async (values) => {
-    const changedValues = Object.entries(values).filter(([name]) => name in dirtyFields);
     const result = await updateLine({
       ...lineKey,
-      planLineUpdate: Object.fromEntries(changedValues),
+      planLineUpdate: pickDirtyValues(values, dirtyFields),
     });
     if (!result.error) onClose();
   });

@@ -18,6 +18,7 @@ import {
   useCreateSupplierMutation,
   useUpdateSupplierMutation,
 } from '@/lib/api/generated';
+import { pickDirtyValues } from '@/lib/forms/dirtyValues';
 import { createIntegerSchema, createTextSchema } from '@/lib/forms/schemas';
 import { MAX_DAY_COUNT } from '@/lib/products/productForm';
 
@@ -53,11 +54,10 @@ function SupplierForm({ supplier, onClose, onCreated }: Props) {
   const { dirtyFields, isDirty } = formState;
 
   const submitForm = handleSubmit(async (values) => {
-    const changedValues = Object.entries(values).filter(([name]) => name in dirtyFields);
     const result = await (supplier
       ? updateSupplier({
           supplierId: supplier.id,
-          supplierUpdate: Object.fromEntries(changedValues),
+          supplierUpdate: pickDirtyValues(values, dirtyFields),
         })
       : createSupplier({ supplierCreation: { id: newId, ...values } }));
     if (!result.error) {
