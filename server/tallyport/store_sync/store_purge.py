@@ -21,7 +21,7 @@ from tallyport.models.stores import Store, StoreMarketplace
 from tallyport.models.totals import ProductDailyTotal
 from tallyport.rollups.rebuild import delete_marketplace_totals
 
-BATCH_ROW_COUNT = 5_000
+BATCH_ROW_COUNT = 2_000
 
 
 def start_store_purge(session: Session, store: Store, now: datetime) -> None:
