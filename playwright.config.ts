@@ -49,8 +49,8 @@ export default defineConfig({
     : {
         command: `npx expo start dev --port ${APP_PORT}`,
         // Requesting the entry bundle compiles it before the first test's timeout starts.
-        url: `http://localhost:${APP_PORT}/dev/index.tsx.bundle?platform=web&dev=true&hot=false&lazy=true&transform.engine=hermes&transform.routerRoot=app&transform.reactCompiler=true&unstable_transformProfile=hermes-stable`,
-        env: { CI: '1', EXPO_OFFLINE: '1' },
+        url: `http://localhost:${APP_PORT}/dev/index.tsx.bundle?platform=web&dev=true&hot=false&transform.engine=hermes&transform.routerRoot=app&transform.reactCompiler=true&unstable_transformProfile=hermes-stable`,
+        env: { CI: '1', EXPO_OFFLINE: '1', EXPO_NO_METRO_LAZY: '1' },
         timeout: 600_000,
       },
 });

@@ -15,6 +15,11 @@ export class FakeBilling {
     public delayedRefreshCount = 3,
   ) {}
 
+  /** Ends the delay: the next refresh returns the new entitlement. */
+  confirmPurchase(): void {
+    this.staleRefreshCount = 0;
+  }
+
   readonly createService = (requestServer: ServerRequester): BillingService => {
     const serverBilling = createServerBilling(requestServer);
     const reportPurchase = () => {

@@ -53,12 +53,14 @@ test('a cancelled purchase leaves the feature locked', async () => {
 });
 
 test('a delayed purchase unlocks the feature only once the entitlement refreshes', async () => {
-  const { user } = await openLockedFeature(new FakeBilling('delayed', 1));
-
+  const billing = new FakeBilling('delayed', Infinity);
+  const { user } = await openLockedFeature(billing);
   await user.press(await findButton('Get Starter'));
-
-  expect(await screen.findByText(WAITING_TITLE)).toBeOnTheScreen();
+  await screen.findByText(WAITING_TITLE);
   expect(screen.queryByText(FEATURE_TEXT)).toBeNull();
+
+  billing.confirmPurchase();
+
   expect(await screen.findByText(FEATURE_TEXT)).toBeOnTheScreen();
 });
 
@@ -86,7 +88,7 @@ test('an upgrade from Starter shows its renewal and the manage link', async () =
   await user.press(await findButton('Get All-inclusive'));
 
   expect(await screen.findByText(/^Renews on .+ through the App Store/)).toBeOnTheScreen();
-  expect(screen.getByText('You’re on All-inclusive')).toBeOnTheScreen();
+  expect(await screen.findByText('You’re on All-inclusive')).toBeOnTheScreen();
   expect(screen.getByText('Manage subscription')).toBeOnTheScreen();
 });
 

@@ -142,5 +142,5 @@ test('the system prompt appears only after the invitation on Orders is accepted'
   await user.press(button);
 
   await waitFor(() => expect(getToken).toHaveBeenCalled());
-  expect(screen.queryByText('Know the moment you sell')).toBeNull();
+  await waitFor(() => expect(screen.queryByText('Know the moment you sell')).toBeNull());
 });

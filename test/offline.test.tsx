@@ -24,7 +24,7 @@ async function findRevenue(amount: RegExp) {
 
 test('a cold start in airplane mode shows the cached figures, in every range', async () => {
   const app = await launchAppBehindProxy(account, 'dashboard');
-  await app.user.press(screen.getByText('7 days'));
+  await app.user.press(await screen.findByText('7 days'));
 
   await app.setAirplaneMode(true);
   await app.restartApp();

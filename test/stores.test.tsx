@@ -97,7 +97,7 @@ test('disconnecting keeps the data by default', async () => {
   await user.press(await screen.findByRole('button', { name: 'Disconnect store' }));
 
   expect(await screen.findByText('Disconnected')).toBeOnTheScreen();
-  expect(screen.getByText('Orders since')).toBeOnTheScreen();
+  expect(await screen.findByText('Orders since')).toBeOnTheScreen();
 });
 
 test('disconnecting can delete the store with its data', async () => {

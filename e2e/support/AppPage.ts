@@ -71,12 +71,16 @@ export class AppPage {
     await this.page.screenshot({ path: `screenshots/${this.projectName}/${name}.png` });
   }
 
-  async expectNoAccessibilityViolations(): Promise<void> {
+  /** Returns axe's serious and critical violations. */
+  async listAccessibilityViolations(): Promise<string[]> {
     const { violations } = await new AxeBuilder({ page: this.page }).analyze();
-    const seriousViolations = violations
+    return violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
       .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
-    expect(seriousViolations).toEqual([]);
+  }
+
+  async expectNoAccessibilityViolations(): Promise<void> {
+    expect(await this.listAccessibilityViolations()).toEqual([]);
   }
 
   private async interceptRequests(
