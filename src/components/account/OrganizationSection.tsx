@@ -52,7 +52,6 @@ export function OrganizationSection({ organizations }: { organizations: Organiza
             tone="violet"
             title={t('team.title')}
             subtitle={summary && t('team.memberCount', { count: summary.member_count })}
-            disabled={!canManage}
             onPress={() => navigate('Team')}
           />
         )}
