@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import { createLiveUpdates } from '@/services/live/createLiveUpdates';
 import type { LiveUpdateService } from '@/services/live/types';
@@ -31,6 +32,25 @@ test('a new order appears without a refresh', async () => {
   await callApi('POST', `/dev/organizations/${account.organization_id}/orders`, { body });
 
   expect(await screen.findByText(/0000007/)).toBeOnTheScreen();
+});
+
+test('the connection closes in the background and reopens in the foreground', async () => {
+  const addListener = jest.spyOn(AppState, 'addEventListener');
+  const changeAppState = (state: AppStateStatus) =>
+    act(async () => {
+      AppState.currentState = state;
+      addListener.mock.calls.forEach(([event, listener]) => event === 'change' && listener(state));
+    });
+  const unsubscribe = jest.fn();
+  const subscribe = jest.fn(() => unsubscribe);
+  await renderApp({ account: await createAccount(), services: { liveUpdates: { subscribe } } });
+  await waitFor(() => expect(subscribe).toHaveBeenCalledTimes(1));
+
+  await changeAppState('background');
+  expect(unsubscribe).toHaveBeenCalledTimes(1);
+  await changeAppState('active');
+
+  expect(subscribe).toHaveBeenCalledTimes(2);
 });
 
 test('a session that ends elsewhere signs this device out', async () => {
