@@ -44,7 +44,7 @@ export function ImportSummaryCard({ preview, productCount, onEditColumns }: Prop
       <Row gap="md">
         <Fill>
           <AppText variant="caption" color="secondary">
-            {t('preview.columns', { columns: columns.join(', ') })}
+            {t('preview.columns', { columns: columns.join(' · ') })}
           </AppText>
         </Fill>
         <TextLink label={t('mapping.title')} onPress={onEditColumns} />
