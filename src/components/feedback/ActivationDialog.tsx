@@ -6,6 +6,7 @@ import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { KeyValueRow } from '@/components/common/KeyValueRow';
 import { Stack } from '@/components/common/Stack';
 import { ErrorBanner } from '@/components/shell/ErrorBanner';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { type FeedbackCampaignDetail, useGetFeedbackCoverageQuery } from '@/lib/api/generated';
 import { formatInteger } from '@/lib/format/numbers';
 
@@ -23,20 +24,22 @@ export function ActivationDialog({ campaign, isSaving, onConfirm, onCancel }: Pr
     { campaignId: campaign.id },
     { refetchOnMountOrArgChange: true },
   );
-  const coverage = error ? undefined : data;
+  // Offline, `data` is a stored count that may be out of date.
+  const hasFailed = !useIsOnline() || error !== undefined;
+  const coverage = hasFailed ? undefined : data;
   const message = coverage
     ? t('activation.due', {
         count: coverage.due_count,
         formatted: formatInteger(coverage.due_count),
       })
-    : t(error ? 'activation.countFailed' : 'activation.counting');
+    : t(hasFailed ? 'activation.countFailed' : 'activation.counting');
 
   return (
     <ConfirmDialog
       isOpen
       title={t('activation.title', { name: campaign.name })}
       message={message}
-      confirmLabel={t(error ? 'common:actions.retry' : 'activation.confirm')}
+      confirmLabel={t(hasFailed ? 'common:actions.retry' : 'activation.confirm')}
       isLoading={isFetching || isSaving}
       onConfirm={coverage ? onConfirm : () => void refetch()}
       onCancel={onCancel}
