@@ -78,7 +78,7 @@ test('an email campaign is saved only after the sender is confirmed', async () =
 });
 
 test('switching on first shows how many orders it covers', async () => {
-  const { account, user, pressButton, fetchCampaigns } = await openFeedback();
+  const { account, user, fetchCampaigns } = await openFeedback();
 
   await user.press(await screen.findByRole('switch', { name: 'Run Weekly' }));
   await screen.findByText('1 buyer will be asked right away.');
