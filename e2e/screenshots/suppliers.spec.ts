@@ -1,4 +1,5 @@
-import { createAccount, test } from '../support/fixtures';
+import { findText } from '../support/actions';
+import { createAccount, expect, test } from '../support/fixtures';
 
 test('suppliers', async ({ app, page }) => {
   await app.signIn(await createAccount({ scenario: 'small' }));
@@ -27,4 +28,19 @@ test('no suppliers, and the form', async ({ app, page }) => {
   await page.getByLabel('Production days').fill('-4');
   await page.getByRole('button', { name: 'Save supplier' }).click();
   await app.capture('suppliers-form-invalid', 'Enter 0 or more.');
+});
+
+test('the wide table sorts by a column', async ({ app, page }, { project }) => {
+  test.skip(project.name !== 'desktop', 'only wide windows have a table');
+  await app.signIn();
+  await app.open('suppliers');
+  // The list positions its rows absolutely, so the DOM order does not change.
+  const getTop = async (name: string) => (await findText(page, name).boundingBox())?.y ?? NaN;
+  const getOffset = async () => (await getTop('Vermont')) - (await getTop('Ningbo'));
+  await expect.poll(getOffset).toBeGreaterThan(0);
+
+  await findText(page, /^Supplier$/).click();
+
+  await expect.poll(getOffset).toBeLessThan(0);
+  await app.capture('suppliers-sorted');
 });
