@@ -12,7 +12,11 @@ type AuthorizationRequest = {
   onReturn: (params: ReturnParams) => void;
 };
 
-async function authorize({ returnUrl, fetchAuthorizationUrl, onReturn }: AuthorizationRequest) {
+async function requestAuthorization({
+  returnUrl,
+  fetchAuthorizationUrl,
+  onReturn,
+}: AuthorizationRequest) {
   const { authorization_url: authorizationUrl } = await fetchAuthorizationUrl();
   const returnLink = await openAuthorizationPage(authorizationUrl, returnUrl);
   if (returnLink === null) return;
@@ -31,7 +35,7 @@ export function useAmazonAuthorization() {
   function requestAuthorization(request: AuthorizationRequest) {
     setError(undefined);
     setIsWaiting(true);
-    void authorize(request)
+    void requestAuthorization(request)
       .catch(setError)
       .finally(() => setIsWaiting(false));
   }

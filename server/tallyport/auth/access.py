@@ -109,7 +109,6 @@ class AccessRule:
 
 
 Viewer = Annotated[Caller, Depends(AccessRule(Role.VIEWER, Tier.NONE))]
-Operator = Annotated[Caller, Depends(AccessRule(Role.OPERATOR, Tier.NONE))]
 Owner = Annotated[Caller, Depends(AccessRule(Role.OWNER, Tier.NONE))]
 StarterViewer = Annotated[Caller, Depends(AccessRule(Role.VIEWER, Tier.STARTER))]
 StarterOperator = Annotated[Caller, Depends(AccessRule(Role.OPERATOR, Tier.STARTER))]

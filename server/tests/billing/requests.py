@@ -16,7 +16,7 @@ def get_tier(account: Account) -> str:
     return account.client.get("/sync").json()["account"]["tier"]
 
 
-def subscribe(account: Account, store, tier: str = "starter"):
+def purchase_subscription(account: Account, store, tier: str = "starter"):
     purchase = store.create_purchase(tier)
     assert restore_order(account, purchase.order_number).status_code == 200
     return purchase

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 from tallyport.billing.verification import VERIFY_SUBSCRIPTIONS_JOB
 from tallyport.models.accounts import Organization, Tier
-from tests.billing.requests import get_entitlement, get_tier, restore_order, subscribe
+from tests.billing.requests import get_entitlement, get_tier, purchase_subscription, restore_order
 
 MONTH = timedelta(days=30)
 DAY = timedelta(days=1)
@@ -14,7 +14,7 @@ def run_verification(worker):
 
 
 def test_renewal_extends_access(buyer, app_store, clock):
-    purchase = subscribe(buyer, app_store)
+    purchase = purchase_subscription(buyer, app_store)
     purchase.expires_at += MONTH
 
     assert app_store.notify_server(purchase) == 200
@@ -24,7 +24,7 @@ def test_renewal_extends_access(buyer, app_store, clock):
 
 
 def test_canceled_subscription_lasts_until_its_expiry(buyer, app_store, clock):
-    purchase = subscribe(buyer, app_store)
+    purchase = purchase_subscription(buyer, app_store)
     purchase.auto_renews = False
     app_store.notify_server(purchase)
 
@@ -36,7 +36,7 @@ def test_canceled_subscription_lasts_until_its_expiry(buyer, app_store, clock):
 
 
 def test_grace_period_keeps_access_until_it_ends(buyer, app_store, clock):
-    purchase = subscribe(buyer, app_store)
+    purchase = purchase_subscription(buyer, app_store)
     clock.advance_by(MONTH + DAY)
     purchase.state = "grace_period"
     purchase.grace_expires_at = clock.get_time() + DAY
@@ -49,7 +49,7 @@ def test_grace_period_keeps_access_until_it_ends(buyer, app_store, clock):
 
 
 def test_hold_suspends_access_until_the_payment_recovers(buyer, app_store):
-    purchase = subscribe(buyer, app_store)
+    purchase = purchase_subscription(buyer, app_store)
     purchase.state = "on_hold"
     app_store.notify_server(purchase)
     assert get_tier(buyer) == "none"
@@ -60,7 +60,7 @@ def test_hold_suspends_access_until_the_payment_recovers(buyer, app_store):
 
 
 def test_refund_ends_access_at_once(buyer, app_store):
-    purchase = subscribe(buyer, app_store)
+    purchase = purchase_subscription(buyer, app_store)
     purchase.state = "refunded"
 
     app_store.notify_server(purchase)
@@ -70,7 +70,7 @@ def test_refund_ends_access_at_once(buyer, app_store):
 
 def test_refund_keeps_a_granted_tier(account_factory, app_store):
     account = account_factory(Tier.STARTER)
-    purchase = subscribe(account, app_store, "all_inclusive")
+    purchase = purchase_subscription(account, app_store, "all_inclusive")
     assert get_tier(account) == "all_inclusive"
     purchase.state = "refunded"
 
@@ -80,8 +80,8 @@ def test_refund_keeps_a_granted_tier(account_factory, app_store):
 
 
 def test_lower_subscription_applies_after_the_higher_one_ends(buyer, apple_store, google_store):
-    higher_purchase = subscribe(buyer, apple_store, "all_inclusive")
-    subscribe(buyer, google_store, "starter")
+    higher_purchase = purchase_subscription(buyer, apple_store, "all_inclusive")
+    purchase_subscription(buyer, google_store, "starter")
     assert get_tier(buyer) == "all_inclusive"
     higher_purchase.state = "expired"
 
@@ -91,7 +91,7 @@ def test_lower_subscription_applies_after_the_higher_one_ends(buyer, apple_store
 
 
 def test_google_replacement_retires_the_linked_token(buyer, google_store):
-    old_purchase = subscribe(buyer, google_store, "all_inclusive")
+    old_purchase = purchase_subscription(buyer, google_store, "all_inclusive")
     new_purchase = google_store.create_purchase("starter")
     new_purchase.linked_external_id = old_purchase.external_id
 
@@ -123,7 +123,7 @@ def test_notification_binds_a_purchase_by_its_account_id(buyer, app_store, datab
 
 
 def test_verification_finds_a_renewal_without_a_notification(buyer, app_store, clock, worker):
-    subscribe(buyer, app_store).expires_at += MONTH
+    purchase_subscription(buyer, app_store).expires_at += MONTH
     clock.advance_by(MONTH)
 
     run_verification(worker)
@@ -133,7 +133,7 @@ def test_verification_finds_a_renewal_without_a_notification(buyer, app_store, c
 
 
 def test_verification_finds_a_refund_within_a_day(buyer, app_store, clock, worker):
-    subscribe(buyer, app_store).state = "refunded"
+    purchase_subscription(buyer, app_store).state = "refunded"
     clock.advance_by(DAY)
 
     run_verification(worker)
@@ -142,7 +142,7 @@ def test_verification_finds_a_refund_within_a_day(buyer, app_store, clock, worke
 
 
 def test_verification_retries_after_an_outage(buyer, app_store, clock, worker):
-    subscribe(buyer, app_store).state = "refunded"
+    purchase_subscription(buyer, app_store).state = "refunded"
     app_store.fake.is_available = False
     clock.advance_by(DAY)
     run_verification(worker)

@@ -10,7 +10,7 @@ from tallyport.app_stores.apple import RenewalInfo
 from tallyport.app_stores.apple_signatures import AppleSignatureVerifier
 from tallyport.app_stores.interface import VerificationError
 from tallyport.models.accounts import Organization
-from tests.billing.requests import get_tier, subscribe
+from tests.billing.requests import get_tier, purchase_subscription
 
 PAST = datetime(2020, 1, 1, tzinfo=UTC)
 
@@ -28,7 +28,7 @@ def create_bindable_purchase(store, account_id):
 
 
 def test_replayed_notification_does_not_undo_a_refund(buyer, app_store):
-    purchase = subscribe(buyer, app_store)
+    purchase = purchase_subscription(buyer, app_store)
     processed, intercepted = (app_store.fake.create_notification(purchase) for _ in range(2))
     app_store.post_notification(processed)
     purchase.state = "refunded"
@@ -39,7 +39,7 @@ def test_replayed_notification_does_not_undo_a_refund(buyer, app_store):
 
 
 def test_repeated_notification_does_not_query_the_store(buyer, app_store):
-    notification = app_store.fake.create_notification(subscribe(buyer, app_store))
+    notification = app_store.fake.create_notification(purchase_subscription(buyer, app_store))
     app_store.post_notification(notification)
     app_store.fake.is_available = False
 

@@ -2,7 +2,7 @@ import pytest
 from pydantic import ValidationError
 
 from tallyport.settings.billing import BillingSettings
-from tests.billing.requests import subscribe
+from tests.billing.requests import purchase_subscription
 
 
 def get_purchase_page(account, platform):
@@ -37,6 +37,6 @@ def test_purchase_page_depends_on_the_platform(buyer, settings):
 
 
 def test_subscriber_changes_tier_in_the_store_that_bills_them(buyer, google_store):
-    subscribe(buyer, google_store)
+    purchase_subscription(buyer, google_store)
 
     assert get_purchase_page(buyer, "ios")["url"].startswith("https://play.google.com/")

@@ -5,12 +5,12 @@ import pytest
 from dev.fake_app_stores.keys import SigningChain
 from tallyport.billing.restore import RESTORE_LIMIT
 from tallyport.models.accounts import Organization, Tier
-from tests.billing.requests import get_entitlement, get_tier, restore_order, subscribe
+from tests.billing.requests import get_entitlement, get_tier, purchase_subscription, restore_order
 
 
 @pytest.mark.parametrize("tier", ["starter", "all_inclusive"])
 def test_order_number_grants_the_tier_of_its_product(buyer, app_store, tier):
-    subscribe(buyer, app_store, tier)
+    purchase_subscription(buyer, app_store, tier)
 
     assert get_tier(buyer) == tier
     assert get_entitlement(buyer)["subscription"]["app_store"] == app_store.name
@@ -23,7 +23,7 @@ def test_order_number_is_trimmed_and_case_insensitive(buyer, app_store):
 
 
 def test_restoring_the_same_order_again_does_not_extend_it(buyer, app_store, clock):
-    purchase = subscribe(buyer, app_store)
+    purchase = purchase_subscription(buyer, app_store)
     entitlement = get_entitlement(buyer)
     clock.advance_by(timedelta(days=1))
 
@@ -31,7 +31,7 @@ def test_restoring_the_same_order_again_does_not_extend_it(buyer, app_store, clo
 
 
 def test_order_bound_to_another_organization_grants_nothing(buyer, app_store, other_owner):
-    purchase = subscribe(other_owner, app_store)
+    purchase = purchase_subscription(other_owner, app_store)
 
     response = restore_order(buyer, purchase.order_number)
 
@@ -110,17 +110,17 @@ def test_sandbox_purchase_is_accepted_when_configured(buyer, google_store):
 
 
 def test_google_purchase_is_acknowledged_once_bound(buyer, google_store):
-    assert subscribe(buyer, google_store).is_acknowledged
+    assert purchase_subscription(buyer, google_store).is_acknowledged
 
 
 def test_restore_without_order_number_refreshes_bound_subscriptions(buyer, app_store):
-    subscribe(buyer, app_store).product_id = app_store.get_product_id("all_inclusive")
+    purchase_subscription(buyer, app_store).product_id = app_store.get_product_id("all_inclusive")
 
     assert restore_order(buyer, None).json()["tier"] == "all_inclusive"
 
 
 def test_store_outage_is_reported_and_keeps_the_tier(buyer, app_store):
-    subscribe(buyer, app_store)
+    purchase_subscription(buyer, app_store)
     app_store.fake.is_available = False
 
     assert restore_order(buyer, None).json()["code"] == "app_store_unavailable"

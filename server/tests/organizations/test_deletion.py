@@ -10,7 +10,7 @@ from tallyport.models.accounts import Organization, Role
 from tallyport.models.base import Base
 from tallyport.organizations import deletion, router
 from tallyport.organizations.tables import list_tenant_tables
-from tests.billing.requests import restore_order, subscribe
+from tests.billing.requests import purchase_subscription, restore_order
 from tests.factories import Line
 from tests.organizations.sample_rows import count_rows_by_table, fill_all_tables
 
@@ -150,7 +150,7 @@ def test_deleting_a_member_keeps_the_organization(owner, delete_account):
 def test_subscription_can_be_restored_to_a_new_account(
     owner, other_owner, apple_store, delete_account
 ):
-    purchase = subscribe(owner, apple_store)
+    purchase = purchase_subscription(owner, apple_store)
     assert owner.client.get("/account").json()["organizations"][0]["has_renewing_subscription"]
 
     delete_account(owner)
