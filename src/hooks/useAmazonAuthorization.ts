@@ -12,7 +12,7 @@ type AuthorizationRequest = {
   onReturn: (params: ReturnParams) => void;
 };
 
-async function requestAuthorization({
+async function runAuthorizationSession({
   returnUrl,
   fetchAuthorizationUrl,
   onReturn,
@@ -35,7 +35,7 @@ export function useAmazonAuthorization() {
   function requestAuthorization(request: AuthorizationRequest) {
     setError(undefined);
     setIsWaiting(true);
-    void requestAuthorization(request)
+    void runAuthorizationSession(request)
       .catch(setError)
       .finally(() => setIsWaiting(false));
   }
