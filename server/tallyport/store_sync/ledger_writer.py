@@ -9,6 +9,7 @@ from sqlalchemy import delete, insert, select
 from sqlalchemy.orm import Session
 
 from tallyport.amazon.records import LedgerRecord
+from tallyport.marketplaces import SHARED_EU_POOL
 from tallyport.models.inventory import LocationStock, StockoutPeriod
 from tallyport.models.products import Product
 from tallyport.models.sql import get_table
@@ -72,8 +73,12 @@ def merge_stockout_periods(
 
 def write_ledger(session: Session, store: Store, pool: str, summary: LedgerSummary) -> None:
     product_ids = find_product_ids(session, store, summary.first_dates)
-    if product_ids:
-        _write_location_stocks(session, store, pool, summary, product_ids)
+    if not product_ids:
+        return
+    _write_location_stocks(session, store, pool, summary, product_ids)
+    # The ledger can omit stock held in another EU country, so neither a missing row nor a zero
+    # balance proves a stock-out of the shared pool. Its periods come from stock levels only.
+    if pool != SHARED_EU_POOL:
         _write_stockout_periods(session, store, pool, summary, product_ids)
 
 

@@ -77,6 +77,21 @@ def test_ledger_gives_locations_and_past_stockouts(seller, sync_seller, fake_ama
     assert dict(locations) == {"ONT8": 8, "PHX3": 4}
 
 
+def test_ledger_gives_no_stockouts_for_the_shared_european_pool(seller, sync_seller, fake_amazon):
+    fake_amazon.report_delay = timedelta()
+    seller.marketplace_ids = [GERMANY]
+    seller.add_listing("A", available_quantity=12, marketplace_id=GERMANY)
+    seller.ledger += [
+        LedgerEntry(get_july_date(day), "A", balance, marketplace_id=GERMANY)
+        for day, balance in [(8, 3), (9, 0), (10, 0), (11, 9)]
+    ]
+
+    store = sync_seller(minutes=1)
+
+    assert store.read_rows(select(StockoutPeriod.start_date)) == []
+    assert store.read_rows(select(LocationStock.pool, LocationStock.available)) == [("EU", 9)]
+
+
 def test_stockout_on_the_last_ledger_day_joins_the_open_period():
     periods = merge_stockout_periods(
         [(get_july_date(15), date.max)], (get_july_date(1), get_july_date(13)), {get_july_date(12)}
