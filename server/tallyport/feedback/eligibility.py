@@ -18,6 +18,7 @@ _SHIPMENT_TO_DELIVERY = timedelta(days=3)
 _PURCHASE_TO_DELIVERY = timedelta(days=5)
 _MAX_PURCHASE_TO_DELIVERY = timedelta(days=60)
 """Bounds the range of the purchase time index that a scan for delivered orders reads."""
+MAX_ORDER_AGE = _MAX_PURCHASE_TO_DELIVERY + WINDOW_END
 
 
 class OrderFacts(NamedTuple):

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from tallyport.feedback.attempts import SendAttempt
 from tallyport.feedback.delivery import Delivery, deliver_request, resolve_without_request
-from tallyport.feedback.eligibility import WINDOW_END
+from tallyport.feedback.eligibility import MAX_ORDER_AGE, WINDOW_END
 from tallyport.feedback.order_queries import (
     list_connected_stores,
     load_first_products,
@@ -27,6 +27,7 @@ from tallyport.mail import MailError
 from tallyport.models.feedback import FeedbackCampaign, FeedbackSend
 from tallyport.models.orders import Order
 from tallyport.models.stores import StoreMarketplace
+from tallyport.store_sync.finance_sync import is_finance_sync_behind
 from tallyport.store_sync.store_jobs import StoreJob, define_store_job, schedule_store_job
 
 logger = logging.getLogger(__name__)
@@ -39,6 +40,7 @@ _SEND_BATCH_SIZE = 5
 """The burst of Amazon's solicitation operations, so that a step does not wait for quota."""
 _REQUEST_INTERVAL = timedelta(seconds=1)
 _MAIL_OUTAGE_DELAY = timedelta(minutes=1)
+_FINANCE_SYNC_DELAY = timedelta(minutes=5)
 _PUBLISH_INTERVAL = timedelta(minutes=5)
 """A long queue increments `data_version` this rarely, since each increment refetches clients."""
 
@@ -72,6 +74,10 @@ def queue_due_orders(job: JobContext) -> datetime | None:
 
 def send_due_requests(step: StoreJob) -> datetime | None:
     """Process one batch. The job ends when nothing is due, and the queue job restarts it."""
+    # After a reconnection or an outage, a due order can have a refund that is not stored yet.
+    if is_finance_sync_behind(step, MAX_ORDER_AGE) and _load_next_delivery(step):
+        _publish_changes(step, is_final=True)
+        return step.now + _FINANCE_SYNC_DELAY
     started_at = next_run_at = step.now
     processed_count = 0
     while processed_count < _SEND_BATCH_SIZE and (delivery := _load_next_delivery(step)):

@@ -4,11 +4,13 @@ from datetime import datetime, timedelta
 from typing import Any
 
 from pydantic import BaseModel
+from sqlalchemy import select
 
 from tallyport.amazon.errors import InvalidResponseError, RequestRejectedError
 from tallyport.amazon.finances import list_transactions
 from tallyport.amazon.orders import UPPER_BOUND_MIN_AGE
 from tallyport.amazon.paging import is_page_token_error
+from tallyport.models.jobs import Job
 from tallyport.store_sync.store_jobs import StoreJob, SyncJobName, schedule_store_job
 from tallyport.store_sync.transaction_writer import write_transactions
 
@@ -17,6 +19,7 @@ _WINDOW_LENGTH = timedelta(days=30)
 _OVERLAP = timedelta(days=3)
 """A transaction can appear up to 48 hours after its posting time."""
 _MAX_PAGE_COUNT = 2_000
+_MAX_LAG = 2 * _INTERVAL
 
 
 class _Window(BaseModel):
@@ -61,6 +64,22 @@ def sync_finances(step: StoreJob) -> datetime:
     if page.next_token or not state.has_full_history:
         return step.now
     return max(step.now, state.synced_until + UPPER_BOUND_MIN_AGE + _INTERVAL)
+
+
+def is_finance_sync_behind(step: StoreJob, period: timedelta) -> bool:
+    """Whether the store's finance job has yet to read the last `period`, apart from `_MAX_LAG`."""
+    with step.job.services.database.read() as session:
+        job_state = session.scalar(
+            select(Job.state).filter_by(name=SyncJobName.FINANCES, store_id=step.store.id)
+        )
+    # The job exists from the transaction that marks the marketplaces as participating.
+    if job_state is None:
+        return False
+    if "synced_until" not in job_state:
+        return True
+    state = _State.model_validate(job_state)
+    has_period_start = state.has_full_history or state.synced_from <= step.now - period
+    return not has_period_start or step.now - state.synced_until > _MAX_LAG
 
 
 def _load_state(step: StoreJob) -> _State:
