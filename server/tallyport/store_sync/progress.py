@@ -1,12 +1,13 @@
 """How far a store's order backfill is, and which period its orders cover without a gap."""
 
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import datetime, timedelta
 from itertools import takewhile
 
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
+from tallyport.marketplaces import Marketplace
 from tallyport.models.store_sync import ReportKind, ReportRequest
 from tallyport.models.stores import Store
 from tallyport.store_sync.connection import list_participating_marketplaces
@@ -65,4 +66,11 @@ def record_progress(session: Session, store_id: int, polled_until: datetime | No
     )
     covered_until = max(progress.end_time, gap_start or polled_until or progress.end_time)
     for marketplace in list_participating_marketplaces(session, store_id):
-        record_order_coverage(session, store, marketplace.id, progress.covered_from, covered_until)
+        covered_from = _round_up_to_day_start(marketplace, progress.covered_from)
+        record_order_coverage(session, store, marketplace.id, covered_from, covered_until)
+
+
+def _round_up_to_day_start(marketplace: Marketplace, time: datetime) -> datetime:
+    """Return the first local midnight at or after `time`, which excludes a partial day."""
+    previous_date = marketplace.get_local_date(time - timedelta(microseconds=1))
+    return marketplace.get_day_start(previous_date + timedelta(days=1))

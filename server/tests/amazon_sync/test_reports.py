@@ -48,7 +48,13 @@ def test_history_start_stops_at_a_failed_window(sync_seller, fake_amazon):
 
     store = sync_seller(history_days=90)
 
-    assert store.read_rows(select(StoreMarketplace.history_start_date)) == [(date(2026, 6, 15),)]
+    assert store.read_rows(select(StoreMarketplace.history_start_date)) == [(date(2026, 6, 16),)]
+
+
+def test_history_starts_after_the_partial_first_day(sync_seller):
+    store = sync_seller(history_days=10)
+
+    assert store.read_rows(select(StoreMarketplace.history_start_date)) == [(date(2026, 7, 6),)]
 
 
 @pytest.mark.parametrize(
