@@ -47,6 +47,17 @@ test('a successful mutation refetches the subscribed queries', async () => {
   await waitFor(() => expect(listRequests('/health')).toHaveLength(2));
 });
 
+test.each(['applyProductImport', 'undoProductImport'] as const)(
+  '%s is exempt from the request timeout',
+  async (endpointName) => {
+    transport.mockClear();
+
+    await store.dispatch(api.endpoints[endpointName].initiate({ productImportId: 'a' }));
+
+    expect(transport.mock.calls[0]?.[0]).toMatchObject({ method: 'POST', isLongRunning: true });
+  },
+);
+
 test('a later sync asks for changes only, in the organization of the first', async () => {
   await store.dispatch(refreshAccount());
 

@@ -16,7 +16,7 @@ export interface UploadOptions {
 function transferFile(request: ApiRequest, signal?: AbortSignal): AppThunk<Promise<unknown>> {
   return async (dispatch, getState, extra) => {
     const { data, error } = await sendRequest(
-      { ...request, isFileTransfer: true },
+      { ...request, isLongRunning: true },
       { dispatch, getState, extra, signal },
     );
     if (error) throw error;

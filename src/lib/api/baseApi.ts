@@ -11,6 +11,9 @@ import type { ApiRequest, ApiResult } from './transport';
 /** The tag that every query provides, so one invalidation refreshes everything on screen. */
 export const SERVER_DATA_TAG = 'ServerData';
 
+/** Mutations whose duration grows with the row count of an uploaded file. */
+const LONG_RUNNING_ENDPOINTS = ['applyProductImport', 'undoProductImport'];
+
 interface RequestState {
   session: SessionState;
   connectivity: { isServerReachable: boolean };
@@ -58,7 +61,8 @@ export async function sendRequest(
 
 const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = (request, environment) => {
   const { handleRequest = sendRequest } = environment.extra as StoreDependencies;
-  return handleRequest(request, environment);
+  const isLongRunning = LONG_RUNNING_ENDPOINTS.includes(environment.endpoint);
+  return handleRequest(isLongRunning ? { ...request, isLongRunning } : request, environment);
 };
 
 export const baseApi = createApi({

@@ -79,11 +79,11 @@ test('an unanswered request times out', async () => {
   expect(error).toEqual({ status: null, code: 'timeout' });
 });
 
-test('a file transfer is exempt from the timeout', async () => {
+test('a long-running request is exempt from the timeout', async () => {
   const respondLate: RequestListener = (_, response) => setTimeout(() => response.end('done'), 100);
 
   const { data } = await sendToServer(
-    { url: '/exports/orders', isFileTransfer: true },
+    { url: '/exports/orders', isLongRunning: true },
     respondLate,
     20,
   );

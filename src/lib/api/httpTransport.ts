@@ -54,7 +54,7 @@ export function createHttpTransport(apiUrl: string, timeoutMs = REQUEST_TIMEOUT_
           ...(organizationId && { 'X-Organization-Id': organizationId }),
         },
         responseType: request.responseType,
-        timeout: request.isFileTransfer ? 0 : timeoutMs,
+        timeout: request.isLongRunning ? 0 : timeoutMs,
         onUploadProgress: onUploadProgress && ((event) => onUploadProgress(event.progress ?? 0)),
         signal,
       });

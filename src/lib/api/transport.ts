@@ -6,8 +6,8 @@ export interface ApiRequest {
   params?: Record<string, unknown>;
   body?: unknown;
   headers?: Record<string, string | null | undefined>;
-  /** Marks an upload or download, which is exempt from the request timeout. */
-  isFileTransfer?: boolean;
+  /** Marks a file transfer or a bulk write, which is exempt from the request timeout. */
+  isLongRunning?: boolean;
   responseType?: 'arraybuffer';
   onUploadProgress?: (fraction: number) => void;
   /** The arguments of a queueable mutation's hook. They are not sent. */
