@@ -1,10 +1,15 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { FileService, PickedFile } from './types';
 
 // Providers report inconsistent MIME types for CSV and TSV, so the server validates the content.
 const ANY_MIME_TYPE = '*/*';
+
+/** A shared file outlives the share sheet, because the receiving app may read it later. */
+function getExportDirectory(): Directory {
+  return new Directory(Paths.cache, 'exports');
+}
 
 function describeFile(file: File): PickedFile {
   return {
@@ -27,9 +32,16 @@ export const fileService: FileService = {
   },
 
   async saveFile({ name, mimeType, content }) {
-    const file = new File(Paths.cache, name.replace(/[/\\]/g, '-'));
+    const directory = getExportDirectory();
+    directory.create({ idempotent: true });
+    const file = new File(directory, name.replace(/[/\\]/g, '-'));
     file.create({ overwrite: true });
     await file.write(content);
     await shareAsync(file.uri, { mimeType, dialogTitle: name });
+  },
+
+  deleteSavedFiles() {
+    const directory = getExportDirectory();
+    if (directory.exists) directory.delete();
   },
 };

@@ -30,4 +30,7 @@ export const fileService: FileService = {
     Object.assign(document.createElement('a'), { href: url, download: name }).click();
     URL.revokeObjectURL(url);
   },
+
+  // A download leaves no copy in the app's storage.
+  deleteSavedFiles() {},
 };

@@ -34,6 +34,8 @@ export interface FileService {
   pickFiles(): Promise<PickedFile[]>;
   /** Opens the share sheet on a phone, and downloads the file in a browser. */
   saveFile(file: SavedFile): Promise<void>;
+  /** Deletes the copies that saveFile left in the app's own storage. */
+  deleteSavedFiles(): void;
 }
 
 /** Everything that an entry point provides to the app. */

@@ -8,9 +8,9 @@ import { createAccountStore } from './createAccountStore';
 
 /** Creates the store from the services, and restores the previous launch's session into it. */
 export function StoreProvider({ children }: { children: ReactNode }) {
-  const { apiUrl, tokenStorage } = useServices();
+  const { apiUrl, tokenStorage, files } = useServices();
   const [{ store, startStore }] = useState(() =>
-    createAccountStore({ transport: createHttpTransport(apiUrl), tokenStorage }),
+    createAccountStore({ transport: createHttpTransport(apiUrl), tokenStorage, files }),
   );
 
   useEffect(() => startStore(), [startStore]);

@@ -1,4 +1,4 @@
-import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { configureStore, createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
 
 import { baseApi } from '@/lib/api/baseApi';
 
@@ -7,7 +7,7 @@ import type { StoreDependencies } from './dependencies';
 import { rootReducer, type RootState } from './rootReducer';
 import { sessionExpired, signedIn, signedOut } from './sessionSlice';
 
-function createTokenListener({ tokenStorage }: StoreDependencies) {
+function createSessionListener({ tokenStorage, files }: StoreDependencies) {
   const listener = createListenerMiddleware<RootState>();
   listener.startListening({
     actionCreator: signedIn,
@@ -25,6 +25,10 @@ function createTokenListener({ tokenStorage }: StoreDependencies) {
       if ((await tokenStorage.getToken()) === expiredToken) await tokenStorage.removeToken();
     },
   });
+  listener.startListening({
+    matcher: isAnyOf(signedOut, sessionExpired),
+    effect: () => files?.deleteSavedFiles(),
+  });
   return listener;
 }
 
@@ -41,7 +45,7 @@ export function createStore(dependencies: StoreDependencies, preloadedState?: Pa
         immutableCheck: false,
         serializableCheck: false,
       })
-        .prepend(createTokenListener(dependencies).middleware)
+        .prepend(createSessionListener(dependencies).middleware)
         .concat(baseApi.middleware, cacheMiddleware),
   });
 }

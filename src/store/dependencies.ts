@@ -1,7 +1,7 @@
 import type { BaseQueryApi } from '@reduxjs/toolkit/query';
 
 import type { ApiRequest, ApiResult, Transport } from '@/lib/api/transport';
-import type { TokenStorage } from '@/services/types';
+import type { FileService, TokenStorage } from '@/services/types';
 
 export type RequestHandler = (request: ApiRequest, environment: BaseQueryApi) => Promise<ApiResult>;
 
@@ -9,6 +9,8 @@ export type RequestHandler = (request: ApiRequest, environment: BaseQueryApi) =>
 export interface StoreDependencies {
   transport: Transport;
   tokenStorage: TokenStorage;
+  /** Absent in a store without an account. */
+  files?: FileService;
   /** Answers the endpoints' requests. Without it, they go directly to `transport`. */
   handleRequest?: RequestHandler;
 }
