@@ -50,9 +50,10 @@ test('a successful mutation refetches the subscribed queries', async () => {
 test.each(['applyProductImport', 'undoProductImport'] as const)(
   '%s is exempt from the request timeout',
   async (endpointName) => {
+    const endpointArguments = { productImportId: 'a', productImportApplication: {} };
     transport.mockClear();
 
-    await store.dispatch(api.endpoints[endpointName].initiate({ productImportId: 'a' }));
+    await store.dispatch(api.endpoints[endpointName].initiate(endpointArguments));
 
     expect(transport.mock.calls[0]?.[0]).toMatchObject({ method: 'POST', isLongRunning: true });
   },
