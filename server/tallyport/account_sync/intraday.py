@@ -1,4 +1,4 @@
-"""Totals for parts of a day, read from the order lines and cached until that day changes."""
+"""Totals for parts of a day, cached until that day changes."""
 
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
@@ -7,21 +7,25 @@ from typing import Any
 import numpy as np
 from dateutil.relativedelta import relativedelta
 from numpy.typing import NDArray
-from sqlalchemy import Integer, Select, and_, bindparam, func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
 from tallyport.account_sync.schemas import TOTAL_NAMES, HourlyTotals, Totals
 from tallyport.cache import VersionedCache
 from tallyport.enums import Channel
-from tallyport.marketplaces import Marketplace
-from tallyport.models.finances import OrderTransaction
-from tallyport.models.orders import OrderLine
+from tallyport.marketplaces import MARKETPLACES_BY_ID, Marketplace
 from tallyport.models.totals import DailyTotal
-from tallyport.rollups.measures import select_costed_entries, sum_measures
+from tallyport.rollups.intraday import (
+    MINUTES_PER_HOUR,
+    MarketplaceDay,
+    compute_bucket_totals,
+    load_hourly_totals,
+)
+from tallyport.rollups.measures import MEASURE_NAMES
 
 PRESET_RANGE_DAYS = (1, 7, 30)
 
-_MINUTES_PER_HOUR = 60
+_TOTAL_INDEXES = [MEASURE_NAMES.index(name) for name in TOTAL_NAMES]
 
 
 @dataclass(frozen=True)
@@ -37,26 +41,6 @@ class _ChannelDay:
         return Totals(**self.identity, **_sum_rows(self.totals[self.minutes <= last_minute]))
 
 
-def _select_bucket_totals() -> Select[*tuple[Any, ...]]:
-    in_marketplace = OrderLine.marketplace_id == bindparam("marketplace_id")
-    entries = select_costed_entries(
-        and_(
-            OrderLine.organization_id == bindparam("organization_id"),
-            OrderLine.purchase_date == bindparam("local_date"),
-            in_marketplace,
-        ),
-        and_(
-            OrderTransaction.organization_id == bindparam("organization_id"),
-            OrderTransaction.posted_date == bindparam("local_date"),
-            in_marketplace,
-        ),
-    )
-    bucket = entries.c.minute // bindparam("bucket_minutes", type_=Integer)
-    group_columns = (entries.c.channel, bucket.label("bucket"))
-    return select(*group_columns, *sum_measures(entries, TOTAL_NAMES)).group_by(*group_columns)
-
-
-_BUCKET_TOTALS = _select_bucket_totals()
 _DAY_VERSIONS = (
     select(DailyTotal.date, func.max(DailyTotal.version))
     .where(
@@ -97,13 +81,12 @@ def load_intraday_totals(
     )
 
     def get_channel_days(local_date: date, version: int) -> list[_ChannelDay]:
-        # Today is reread after each new order, and is never cut, so whole hours are enough.
-        bucket_minutes = 1 if local_date in partial_dates else _MINUTES_PER_HOUR
-        query = {**parameters, "local_date": local_date, "bucket_minutes": bucket_minutes}
+        day = MarketplaceDay(organization_id, marketplace.id, local_date)
+        is_partial = local_date in partial_dates
         return cache.get_or_compute(
-            ("intraday", *query.values()),
+            ("intraday", day, is_partial),
             version,
-            lambda: _load_channel_days(session, marketplace, query),
+            lambda: _load_channel_days(session, day, version, is_partial=is_partial),
         )
 
     partial_totals: list[Totals] = []
@@ -118,22 +101,26 @@ def load_intraday_totals(
 
 
 def _load_channel_days(
-    session: Session, marketplace: Marketplace, query: dict[str, Any]
+    session: Session, day: MarketplaceDay, version: int, *, is_partial: bool
 ) -> list[_ChannelDay]:
-    rows = session.connection().execute(_BUCKET_TOTALS, query).all()
+    """Only a day that is cut at a time of day needs buckets of one minute."""
+    if is_partial:
+        bucket_minutes, rows = 1, compute_bucket_totals(session, day, 1)
+    else:
+        bucket_minutes, rows = MINUTES_PER_HOUR, load_hourly_totals(session, day, version)
     channel_days = []
     for channel in Channel:
         matrix = np.array([row[1:] for row in rows if row[0] == channel], dtype=np.int64)
         if matrix.size == 0:
             continue
         identity: dict[str, Any] = {
-            "date": query["local_date"],
-            "marketplace_id": marketplace.id,
-            "currency": marketplace.currency,
+            "date": day.date,
+            "marketplace_id": day.marketplace_id,
+            "currency": MARKETPLACES_BY_ID[day.marketplace_id].currency,
             "channel": channel,
         }
-        minutes, totals = matrix[:, 0] * query["bucket_minutes"], matrix[:, 1:]
-        hours = minutes // _MINUTES_PER_HOUR
+        minutes, totals = matrix[:, 0] * bucket_minutes, matrix[:, 1:][:, _TOTAL_INDEXES]
+        hours = minutes // MINUTES_PER_HOUR
         hourly_totals = [
             HourlyTotals(**identity, hour=hour, **_sum_rows(totals[hours == hour]))
             for hour in np.unique(hours).tolist()

@@ -3,10 +3,10 @@
 import datetime
 
 from sqlalchemy import Index, PrimaryKeyConstraint
-from sqlalchemy.orm import Mapped
+from sqlalchemy.orm import Mapped, mapped_column
 
 from tallyport.enums import Channel
-from tallyport.models.base import Base, OrganizationId, ProductId
+from tallyport.models.base import Base, OrganizationId, ProductId, StoreId
 
 
 class BaseMeasures:
@@ -33,6 +33,19 @@ class BaseMeasures:
     known_fee_refund_amount: Mapped[int]
 
 
+class CostMeasures:
+    """Figures that depend on costs. A line is "covered" when its cost and fees are known."""
+
+    costed_revenue_amount: Mapped[int]
+    """Revenue of the lines that have a cost, whether or not their fees are known."""
+    covered_unit_count: Mapped[int]
+    covered_revenue_amount: Mapped[int]
+    covered_fee_amount: Mapped[int]
+    covered_refund_amount: Mapped[int]
+    cost_amount: Mapped[int]
+    profit_amount: Mapped[int]
+
+
 class ProductDailyTotal(BaseMeasures, Base):
     __tablename__ = "product_daily_totals"
     __table_args__ = (
@@ -51,8 +64,8 @@ class ProductDailyTotal(BaseMeasures, Base):
     """The cost in effect on `date`."""
 
 
-class DailyTotal(BaseMeasures, Base):
-    """One marketplace, channel and day. A line is "covered" when its cost and fees are known."""
+class DailyTotal(BaseMeasures, CostMeasures, Base):
+    """One marketplace, channel and day."""
 
     __tablename__ = "daily_totals"
     __table_args__ = (
@@ -67,11 +80,18 @@ class DailyTotal(BaseMeasures, Base):
     currency: Mapped[str]
     version: Mapped[int]
     """The organization's `data_version` when the row last changed."""
-    costed_revenue_amount: Mapped[int]
-    """Revenue of the lines that have a cost, whether or not their fees are known."""
-    covered_unit_count: Mapped[int]
-    covered_revenue_amount: Mapped[int]
-    covered_fee_amount: Mapped[int]
-    covered_refund_amount: Mapped[int]
-    cost_amount: Mapped[int]
-    profit_amount: Mapped[int]
+
+
+class HourlyTotal(BaseMeasures, CostMeasures, Base):
+    """The hours of a marketplace's last imported day, valid while that day keeps `version`."""
+
+    __tablename__ = "hourly_totals"
+    __table_args__ = (PrimaryKeyConstraint("organization_id", "marketplace_id", "channel", "hour"),)
+
+    organization_id: Mapped[OrganizationId]
+    store_id: Mapped[StoreId] = mapped_column(index=True)
+    marketplace_id: Mapped[str]
+    channel: Mapped[Channel]
+    hour: Mapped[int]
+    date: Mapped[datetime.date]
+    version: Mapped[int]
