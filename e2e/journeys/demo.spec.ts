@@ -12,7 +12,9 @@ test('a visitor tries the demo without a request to the API, then signs up', asy
   await app.open();
 
   await page.getByRole('button', { name: 'Try demo' }).click();
-  await page.getByText('Steel bottle, 750 ml').first().click();
+  await page.getByRole('tab', { name: 'Inventory' }).click();
+  await page.getByText('BTL-750').click();
+  await expect(page.getByRole('tab', { name: 'Pricing' })).toBeVisible();
   await page.getByText('Sign up').filter({ visible: true }).last().click();
 
   await expect(page.getByRole('button', { name: 'Sign in / Create account' })).toBeVisible();
