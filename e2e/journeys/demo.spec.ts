@@ -13,7 +13,7 @@ test('a visitor tries the demo without a request to the API, then signs up', asy
 
   await page.getByRole('button', { name: 'Try demo' }).click();
   await page.getByRole('tab', { name: 'Inventory' }).click();
-  await page.getByText('BTL-750').click();
+  await page.getByText('FBA · BTL-750').click();
   await expect(page.getByRole('tab', { name: 'Pricing' })).toBeVisible();
   await page.getByText('Sign up').filter({ visible: true }).last().click();
 
