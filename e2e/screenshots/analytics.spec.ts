@@ -55,7 +55,7 @@ test('the Dashboard cards and the screens behind them', async ({ app, page }) =>
   await app.capture('insights-profit-change', 'Profit before');
   await findText(page, 'Prices').click();
   await app.capture('insights-profit-change-part', 'Prices by SKU');
-  await page.getByRole('button', { name: 'Back' }).last().click();
+  await page.getByRole('button', { name: 'Back', exact: true }).last().click();
   await findText(page, /^See all \d/).click();
   await app.capture('insights-attention', /· order \d/);
   await app.expectNoAccessibilityViolations();

@@ -10,7 +10,7 @@ const SCREENS: [name: string, path: string, ...pressedTexts: (string | RegExp)[]
   ['attention', 'dashboard/attention'],
   ['profit-change', 'dashboard/profit-change'],
   ['orders', 'orders'],
-  ['order', 'orders', 'Cedar candle'],
+  ['order', 'orders', /^\d{3}-\d{7}-\d{7}$/],
   ['inventory', 'inventory'],
   ['inventory-forecast', 'inventory?tab=forecast'],
   ['inventory-lost-sales', 'inventory?tab=lost'],

@@ -51,7 +51,7 @@ test('forecast of a SKU in the sample store', async ({ app, page }) => {
   await clickButton(page, /Out of stock/);
   await app.capture('forecast-out-of-stock', 'Behind the figures');
 
-  await clickButton(page, 'Back');
+  await clickButton(page, /^Back$/);
   await clickButton(page, /FB[AM] · (?!.*Out of stock)/s);
   await app.capture('forecast-at-risk', 'Behind the figures');
   await app.expectNoAccessibilityViolations();
@@ -72,7 +72,7 @@ test('forecast states', async ({ app, page }) => {
   ] as const) {
     await clickButton(page, title);
     await app.capture(name, 'Behind the figures');
-    await clickButton(page, 'Back');
+    await clickButton(page, /^Back$/);
   }
 
   const searchField = page.getByPlaceholder('Title, SKU, ASIN or brand');
@@ -143,7 +143,7 @@ test('arrivals and a discontinued SKU', async ({ app, page }) => {
   await app.capture('inventory-stock-discontinued');
   await clickButton(page, 'Canvas tote');
   await app.capture('forecast-discontinued', 'nothing to order');
-  await clickButton(page, 'Back');
+  await clickButton(page, /^Back$/);
   await clickButton(page, 'Steel bottle');
   await app.capture('forecast-arrivals', 'On its way');
 });

@@ -78,6 +78,6 @@ test('order details', async ({ app, page }) => {
     await page.getByText(SELLER.orders[index]?.id ?? '').click();
     await app.capture(name, 'Fulfilled by');
     await app.expectNoAccessibilityViolations();
-    await page.getByRole('button', { name: 'Back' }).click();
+    await page.getByRole('button', { name: 'Back', exact: true }).click();
   }
 });
