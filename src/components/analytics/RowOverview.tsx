@@ -18,7 +18,8 @@ import {
 import type { RankingDetail } from '@/lib/api/generated';
 import { addDays } from '@/lib/dates/calendar';
 import { formatDate, formatDateRange } from '@/lib/dates/format';
-import { containsDate, listDates } from '@/lib/dates/periods';
+import { listDates } from '@/lib/dates/periods';
+import { isDateKnown } from '@/lib/sales/history';
 import { formatMetricValue } from '@/lib/sales/metrics';
 import type { SalesReport } from '@/lib/sales/salesReport';
 
@@ -33,7 +34,7 @@ export function RowOverview({ detail: { row, days }, report }: Props) {
   const points = listDates(current.range).map((date, x) => {
     const day = daysByDate.get(date);
     if (day) return { x, y: getFigure(day, metric) };
-    const isKnown = history.some((range) => containsDate(range, date));
+    const isKnown = isDateKnown(history, date);
     return { x, y: isKnown && getFigure(row.current, metric) !== null ? 0 : null };
   });
   const formatDay = (index: number) => formatDate(addDays(current.range.start, index));

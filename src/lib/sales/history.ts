@@ -2,7 +2,7 @@ import { greatest } from 'd3-array';
 
 import type { MarketplaceState } from '@/lib/api/generated';
 import { addDays, type IsoDate } from '@/lib/dates/calendar';
-import type { DateRange, PeriodSelection } from '@/lib/dates/periods';
+import { containsDate, type DateRange, type PeriodSelection } from '@/lib/dates/periods';
 
 const DEFAULT_PERIOD: PeriodSelection = { preset: '7d' };
 const STALE_PERIOD_DAY_COUNT = 30;
@@ -33,6 +33,13 @@ export function findGap(
   return history
     .flatMap(({ gaps }) => gaps)
     .find(({ start, end }) => start < range.end && range.start < end);
+}
+
+/** False when no marketplace's history covers `date`, so that a day without rows is unknown, not zero. */
+export function isDateKnown(history: readonly MarketplaceHistory[], date: IsoDate): boolean {
+  return history.some(
+    (entry) => containsDate(entry, date) && !entry.gaps.some((gap) => containsDate(gap, date)),
+  );
 }
 
 export function coversRange(history: readonly MarketplaceHistory[], range: DateRange): boolean {
