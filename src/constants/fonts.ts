@@ -35,3 +35,5 @@ export type TextVariant = keyof typeof typography;
 export const MAX_FONT_SCALE = 2;
 /** Limit for text in fixed-height chrome: headers, segments, chart axes. */
 export const MAX_CHROME_FONT_SCALE = 1.3;
+/** From this system text size, rows of text become columns. */
+export const LARGE_FONT_SCALE = 1.5;

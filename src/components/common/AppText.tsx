@@ -1,4 +1,4 @@
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { PixelRatio, StyleSheet, Text, type TextProps } from 'react-native';
 
 import {
   fontFamilies,
@@ -24,12 +24,17 @@ export function AppText({
   color = 'primary',
   align,
   style,
+  numberOfLines,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   ...textProps
 }: Props) {
   const { colors } = useTheme();
+  // Larger text gets more lines, so that it is truncated no earlier.
+  const lineFactor = Math.round(Math.min(PixelRatio.getFontScale(), maxFontSizeMultiplier));
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      numberOfLines={numberOfLines && numberOfLines * lineFactor}
       {...textProps}
       style={[
         styles.text,

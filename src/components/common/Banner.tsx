@@ -9,6 +9,7 @@ import type { Action } from './controlTypes';
 import { Fill } from './Fill';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
+import { SplitRow } from './SplitRow';
 import { TextLink } from './TextLink';
 
 const DEFAULT_ICONS: Partial<Record<Tone, IconName>> = {
@@ -30,16 +31,17 @@ export function Banner({ message, title, tone = 'warning', icon, action }: Props
     >
       <Icon name={icon ?? DEFAULT_ICONS[tone] ?? 'information-circle-outline'} color={tone} />
       <Fill>
-        {title !== undefined && (
-          <AppText variant="label" weight="semibold" color={tone}>
-            {title}
+        <SplitRow trailing={action && <TextLink {...action} color={tone} />}>
+          {title !== undefined && (
+            <AppText variant="label" weight="semibold" color={tone}>
+              {title}
+            </AppText>
+          )}
+          <AppText variant="caption" color={tone}>
+            {message}
           </AppText>
-        )}
-        <AppText variant="caption" color={tone}>
-          {message}
-        </AppText>
+        </SplitRow>
       </Fill>
-      {action && <TextLink {...action} color={tone} />}
     </Row>
   );
 }

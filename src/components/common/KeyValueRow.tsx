@@ -6,9 +6,9 @@ import { MIN_TOUCH_SIZE, spacing } from '@/constants/spacing';
 
 import { AppText } from './AppText';
 import { Divider } from './Divider';
-import { Fill } from './Fill';
 import { Icon } from './Icon';
 import { Row } from './Row';
+import { SplitRow } from './SplitRow';
 import { Stack } from './Stack';
 import { Touchable } from './Touchable';
 
@@ -39,9 +39,16 @@ export function KeyValueRow({
       <Container
         accessible={!action}
         {...(onPress && { onPress })}
-        style={[styles.row, onPress && styles.target]}
+        style={onPress && styles.target}
       >
-        <Fill>
+        <SplitRow
+          align="start"
+          trailing={
+            <AppText variant="label" weight="semibold" color={tone} align="right">
+              {value}
+            </AppText>
+          }
+        >
           <Row>
             <AppText variant="label" weight={isTotal ? 'semibold' : 'regular'} style={styles.label}>
               {label}
@@ -54,18 +61,13 @@ export function KeyValueRow({
               {detail}
             </AppText>
           )}
-        </Fill>
-        <AppText variant="label" weight="semibold" color={tone} align="right" style={styles.value}>
-          {value}
-        </AppText>
+        </SplitRow>
       </Container>
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
   target: { minHeight: MIN_TOUCH_SIZE, paddingVertical: spacing.md, marginVertical: -spacing.md },
   label: { flexShrink: 1 },
-  value: { maxWidth: '65%' },
 });

@@ -6,6 +6,7 @@ import { MIN_TOUCH_SIZE, spacing } from '@/constants/spacing';
 import { AppText } from './AppText';
 import { Fill } from './Fill';
 import { Icon } from './Icon';
+import { SplitRow } from './SplitRow';
 import type { TextColor } from './textColor';
 import { Touchable } from './Touchable';
 
@@ -42,21 +43,26 @@ export function ListRow({
     <Container {...(onPress && { onPress: () => onPress(), disabled })} style={styles.row}>
       {leading}
       <Fill>
-        <AppText weight="semibold" color={titleColor} numberOfLines={titleLines}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="caption" color="secondary">
-            {subtitle}
+        <SplitRow
+          trailing={
+            value !== undefined && (
+              <AppText variant="label" weight="semibold" align="right">
+                {value}
+              </AppText>
+            )
+          }
+        >
+          <AppText weight="semibold" color={titleColor} numberOfLines={titleLines}>
+            {title}
           </AppText>
-        ) : null}
-        {footer}
+          {subtitle ? (
+            <AppText variant="caption" color="secondary">
+              {subtitle}
+            </AppText>
+          ) : null}
+          {footer}
+        </SplitRow>
       </Fill>
-      {value !== undefined && (
-        <AppText variant="label" weight="semibold" align="right" style={styles.value}>
-          {value}
-        </AppText>
-      )}
       {trailing}
       {hasChevron && <Icon name="chevron-forward" size={18} />}
     </Container>
@@ -65,5 +71,4 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: MIN_TOUCH_SIZE },
-  value: { maxWidth: '50%' },
 });

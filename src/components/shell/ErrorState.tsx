@@ -4,6 +4,8 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { getErrorCode, isApiError } from '@/lib/api/apiError';
 import { getErrorMessage } from '@/lib/api/errorMessage';
 
+import { NotFoundState } from './NotFoundState';
+
 type Props = { error: unknown; onRetry: () => unknown };
 
 /** Shown in place of content whose request failed. */
@@ -22,16 +24,7 @@ export function ErrorState({ error, onRetry }: Props) {
       />
     );
   }
-  if (isApiError(error) && error.status === 404) {
-    return (
-      <EmptyState
-        icon="help-circle-outline"
-        tone="neutral"
-        title={t('notFound.title')}
-        message={t('notFound.message')}
-      />
-    );
-  }
+  if (isApiError(error) && error.status === 404) return <NotFoundState />;
   return (
     <EmptyState
       icon="alert-circle-outline"
