@@ -2,7 +2,7 @@
 
 import re
 
-from sqlalchemy import ColumnElement, Select, and_, exists, false, or_, select
+from sqlalchemy import ColumnElement, Select, and_, exists, false, func, or_, select
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from tallyport.marketplaces import MARKETPLACES, MARKETPLACES_BY_ID
@@ -46,6 +46,10 @@ def build_order_conditions(
         conditions.append(Order.marketplace_id.in_(marketplace_ids))
     if filters.channel is not None:
         conditions.append(Order.channel == filters.channel)
+    if filters.has_buyer_key is not None:
+        # A function of the column keeps the planner on the index that is sorted by time.
+        has_buyer_key = func.coalesce(Order.buyer_key, "") != ""
+        conditions.append(has_buyer_key if filters.has_buyer_key else ~has_buyer_key)
     if filters.status is not None:
         conditions.append(Order.status == filters.status)
     return conditions + _build_date_conditions(session, organization_id, filters)

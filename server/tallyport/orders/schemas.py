@@ -20,6 +20,7 @@ class OrderFilters(BaseModel):
     end_date: CalendarDate | None = None
     product_id: RecordId | None = None
     buyer_key: str | None = Field(None, pattern=r"^[\w-]{1,64}$")
+    has_buyer_key: bool | None = None
     search: SearchText | None = None
 
 
