@@ -5,8 +5,9 @@ import { Banner } from '@/components/common/Banner';
 import { LazyOverlay } from '@/components/shell/LazyOverlay';
 import { getRejectionMessage } from '@/lib/api/rejectionMessage';
 import { createLazyModule } from '@/lib/async/lazyModule';
+import { formatDateTime } from '@/lib/dates/format';
 import { editsRemoved } from '@/store/editQueue/editQueueSlice';
-import { selectUserEdits } from '@/store/editQueue/selectors';
+import { selectStaleEdit, selectUserEdits } from '@/store/editQueue/selectors';
 import type { QueuedEdit } from '@/store/editQueue/types';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
@@ -24,6 +25,7 @@ export function EditQueueBanners() {
   const { t } = useTranslation('offline');
   const dispatch = useAppDispatch();
   const edits = useAppSelector(selectUserEdits);
+  const staleEdit = useAppSelector(selectStaleEdit);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const pendingEdits = edits.filter(({ status }) => status === 'pending');
   const rejectedEdits = edits.filter(({ status }) => status === 'rejected');
@@ -51,7 +53,15 @@ export function EditQueueBanners() {
           }
         />
       )}
-      {pendingEdits.length > 0 && (
+      {staleEdit && (
+        <Banner
+          icon="time-outline"
+          title={t('stale.title', { count: pendingEdits.length })}
+          message={t('stale.message', { time: formatDateTime(staleEdit.createdAt) })}
+          action={reviewAction}
+        />
+      )}
+      {!staleEdit && pendingEdits.length > 0 && (
         <Banner
           tone="info"
           icon="time-outline"

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { IconButton } from '@/components/common/IconButton';
 import { IconTile } from '@/components/common/IconTile';
@@ -10,8 +11,8 @@ import { Sheet } from '@/components/common/Sheet';
 import { invalidateServerData } from '@/lib/api/baseApi';
 import { getRejectionMessage } from '@/lib/api/rejectionMessage';
 import { formatDateTime } from '@/lib/dates/format';
-import { editsRemoved } from '@/store/editQueue/editQueueSlice';
-import { selectUserEdits } from '@/store/editQueue/selectors';
+import { editsConfirmed, editsRemoved } from '@/store/editQueue/editQueueSlice';
+import { selectStaleEdit, selectUserEdits } from '@/store/editQueue/selectors';
 import type { QueuedEdit } from '@/store/editQueue/types';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
@@ -19,6 +20,7 @@ export default function EditQueueSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('offline', { keyPrefix: 'sheet' });
   const dispatch = useAppDispatch();
   const edits = useAppSelector(selectUserEdits);
+  const hasStaleEdit = useAppSelector(selectStaleEdit) !== undefined;
   const [editToDiscard, setEditToDiscard] = useState<QueuedEdit | null>(null);
 
   function removeEdit({ id }: QueuedEdit) {
@@ -26,6 +28,11 @@ export default function EditQueueSheet({ onClose }: { onClose: () => void }) {
     dispatch(invalidateServerData());
     setEditToDiscard(null);
     if (edits.length === 1) onClose();
+  }
+
+  function confirmEdits() {
+    dispatch(editsConfirmed(Date.now()));
+    onClose();
   }
 
   function renderRow(edit: QueuedEdit) {
@@ -42,11 +49,7 @@ export default function EditQueueSheet({ onClose }: { onClose: () => void }) {
         }
         title={description}
         titleLines={4}
-        subtitle={
-          isRejected
-            ? getRejectionMessage(edit.error)
-            : formatDateTime(new Date(edit.createdAt).toISOString())
-        }
+        subtitle={isRejected ? getRejectionMessage(edit.error) : formatDateTime(edit.createdAt)}
         trailing={
           <IconButton
             icon={isRejected ? 'close' : 'trash-outline'}
@@ -59,7 +62,13 @@ export default function EditQueueSheet({ onClose }: { onClose: () => void }) {
   }
 
   return (
-    <Sheet isOpen onClose={onClose} title={t('title')} subtitle={t('subtitle')}>
+    <Sheet
+      isOpen
+      onClose={onClose}
+      title={t('title')}
+      subtitle={hasStaleEdit ? t('staleSubtitle') : t('subtitle')}
+      footer={hasStaleEdit && <Button label={t('send')} onPress={confirmEdits} />}
+    >
       {edits.length === 0 && <AppText color="secondary">{t('empty')}</AppText>}
       {edits.map(renderRow)}
       {editToDiscard && (

@@ -19,16 +19,24 @@ import {
 } from './applyEdits';
 import { editsAdded, editsRemoved, editUpdated, selectAllEdits } from './editQueueSlice';
 import { isEditRemoved, readEdits, removeEdit, writeEdit } from './editStorage';
-import { selectPendingEdits, selectUserEdits, selectUserId } from './selectors';
+import { runWithQueueLock } from './queueLock';
+import { selectNextEdit, selectPendingEdits, selectStaleEdit, selectUserId } from './selectors';
 import type { EditDefinition, QueuedEdit } from './types';
 
 /** How long a form waits for the server, so that it can show a rejection beside its field. */
 const RESPONSE_WAIT_MS = 5_000;
+/** An older edit may overwrite what was changed on another device since. */
+const MAX_UNCONFIRMED_AGE_MS = 24 * 60 * 60 * 1000;
 const STORAGE_FAILURE: ApiResult = { error: { status: null, code: 'device_storage_full' } };
+
+function needsConfirmation({ createdAt, confirmedAt = createdAt }: QueuedEdit): boolean {
+  return Date.now() - confirmedAt > MAX_UNCONFIRMED_AGE_MS;
+}
 
 /** Stores each edit before sending it, and sends one edit at a time, in order. */
 export class EditQueue {
   private readonly waitingForms = new Map<string, (result: ApiResult) => void>();
+  private readonly knownEditIds = new Set<string>();
   private isStarted = false;
   private isSending = false;
   private failureCount = 0;
@@ -40,9 +48,12 @@ export class EditQueue {
     readonly cache: ResponseCache,
   ) {}
 
+  /** Loads the edits that an earlier launch or another browser tab has stored. */
   async restoreEdits(): Promise<void> {
-    const edits = await readEdits();
-    this.lastCreatedAt = Math.max(0, ...edits.map(({ createdAt }) => createdAt));
+    const edits = await readEdits(this.knownEditIds);
+    if (edits.length === 0) return;
+    edits.forEach(({ id }) => this.knownEditIds.add(id));
+    this.lastCreatedAt = Math.max(this.lastCreatedAt, ...edits.map(({ createdAt }) => createdAt));
     this.store.dispatch(editsAdded(edits));
   }
 
@@ -59,6 +70,7 @@ export class EditQueue {
       watchState(store, selectAllEdits, removeStoredEdits),
       watchState(store, selectUserId, () => this.resumeForUser()),
       watchState(store, selectIsOnline, () => this.sendEdits()),
+      watchState(store, selectStaleEdit, () => this.sendEdits()),
     ];
     this.isStarted = true;
     this.resumeForUser();
@@ -94,6 +106,7 @@ export class EditQueue {
       derivedFigures: definition.listDerivedFigures?.(editArguments) ?? [],
       status: 'awaited',
     };
+    this.knownEditIds.add(edit.id);
     if (!(await writeEdit(edit))) {
       const canSkipQueue = selectIsOnline(state) && !this.findNextEdit();
       return canSkipQueue ? this.store.dispatch(sendDirectRequest(request)) : STORAGE_FAILURE;
@@ -118,7 +131,7 @@ export class EditQueue {
   }
 
   private findNextEdit(): QueuedEdit | undefined {
-    return selectUserEdits(this.store.getState()).find(({ status }) => status !== 'rejected');
+    return selectNextEdit(this.store.getState());
   }
 
   private findEdit(editId: string): QueuedEdit | undefined {
@@ -129,10 +142,20 @@ export class EditQueue {
     if (this.isSending) return;
     this.isSending = true;
     clearTimeout(this.retryTimer);
+    await runWithQueueLock(() => this.drainQueue());
+  }
+
+  private async drainQueue(): Promise<void> {
+    // An edit left by a closed tab must precede the newer ones of this tab, or it would undo them.
+    await this.restoreEdits();
     let hasSettledPendingEdit = false;
 
     for (let edit = this.findNextEdit(); edit; edit = this.findNextEdit()) {
       if (!this.isStarted || !selectIsOnline(this.store.getState())) break;
+      if (needsConfirmation(edit) && !(await isEditRemoved(edit.id))) {
+        this.store.dispatch(editUpdated({ id: edit.id, changes: { isStale: true } }));
+        break;
+      }
       const result = await this.sendEdit(edit);
       if (!this.isStarted) break;
       if (result.error && (isTransientError(result.error) || result.error.status === 401)) {

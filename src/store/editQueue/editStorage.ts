@@ -17,8 +17,11 @@ export function writeEdit(edit: QueuedEdit): Promise<boolean> {
   return writeRecord(KEY_PREFIX + edit.id, FORMAT_VERSION, JSON.stringify({ ...edit, status }));
 }
 
-export async function readEdits(): Promise<QueuedEdit[]> {
-  return (await readRecords(KEY_PREFIX, FORMAT_VERSION)).map((json) => JSON.parse(json));
+export async function readEdits(excludedIds: ReadonlySet<string>): Promise<QueuedEdit[]> {
+  const isIncluded = (key: string) => !excludedIds.has(key.slice(KEY_PREFIX.length));
+  return (await readRecords(KEY_PREFIX, FORMAT_VERSION, isIncluded)).map((json) =>
+    JSON.parse(json),
+  );
 }
 
 export function isEditRemoved(editId: string): Promise<boolean> {

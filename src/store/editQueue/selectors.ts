@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { selectSync } from '../accountSync';
 import type { RootState } from '../rootReducer';
 import { selectAllEdits } from './editQueueSlice';
+import type { QueuedEdit } from './types';
 
 export function selectUserId(state: RootState): string | undefined {
   return selectSync(state)?.account.user_id;
@@ -12,6 +13,16 @@ export function selectUserId(state: RootState): string | undefined {
 export const selectUserEdits = createSelector(selectAllEdits, selectUserId, (edits, userId) =>
   edits.filter((edit) => edit.userId === userId),
 );
+
+export function selectNextEdit(state: RootState): QueuedEdit | undefined {
+  return selectUserEdits(state).find(({ status }) => status !== 'rejected');
+}
+
+/** The edit that blocks the queue until the user confirms or discards it. */
+export function selectStaleEdit(state: RootState): QueuedEdit | undefined {
+  const edit = selectNextEdit(state);
+  return edit?.isStale ? edit : undefined;
+}
 
 /** The edits that the screens show ahead of the server. */
 export const selectPendingEdits = createSelector(

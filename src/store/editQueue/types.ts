@@ -49,4 +49,8 @@ export interface QueuedEdit {
   /** `awaited`: its form still waits for the response. `rejected`: kept only to be explained. */
   status: 'awaited' | 'pending' | 'rejected';
   error?: ApiError;
+  /** Too old to be sent without the user's confirmation. It blocks the edits behind it. */
+  isStale?: boolean;
+  /** When the user last confirmed it, in milliseconds since the epoch. */
+  confirmedAt?: number;
 }

@@ -56,10 +56,14 @@ export function isRecordAbsent(key: string): Promise<boolean> {
   );
 }
 
-/** Resolves to the JSON of each valid record whose key starts with `prefix`. */
-export async function readRecords(prefix: string, scope: string): Promise<string[]> {
+/** Resolves to the JSON of each valid record whose key starts with `prefix` and is included. */
+export async function readRecords(
+  prefix: string,
+  scope: string,
+  isIncluded: (key: string) => boolean = () => true,
+): Promise<string[]> {
   const keys = await runInOrder(() => listKeys(prefix)).catch(() => []);
-  const records = await Promise.all(keys.map((key) => readRecord(key, scope)));
+  const records = await Promise.all(keys.filter(isIncluded).map((key) => readRecord(key, scope)));
   return records.filter((json) => json !== null);
 }
 
