@@ -4,6 +4,7 @@ from collections import defaultdict
 from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
 from datetime import timedelta
+from typing import IO
 
 from sqlalchemy import select, update
 from sqlalchemy.orm import Session
@@ -13,7 +14,7 @@ from tallyport.amazon.reports.documents import open_report
 from tallyport.amazon.reports.listings import parse_fba_inventory_report, parse_listings_report
 from tallyport.amazon.reports.orders import OrdersReport, parse_orders_report
 from tallyport.enums import Region
-from tallyport.imports.report_kinds import detect_report_kind
+from tallyport.imports.report_kinds import detect_report_kind, has_more_rows
 from tallyport.imports.schemas import ImportErrorCode
 from tallyport.imports.sku_matching import find_sku_repairs
 from tallyport.jobs.definitions import JobContext
@@ -25,7 +26,11 @@ from tallyport.store_sync.coverage import close_short_gaps, record_order_coverag
 from tallyport.store_sync.order_writer import split_into_batches, write_orders
 from tallyport.store_sync.product_writer import write_listings
 from tallyport.store_sync.stock_writer import write_stock_levels
+from tallyport.tabular.lines import iterate_blocks
 from tallyport.tabular.table import Table
+
+MAX_SKU_COUNT = 250_000
+"""A file's SKUs are held in memory."""
 
 _VALIDATION_PERCENT = 30
 _SNAPSHOT_BATCH_LENGTH = 2_000
@@ -44,14 +49,15 @@ class ReportImporter:
         self._job = job
         self._upload = record
 
-    def import_file(self, content: bytes) -> None:
-        table = open_report(content)
+    def import_file(self, file: IO[bytes]) -> None:
+        table = open_report(file)
         kind = detect_report_kind(table)
         with self._write(is_data_change=False) as (_, record):
             record.kind = kind
             record.status = ReportImportStatus.RUNNING
         if kind is ReportKind.ORDERS:
-            self._import_orders(table, line_count=content.count(b"\n") or len(content))
+            line_count = sum(block.count(b"\n") for block in iterate_blocks(file))
+            self._import_orders(table, line_count or file.tell())
         else:
             self._import_snapshot(table, kind)
 
@@ -70,6 +76,8 @@ class ReportImporter:
         with parse_orders_report(table, report_progress=report_progress) as report:
             if report.order_count == 0:
                 raise ImportRejectedError("no_rows")
+            if len(report.skus) > MAX_SKU_COUNT:
+                raise ImportRejectedError("too_many_skus")
             marketplaces = report.marketplaces or [self._resolve_marketplace()]
             report.default_marketplace = marketplaces[0]
             complete_skus = self._match_skus(report.skus, marketplaces)
@@ -111,6 +119,8 @@ class ReportImporter:
 
     def _import_snapshot(self, table: Table, kind: ReportKind) -> None:
         marketplace = self._resolve_marketplace()
+        if has_more_rows(table, kind, MAX_SKU_COUNT):
+            raise ImportRejectedError("too_many_skus")
         parse = parse_listings_report if kind is ReportKind.LISTINGS else parse_fba_inventory_report
         snapshot = parse(table, marketplace)
         listings, levels = snapshot.listings, snapshot.stock_levels

@@ -40,9 +40,13 @@ def _attempt_import(job: JobContext, record: ReportImport) -> ReportImportError 
         return ReportImportError(code="import_failed")
     with job.write(is_data_change=False):
         job.state = {record.id.hex: attempt_count}
-    content = get_upload_path(job.services.settings, record.id).read_bytes()
+    path = get_upload_path(job.services.settings, record.id)
+    # Backups hold no uploads, and a request that lost the reply to its commit deletes its file.
+    if not path.exists():
+        return ReportImportError(code="import_failed")
     try:
-        ReportImporter(job, record).import_file(content)
+        with path.open("rb") as file:
+            ReportImporter(job, record).import_file(file)
     except TableError as error:
         return ReportImportError(
             code=error.code, column=error.column, line_number=error.line_number, value=error.value

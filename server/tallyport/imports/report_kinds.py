@@ -1,5 +1,7 @@
 """Recognizes a report by its columns, since Seller Central's file names are only numbers."""
 
+from itertools import islice
+
 from tallyport.amazon.reports.listings import FBA_INVENTORY_COLUMNS, LISTING_COLUMNS
 from tallyport.amazon.reports.order_rows import ORDER_COLUMNS
 from tallyport.models.report_imports import ReportKind
@@ -23,3 +25,8 @@ def detect_report_kind(table: Table) -> ReportKind:
     if len(header.indexes) < _MIN_MATCHING_COLUMN_COUNT and not is_complete_inventory:
         raise TableError(TableErrorCode.UNKNOWN_REPORT)
     return kind
+
+
+def has_more_rows(table: Table, kind: ReportKind, row_count: int) -> bool:
+    rows = table.iterate_rows(_COLUMNS_BY_KIND[kind], is_generated=True)
+    return next(islice(rows, row_count, None), None) is not None

@@ -8,7 +8,9 @@ from tallyport.api.fields import MarketplaceId, RequestModel
 from tallyport.models.report_imports import ReportImportStatus, ReportKind
 from tallyport.tabular.errors import TableErrorCode
 
-ImportErrorCode = Literal["no_rows", "ambiguous_sku", "marketplace_required", "import_failed"]
+ImportErrorCode = Literal[
+    "no_rows", "too_many_skus", "ambiguous_sku", "marketplace_required", "import_failed"
+]
 
 
 class ReportUploadFields(RequestModel):

@@ -21,6 +21,7 @@ from tallyport.store_sync.progress import record_progress
 from tallyport.store_sync.report_imports import import_report
 from tallyport.store_sync.store_jobs import StoreJob, SyncJobName, schedule_store_job
 from tallyport.tabular.errors import TableError
+from tallyport.tabular.lines import iterate_blocks
 
 logger = logging.getLogger(__name__)
 
@@ -125,9 +126,8 @@ def _poll_report(step: StoreJob, request: ReportRequest, report_id: str) -> bool
         raise InvalidResponseError(f"report {report_id} is {report.processing_status}")
     with tempfile.TemporaryFile() as document_file:
         charset = download_document(step.client, report.report_document_id, document_file)
-        content = document_file.read()
-    if content.strip():
-        import_report(step, request, open_report(content, charset))
+        if any(block.strip() for block in iterate_blocks(document_file)):
+            import_report(step, request, open_report(document_file, charset))
     report_queue.record_success(request)
     return True
 

@@ -22,6 +22,7 @@ class TableErrorCode(StrEnum):
     DAMAGED_IDENTIFIER = "damaged_identifier"
     CURRENCY_MISMATCH = "currency_mismatch"
     CONFLICTING_ROWS = "conflicting_rows"
+    ORDER_TOO_LARGE = "order_too_large"
 
 
 class TableError(Exception):

@@ -3,9 +3,11 @@
 import re
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import lru_cache
 
 from tallyport.tabular.errors import TableError, TableErrorCode
 
+_MAX_NAME_LENGTH = 200
 _DIGIT = re.compile(r"\d")
 _IGNORED_CHARACTERS = re.compile(r"[\W_]+")
 
@@ -45,12 +47,13 @@ class Header:
             )
 
 
+@lru_cache(maxsize=4096)
 def _normalize_name(name: str) -> str:
     return _IGNORED_CHARACTERS.sub("", name).casefold()
 
 
 def _match_header(line_number: int, cells: list[str], columns: Sequence[Column]) -> Header:
-    names = [_normalize_name(cell) for cell in cells]
+    names = [_normalize_name(cell) if len(cell) <= _MAX_NAME_LENGTH else "" for cell in cells]
     header = Header(line_number, cells, {}, [], [], [])
     for column in columns:
         accepted_names = map(_normalize_name, (column.name, *column.aliases))

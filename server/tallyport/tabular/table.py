@@ -23,6 +23,7 @@ MAX_COUNT = 100_000_000
 MAX_IDENTIFIER_LENGTH = 128
 
 _HEADER_SEARCH_ROW_COUNT = 50
+_MAX_SEARCHED_LINE_COUNT = 10_000
 _SCIENTIFIC_NOTATION = re.compile(r"\d([.,]\d+)?E\+\d{2}", re.IGNORECASE)
 # Amazon's own spellings, which fill almost every cell and skip the general parser.
 _PLAIN_AMOUNT = re.compile(r"[0-9]{1,9}\.[0-9]{2}")
@@ -78,7 +79,8 @@ class Table:
 
 def _read_top_rows(row_source: RowSource) -> list[tuple[int, list[str]]]:
     top_rows: list[tuple[int, list[str]]] = []
-    non_empty_rows = (row for row in row_source() if "".join(row[1]).strip())
+    rows = islice(row_source(), _MAX_SEARCHED_LINE_COUNT)
+    non_empty_rows = (row for row in rows if "".join(row[1]).strip())
     try:
         for row in islice(non_empty_rows, _HEADER_SEARCH_ROW_COUNT):
             top_rows.append(row)

@@ -5,13 +5,12 @@ import io
 import re
 from collections.abc import Iterator, Sequence
 from functools import partial
-
-import charset_normalizer
+from typing import IO
 
 from tallyport.tabular.errors import TableError, TableErrorCode
+from tallyport.tabular.lines import detect_encoding, read_lines
 from tallyport.tabular.table import Table
 
-_MAX_LINE_LENGTH = 1_000_000
 _UNICODE_ENCODINGS = ("utf_8", "utf_16")
 _CODE_PAGES = ("cp1252", "cp932")
 """What Amazon's reports and spreadsheets' text exports use."""
@@ -21,44 +20,24 @@ _QUOTED_CELL = re.compile(r'"(?:[^"]|"")*"')
 
 
 def read_text_table(
-    content: bytes, encoding: str | None = None, code_pages: Sequence[str] = _CODE_PAGES
+    source: bytes | IO[bytes], encoding: str | None = None, code_pages: Sequence[str] = _CODE_PAGES
 ) -> Table:
-    """Open `content`. Without `encoding`, charset-normalizer picks Unicode or a code page."""
-    encoding = encoding or _detect_encoding(content, [*_UNICODE_ENCODINGS, *code_pages])
+    """Open `source`. Without `encoding`, charset-normalizer picks Unicode or a code page.
+
+    A file is read on demand, so it must be seekable and stay open while the table is in use.
+    """
+    file = io.BytesIO(source) if isinstance(source, bytes) else source
+    encoding = encoding or detect_encoding(file, [*_UNICODE_ENCODINGS, *code_pages])
     return Table(
-        partial(_read_tab_separated_rows, content, encoding),
-        *(partial(_read_csv_rows, content, encoding, separator) for separator in ",;|"),
+        partial(_read_tab_separated_rows, file, encoding),
+        *(partial(_read_csv_rows, file, encoding, separator) for separator in ",;|"),
     )
 
 
-def _detect_encoding(content: bytes, encodings: list[str]) -> str:
-    matches = charset_normalizer.from_bytes(content, cp_isolation=encodings, threshold=1)
-    if not matches:
-        raise TableError(TableErrorCode.UNREADABLE_FILE)
-    # Short files match several encodings about equally, and valid UTF-8 is never a coincidence.
-    return min(
-        matches,
-        key=lambda match: (match.encoding != "utf_8", match.chaos, match.encoding != "cp1252"),
-    ).encoding
-
-
-def _read_lines(content: bytes, encoding: str) -> Iterator[str]:
-    stream = io.TextIOWrapper(io.BytesIO(content), encoding)
-    try:
-        line = stream.readline(_MAX_LINE_LENGTH).removeprefix("\ufeff")
-        while line:
-            if "\0" in line or len(line) == _MAX_LINE_LENGTH:
-                raise TableError(TableErrorCode.UNREADABLE_FILE)
-            yield line
-            line = stream.readline(_MAX_LINE_LENGTH)
-    except UnicodeError as error:
-        raise TableError(TableErrorCode.UNREADABLE_FILE) from error
-
-
 def _read_csv_rows(
-    content: bytes, encoding: str, separator: str
+    file: IO[bytes], encoding: str, separator: str
 ) -> Iterator[tuple[int, list[str]]]:
-    lines = _read_lines(content, encoding)
+    lines = read_lines(file, encoding)
     reader = csv.reader(lines, delimiter=separator, skipinitialspace=True, strict=True)
     line_number = 1
     try:
@@ -69,9 +48,9 @@ def _read_csv_rows(
         raise TableError(TableErrorCode.MALFORMED_ROW, line_number=line_number) from error
 
 
-def _read_tab_separated_rows(content: bytes, encoding: str) -> Iterator[tuple[int, list[str]]]:
+def _read_tab_separated_rows(file: IO[bytes], encoding: str) -> Iterator[tuple[int, list[str]]]:
     """Split on tabs, because Amazon does not escape quotes and a CSV reader would merge rows."""
-    numbered_lines = enumerate(_read_lines(content, encoding), start=1)
+    numbered_lines = enumerate(read_lines(file, encoding), start=1)
     max_cell_count = 0
     is_always_quoted = False
     for line_number, line in numbered_lines:

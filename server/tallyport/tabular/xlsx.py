@@ -15,6 +15,12 @@ from tallyport.tabular.table import Table
 
 MAX_UNCOMPRESSED_BYTE_COUNT = 150 * 1024 * 1024
 MAX_COLUMN_COUNT = 100
+_MAX_BYTE_COUNTS_BY_MEMBER = {
+    "xl/sharedStrings.xml": 40 * 1024 * 1024,
+    "xl/styles.xml": 10 * 1024 * 1024,
+    "xl/workbook.xml": 10 * 1024 * 1024,
+}
+"""openpyxl streams only the worksheets, and loads these members whole."""
 _MAX_COMPRESSION_RATIO = 100
 _RATIO_EXEMPT_BYTE_COUNT = 2 * 1024 * 1024
 _MAX_WORKSHEET_COUNT = 20
@@ -66,7 +72,11 @@ def read_workbook_tables(content: bytes, max_row_count: int) -> Iterator[Table]:
 def _check_uncompressed_size(content: bytes) -> None:
     """Check the declared sizes, past which `zipfile` never decompresses a member."""
     with zipfile.ZipFile(io.BytesIO(content)) as archive:
-        byte_count = sum(member.file_size for member in archive.infolist())
+        members = archive.infolist()
+    for member in members:
+        if member.file_size > _MAX_BYTE_COUNTS_BY_MEMBER.get(member.filename, member.file_size):
+            raise WorkbookTooLargeError(f"{member.filename} expands to {member.file_size} bytes")
+    byte_count = sum(member.file_size for member in members)
     ratio_limit = max(_RATIO_EXEMPT_BYTE_COUNT, len(content) * _MAX_COMPRESSION_RATIO)
     limit = min(MAX_UNCOMPRESSED_BYTE_COUNT, ratio_limit)
     if byte_count > limit:

@@ -4,6 +4,7 @@ from zoneinfo import ZoneInfo
 import pytest
 
 from tallyport.tabular.errors import TableError, TableErrorCode
+from tallyport.tabular.lines import BLOCK_BYTE_COUNT
 from tallyport.tabular.table import Column, Row
 from tallyport.tabular.text_table import read_text_table
 
@@ -37,6 +38,16 @@ def test_decodes_the_encodings_that_spreadsheets_write(text: str, encoding: str)
     (row,) = read_rows(f"sku\tvalue\n{text}\t1\n", encoding)
 
     assert row.get_text("sku") == text
+
+
+@pytest.mark.parametrize("encoding", ["utf-8", "cp1252"])
+@pytest.mark.parametrize("offset", [BLOCK_BYTE_COUNT - 1, BLOCK_BYTE_COUNT + 1000])
+def test_decodes_a_first_accent_at_or_after_the_end_of_a_block(encoding: str, offset: int) -> None:
+    start = ("sku\tvalue\n" + ("A" * 999 + "\n") * 5000)[: offset - 4]
+
+    rows = read_rows(f"{start}\nCafé crème\t1\n", encoding)
+
+    assert rows[-1].get_text("sku") == "Café crème"
 
 
 @pytest.mark.parametrize(

@@ -2,6 +2,7 @@
 
 import codecs
 from datetime import datetime
+from typing import IO
 
 from tallyport.marketplaces import Marketplace
 from tallyport.tabular.errors import TableErrorCode
@@ -13,9 +14,9 @@ _MAX_TITLE_LENGTH = 500
 _JAPANESE_CHARSETS = frozenset({"shift_jis", "shift-jis", "sjis", "windows-31j", "ms932"})
 
 
-def open_report(content: bytes, charset: str | None = None) -> Table:
-    """Open decompressed `content`. `charset` is the one in the download's `Content-Type`."""
-    return read_text_table(content, _get_encoding(charset) if charset else None)
+def open_report(source: bytes | IO[bytes], charset: str | None = None) -> Table:
+    """Open the decompressed `source`. `charset` is the one in the download's `Content-Type`."""
+    return read_text_table(source, _get_encoding(charset) if charset else None)
 
 
 def _get_encoding(charset: str) -> str | None:

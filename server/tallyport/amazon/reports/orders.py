@@ -18,8 +18,12 @@ from tallyport.amazon.reports.order_rows import (
     read_order_fields,
 )
 from tallyport.marketplaces import MARKETPLACES_BY_ID, Marketplace
+from tallyport.tabular.errors import TableError, TableErrorCode
 from tallyport.tabular.external_sort import ExternalSorter
 from tallyport.tabular.table import Table
+
+MAX_ORDER_ROW_COUNT = 10_000
+"""An order's rows are held in memory."""
 
 _RUN_LENGTH = 2_000
 _PROGRESS_LINE_INTERVAL = 10_000
@@ -109,7 +113,7 @@ def parse_orders_report(
         for fragment in _read_fragments(table, accept_unknown_status, report_progress):
             fragments.add_item(fragment)
         for _, group in groupby(fragments.iterate_sorted(), lambda item: item[0].amazon_order_id):
-            report.add_order(*_merge_fragments(list(group)))
+            report.add_order(*_merge_fragments(group))
     return report
 
 
@@ -126,16 +130,25 @@ def _read_fragments(
                 yield fragment
             fragment = (fields, [])
         fragment[1].append(read_line_fields(row, marketplace, fields.status))
+        _check_row_count(fragment)
         if row.line_number % _PROGRESS_LINE_INTERVAL == 0:
             report_progress(row.line_number)
     if fragment is not None:
         yield fragment
 
 
-def _merge_fragments(fragments: list[_Order]) -> _Order:
+def _merge_fragments(fragments: Iterator[_Order]) -> _Order:
     """Join an order's fragments: it keeps its first line's channel and its newest status."""
-    if len(fragments) == 1:
-        return fragments[0]
-    newest = max((fields for fields, _ in fragments), key=lambda fields: fields.updated_at)
-    merged = fragments[0][0]._replace(updated_at=newest.updated_at, status=newest.status)
-    return merged, [line for _, lines in fragments for line in lines]
+    merged, lines = next(fragments)
+    for fields, more_lines in fragments:
+        if fields.updated_at > merged.updated_at:
+            merged = merged._replace(updated_at=fields.updated_at, status=fields.status)
+        lines += more_lines
+        _check_row_count((merged, lines))
+    return merged, lines
+
+
+def _check_row_count(order: _Order) -> None:
+    fields, lines = order
+    if len(lines) > MAX_ORDER_ROW_COUNT:
+        raise TableError(TableErrorCode.ORDER_TOO_LARGE, value=fields.amazon_order_id)
