@@ -24,6 +24,8 @@ PRAGMA cache_size = -32000;
 -- With the default of 1,000 pages, every batch of an import would end in a checkpoint.
 PRAGMA wal_autocheckpoint = 20000;
 """
+_POSTGRESQL_TIMEOUTS = {"connect_timeout": "10", "tcp_user_timeout": "30000"}
+"""In seconds and milliseconds. Without them, an unreachable host blocks a thread for minutes."""
 
 
 class Database:
@@ -93,8 +95,11 @@ class Database:
 
 
 def _create_postgresql_engine(url: str) -> Engine:
+    address = make_url(url)
     return create_engine(
-        make_url(url).set(drivername="postgresql+psycopg"),
+        address.set(
+            drivername="postgresql+psycopg", query={**_POSTGRESQL_TIMEOUTS, **address.query}
+        ),
         pool_size=10,
         max_overflow=20,
         pool_pre_ping=True,

@@ -1,7 +1,5 @@
 """Many clients edit over HTTP while the worker imports a report."""
 
-import socket
-import threading
 import time
 from collections.abc import Iterator
 from concurrent.futures import ThreadPoolExecutor
@@ -9,9 +7,9 @@ from datetime import timedelta
 
 import httpx
 import pytest
-import uvicorn
 
 from tallyport.rollups.rebuild import rebuild_daily_totals
+from tests.faults.loopback import serve_on_loopback
 
 CLIENT_COUNT = 50
 PRODUCT_COUNT = 10
@@ -26,20 +24,17 @@ REPORT_HEADER = (
 @pytest.fixture
 def http_api(app, owner) -> Iterator[httpx.Client]:
     """A client of the application behind a real loopback socket."""
-    server = uvicorn.Server(uvicorn.Config(app, lifespan="off", log_config=None))
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        thread = threading.Thread(target=server.run, args=[[listener]])
-        thread.start()
-        with httpx.Client(
-            base_url=f"http://127.0.0.1:{listener.getsockname()[1]}",
+    with (
+        serve_on_loopback(app) as base_url,
+        httpx.Client(
+            base_url=base_url,
             headers={"Authorization": f"Bearer {owner.token}"},
             limits=httpx.Limits(max_keepalive_connections=0),
             timeout=120,
             trust_env=False,
-        ) as client:
-            yield client
-        server.should_exit = True
-        thread.join()
+        ) as client,
+    ):
+        yield client
 
 
 def build_report(now):
