@@ -1,45 +1,40 @@
-"""Sums a date range from cached blocks, so that a request rereads only the days that changed.
+"""Sums a scope's sales by product or by buyer, a month at a time to bound memory.
 
-A block is at most a month. Its version is the highest `DailyTotal.version` of its days, which
-every import, fee, refund and cost edit increments.
+Results are cached under the highest `DailyTotal.version` of their days, which every import, fee,
+refund, buyer key and cost edit increments.
 """
 
 from dataclasses import dataclass, replace
-from datetime import date, datetime, timedelta
+from datetime import date, datetime
 from functools import partial
+from typing import Literal
 
+import numpy as np
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
+from tallyport.account_sync.history import find_history_end
+from tallyport.analytics.entries import load_cost_history, sum_entries
 from tallyport.analytics.keyed_totals import KeyedTotals, convert_rows, merge_totals
 from tallyport.analytics.scope import DateRange, SalesScope, build_scope_condition
-from tallyport.analytics.statements import (
-    CUT_TOTALS_BY_PRODUCT,
-    CUT_TOTALS_OF_BUYERS,
-    TOTALS_BY_BUYER,
-    TOTALS_BY_PRODUCT,
-    TotalsStatement,
-)
+from tallyport.analytics.statements import BUYER_MEASURE_NAMES, TOTALS_OF_BUYERS
 from tallyport.cache import VersionedCache
+from tallyport.catalog_version import read_catalog_version
 from tallyport.marketplaces import MARKETPLACES_BY_ID
 from tallyport.models.accounts import Organization
 from tallyport.models.sql import get_table
+from tallyport.models.stores import Store, StoreMarketplace
 from tallyport.models.totals import DailyTotal
 
-_RECENT_BLOCK_DAY_COUNTS = (1, 7)
-"""The last days of a range change most often, so they get small blocks of their own."""
 _LAST_MINUTE_OF_DAY = 24 * 60 - 1
-
-_DAY_VERSIONS = (
-    select(DailyTotal.date, func.max(DailyTotal.version))
-    .where(build_scope_condition(get_table(DailyTotal)))
-    .group_by(DailyTotal.date)
+_RANGE_VERSION = select(func.max(DailyTotal.version), func.count()).where(
+    build_scope_condition(get_table(DailyTotal))
 )
 
 
 @dataclass(frozen=True)
 class SalesReader:
-    """Reads the totals of `scope`. With `is_partial`, a range ends at the time of day of `now`."""
+    """Reads the totals of `scope`. With `is_partial`, a range ends at today's time of day."""
 
     session: Session
     cache: VersionedCache
@@ -53,92 +48,80 @@ class SalesReader:
         return MARKETPLACES_BY_ID[self.scope.marketplace_ids[0]].get_local_date(self.now)
 
     def sum_by_product(self, date_range: DateRange, *, is_partial: bool = False) -> KeyedTotals:
-        if not is_partial:
-            return self._sum_blocks(TOTALS_BY_PRODUCT, date_range)
-        whole_days = DateRange(date_range.start_date, date_range.last_date)
-        last_day = DateRange(date_range.last_date, date_range.end_date)
-        parts = [self._sum_blocks(TOTALS_BY_PRODUCT, whole_days)]
-        day_version = self._load_day_versions(last_day).get(last_day.start_date)
-        if day_version is not None:
-            parts += [
-                self.cache.get_or_compute(
-                    (CUT_TOTALS_BY_PRODUCT, scope, last_day),
-                    (day_version, cut["last_minute"]),
-                    partial(self._load_totals, CUT_TOTALS_BY_PRODUCT, scope, last_day, **cut),
-                )
-                for scope, cut in self._list_cuts(last_day, is_partial=True)
-            ]
+        parts = []
+        if is_partial:
+            last_day = DateRange(date_range.last_date, date_range.end_date)
+            parts.append(self._sum_entries(last_day, "product", self._load_cutoff_minutes()))
+            date_range = DateRange(date_range.start_date, date_range.last_date)
+        parts += [
+            self.cache.get_or_compute(
+                ("product_totals", self.scope, month),
+                self._read_version(month),
+                partial(self._sum_entries, month, "product"),
+            )
+            for month in date_range.split_by_month()
+        ]
         return merge_totals(parts)
 
     def sum_by_buyer(self, date_range: DateRange) -> KeyedTotals:
-        return self._sum_blocks(TOTALS_BY_BUYER, date_range)
+        """These totals can take tens of megabytes, so a scope caches only its latest range."""
+        return self.cache.get_or_compute(
+            ("buyer_totals", self.scope),
+            (date_range, self._read_version(date_range)),
+            lambda: merge_totals(
+                [self._sum_entries(month, "buyer") for month in date_range.split_by_month()]
+            ),
+        )
 
     def sum_buyers(
         self, buyer_keys: list[str], date_range: DateRange, *, is_partial: bool
     ) -> KeyedTotals:
         """Sum the few buyers of one page from their own orders."""
-        return merge_totals(
-            [
-                self._load_totals(
-                    CUT_TOTALS_OF_BUYERS, scope, date_range, buyer_keys=buyer_keys, **cut
-                )
-                for scope, cut in self._list_cuts(date_range, is_partial=is_partial)
-            ]
-        )
-
-    def _list_cuts(
-        self, date_range: DateRange, *, is_partial: bool
-    ) -> list[tuple[SalesScope, dict[str, object]]]:
-        """Group the marketplaces by the local minute at which their last day ends."""
         ids_by_minute: dict[int, list[str]] = {}
-        for marketplace_id in self.scope.marketplace_ids:
-            local_minute = MARKETPLACES_BY_ID[marketplace_id].get_local_minute(self.now)
-            last_minute = local_minute if is_partial else _LAST_MINUTE_OF_DAY
+        for marketplace_id, cutoff_minute in self._load_cutoff_minutes().items():
+            last_minute = cutoff_minute if is_partial else _LAST_MINUTE_OF_DAY
             ids_by_minute.setdefault(last_minute, []).append(marketplace_id)
-        return [
-            (
-                replace(self.scope, marketplace_ids=tuple(marketplace_ids)),
-                {"cut_date": date_range.last_date, "last_minute": last_minute},
+        rows = []
+        for last_minute, marketplace_ids in ids_by_minute.items():
+            scope = replace(self.scope, marketplace_ids=tuple(marketplace_ids))
+            parameters = scope.get_parameters(date_range) | {
+                "buyer_keys": buyer_keys,
+                "cutoff_date": date_range.last_date,
+                "last_minute": last_minute,
+            }
+            rows += self.session.connection().execute(TOTALS_OF_BUYERS, parameters).all()
+        return convert_rows(BUYER_MEASURE_NAMES, rows, np.bytes_)
+
+    def _load_cutoff_minutes(self) -> dict[str, int]:
+        """Return the local minute at which each marketplace's partial day ends, as in `/sync`."""
+        rows = self.session.execute(
+            select(StoreMarketplace, Store.status)
+            .join(Store, Store.id == StoreMarketplace.store_id)
+            .where(
+                StoreMarketplace.organization_id == self.scope.organization_id,
+                StoreMarketplace.marketplace_id.in_(self.scope.marketplace_ids),
             )
-            for last_minute, marketplace_ids in ids_by_minute.items()
-        ]
-
-    def _sum_blocks(self, source: TotalsStatement, date_range: DateRange) -> KeyedTotals:
-        day_versions = self._load_day_versions(date_range)
-        recent_starts = [date_range.end_date - timedelta(days) for days in _RECENT_BLOCK_DAY_COUNTS]
-        block_versions = [
-            (block, version)
-            for block in date_range.split_by_month(recent_starts)
-            if (version := max(day_versions.get(day, 0) for day in block.list_dates()))
-        ]
-        if not block_versions:
-            return convert_rows(source.measure_names, [], source.key_type)
-
-        def merge_blocks() -> KeyedTotals:
-            return merge_totals(
-                [
-                    self.cache.get_or_compute(
-                        (source, self.scope, block),
-                        version,
-                        partial(self._load_totals, source, self.scope, block),
-                    )
-                    for block, version in block_versions
-                ]
-            )
-
-        # Totals by buyer can take tens of megabytes, so a scope keeps only its latest range.
-        range_key = None if source is TOTALS_BY_BUYER else date_range
-        return self.cache.get_or_compute(
-            ("merged", source, self.scope, range_key), tuple(block_versions), merge_blocks
         )
+        return {
+            row.marketplace_id: find_history_end(row, status, self.now).comparison_end_minute
+            for row, status in rows
+        }
 
-    def _load_day_versions(self, date_range: DateRange) -> dict[date, int]:
+    def _read_version(self, date_range: DateRange) -> tuple[int, int]:
+        """The row count changes when a store is deleted, which increments no version."""
         parameters = self.scope.get_parameters(date_range)
-        return dict(self.session.connection().execute(_DAY_VERSIONS, parameters).all())
+        return tuple(self.session.connection().execute(_RANGE_VERSION, parameters).one())
 
-    def _load_totals(
-        self, source: TotalsStatement, scope: SalesScope, date_range: DateRange, **extra: object
+    def _sum_entries(
+        self,
+        date_range: DateRange,
+        key: Literal["product", "buyer"],
+        last_minutes: dict[str, int] | None = None,
     ) -> KeyedTotals:
-        parameters = scope.get_parameters(date_range) | extra
-        rows = self.session.connection().execute(source.statement, parameters).all()
-        return convert_rows(source.measure_names, rows, source.key_type)
+        organization_id = self.scope.organization_id
+        costs = self.cache.get_or_compute(
+            ("cost_history", organization_id, self.scope.currency),
+            read_catalog_version(self.session, organization_id),
+            partial(load_cost_history, self.session, self.scope),
+        )
+        return sum_entries(self.session, self.scope, costs, date_range, key, last_minutes)

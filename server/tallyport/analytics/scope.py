@@ -1,6 +1,5 @@
 """Which sales a figure covers: marketplaces of one currency, channels and dates."""
 
-from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import date, timedelta
 from itertools import pairwise
@@ -33,9 +32,8 @@ class DateRange(NamedTuple):
     def list_dates(self) -> list[date]:
         return [self.start_date + timedelta(days=index) for index in range(self.day_count)]
 
-    def split_by_month(self, extra_boundaries: Iterable[date] = ()) -> list["DateRange"]:
-        """Split at the first day of each month and at each of `extra_boundaries`."""
-        boundaries = {*self, *filter(self.includes, extra_boundaries)}
+    def split_by_month(self) -> list["DateRange"]:
+        boundaries = set(self)
         month_start = self.start_date.replace(day=1)
         while (month_start := month_start + relativedelta(months=1)) < self.end_date:
             boundaries.add(month_start)

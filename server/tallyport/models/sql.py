@@ -1,10 +1,13 @@
 """SQL constructs that give the same result on SQLite and PostgreSQL."""
 
+from collections.abc import Mapping, Sequence
+from functools import cache
 from typing import Any, cast
 
 from sqlalchemy import (
     BigInteger,
     ColumnElement,
+    Insert,
     SQLColumnExpression,
     Table,
     bindparam,
@@ -27,6 +30,26 @@ def build_upsert(session: Session, model: type[Base]) -> sqlite.Insert | postgre
     dialect = sqlite if session.get_bind().dialect.name == "sqlite" else postgresql
     statement: sqlite.Insert | postgresql.Insert = dialect.insert(get_table(model))
     return statement
+
+
+def insert_rows(session: Session, statement: Insert, rows: Sequence[Mapping[str, Any]]) -> None:
+    """Execute `statement` for each of `rows`, which must name every column that has a default.
+
+    On SQLite, SQLAlchemy's conversion of each value takes longer than the inserts, so this converts
+    each distinct value of a column once and calls the driver.
+    """
+    connection = session.connection()
+    dialect = connection.dialect
+    if dialect.name != "sqlite":
+        connection.execute(statement, rows)
+        return
+    compiled = statement.compile(dialect=dialect, column_keys=list(rows[0]))
+    columns = []
+    for name in compiled.positiontup or ():
+        values = [row[name] for row in rows]
+        convert = statement.table.c[name].type.dialect_impl(dialect).bind_processor(dialect)
+        columns.append(map(cache(convert), values) if convert else values)
+    connection.exec_driver_sql(compiled.string, list(zip(*columns, strict=True)))
 
 
 def delete_batch(session: Session, table: Table, condition: ColumnElement[bool], limit: int) -> int:

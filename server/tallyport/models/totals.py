@@ -95,3 +95,22 @@ class HourlyTotal(BaseMeasures, CostMeasures, Base):
     hour: Mapped[int]
     date: Mapped[datetime.date]
     version: Mapped[int]
+
+
+class EntryBlock(Base):
+    """The order lines and refunds of one marketplace, channel and day, packed as arrays.
+
+    Rankings sum a year of these in a fraction of the time that SQL takes over rows. A block holds
+    no cost, so a cost edit leaves it alone. `rollups.entry_blocks` defines the format.
+    """
+
+    __tablename__ = "entry_blocks"
+    __table_args__ = (PrimaryKeyConstraint("organization_id", "date", "marketplace_id", "channel"),)
+
+    organization_id: Mapped[OrganizationId]
+    date: Mapped[datetime.date]
+    marketplace_id: Mapped[str]
+    channel: Mapped[Channel]
+    entry_count: Mapped[int]
+    numbers: Mapped[bytes]
+    buyer_keys: Mapped[bytes]

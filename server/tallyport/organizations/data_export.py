@@ -21,8 +21,8 @@ EXPORT_LIMIT = RateLimit("too_many_exports", 5, timedelta(hours=1))
 FETCH_SIZE = 2000
 TIMESTAMP_LENGTH = len("2026-07-15 19:00:00")
 SECRET_COLUMN_PATTERN = re.compile("token|secret|hash|encrypted|password|^external_id$")
-# These tables hold the server's own bookkeeping, in which credentials can occur under any name.
-INTERNAL_TABLE_NAMES = {"jobs", "store_authorizations", "rate_limit_events"}
+# These tables hold the server's own bookkeeping: credentials under any name, or binary data.
+INTERNAL_TABLE_NAMES = {"jobs", "store_authorizations", "rate_limit_events", "entry_blocks"}
 README_TEXT = """\
 This archive holds your organization's data in Tallyport, one CSV file for each kind of record.
 

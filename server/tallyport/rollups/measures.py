@@ -1,24 +1,34 @@
-"""The profit formula, as SQL over `product_daily_totals` or over entries with a cost."""
+"""The profit formula, over `product_daily_totals` or over entries with a cost."""
 
-from collections.abc import Iterable
+from collections.abc import Callable, Iterable, Mapping
 from typing import Any
 
+import numpy as np
+from numpy.typing import NDArray
 from sqlalchemy import ColumnElement, FromClause, Label, Subquery, case, literal_column, select
 
 from tallyport.models.sql import sum_integers
 from tallyport.models.totals import BaseMeasures
 from tallyport.rollups.lines import select_entries, select_unit_cost
 
+_VALUES_WITH_COST: dict[str, Callable[[Any], Any]] = {
+    "costed_revenue_amount": lambda row: row["revenue_amount"],
+    "covered_unit_count": lambda row: row["known_fee_unit_count"],
+    "covered_revenue_amount": lambda row: row["known_fee_revenue_amount"],
+    "covered_fee_amount": lambda row: row["fee_amount"],
+    "covered_refund_amount": lambda row: row["known_fee_refund_amount"],
+    "cost_amount": lambda row: row["unit_cost"] * row["known_fee_unit_count"],
+    "profit_amount": lambda row: (
+        row["known_fee_revenue_amount"]
+        - row["fee_amount"]
+        - row["unit_cost"] * row["known_fee_unit_count"]
+        - row["known_fee_refund_amount"]
+    ),
+}
+"""The value of each measure for a row that has a cost, from SQL columns or from arrays."""
+
 BASE_MEASURE_NAMES = tuple(BaseMeasures.__annotations__)
-COST_MEASURE_NAMES = (
-    "costed_revenue_amount",
-    "covered_unit_count",
-    "covered_revenue_amount",
-    "covered_fee_amount",
-    "covered_refund_amount",
-    "cost_amount",
-    "profit_amount",
-)
+COST_MEASURE_NAMES = tuple(_VALUES_WITH_COST)
 MEASURE_NAMES = BASE_MEASURE_NAMES + COST_MEASURE_NAMES
 
 
@@ -27,19 +37,17 @@ def build_measure(source: FromClause, name: str) -> ColumnElement[int]:
     row = source.c
     if name in BASE_MEASURE_NAMES:
         return row[name]
-    cost = row.unit_cost * row.known_fee_unit_count
-    values_with_cost: dict[str, ColumnElement[Any]] = {
-        "costed_revenue_amount": row.revenue_amount,
-        "covered_unit_count": row.known_fee_unit_count,
-        "covered_revenue_amount": row.known_fee_revenue_amount,
-        "covered_fee_amount": row.fee_amount,
-        "covered_refund_amount": row.known_fee_refund_amount,
-        "cost_amount": cost,
-        "profit_amount": (
-            row.known_fee_revenue_amount - row.fee_amount - cost - row.known_fee_refund_amount
-        ),
-    }
-    return case((row.unit_cost.is_not(None), values_with_cost[name]), else_=literal_column("0"))
+    value = _VALUES_WITH_COST[name](row)
+    return case((row.unit_cost.is_not(None), value), else_=literal_column("0"))
+
+
+def compute_measure(
+    columns: Mapping[str, NDArray[np.int64]], has_cost: NDArray[np.bool_], name: str
+) -> NDArray[np.int64]:
+    """Return `build_measure` for arrays. `columns["unit_cost"]` counts only where `has_cost`."""
+    if name in BASE_MEASURE_NAMES:
+        return columns[name]
+    return np.where(has_cost, _VALUES_WITH_COST[name](columns), 0)
 
 
 def sum_measures(source: FromClause, names: Iterable[str] = MEASURE_NAMES) -> list[Label[int]]:

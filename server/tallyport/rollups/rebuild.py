@@ -1,4 +1,4 @@
-"""Keeps the daily totals equal to their inputs.
+"""Keeps the daily totals and the entry blocks equal to their inputs.
 
 Call these functions inside `Database.write_organization`, after changing an input.
 """
@@ -13,13 +13,13 @@ from sqlalchemy import (
     ColumnElement,
     Executable,
     SQLColumnExpression,
+    Subquery,
     and_,
     bindparam,
     delete,
     insert,
     literal,
     select,
-    union,
     update,
 )
 from sqlalchemy.dialects import postgresql, sqlite
@@ -30,7 +30,8 @@ from tallyport.models.accounts import Organization
 from tallyport.models.finances import OrderTransaction
 from tallyport.models.orders import Order, OrderLine
 from tallyport.models.sql import get_table
-from tallyport.models.totals import DailyTotal, ProductDailyTotal
+from tallyport.models.totals import DailyTotal, EntryBlock, ProductDailyTotal
+from tallyport.rollups.entry_blocks import replace_entries, select_block_rows
 from tallyport.rollups.lines import select_entries, select_unit_cost
 from tallyport.rollups.measures import (
     BASE_MEASURE_NAMES,
@@ -44,6 +45,8 @@ _DAILY_TOTALS = get_table(DailyTotal)
 _DAILY_KEY_NAMES = ("organization_id", "date", "marketplace_id", "channel")
 _MAX_FILTERED_PRODUCT_COUNT = 2000
 """With more products than this, a statement covers all of the organization's products."""
+_BLOCK_BATCH_DAY_COUNT = 31
+"""Bounds the entries that are in memory at once."""
 
 
 def rebuild_daily_totals(
@@ -73,6 +76,8 @@ def rebuild_daily_totals(
         parameters["scope_product_ids"] = list(product_ids)
     for statement in statements:
         session.connection().execute(statement, parameters)
+    if not is_cost_change:
+        _rebuild_entry_blocks(session, organization_id, dates, product_ids)
 
 
 def find_order_dates(
@@ -85,29 +90,26 @@ def find_order_dates(
         .join(Order, Order.id == OrderLine.order_id)
         .where(Order.store_id == store_id, Order.amazon_order_id.in_(amazon_order_ids))
     )
-    refund_dates = select(OrderTransaction.posted_date).where(
+    refund_dates = find_refund_dates(session, store_id, amazon_order_ids)
+    return refund_dates.union(session.scalars(purchase_dates.distinct()))
+
+
+def find_refund_dates(
+    session: Session, store_id: int, amazon_order_ids: Collection[str]
+) -> set[date]:
+    statement = select(OrderTransaction.posted_date).where(
         OrderTransaction.store_id == store_id,
         OrderTransaction.amazon_order_id.in_(amazon_order_ids),
         OrderTransaction.type == OrderTransactionType.REFUND,
     )
-    return set(session.scalars(union(purchase_dates, refund_dates)))
-
-
-def mark_dates_changed(session: Session, organization_id: int, dates: Collection[date]) -> None:
-    """Expire the figures cached for `dates`, after a change that alters no total: a buyer key."""
-    data_version = select(Organization.data_version).filter_by(id=organization_id)
-    session.execute(
-        update(_DAILY_TOTALS)
-        .where(DailyTotal.organization_id == organization_id, DailyTotal.date.in_(dates))
-        .values(version=data_version.scalar_subquery())
-    )
+    return set(session.scalars(statement))
 
 
 def delete_marketplace_totals(
     session: Session, organization_id: int, marketplace_ids: Collection[str]
 ) -> None:
     """Delete the totals of a store that is being deleted, and make clients fetch all anew."""
-    for model in (ProductDailyTotal, DailyTotal):
+    for model in (EntryBlock, ProductDailyTotal, DailyTotal):
         session.execute(
             delete(model).where(
                 model.organization_id == organization_id, model.marketplace_id.in_(marketplace_ids)
@@ -143,6 +145,40 @@ class _Scope:
             conditions.append(model.product_id.in_(bindparam("scope_product_ids", expanding=True)))
         return and_(*conditions)
 
+    def select_entries(self) -> Subquery:
+        return select_entries(
+            self.build_condition(OrderLine, OrderLine.purchase_date),
+            self.build_condition(OrderTransaction, OrderTransaction.posted_date),
+        )
+
+
+def _rebuild_entry_blocks(
+    session: Session,
+    organization_id: int,
+    dates: Collection[date] | None,
+    product_ids: Collection[int] | None,
+) -> None:
+    if dates is None:
+        dates = set(
+            session.scalars(select(DailyTotal.date).filter_by(organization_id=organization_id))
+        )
+    statement = _select_block_rows(product_ids is not None)
+    parameters = {
+        "scope_organization_id": organization_id,
+        "scope_product_ids": list(product_ids or ()),
+    }
+    sorted_dates = sorted(dates)
+    for start in range(0, len(sorted_dates), _BLOCK_BATCH_DAY_COUNT):
+        batch = sorted_dates[start : start + _BLOCK_BATCH_DAY_COUNT]
+        rows = session.connection().execute(statement, parameters | {"scope_dates": batch}).all()
+        replace_entries(session, organization_id, batch, product_ids, rows)
+
+
+@cache
+def _select_block_rows(has_product_ids: bool) -> Executable:
+    scope = _Scope(has_dates=True, has_product_ids=has_product_ids)
+    return select_block_rows(scope.select_entries())
+
 
 @cache
 def _build_statements(
@@ -173,10 +209,7 @@ def _build_statements(
 
 
 def _insert_product_totals(scope: _Scope) -> Executable:
-    entries = select_entries(
-        scope.build_condition(OrderLine, OrderLine.purchase_date),
-        scope.build_condition(OrderTransaction, OrderTransaction.posted_date),
-    )
+    entries = scope.select_entries()
     group_names = [*_DAILY_KEY_NAMES, "product_id", "currency"]
     group_columns = [entries.c[name] for name in group_names]
     rows = select(

@@ -13,9 +13,9 @@ from tallyport.amazon.records import OrderRecord
 from tallyport.enums import OrderStatus
 from tallyport.marketplaces import MARKETPLACES_BY_ID
 from tallyport.models.orders import Order, OrderLine
-from tallyport.models.sql import build_upsert, get_table
+from tallyport.models.sql import build_upsert, get_table, insert_rows
 from tallyport.models.stores import Store
-from tallyport.rollups.rebuild import find_order_dates, rebuild_daily_totals
+from tallyport.rollups.rebuild import find_refund_dates, rebuild_daily_totals
 from tallyport.store_sync.order_lines import LineValues, build_line_values
 from tallyport.store_sync.order_products import add_order_products
 from tallyport.store_sync.pending_prices import estimate_pending_prices
@@ -152,13 +152,12 @@ def _upsert_orders(session: Session, store: Store, orders: list[OrderRecord]) ->
         }
         for order in orders
     ]
-    connection = session.connection()
-    connection.execute(statement, rows)
+    insert_rows(session, statement, rows)
     id_query = select(Order.amazon_order_id, Order.id).where(
         Order.store_id == store_id,
         Order.amazon_order_id.in_([order.amazon_order_id for order in orders]),
     )
-    return dict(connection.execute(id_query).all())
+    return dict(session.connection().execute(id_query).all())
 
 
 def _replace_lines(
@@ -185,13 +184,12 @@ def _replace_lines(
         rows += _build_line_rows(store, order, order_id, lines)
     if not rows:
         return
-    connection = session.connection()
-    dates = set()
-    if replaced_ids := {key: changed_ids[key] for key in changed_ids.keys() & stored_orders.keys()}:
-        dates = find_order_dates(session, store.id, list(replaced_ids))
-        connection.execute(delete(OrderLine).where(OrderLine.order_id.in_(replaced_ids.values())))
-    connection.execute(insert(get_table(OrderLine)), rows)
-    dates |= find_order_dates(session, store.id, list(changed_ids))
+    dates = {row["purchase_date"] for row in rows}
+    dates |= find_refund_dates(session, store.id, list(changed_ids))
+    if replaced_ids := [changed_ids[key] for key in changed_ids.keys() & stored_orders.keys()]:
+        statement = delete(OrderLine).where(OrderLine.order_id.in_(replaced_ids))
+        dates.update(session.connection().scalars(statement.returning(OrderLine.purchase_date)))
+    insert_rows(session, insert(get_table(OrderLine)), rows)
     rebuild_daily_totals(
         session, store.organization_id, dates=dates, product_ids=changed_product_ids
     )

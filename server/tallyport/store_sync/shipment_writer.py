@@ -4,7 +4,7 @@ import hmac
 from collections.abc import Iterable, Sequence
 from datetime import datetime
 
-from sqlalchemy import bindparam, func, update
+from sqlalchemy import bindparam, func, select, update
 from sqlalchemy.orm import Session
 
 from tallyport.amazon.records import ShipmentRecord
@@ -12,7 +12,7 @@ from tallyport.models.accounts import Organization
 from tallyport.models.orders import Order
 from tallyport.models.sql import get_table
 from tallyport.models.stores import Store
-from tallyport.rollups.rebuild import find_order_dates, mark_dates_changed
+from tallyport.rollups.rebuild import find_order_dates, rebuild_daily_totals
 
 _BUYER_KEY_LENGTH = 24
 
@@ -38,6 +38,19 @@ def merge_shipments(shipments: Iterable[ShipmentRecord]) -> list[ShipmentRecord]
 def write_shipments(session: Session, store: Store, shipments: Sequence[ShipmentRecord]) -> None:
     """Update the orders that the store has. A value that a record lacks stays as it is."""
     secret = session.get_one(Organization, store.organization_id).buyer_key_secret
+    buyer_keys = {
+        shipment.amazon_order_id: derive_buyer_key(secret, shipment.buyer_email)
+        for shipment in shipments
+        if shipment.buyer_email
+    }
+    stored_keys = select(Order.amazon_order_id, Order.buyer_key).where(
+        Order.store_id == store.id, Order.amazon_order_id.in_(buyer_keys)
+    )
+    changed_ids = [
+        amazon_order_id
+        for amazon_order_id, buyer_key in session.execute(stored_keys)
+        if buyer_key != buyer_keys[amazon_order_id]
+    ]
     table = get_table(Order)
     values = {
         name: func.coalesce(bindparam(f"new_{name}", type_=table.c[name].type), table.c[name])
@@ -50,18 +63,15 @@ def write_shipments(session: Session, store: Store, shipments: Sequence[Shipment
         [
             {
                 "target_id": shipment.amazon_order_id,
-                "new_buyer_key": (
-                    derive_buyer_key(secret, shipment.buyer_email) if shipment.buyer_email else None
-                ),
+                "new_buyer_key": buyer_keys.get(shipment.amazon_order_id),
                 "new_shipped_at": shipment.shipped_at,
                 "new_estimated_delivery_at": shipment.estimated_delivery_at,
             }
             for shipment in shipments
         ],
     )
-    order_ids = [shipment.amazon_order_id for shipment in shipments if shipment.buyer_email]
-    dates = find_order_dates(session, store.id, order_ids)
-    mark_dates_changed(session, store.organization_id, dates)
+    dates = find_order_dates(session, store.id, changed_ids)
+    rebuild_daily_totals(session, store.organization_id, dates=dates)
 
 
 def _get_latest_time(*times: datetime | None) -> datetime | None:

@@ -1,15 +1,20 @@
 """Invariants that hold after any sequence of imports, transactions and cost edits."""
 
 from collections import Counter, defaultdict
+from datetime import date
 
 from hypothesis import HealthCheck, given, settings
 from sqlalchemy import select
 
+from tallyport.analytics.reader import SalesReader
+from tallyport.analytics.scope import DateRange, build_scope_condition, create_scope
+from tallyport.analytics.statements import PRODUCT_MEASURE_NAMES
+from tallyport.cache import VersionedCache
 from tallyport.models.accounts import Tier
 from tallyport.models.sql import get_table
 from tallyport.models.totals import DailyTotal, ProductDailyTotal
 from tallyport.rollups.measures import sum_measures
-from tests.analytics.queries import PERIOD, fetch_all_items, fetch_ranking, fetch_report
+from tests.analytics.queries import NOW, PERIOD, fetch_all_items, fetch_ranking, fetch_report
 from tests.analytics.reference_model import MEASURE_NAMES, GeneratedStore, operation_lists
 
 DIMENSIONS = ("product", "brand", "supplier", "customer")
@@ -72,11 +77,34 @@ def test_rollups_equal_a_recomputation_from_order_lines(account_factory, operati
 
 @property_settings
 @given(operations=operation_lists)
+def test_entry_blocks_sum_to_the_product_totals(account_factory, operations):
+    store = GeneratedStore(account_factory(Tier.STARTER))
+    scope = create_scope(store.account.organization_id, "USD")
+    date_range = DateRange(date(2026, 6, 1), date(2026, 8, 1))
+    totals = get_table(ProductDailyTotal)
+    statement = (
+        select(totals.c.product_id, *sum_measures(totals, PRODUCT_MEASURE_NAMES))
+        .where(build_scope_condition(totals))
+        .group_by(totals.c.product_id)
+    )
+
+    for operation in operations:
+        store.apply_operation(operation)
+
+        with store.account.services.database.read() as session:
+            sums = SalesReader(session, VersionedCache(), scope, NOW).sum_by_product(date_range)
+            expected = session.execute(statement, scope.get_parameters(date_range)).all()
+        rows = zip(sums.keys.tolist(), *sums.values.T.tolist(), strict=True)
+        assert set(rows) == set(map(tuple, expected))
+
+
+@property_settings
+@given(operations=operation_lists)
 def test_rankings_sum_to_the_dashboard(account_factory, operations):
     store = GeneratedStore(account_factory(Tier.STARTER))
     for operation in operations[:-2]:
         store.apply_operation(operation)
-    # The last operations must expire the blocks that these requests cache.
+    # The last operations must expire the totals that these requests cache.
     for dimension in ("product", "customer"):
         fetch_ranking(store.account, dimension, is_comparison_partial=True)
     for operation in operations[-2:]:

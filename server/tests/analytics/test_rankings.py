@@ -2,10 +2,12 @@ import csv
 import io
 
 import pytest
+from sqlalchemy import update
 
 from tallyport.amazon.records import ShipmentRecord
 from tallyport.enums import Channel
 from tallyport.models.products import Product
+from tallyport.models.stores import StoreMarketplace
 from tallyport.models.suppliers import Supplier
 from tallyport.store_sync.shipment_writer import write_shipments
 from tests.analytics.queries import (
@@ -127,6 +129,27 @@ def test_a_buyer_key_that_arrives_later_replaces_the_unknown_row(owner):
         write_shipments(session, store, [shipment])
 
     assert fetch_ranking(owner, "customer")["items"][0]["key"] != ""
+
+
+def test_an_amount_beyond_32_bits_is_exact(owner):
+    owner.add_order(Line(owner.add_product(unit_cost=2**31), 3, 2**33 + 1, posted_fee=0))
+
+    totals = fetch_ranking(owner, "brand")["totals"]
+
+    assert (totals["revenue_amount"], totals["profit_amount"]) == (2**33 + 1, 2**31 + 1)
+
+
+@pytest.mark.parametrize("dimension", ["product", "customer"])
+def test_a_partial_comparison_ends_where_todays_orders_end(owner, dimension):
+    product = owner.add_product()
+    for hours in (5, 7 * 24 + 1, 7 * 24 + 5):
+        owner.add_order(Line(product), purchased_at=get_past_time(hours / 24), buyer_key="a")
+    with owner.write() as session:
+        session.execute(update(StoreMarketplace).values(orders_covered_until=get_past_time(3 / 24)))
+
+    [row] = fetch_ranking(owner, dimension, is_comparison_partial=True)["items"]
+
+    assert row["previous"]["unit_count"] == 1
 
 
 def test_a_brand_opens_its_products(owner):
