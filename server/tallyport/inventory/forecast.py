@@ -31,7 +31,7 @@ from tallyport.inventory.projection import (
     project_path,
     project_stock,
 )
-from tallyport.inventory.restock import BUFFER_DAYS, compute_restock_advice
+from tallyport.inventory.restock import BUFFER_DAYS, RestockAdvice, compute_restock_advice
 from tallyport.inventory.rows import build_stock_row, list_amounts
 from tallyport.inventory.sales_history import MAX_PRODUCT_FILTER_SIZE, SalesReader
 from tallyport.inventory.schemas import (
@@ -64,6 +64,18 @@ def build_product_forecast(
                 _build_pool_forecast(inventory, position, demand, sales_percent, bool(calibration))
             )
     return ProductForecast(pools=forecasts)
+
+
+def compute_scaled_advice(position: StockPosition, sales_percent: int) -> RestockAdvice:
+    return compute_restock_advice(
+        available=position.available,
+        inbound=position.inbound,
+        daily_units=position.daily_units * Fraction(sales_percent, 100),
+        lead_time=position.lead_time,
+        today=position.pool.today,
+        is_discontinued=position.product.discontinued_on is not None,
+        has_sales_data=position.sales.rate.day_count > 0,
+    )
 
 
 def estimate_shortage(position: StockPosition, sales_percent: int = 100) -> Shortage | None:
@@ -139,15 +151,7 @@ def _build_pool_forecast(
     pool, lead_time, today = position.pool, position.lead_time, position.pool.today
     sales_factor = Fraction(sales_percent, 100)
     daily_units = position.daily_units * sales_factor
-    advice = compute_restock_advice(
-        available=position.available,
-        inbound=position.inbound,
-        daily_units=daily_units,
-        lead_time=lead_time,
-        today=today,
-        is_discontinued=position.product.discontinued_on is not None,
-        has_sales_data=position.sales.rate.day_count > 0,
-    )
+    advice = compute_scaled_advice(position, sales_percent)
     stock = build_stock_row(inventory, replace(position, advice=advice))
     stock.daily_units = float(daily_units)
     demand = demand.scale(float(sales_factor))

@@ -143,6 +143,9 @@ class StockShortage(BaseModel):
 
 
 class RunOutRow(StockIdentity):
+    available: int
+    restock_quantity: int
+    order_by_date: datetime.date | None
     run_out_date: datetime.date
     run_out_days: int
     restock_days: int

@@ -7,7 +7,7 @@ from datetime import timedelta
 import numpy as np
 
 from tallyport.inventory.demand import DAYS_PER_WEEK, FORECAST_HORIZON_DAYS, forecast_daily_units
-from tallyport.inventory.forecast import build_shortage
+from tallyport.inventory.forecast import build_shortage, compute_scaled_advice
 from tallyport.inventory.paging import SortKey, select_page
 from tallyport.inventory.pools import Pool
 from tallyport.inventory.positions import Inventory, StockPosition
@@ -67,8 +67,12 @@ def _get_sort_key(position: StockPosition, run_out_index: int) -> SortKey:
 def _build_row(
     inventory: Inventory, position: StockPosition, run_out_index: int, sales_percent: int
 ) -> RunOutRow:
+    advice = compute_scaled_advice(position, sales_percent)
     return RunOutRow(
         **dict(build_identity(inventory, position)),
+        available=position.available,
+        restock_quantity=advice.restock_quantity,
+        order_by_date=advice.order_by_date,
         run_out_date=position.pool.today + timedelta(days=run_out_index),
         run_out_days=run_out_index,
         restock_days=position.lead_time.total_days,
