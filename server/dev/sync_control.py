@@ -39,7 +39,7 @@ def get_seller(context: DevContext, organization_id: int) -> Seller:
     with context.services.database.read() as session:
         seller_id = session.scalar(select(Store.seller_id).where(is_connected))
     if seller_id not in context.fakes.amazon.sellers:
-        raise NotFoundError("not_found", f"organization {organization_id} has no fake seller")
+        raise NotFoundError("fake_seller", seller_id)
     return context.fakes.amazon.sellers[seller_id]
 
 

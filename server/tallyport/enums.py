@@ -1,4 +1,4 @@
-"""Enumerations that the Amazon client, the tables and the API share."""
+"""Enumerations that the clients of outside services, the tables and the API share."""
 
 from enum import StrEnum
 
@@ -48,3 +48,33 @@ class AdLevel(StrEnum):
     CAMPAIGN = "campaign"
     KEYWORD = "keyword"
     SEARCH_TERM = "search_term"
+
+
+class AppStore(StrEnum):
+    APPLE = "app_store"
+    GOOGLE = "google_play"
+
+
+class SubscriptionState(StrEnum):
+    ACTIVE = "active"
+    GRACE_PERIOD = "grace_period"
+    """A renewal payment failed, and the store keeps access open while it retries."""
+    ON_HOLD = "on_hold"
+    PAUSED = "paused"
+    PENDING = "pending"
+    EXPIRED = "expired"
+    REVOKED = "revoked"
+    REPLACED = "replaced"
+    """A later purchase took over. The state is final, whatever the store reports."""
+
+    @property
+    def grants_access(self) -> bool:
+        return self in (SubscriptionState.ACTIVE, SubscriptionState.GRACE_PERIOD)
+
+    @property
+    def has_ended(self) -> bool:
+        return self in (
+            SubscriptionState.EXPIRED,
+            SubscriptionState.REVOKED,
+            SubscriptionState.REPLACED,
+        )

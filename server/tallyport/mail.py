@@ -82,10 +82,14 @@ class SmtpMailer:
             )
         else:
             connection = smtplib.SMTP(settings.host, settings.port, timeout=SMTP_TIMEOUT_SECONDS)
-        if settings.security == "starttls":
-            connection.starttls(context=ssl.create_default_context())
-        if settings.username and settings.password:
-            connection.login(settings.username, settings.password.get_secret_value())
+        try:
+            if settings.security == "starttls":
+                connection.starttls(context=ssl.create_default_context())
+            if settings.username and settings.password:
+                connection.login(settings.username, settings.password.get_secret_value())
+        except OSError:
+            connection.close()
+            raise
         return connection
 
 

@@ -1,5 +1,6 @@
 """Amazon's marketplaces, with the currency and the calendar of each."""
 
+from collections.abc import Container
 from dataclasses import dataclass
 from datetime import UTC, date, datetime, time
 from zoneinfo import ZoneInfo
@@ -69,10 +70,20 @@ MARKETPLACES = (
 )
 
 MARKETPLACES_BY_ID = {marketplace.id: marketplace for marketplace in MARKETPLACES}
+CURRENCIES = frozenset(marketplace.currency for marketplace in MARKETPLACES)
 
 FBM_POOL = "FBM"
 SHARED_EU_POOL = "EU"
 _SHARED_EU_COUNTRY_CODES = frozenset({"BE", "DE", "ES", "FR", "IE", "IT", "NL", "PL", "SE"})
+
+
+def list_marketplaces(marketplace_ids: Container[str]) -> list[Marketplace]:
+    """Return the marketplaces in the order of `MARKETPLACES`. The first is the main one."""
+    return [marketplace for marketplace in MARKETPLACES if marketplace.id in marketplace_ids]
+
+
+def list_currency_marketplace_ids(currency: str) -> list[str]:
+    return [marketplace.id for marketplace in MARKETPLACES if marketplace.currency == currency]
 
 
 def get_inventory_pool(marketplace_id: str, channel: Channel) -> str:

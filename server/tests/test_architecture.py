@@ -64,8 +64,9 @@ def test_base_package_imports_no_domain_package(import_graph, package, allowed_i
     assert find_transitive_imports(import_graph, package) & import_graph.keys() <= allowed_imports
 
 
-def test_amazon_client_imports_no_database_code(import_graph):
-    assert "sqlalchemy" not in find_transitive_imports(import_graph, "tallyport.amazon")
+@pytest.mark.parametrize("package", ["tallyport.amazon", "tallyport.app_stores", "tallyport.push"])
+def test_service_client_imports_no_database_code(import_graph, package):
+    assert "sqlalchemy" not in find_transitive_imports(import_graph, package)
 
 
 def test_server_imports_no_development_code(import_graph):

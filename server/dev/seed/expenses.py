@@ -7,7 +7,7 @@ from sqlalchemy import select
 from dev.context import DevContext
 from dev.fake_amazon.generator.products import GeneratedProduct
 from dev.seed.synced_store import SyncedStore
-from tallyport.marketplaces import MARKETPLACES
+from tallyport.marketplaces import list_marketplaces
 from tallyport.models.expenses import Expense
 from tallyport.models.stores import StoreMarketplace
 
@@ -26,7 +26,7 @@ def seed_expenses(
         marketplace_ids = session.scalars(
             select(StoreMarketplace.marketplace_id).filter_by(store_id=store.store_id)
         ).all()
-        marketplace = next(entry for entry in MARKETPLACES if entry.id in marketplace_ids)
+        marketplace = list_marketplaces(marketplace_ids)[0]
         today = marketplace.get_local_date(context.services.clock.get_time())
         session.add_all(
             Expense(

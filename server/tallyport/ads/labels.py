@@ -62,7 +62,7 @@ def load_subject(session: Session, scope: AdScope) -> AdSubject | None:
     keywords = load_keyword_labels(session, scope, [campaign_id]) if keyword_id else {}
     keyword = keywords.get((campaign_id, keyword_id or ""))
     if campaign is None or (keyword_id and keyword is None):
-        raise NotFoundError("not_found", "campaign_id or keyword_id is not in these marketplaces")
+        raise NotFoundError("record", keyword_id if campaign else campaign_id)
     return AdSubject(
         campaign_name=campaign.name,
         is_automatic=campaign.is_automatic,

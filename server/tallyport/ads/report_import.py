@@ -33,7 +33,7 @@ _Metrics = tuple[int | None, ...]
 
 
 @dataclass
-class ReportImport:
+class AdReportImport:
     organization_id: int
     level: AdLevel
     profiles: Sequence[AdProfile]

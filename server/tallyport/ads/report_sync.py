@@ -14,7 +14,7 @@ from tallyport.ads.connection import (
     record_failure,
     set_connection_status,
 )
-from tallyport.ads.report_import import ReportImport
+from tallyport.ads.report_import import AdReportImport
 from tallyport.ads.report_plan import (
     REFRESH_INTERVAL,
     extend_coverage,
@@ -131,7 +131,7 @@ def _import_report(step: _Step, report: AdReport) -> None:
         raise ValueError(f"cursor {cursor.id} has a report_id without its dates")
     date_range = DateRange(cursor.report_start_date, cursor.report_end_date)
     is_latest = date_range.includes(step.get_local_date(cursor.requested_at))
-    report_import = ReportImport(cursor.organization_id, cursor.level, step.profiles)
+    report_import = AdReportImport(cursor.organization_id, cursor.level, step.profiles)
     report_import.add_rows(download_rows(step.advertiser.client, report))
     with database.write() as session:
         report_import.save_names(session, is_latest=is_latest)

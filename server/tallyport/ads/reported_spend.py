@@ -25,7 +25,7 @@ def load_reported_spend(
             continue
         amounts = _load_daily_spend(session, scope, date_range)
         if date_range.end_date > scope.covered_range.end_date:
-            amounts |= _settle_next_charge(session, market, scope, scope.covered_range)
+            amounts |= _load_unreported_charge(session, market, scope, scope.covered_range)
         spend |= {
             (marketplace_id, day): amounts[day] for day in filter(date_range.includes, amounts)
         }
@@ -44,7 +44,7 @@ def _load_daily_spend(session: Session, scope: AdScope, date_range: DateRange) -
     return dict.fromkeys(covered_range.list_dates(), 0) | dict(rows.all())
 
 
-def _settle_next_charge(
+def _load_unreported_charge(
     session: Session, market: SalesScope, scope: AdScope, covered_range: DateRange
 ) -> dict[date, int]:
     """Return the part of the first charge after `covered_range` that no report has counted.

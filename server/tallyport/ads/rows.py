@@ -1,6 +1,7 @@
 """Campaigns, keywords and search terms with their sums, ranked."""
 
 from collections.abc import Sequence
+from operator import attrgetter
 from typing import Annotated, Any
 
 from pydantic import Field, TypeAdapter
@@ -19,7 +20,7 @@ from tallyport.ads.schemas import (
 from tallyport.ads.scope import METRIC_NAMES, AdScope, sum_metrics
 from tallyport.analytics.schemas import GroupKey
 from tallyport.analytics.scope import DateRange
-from tallyport.api.pagination import decode_cursor, encode_cursor
+from tallyport.api.pagination import decode_cursor, split_page
 from tallyport.cache import VersionedCache
 from tallyport.enums import AdLevel
 from tallyport.models.ads import AdDailyMetric
@@ -44,12 +45,11 @@ def load_row_page(session: Session, scope: AdScope, query: AdRowPageQuery) -> Ad
             sort_key = tuple_(columns.sort_value, columns.campaign_id, columns.item_key)
             statement = statement.where(sort_key > decode_cursor(query.cursor, _CURSOR))
         rows = session.execute(statement.limit(query.limit + 1)).all()
-    last_row = rows[query.limit - 1] if len(rows) > query.limit else None
+    get_sort_key = attrgetter("sort_value", "campaign_id", "item_key")
+    page_rows, next_cursor = split_page(rows, query.limit, get_sort_key)
     return AdRowPage(
-        items=_build_rows(session, scope, rows[: query.limit]),
-        next_cursor=encode_cursor((last_row.sort_value, last_row.campaign_id, last_row.item_key))
-        if last_row
-        else None,
+        items=_build_rows(session, scope, page_rows),
+        next_cursor=next_cursor,
         covered_start_date=scope.covered_range.start_date if scope.covered_range else None,
     )
 

@@ -3,12 +3,13 @@
 from dataclasses import dataclass, replace
 from typing import Any
 
-from sqlalchemy import BigInteger, ColumnElement, Label, and_, case, func, select
+from sqlalchemy import ColumnElement, Label, and_, case, func, select
 from sqlalchemy.orm import Session
 
 from tallyport.analytics.scope import DateRange, SalesScope
 from tallyport.enums import AdLevel
 from tallyport.models.ads import AdDailyMetric, AdProfile, AdReportCursor
+from tallyport.models.sql import sum_integers
 
 METRIC_NAMES = ("spend_amount", "sales_amount", "click_count", "impression_count")
 
@@ -71,7 +72,7 @@ def sum_metrics() -> list[Label[Any]]:
     sums = []
     for name in METRIC_NAMES:
         column = getattr(AdDailyMetric, name)
-        total = func.coalesce(func.sum(column), 0).cast(BigInteger)
+        total = sum_integers(column)
         is_complete = func.count(column) == func.count()
         sums.append(case((is_complete, total), else_=func.nullif(total, 0)).label(name))
     return sums

@@ -6,12 +6,11 @@ from typing import Annotated
 import email_validator
 from pydantic import AfterValidator, BaseModel, ConfigDict, Field, StringConstraints
 
-from tallyport.marketplaces import MARKETPLACES, MARKETPLACES_BY_ID
+from tallyport.marketplaces import CURRENCIES, MARKETPLACES_BY_ID
 from tallyport.money import MAX_AMOUNT
 
 MAX_DAY_COUNT = 730
 
-_CURRENCIES = frozenset(marketplace.currency for marketplace in MARKETPLACES)
 _SINGLE_LINE_PATTERN = r"^[^\x00-\x1f\x7f]*$"
 
 
@@ -28,7 +27,7 @@ def _validate_marketplace_id(marketplace_id: str) -> str:
 
 
 def _validate_currency(currency: str) -> str:
-    if currency not in _CURRENCIES:
+    if currency not in CURRENCIES:
         raise ValueError("currency is not used by an Amazon marketplace")
     return currency
 

@@ -6,7 +6,7 @@ from tallyport.app_stores.apple import AppleClient
 from tallyport.app_stores.google import GooglePlayClient
 from tallyport.app_stores.interface import AppStoreClient
 from tallyport.clock import Clock
-from tallyport.models.billing import AppStore
+from tallyport.enums import AppStore
 from tallyport.settings.billing import BillingSettings
 
 

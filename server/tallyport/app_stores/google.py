@@ -17,7 +17,7 @@ from tallyport.app_stores.interface import (
     send_request,
 )
 from tallyport.clock import Clock
-from tallyport.models.billing import AppStore, SubscriptionState
+from tallyport.enums import AppStore, SubscriptionState
 from tallyport.settings.billing import GoogleBillingSettings
 from tallyport.vendor_auth.google import GoogleAuthError, GoogleServiceAccount, GoogleTokenProvider
 

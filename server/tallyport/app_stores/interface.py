@@ -8,7 +8,7 @@ import httpx
 from pydantic import BaseModel, ConfigDict, ValidationError
 from pydantic.alias_generators import to_camel
 
-from tallyport.models.billing import AppStore, SubscriptionState
+from tallyport.enums import AppStore, SubscriptionState
 
 
 class AppStoreUnavailableError(Exception):

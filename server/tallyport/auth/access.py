@@ -1,6 +1,7 @@
 """The one dependency that resolves and enforces user, organization, role and tier."""
 
-from contextlib import AbstractContextManager
+from collections.abc import Iterator
+from contextlib import AbstractContextManager, contextmanager
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Annotated, TypeVar
@@ -53,6 +54,20 @@ class Caller:
     def write(self) -> AbstractContextManager[Session]:
         """Open the request's write transaction on the organization's data."""
         return self.services.database.write_organization(self.organization_id)
+
+    @contextmanager
+    def write_unversioned(self) -> Iterator[Session]:
+        """Serialize the organization's writers like `write`, but keep its `data_version`.
+
+        For writes that change no figure, such as a rate limit, and so invalidate no cache.
+        """
+        with self.services.database.write() as session:
+            session.execute(
+                select(Organization.id)
+                .where(Organization.id == self.organization_id)
+                .with_for_update(key_share=True)
+            )
+            yield session
 
     def get_record(self, session: Session, model: type[ModelT], record_id: object) -> ModelT:
         """Return the organization's record with that primary key, or raise 404."""

@@ -10,9 +10,10 @@ from sqlalchemy.orm import Session
 from tallyport.app_stores.interface import StoreSubscription
 from tallyport.billing.entitlement import get_access_end, update_organization_tier
 from tallyport.billing.plans import find_product_tier
+from tallyport.enums import AppStore, SubscriptionState
 from tallyport.errors import ConflictError
 from tallyport.models.accounts import Organization, Tier
-from tallyport.models.billing import AppStore, Subscription, SubscriptionState
+from tallyport.models.billing import Subscription
 from tallyport.services import Services
 
 VERIFICATION_INTERVAL = timedelta(days=1)
@@ -24,7 +25,7 @@ class AlreadyBoundError(ConflictError):
         super().__init__("purchase_already_bound", "subscription belongs to another organization")
 
 
-def get_granted_tier(services: Services, reported: StoreSubscription) -> Tier:
+def get_purchased_tier(services: Services, reported: StoreSubscription) -> Tier:
     """Return the tier of the subscription's product, or `Tier.NONE` for an unpaid test purchase."""
     settings = services.settings.billing
     if reported.is_sandbox and not settings.accept_sandbox_purchases:
@@ -57,7 +58,7 @@ def save_subscription(
             if row.verified_at is not None and row.verified_at > fetched_at:
                 return
             if row.state is not SubscriptionState.REPLACED:
-                _copy_report(row, reported, get_granted_tier(services, reported), fetched_at)
+                _copy_report(row, reported, get_purchased_tier(services, reported), fetched_at)
             if reported.previous_external_id and reported.state.grants_access:
                 # The row also exists for an unknown predecessor, so that nobody can claim it.
                 previous = _get_or_create_row(

@@ -6,8 +6,9 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tallyport.billing.schemas import Entitlement, SubscriptionSummary
+from tallyport.enums import AppStore, SubscriptionState
 from tallyport.models.accounts import Organization, Tier
-from tallyport.models.billing import AppStore, Subscription, SubscriptionState
+from tallyport.models.billing import Subscription
 
 # A store can report a renewal shortly after the previous period ends.
 RENEWAL_LEEWAY = timedelta(hours=1)

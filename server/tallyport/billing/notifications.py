@@ -2,8 +2,9 @@
 
 from tallyport.app_stores.interface import VerificationError
 from tallyport.billing.verification import refresh_subscription
+from tallyport.enums import AppStore
 from tallyport.errors import UnauthenticatedError
-from tallyport.models.billing import AppStore, ProcessedNotification
+from tallyport.models.billing import ProcessedNotification
 from tallyport.models.sql import build_upsert
 from tallyport.services import Services
 

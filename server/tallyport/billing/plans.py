@@ -10,9 +10,9 @@ from tallyport.billing.schemas import (
     PurchasePage,
     PurchasePlatform,
 )
+from tallyport.enums import AppStore
 from tallyport.errors import ConflictError
 from tallyport.models.accounts import Tier
-from tallyport.models.billing import AppStore
 from tallyport.settings.billing import BillingSettings, PlanSettings
 
 

@@ -19,8 +19,8 @@ from tallyport.billing.schemas import (
     PurchasePlatform,
     RestoreRequest,
 )
+from tallyport.enums import AppStore
 from tallyport.errors import ServiceUnavailableError
-from tallyport.models.billing import AppStore
 
 router = APIRouter(prefix="/billing", tags=["billing"])
 

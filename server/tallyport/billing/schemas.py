@@ -5,8 +5,8 @@ from typing import Annotated
 from pydantic import BaseModel, StringConstraints
 
 from tallyport.api.fields import RequestModel
+from tallyport.enums import AppStore, SubscriptionState
 from tallyport.models.accounts import Tier
-from tallyport.models.billing import AppStore, SubscriptionState
 
 OrderNumber = Annotated[
     str, StringConstraints(to_upper=True, pattern=r"^[A-Za-z0-9][A-Za-z0-9.\-]{4,63}$")

@@ -13,13 +13,14 @@ from tallyport.app_stores.interface import (
 from tallyport.billing.binding import (
     VERIFICATION_INTERVAL,
     find_bound_organization_id,
-    get_granted_tier,
+    get_purchased_tier,
     save_subscription,
 )
+from tallyport.enums import AppStore
 from tallyport.errors import NotFoundError
 from tallyport.jobs.definitions import JobContext, JobDefinition
 from tallyport.models.accounts import Tier
-from tallyport.models.billing import AppStore, ProcessedNotification, Subscription
+from tallyport.models.billing import ProcessedNotification, Subscription
 from tallyport.services import Services
 
 logger = logging.getLogger(__name__)
@@ -35,7 +36,7 @@ def accept_subscription(
 ) -> None:
     """Save the subscription, then acknowledge it: Google refunds an unacknowledged purchase."""
     save_subscription(services, organization_id, reported, fetched_at)
-    is_delivered = get_granted_tier(services, reported) is not Tier.NONE
+    is_delivered = get_purchased_tier(services, reported) is not Tier.NONE
     if reported.needs_acknowledgement and reported.state.grants_access and is_delivered:
         try:
             services.app_stores[reported.app_store].acknowledge_subscription(reported)

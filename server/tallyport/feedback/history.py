@@ -2,14 +2,14 @@
 
 from collections import defaultdict
 from datetime import datetime
+from operator import attrgetter
 from uuid import UUID
 
 from pydantic import AwareDatetime, TypeAdapter
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from tallyport.api.fields import SearchText
-from tallyport.api.pagination import decode_cursor, encode_cursor
+from tallyport.api.pagination import CursorText, decode_cursor, split_page
 from tallyport.feedback.eligibility import choose_campaign, find_skip_reason
 from tallyport.feedback.order_queries import load_first_products, load_order_facts
 from tallyport.feedback.queue import has_feedback_tier, list_active_campaigns
@@ -26,7 +26,7 @@ from tallyport.models.orders import Order
 from tallyport.models.stores import Store
 from tallyport.orders.schemas import ReviewRequest
 
-_SORT_KEY_TYPE = TypeAdapter(tuple[AwareDatetime, SearchText])
+_SORT_KEY_TYPE = TypeAdapter(tuple[AwareDatetime, CursorText])
 
 
 def load_campaigns(
@@ -73,7 +73,7 @@ def load_send_page(
             | (FeedbackSend.amazon_order_id < amazon_order_id),
         )
     rows = session.scalars(statement.limit(query.limit + 1)).all()
-    sends = rows[: query.limit]
+    sends, next_cursor = split_page(rows, query.limit, attrgetter("updated_at", "amazon_order_id"))
     store_ids = select(Store.id).filter_by(organization_id=campaign.organization_id)
     order_query = select(Order.amazon_order_id, Order.id).where(
         Order.store_id.in_(store_ids),
@@ -95,9 +95,6 @@ def load_send_page(
                 category=product.category if product else None,
             )
         )
-    if len(rows) == len(sends):
-        return FeedbackSendPage(items=items, next_cursor=None)
-    next_cursor = encode_cursor((sends[-1].updated_at, sends[-1].amazon_order_id))
     return FeedbackSendPage(items=items, next_cursor=next_cursor)
 
 

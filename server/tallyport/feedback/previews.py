@@ -40,7 +40,7 @@ def find_preview_values(session: Session, organization_id: int) -> PlaceholderVa
 
 def send_test_mail(caller: Caller, template: FeedbackTemplate) -> None:
     validate_template(template.subject, template.body)
-    with caller.write() as session:
+    with caller.write_unversioned() as session:
         consume_rate_limit(session, caller.organization_id, TEST_MAIL_LIMIT, caller.now)
         values = find_preview_values(session, caller.organization_id) or EXAMPLE_VALUES
     mail = render_mail(caller.email, f"[Test] {template.subject}", template.body, values)

@@ -1,43 +1,13 @@
 """App store subscriptions and the organizations that they are bound to."""
 
 from datetime import datetime
-from enum import StrEnum
 
 from sqlalchemy import UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
+from tallyport.enums import AppStore, SubscriptionState
 from tallyport.models.accounts import Tier
 from tallyport.models.base import Base, OrganizationId
-
-
-class AppStore(StrEnum):
-    APPLE = "app_store"
-    GOOGLE = "google_play"
-
-
-class SubscriptionState(StrEnum):
-    ACTIVE = "active"
-    GRACE_PERIOD = "grace_period"
-    """A renewal payment failed, and the store keeps access open while it retries."""
-    ON_HOLD = "on_hold"
-    PAUSED = "paused"
-    PENDING = "pending"
-    EXPIRED = "expired"
-    REVOKED = "revoked"
-    REPLACED = "replaced"
-    """A later purchase took over. The state is final, whatever the store reports."""
-
-    @property
-    def grants_access(self) -> bool:
-        return self in (SubscriptionState.ACTIVE, SubscriptionState.GRACE_PERIOD)
-
-    @property
-    def has_ended(self) -> bool:
-        return self in (
-            SubscriptionState.EXPIRED,
-            SubscriptionState.REVOKED,
-            SubscriptionState.REPLACED,
-        )
 
 
 class Subscription(Base):

@@ -1,5 +1,6 @@
 """Pages of orders, by purchase time."""
 
+from operator import attrgetter
 from typing import Annotated
 
 from pydantic import AwareDatetime, Field, TypeAdapter
@@ -7,7 +8,7 @@ from sqlalchemy import asc, desc, literal, select, tuple_
 from sqlalchemy.orm import Session
 
 from tallyport.api.fields import RecordId
-from tallyport.api.pagination import decode_cursor, encode_cursor
+from tallyport.api.pagination import decode_cursor, split_page
 from tallyport.models.orders import Order
 from tallyport.orders.filters import build_order_conditions
 from tallyport.orders.schemas import OrderFilters
@@ -39,8 +40,4 @@ def load_orders(
         last_key = tuple_(literal(purchased_at, Order.purchased_at.type), literal(order_id))
         key = tuple_(Order.purchased_at, Order.id)
         statement = statement.where(key > last_key if is_oldest_first else key < last_key)
-    orders = list(session.scalars(statement))
-    if len(orders) <= limit:
-        return orders, None
-    last_order = orders[limit - 1]
-    return orders[:limit], encode_cursor((last_order.purchased_at, last_order.id))
+    return split_page(session.scalars(statement).all(), limit, attrgetter("purchased_at", "id"))

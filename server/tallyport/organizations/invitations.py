@@ -26,7 +26,7 @@ def send_invitation(caller: Caller, email: str, role: Role) -> None:
 
     Inviting an address again replaces its role and restarts its lifetime.
     """
-    with caller.services.database.write() as session:
+    with caller.write_unversioned() as session:
         _reject_member(session, caller, email)
         consume_rate_limit(session, caller.organization_id, MAIL_LIMIT, caller.now)
         organization_name = session.get_one(Organization, caller.organization_id).name

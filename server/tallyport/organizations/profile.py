@@ -4,9 +4,10 @@ from sqlalchemy import exists, func, select
 from sqlalchemy.orm import Session, aliased
 
 from tallyport.auth.access import Caller
+from tallyport.enums import SubscriptionState
 from tallyport.errors import NotFoundError
 from tallyport.models.accounts import Membership, Organization, Role, User
-from tallyport.models.billing import Subscription, SubscriptionState
+from tallyport.models.billing import Subscription
 from tallyport.models.invitations import Invitation
 from tallyport.organizations.schemas import (
     OrganizationSummary,

@@ -21,7 +21,10 @@ class RateLimit:
 def consume_rate_limit(
     session: Session, organization_id: int, limit: RateLimit, now: datetime
 ) -> None:
-    """Record one action, or raise 429 if the window already holds `limit.max_count`."""
+    """Record one action, or raise 429 if the window already holds `limit.max_count`.
+
+    `session` must hold the organization's lock, as a write transaction of `Caller` does.
+    """
     conditions = (
         RateLimitEvent.organization_id == organization_id,
         RateLimitEvent.limit_name == limit.error_code,

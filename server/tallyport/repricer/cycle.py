@@ -77,7 +77,7 @@ def _check_batch(step: StoreJob, tick_at: datetime, batch: list[tuple[Listing, P
         for listing, product in batch:
             market = resolve_market(step.client, listing, product.sku, offers.get(product.id))
             checks.append(ListingCheck(step, tick_at, product, marketplace_id))
-            checks[-1].run(market)
+            checks[-1].reprice_listing(market)
     finally:
         # One `data_version` increment per batch, because each one makes all clients refetch.
         with step.job.write(is_data_change=any(check.has_changed_data for check in checks)):

@@ -38,7 +38,7 @@ class ListingCheck:
     marketplace_id: str
     has_changed_data: bool = False
 
-    def run(self, market: Market | None) -> None:
+    def reprice_listing(self, market: Market | None) -> None:
         """The change commits before its patch, so a crash can neither lose nor repeat it.
 
         Settings are read in that transaction, so an edit during the cycle takes effect.

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from tallyport.auth.access import Caller
 from tallyport.errors import TierRequiredError
-from tallyport.marketplaces import MARKETPLACES
+from tallyport.marketplaces import list_marketplaces
 from tallyport.models.accounts import Tier
 from tallyport.models.scout import ScoutScan
 from tallyport.models.stores import StoreMarketplace
@@ -55,5 +55,5 @@ def _get_scan_date(session: Session, caller: Caller) -> date:
     marketplace_ids = session.scalars(
         select(StoreMarketplace.marketplace_id).filter_by(organization_id=caller.organization_id)
     ).all()
-    marketplace = next((entry for entry in MARKETPLACES if entry.id in marketplace_ids), None)
-    return marketplace.get_local_date(caller.now) if marketplace else caller.now.date()
+    marketplaces = list_marketplaces(marketplace_ids)
+    return marketplaces[0].get_local_date(caller.now) if marketplaces else caller.now.date()

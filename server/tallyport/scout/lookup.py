@@ -33,7 +33,6 @@ from tallyport.scout.details import load_product_detail
 from tallyport.scout.items import get_or_create_item
 from tallyport.scout.quotes import Quote, fetch_quotes, record_quote
 from tallyport.scout.schemas import ScoutLookup, ScoutMatch, ScoutProductDetail
-from tallyport.scout.transactions import write_scout_data
 from tallyport.store_sync.connection import create_store_client, record_amazon_error
 
 _QUOTE_LIFETIME = timedelta(minutes=5)
@@ -56,7 +55,7 @@ def look_up_identifiers(
     except AmazonError as error:
         record_amazon_error(caller.services, store, error)
         raise _convert_error(caller, error) from error
-    with write_scout_data(caller) as session:
+    with caller.write_unversioned() as session:
         asins = [match.asin for match in matches]
         session.add_all(prepare_scan(session, caller, marketplace_id, asins))
     return ScoutLookup(matches=matches, result=None)
@@ -114,7 +113,7 @@ def _price_match(
         offers = fetch_item_offers(client, marketplace_id, asin)
         quote = fetch_quotes(client, marketplace_id, {asin: offers})[asin]
 
-    with write_scout_data(caller) as session:
+    with caller.write_unversioned() as session:
         session.add_all(prepare_scan(session, caller, marketplace_id, [asin]))
         product = _find_product(session, caller, marketplace_id, asin) or ScoutProduct(
             organization_id=caller.organization_id,

@@ -22,7 +22,6 @@ from tallyport.scout.schemas import (
     ScoutLookup,
     ScoutProductDetail,
 )
-from tallyport.scout.transactions import write_scout_data
 
 router = APIRouter(prefix="/scout", tags=["scout"])
 
@@ -65,7 +64,7 @@ def list_scout_items(caller: Viewer, is_favourite: bool = False) -> ScoutItemLis
 @router.put("/items/{item_id}")
 def save_scout_item(caller: Viewer, item_id: UUID, update: ScoutItemUpdate) -> ScoutItemState:
     """Create or update the caller's item for a product. A replay changes nothing."""
-    with write_scout_data(caller) as session:
+    with caller.write_unversioned() as session:
         return ScoutItemState.model_validate(save_item(session, caller, item_id, update))
 
 
@@ -73,7 +72,7 @@ def save_scout_item(caller: Viewer, item_id: UUID, update: ScoutItemUpdate) -> S
 def save_scout_assumptions(
     caller: Viewer, marketplace_id: MarketplaceId, update: ScoutAssumptionsUpdate
 ) -> None:
-    with write_scout_data(caller) as session:
+    with caller.write_unversioned() as session:
         session.merge(
             ScoutPreference(
                 organization_id=caller.organization_id,

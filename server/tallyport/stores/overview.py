@@ -4,7 +4,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tallyport.auth.access import Caller
-from tallyport.marketplaces import MARKETPLACES
+from tallyport.marketplaces import list_marketplaces
 from tallyport.models.stores import Store, StoreMarketplace, StoreStatus
 from tallyport.settings.amazon import AmazonSettings
 from tallyport.store_sync.progress import read_backfill_progress
@@ -26,7 +26,7 @@ def describe_store(session: Session, store: Store, caller: Caller) -> StoreRespo
         source="upload" if is_uploaded else "amazon",
         status=store.status,
         error_code=store.error_code,
-        marketplace_ids=[entry.id for entry in MARKETPLACES if entry.id in marketplace_ids],
+        marketplace_ids=[marketplace.id for marketplace in list_marketplaces(marketplace_ids)],
         last_sync_at=store.last_sync_at,
         reauthorization_due_at=get_reauthorization_due_time(store),
         backfill=None

@@ -50,9 +50,8 @@ def receive_store_login(
     """The login URI, at which a renewal that starts in Seller Central enters the web app."""
     settings = services.settings
     authorization.validate_callback_uri(settings, amazon_callback_uri)
-    web_origin = next(iter(settings.web_origins), settings.public_url)
     query = urlencode({"amazon_callback_uri": amazon_callback_uri, "amazon_state": amazon_state})
-    return create_redirect(f"{web_origin}/app/connect-store?{query}")
+    return create_redirect(f"{settings.resolve_web_url()}/app/connect-store?{query}")
 
 
 @router.post("/confirm")

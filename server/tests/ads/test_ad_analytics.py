@@ -117,7 +117,7 @@ def test_spend_is_set_against_all_sales_and_the_margin(owner, campaigns, clock):
 def test_another_organization_sees_nothing(other_owner, campaigns):
     assert list_rows(other_owner, "campaign") == []
     response = other_owner.client.get("/ads/summary", params=JULY | {"campaign_id": "1"})
-    assert response.status_code == 404
+    assert (response.status_code, response.json()["code"]) == (404, "record_not_found")
 
 
 def test_a_short_period_takes_its_break_even_from_30_days(owner, clock):
