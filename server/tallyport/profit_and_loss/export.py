@@ -35,7 +35,8 @@ def create_statement_csv(report: ProfitAndLoss) -> CsvResponse:
         *(f"{month.start_date:%Y-%m}" for month in report.months),
         "Total",
     ]
-    columns = [_list_amounts(statement) for statement in (*report.months, report.total)]
+    statements = (*report.months, report.total)
+    columns = [_list_amounts(statement) for statement in statements]
     rows: list[list[CsvCell]] = [
         [
             title,
@@ -44,13 +45,18 @@ def create_statement_csv(report: ProfitAndLoss) -> CsvResponse:
         ]
         for title in columns[0]
     ]
+    if report.total.unknown_day_count:
+        day_counts = (statement.unknown_day_count for statement in statements)
+        rows.append(["Days without order history", None, *day_counts])
     return create_csv_response("profit-and-loss.csv", header, rows)
 
 
 def _list_amounts(statement: ProfitStatement) -> dict[str, int | None]:
-    return {
+    amounts = {
         **{_LINE_TITLES[line.name]: line.amount for line in statement.order_lines},
         "Profit": statement.profit_amount,
         **{_LINE_TITLES[line.name]: line.amount for line in statement.account_lines},
         "Net profit": statement.net_profit_amount,
     }
+    is_unknown = statement.unknown_day_count == (statement.end_date - statement.start_date).days
+    return dict.fromkeys(amounts) if is_unknown else amounts

@@ -28,7 +28,7 @@ def get_profit_and_loss(
 ) -> ProfitAndLoss:
     scope = create_scope(caller.organization_id, query.currency, query.marketplace_id)
     with caller.read() as session:
-        return load_profit_and_loss(session, scope, query.date_range)
+        return load_profit_and_loss(session, scope, query.date_range, caller.now)
 
 
 @router.get("/exports/profit-and-loss", response_class=CsvResponse)

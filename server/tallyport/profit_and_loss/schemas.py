@@ -41,7 +41,8 @@ class StatementLine(BaseModel):
 class ProfitStatement(BaseModel):
     """`order_lines` sum to `profit_amount`. Adding `account_lines` gives `net_profit_amount`.
 
-    Both amounts are null when there is revenue, but none with a known cost and fees.
+    Both amounts are null when there is revenue, but none with a known cost and fees, and when
+    every day is unknown. Days outside the order history are unknown and count in no line.
     """
 
     start_date: datetime.date
@@ -54,6 +55,7 @@ class ProfitStatement(BaseModel):
     profit_amount: int | None
     net_profit_amount: int | None
     is_estimated: bool
+    unknown_day_count: int
 
 
 class ProfitAndLoss(BaseModel):

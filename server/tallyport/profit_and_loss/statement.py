@@ -1,7 +1,7 @@
 """Builds the statement from revenue to net profit."""
 
 from collections import Counter, defaultdict
-from datetime import date
+from datetime import date, datetime
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
@@ -15,6 +15,7 @@ from tallyport.models.totals import DailyTotal
 from tallyport.profit_and_loss.account_amounts import load_account_amounts, load_returned_costs
 from tallyport.profit_and_loss.advertising import compute_ad_spend
 from tallyport.profit_and_loss.expenses import allocate_expense, load_expenses
+from tallyport.profit_and_loss.known_days import find_uncovered_dates, split_known_ranges
 from tallyport.profit_and_loss.schemas import ProfitAndLoss, ProfitStatement, StatementLine
 from tallyport.profit_and_loss.schemas import StatementLineName as Line
 from tallyport.rollups.measures import MEASURE_NAMES
@@ -41,9 +42,15 @@ _MEASURES_BY_DATE = (
 
 
 def load_profit_and_loss(
-    session: Session, scope: SalesScope, date_range: DateRange
+    session: Session, scope: SalesScope, date_range: DateRange, now: datetime
 ) -> ProfitAndLoss:
+    """A day with unknown sales counts in no line, so that its spending does not read as a loss."""
     daily_sums = _load_daily_sums(session, scope, date_range)
+    unknown_dates = {
+        day
+        for day in find_uncovered_dates(session, scope, date_range, now)
+        if "revenue_amount" not in daily_sums[day]
+    }
     expenses = [
         expense
         for expense in load_expenses(session, scope.organization_id)
@@ -53,14 +60,14 @@ def load_profit_and_loss(
     total_sums: Counter[str] = Counter()
     for month in date_range.split_by_month():
         sums: Counter[str] = Counter()
-        for day in month.list_dates():
-            sums.update(daily_sums[day])
-        sums[Line.EXPENSES] = -sum(allocate_expense(expense, month) for expense in expenses)
-        months.append(_build_statement(month, sums))
+        for known_range in split_known_ranges(month, unknown_dates):
+            for day in known_range.list_dates():
+                sums.update(daily_sums[day])
+            sums[Line.EXPENSES] -= sum(allocate_expense(entry, known_range) for entry in expenses)
+        months.append(_build_statement(month, sums, unknown_dates))
         total_sums.update(sums)
-    return ProfitAndLoss(
-        currency=scope.currency, months=months, total=_build_statement(date_range, total_sums)
-    )
+    total = _build_statement(date_range, total_sums, unknown_dates)
+    return ProfitAndLoss(currency=scope.currency, months=months, total=total)
 
 
 def _load_daily_sums(
@@ -82,7 +89,9 @@ def _load_daily_sums(
     return sums
 
 
-def _build_statement(date_range: DateRange, sums: Counter[str]) -> ProfitStatement:
+def _build_statement(
+    date_range: DateRange, sums: Counter[str], unknown_dates: set[date]
+) -> ProfitStatement:
     itemized_fees = {
         Line.REFERRAL_FEES: -sums["commission_amount"],
         Line.FULFILLMENT_FEES: -sums["fulfillment_fee_amount"],
@@ -97,7 +106,8 @@ def _build_statement(date_range: DateRange, sums: Counter[str]) -> ProfitStateme
     }
     order_amounts[Line.UNCOVERED_SALES] = sums["profit_amount"] - sum(order_amounts.values())
     figures = build_figures(sums)
-    profit = figures.profit_amount
+    unknown_day_count = sum(map(date_range.includes, unknown_dates))
+    profit = None if unknown_day_count == date_range.day_count else figures.profit_amount
     account_total = sum(sums[name] for name in _ACCOUNT_LINES)
     return ProfitStatement(
         **date_range._asdict(),
@@ -113,4 +123,5 @@ def _build_statement(date_range: DateRange, sums: Counter[str]) -> ProfitStateme
         profit_amount=profit,
         net_profit_amount=None if profit is None else profit + account_total,
         is_estimated=figures.is_profit_estimated,
+        unknown_day_count=unknown_day_count,
     )
