@@ -17,7 +17,8 @@ function findChromium(): string | undefined {
 }
 
 const runningAppUrl = process.env.TALLYPORT_TEST_APP_URL;
-const screenshotProject = { testDir: 'e2e/screenshots' };
+const LARGE_TEXT_SPEC = 'largeText.spec.ts';
+const screenshotProject = { testDir: 'e2e/screenshots', testIgnore: LARGE_TEXT_SPEC };
 
 export default defineConfig({
   globalSetup: './e2e/support/startServer.ts',
@@ -42,6 +43,13 @@ export default defineConfig({
       name: 'narrow',
       ...screenshotProject,
       use: { ...PHONE, viewport: { width: 320, height: 640 } },
+    },
+    {
+      name: 'large-text',
+      testDir: 'e2e/screenshots',
+      testMatch: LARGE_TEXT_SPEC,
+      // Twice a phone's height holds what a phone shows at the normal text size.
+      use: { ...PHONE, viewport: { width: 390, height: 1688 } },
     },
   ],
   webServer: runningAppUrl

@@ -9,6 +9,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ToastHost } from '@/components/common/ToastHost';
+import { RootErrorBoundary } from '@/components/shell/RootErrorBoundary';
 import { fontAssets } from '@/constants/fonts';
 import { DemoOrAccountProvider } from '@/demo/DemoOrAccountProvider';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -36,7 +37,9 @@ function AppContent() {
     <>
       {/* On a phone the navy header is behind the status bar in both themes. */}
       <StatusBar style={isWide ? 'auto' : 'light'} />
-      <RootNavigator />
+      <RootErrorBoundary>
+        <RootNavigator />
+      </RootErrorBoundary>
       <ToastHost />
     </>
   );

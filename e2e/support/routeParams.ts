@@ -18,8 +18,10 @@ type RequiredParamsByRoute = {
   [Name in RouteName as undefined extends AppParamList[Name] ? never : Name]: AppParamList[Name];
 };
 
+export type ParamsByRoute = RequiredParamsByRoute & Partial<Record<RouteName, object>>;
+
 /** Route parameters that name records of the account, which must have a generated store. */
-export async function fetchRouteParams(account: { token: string }): Promise<RequiredParamsByRoute> {
+export async function fetchRouteParams(account: { token: string }): Promise<ParamsByRoute> {
   async function fetchFirstItem<Page extends { items: unknown[] }>(path: string) {
     const [item] = (await callApi<Page>('GET', path, account)).items;
     if (!item) throw new Error(`GET ${path} returned no items`);

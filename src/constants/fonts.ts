@@ -35,5 +35,10 @@ export type TextVariant = keyof typeof typography;
 export const MAX_FONT_SCALE = 2;
 /** Limit for text in fixed-height chrome: headers, segments, chart axes. */
 export const MAX_CHROME_FONT_SCALE = 1.3;
+/** Large figures grow less, so that an amount such as $1,234,567.89 stays on one line. */
+export const MAX_FONT_SCALES_BY_VARIANT: Partial<Record<TextVariant, number>> = {
+  hero: 1.2,
+  title: 1.6,
+};
 /** From this system text size, rows of text become columns. */
 export const LARGE_FONT_SCALE = 1.5;

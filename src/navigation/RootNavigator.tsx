@@ -56,7 +56,8 @@ export function RootNavigator() {
         layout={({ children }) =>
           hasAccount ? <AccountShell>{children}</AccountShell> : <>{children}</>
         }
-        screenOptions={{ headerShown: false }}
+        // From iOS 26, a drag anywhere goes back by default, including one along a chart.
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
       >
         {hasAccount ? (
           <>

@@ -24,6 +24,8 @@ export interface RouteDefinition {
   tabIndex?: number;
   /** Lists the screen in the sidebar and, unless it is a tab, in More. */
   menu?: { group: MenuGroup; index: number };
+  /** The path of the sidebar entry to mark, for a screen whose own path does not start with it. */
+  menuPath?: string;
 }
 
 export type RouteDefinitions<ParamList> = Record<keyof ParamList, RouteDefinition>;

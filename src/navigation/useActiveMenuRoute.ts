@@ -2,7 +2,7 @@ import { useSyncExternalStore } from 'react';
 
 import { navigationRef } from './navigate';
 import { tabRouteNames } from './routeLists';
-import { routes, type RouteName } from './routes';
+import { routeNames, routes, type RouteName } from './routes';
 
 function subscribeToNavigation(onChange: () => void): () => void {
   return navigationRef.addListener('state', onChange);
@@ -10,10 +10,11 @@ function subscribeToNavigation(onChange: () => void): () => void {
 
 /** The route itself if it has a menu entry, else the menu route that its path lies under. */
 function findMenuRoute(name: RouteName): RouteName | undefined {
-  if (routes[name].menu) return name;
-  return (Object.keys(routes) as RouteName[]).find(
+  const { menu, path, menuPath = path } = routes[name];
+  if (menu) return name;
+  return routeNames.find(
     (parentName) =>
-      routes[parentName].menu && routes[name].path.startsWith(`${routes[parentName].path}/`),
+      routes[parentName].menu && `${menuPath}/`.startsWith(`${routes[parentName].path}/`),
   );
 }
 

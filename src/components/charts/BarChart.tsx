@@ -12,12 +12,15 @@ import { computeChartLayout, selectTickIndexes } from './chartLayout';
 const MAX_BAR_WIDTH = 36;
 
 type Props = {
-  bars: readonly { key: string; label: string; value: number; tone?: Tone }[];
+  /** A null `value` is unknown, and is drawn as a faint full-height column. */
+  bars: readonly { key: string; label: string; value: number | null; tone?: Tone }[];
   formatY: (y: number) => string;
   formatReadout: (index: number) => string;
   summary: string;
   height?: number;
   hasIntegerValues?: boolean;
+  /** Called when a tap or a drag ends on a bar. */
+  onSelect?: (index: number) => void;
 };
 
 export function BarChart({
@@ -27,8 +30,9 @@ export function BarChart({
   summary,
   height = 180,
   hasIntegerValues = true,
+  onSelect,
 }: Props) {
-  const { tones } = useTheme().colors;
+  const { tones, track } = useTheme().colors;
   const [width, handleLayout] = useLayoutWidth(320);
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const activeIndex = selectedIndex !== null && selectedIndex < bars.length ? selectedIndex : null;
@@ -36,7 +40,7 @@ export function BarChart({
   const layout = computeChartLayout({
     width,
     height,
-    values: bars.map(({ value }) => value),
+    values: bars.flatMap(({ value }) => value ?? []),
     formatY,
     hasIntegerValues,
   });
@@ -54,6 +58,7 @@ export function BarChart({
       positions={bars.map((_, index) => getCenter(index))}
       activeIndex={activeIndex}
       onActiveIndexChange={setSelectedIndex}
+      onSelect={onSelect}
       readout={activeIndex === null ? undefined : formatReadout(activeIndex)}
     >
       <ChartAxes
@@ -63,18 +68,26 @@ export function BarChart({
           label: bars[index]?.label ?? '',
         }))}
       />
-      {bars.map(({ key, value, tone = value < 0 ? 'negative' : 'brand' }, index) => (
-        <Rect
-          key={key}
-          x={getCenter(index) - barWidth / 2}
-          y={layout.yScale(Math.max(0, value))}
-          width={barWidth}
-          height={Math.abs(layout.yScale(value) - layout.yScale(0))}
-          rx={Math.min(4, barWidth / 3)}
-          fill={tones[tone].graphic}
-          opacity={activeIndex === null || activeIndex === index ? 1 : 0.45}
-        />
-      ))}
+      {bars.map(({ key, value, tone }, index) => {
+        const [top, bottom] =
+          value === null
+            ? [layout.top, layout.bottom]
+            : [layout.yScale(Math.max(0, value)), layout.yScale(Math.min(0, value))];
+        return (
+          <Rect
+            key={key}
+            x={getCenter(index) - barWidth / 2}
+            y={top}
+            width={barWidth}
+            height={bottom - top}
+            rx={Math.min(4, barWidth / 3)}
+            fill={
+              value === null ? track : tones[tone ?? (value < 0 ? 'negative' : 'brand')].graphic
+            }
+            opacity={activeIndex === null || activeIndex === index ? 1 : 0.45}
+          />
+        );
+      })}
     </ChartFrame>
   );
 }

@@ -17,7 +17,7 @@ import { useTheme } from '@/hooks/useTheme';
 
 import { type ChartLayout, READOUT_HEIGHT } from './chartLayout';
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }, { name: 'activate' }];
 
 type Props = {
   layout: ChartLayout;
@@ -27,11 +27,13 @@ type Props = {
   positions: number[];
   activeIndex: number | null;
   onActiveIndexChange: (index: number | null) => void;
+  /** Called when a tap or a drag ends, and on Enter or a screen reader's activation. */
+  onSelect?: (index: number) => void;
   readout: string | undefined;
   children: ReactNode;
 };
 
-/** The drawing surface, with a read-out that follows a drag, the mouse or a screen reader's swipes. */
+/** The drawing surface, with a read-out that follows a drag, the mouse, the arrow keys or a screen reader's swipes. */
 export function ChartFrame({
   layout,
   onLayout,
@@ -39,6 +41,7 @@ export function ChartFrame({
   positions,
   activeIndex,
   onActiveIndexChange,
+  onSelect,
   readout,
   children,
 }: Props) {
@@ -50,20 +53,35 @@ export function ChartFrame({
     if (positions.length > 0) onActiveIndexChange(bisectCenter(positions, x));
   };
   const handleTouch = (event: GestureResponderEvent) => selectNearest(event.nativeEvent.locationX);
+  const moveSelection = (step: number) => {
+    const nextIndex = activeIndex === null ? 0 : activeIndex + step;
+    if (nextIndex >= 0 && nextIndex < positions.length) onActiveIndexChange(nextIndex);
+  };
+  const confirmSelection = () => {
+    if (activeIndex !== null) onSelect?.(activeIndex);
+  };
+  const handleRelease = ({ nativeEvent }: GestureResponderEvent) => {
+    if (positions.length > 0) onSelect?.(bisectCenter(positions, nativeEvent.locationX));
+  };
+  const handleKeyDown = ({ nativeEvent }: { nativeEvent: { key: string } }) => {
+    if (nativeEvent.key === 'ArrowLeft') moveSelection(-1);
+    if (nativeEvent.key === 'ArrowRight') moveSelection(1);
+    if (nativeEvent.key === 'Enter') confirmSelection();
+  };
 
   return (
     <View
       accessible
       {...(Platform.OS === 'web'
-        ? { role: 'img' }
+        ? { role: 'img', tabIndex: 0, onKeyDown: handleKeyDown }
         : { accessibilityRole: 'adjustable', accessibilityValue: { text: readout } })}
       aria-label={summary}
-
       accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) => {
-        const nextIndex = (activeIndex ?? -1) + (nativeEvent.actionName === 'increment' ? 1 : -1);
-        if (nextIndex >= 0 && nextIndex < positions.length) onActiveIndexChange(nextIndex);
-      }}
+      onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+        actionName === 'activate'
+          ? confirmSelection()
+          : moveSelection(actionName === 'increment' ? 1 : -1)
+      }
       onLayout={onLayout}
       style={{ height: layout.height }}
     >
@@ -107,6 +125,7 @@ export function ChartFrame({
         onStartShouldSetResponder={() => true}
         onResponderGrant={handleTouch}
         onResponderMove={handleTouch}
+        onResponderRelease={handleRelease}
         onPointerMove={({ nativeEvent }) => selectNearest(nativeEvent.offsetX)}
         onPointerLeave={({ nativeEvent }) =>
           nativeEvent.pointerType === 'mouse' && onActiveIndexChange(null)

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Row } from '@/components/common/Row';
@@ -24,9 +24,9 @@ export function ChartLegend({ items }: { items: readonly { label: string; tone: 
   return (
     <Row wrap gap="none" style={{ columnGap: spacing.lg, flexShrink: 1 }}>
       {items.map(({ label, tone }) => (
-        <Row key={label} gap="xs">
+        <Row key={label} gap="xs" style={styles.shrinking}>
           <LegendDot tone={tone} />
-          <AppText variant="caption" color="secondary">
+          <AppText variant="caption" color="secondary" style={styles.shrinking}>
             {label}
           </AppText>
         </Row>
@@ -34,3 +34,5 @@ export function ChartLegend({ items }: { items: readonly { label: string; tone: 
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ shrinking: { flexShrink: 1 } });

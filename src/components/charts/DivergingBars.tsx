@@ -2,9 +2,9 @@ import { scaleLinear } from 'd3-scale';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { Fill } from '@/components/common/Fill';
 import { Touchable } from '@/components/common/Touchable';
 import { MIN_TOUCH_SIZE, spacing } from '@/constants/spacing';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useTheme } from '@/hooks/useTheme';
 
 type DivergingRow = {
@@ -18,6 +18,7 @@ type DivergingRow = {
 /** Horizontal bars on one scale: gains to the right of a shared zero line, losses to its left. */
 export function DivergingBars({ rows }: { rows: readonly DivergingRow[] }) {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const values = rows.map(({ value }) => value);
   const toPercentage = scaleLinear([Math.min(0, ...values), Math.max(0, ...values)], [0, 100]);
   const zero = toPercentage(0);
@@ -32,12 +33,12 @@ export function DivergingBars({ rows }: { rows: readonly DivergingRow[] }) {
             key={key}
             accessible
             {...(onPress && { onPress })}
-            style={[styles.row, onPress && styles.target]}
+            style={[hasLargeText ? styles.column : styles.row, onPress && styles.target]}
           >
-            <AppText variant="label" numberOfLines={2} style={styles.label}>
+            <AppText variant="label" numberOfLines={2} style={!hasLargeText && styles.label}>
               {label}
             </AppText>
-            <Fill style={styles.track}>
+            <View style={[styles.track, !hasLargeText && styles.rowTrack]}>
               <View
                 style={[styles.zeroLine, { left: `${zero}%`, backgroundColor: colors.border }]}
               />
@@ -53,7 +54,7 @@ export function DivergingBars({ rows }: { rows: readonly DivergingRow[] }) {
                   ]}
                 />
               )}
-            </Fill>
+            </View>
             <AppText
               variant="label"
               weight="semibold"
@@ -72,6 +73,8 @@ export function DivergingBars({ rows }: { rows: readonly DivergingRow[] }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 34 },
+  column: { paddingVertical: spacing.xs },
+  rowTrack: { flex: 1 },
   target: { minHeight: MIN_TOUCH_SIZE },
   label: { width: '36%' },
   value: { minWidth: '26%' },

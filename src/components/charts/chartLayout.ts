@@ -52,6 +52,8 @@ export function computeChartLayout({
   const yTicks = yScale
     .ticks(tickCount)
     .filter((value) => !hasIntegerValues || Number.isInteger(value))
+    // Without data above zero, the scale's upper end is arbitrary.
+    .filter((value) => value === 0 || values.some(Boolean))
     .map((value) => ({ value, label: formatY(value) }))
     .filter(({ label }, index, ticks) => label !== ticks[index - 1]?.label);
   const left = Math.max(0, ...yTicks.map(({ label }) => label.length)) * CHARACTER_WIDTH + 10;

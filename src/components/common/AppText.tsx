@@ -4,6 +4,7 @@ import {
   fontFamilies,
   type FontWeight,
   MAX_FONT_SCALE,
+  MAX_FONT_SCALES_BY_VARIANT,
   type TextVariant,
   typography,
 } from '@/constants/fonts';
@@ -16,6 +17,8 @@ type Props = TextProps & {
   weight?: FontWeight;
   color?: TextColor;
   align?: 'left' | 'center' | 'right';
+  /** The level of a text whose role is `heading`. */
+  headingLevel?: number;
 };
 
 export function AppText({
@@ -23,9 +26,10 @@ export function AppText({
   weight,
   color = 'primary',
   align,
+  headingLevel = 2,
   style,
   numberOfLines,
-  maxFontSizeMultiplier = MAX_FONT_SCALE,
+  maxFontSizeMultiplier = MAX_FONT_SCALES_BY_VARIANT[variant] ?? MAX_FONT_SCALE,
   ...textProps
 }: Props) {
   const { colors } = useTheme();
@@ -35,6 +39,7 @@ export function AppText({
     <Text
       maxFontSizeMultiplier={maxFontSizeMultiplier}
       numberOfLines={numberOfLines && numberOfLines * lineFactor}
+      {...(textProps.role === 'heading' && { 'aria-level': headingLevel })}
       {...textProps}
       style={[
         styles.text,

@@ -11,6 +11,7 @@ import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
 import { SplitRow } from './SplitRow';
 import { TextLink } from './TextLink';
+import { useAnnouncement } from './useAnnouncement';
 
 const DEFAULT_ICONS: Partial<Record<Tone, IconName>> = {
   warning: 'alert-circle-outline',
@@ -22,6 +23,7 @@ type Props = { message: string; title?: string; tone?: Tone; icon?: IconName; ac
 
 export function Banner({ message, title, tone = 'warning', icon, action }: Props) {
   const { colors } = useTheme();
+  useAnnouncement(tone === 'negative' ? message : undefined);
   return (
     <Row
       role={tone === 'negative' ? 'alert' : undefined}

@@ -14,6 +14,7 @@ const LABEL_COLORS = {
   primary: 'onAccent',
   secondary: 'brand',
   ghost: 'brand',
+  dangerGhost: 'negative',
   danger: 'onAccent',
 } as const;
 
@@ -82,6 +83,7 @@ const createStyles = ({ colors }: Theme) =>
     primary: { backgroundColor: colors.accentText },
     secondary: { borderWidth: 1, borderColor: colors.selection },
     ghost: {},
+    dangerGhost: {},
     danger: { backgroundColor: colors.tones.negative.text },
     label: { flexShrink: 1 },
   });

@@ -25,7 +25,7 @@ export function ChoiceRow({ kind, isSelected, onPress, disabled, ...rowProps }: 
       <ListRow
         {...rowProps}
         titleLines={4}
-        trailing={
+        control={
           <Icon
             name={ICONS[kind][isSelected ? 'on' : 'off']}
             size={24}

@@ -9,6 +9,8 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Stack } from './Stack';
+import { NO_FOCUS_RING } from './surfaces';
+import { useAnnouncement } from './useAnnouncement';
 
 export type FieldFrameProps = { label: string; hint?: string; error?: string };
 
@@ -42,8 +44,7 @@ export function getInputTextStyle({ colors }: Theme): TextStyle {
     fontFamily,
     fontSize,
     color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
+    ...NO_FOCUS_RING,
   };
 }
 
@@ -54,6 +55,7 @@ export function FieldFrame({
   error,
   children,
 }: FieldFrameProps & { children: ReactNode }) {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <Stack gap="xs">
       <AppText aria-hidden variant="label" weight="medium">
@@ -61,7 +63,7 @@ export function FieldFrame({
       </AppText>
       {children}
       {error ? (
-        <Row role="alert" gap="xs">
+        <Row role="alert" aria-live="polite" gap="xs">
           <Icon name="alert-circle" size={14} color="negative" />
           <AppText variant="caption" color="negative" style={styles.error}>
             {error}

@@ -37,6 +37,7 @@ export function Input({
         <BareInput
           aria-label={label}
           aria-disabled={disabled}
+          aria-invalid={Boolean(error)}
           accessibilityHint={error ?? hint}
           editable={!disabled}
           {...inputProps}

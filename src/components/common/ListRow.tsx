@@ -6,6 +6,7 @@ import { MIN_TOUCH_SIZE, spacing } from '@/constants/spacing';
 import { AppText } from './AppText';
 import { Fill } from './Fill';
 import { Icon } from './Icon';
+import { Row } from './Row';
 import { SplitRow } from './SplitRow';
 import type { TextColor } from './textColor';
 import { Touchable } from './Touchable';
@@ -18,8 +19,11 @@ export type ListRowProps = {
   /** Under the subtitle. */
   footer?: ReactNode;
   leading?: ReactNode;
+  /** Figures or a badge. Like `value`, they move below the title at large text sizes. */
   trailing?: ReactNode;
   value?: string;
+  /** A switch or an icon button, which always stays on the right. */
+  control?: ReactNode;
   onPress?: () => void;
   hasChevron?: boolean;
   disabled?: boolean;
@@ -34,24 +38,27 @@ export function ListRow({
   leading,
   trailing,
   value,
+  control,
   onPress,
   hasChevron = onPress !== undefined,
   disabled,
 }: ListRowProps) {
   const Container = onPress ? Touchable : View;
+  const figures = (value !== undefined || trailing) && (
+    <Row gap="md" style={styles.figures}>
+      {value !== undefined && (
+        <AppText variant="label" weight="semibold" align="right" style={styles.value}>
+          {value}
+        </AppText>
+      )}
+      {trailing}
+    </Row>
+  );
   return (
     <Container {...(onPress && { onPress: () => onPress(), disabled })} style={styles.row}>
       {leading}
       <Fill>
-        <SplitRow
-          trailing={
-            value !== undefined && (
-              <AppText variant="label" weight="semibold" align="right">
-                {value}
-              </AppText>
-            )
-          }
-        >
+        <SplitRow trailing={figures}>
           <AppText weight="semibold" color={titleColor} numberOfLines={titleLines}>
             {title}
           </AppText>
@@ -63,7 +70,7 @@ export function ListRow({
           {footer}
         </SplitRow>
       </Fill>
-      {trailing}
+      {control}
       {hasChevron && <Icon name="chevron-forward" size={18} />}
     </Container>
   );
@@ -71,4 +78,6 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: MIN_TOUCH_SIZE },
+  figures: { maxWidth: '100%' },
+  value: { flexShrink: 1 },
 });

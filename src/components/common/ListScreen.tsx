@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -14,10 +13,12 @@ import { flattenSections, type ListEntry, type ListSection } from './listEntries
 import { ScreenColumn, ScreenContent } from './ScreenContent';
 import { ScreenFrame } from './ScreenFrame';
 import type { ScreenProps } from './screenTypes';
+import { KEYBOARD_SCROLL_PROPS } from './scrollProps';
 import { SectionHeader } from './SectionHeader';
 import { TableHeaderRow, TableRow } from './TableRows';
 import type { RowProps, SortProps, TableColumn } from './tableTypes';
 import { useRefreshControl } from './useRefreshControl';
+import { VirtualList } from './VirtualList';
 
 type Props<Item> = ScreenProps &
   RowProps<Item> &
@@ -33,9 +34,6 @@ type Props<Item> = ScreenProps &
     placeholder?: ReactNode;
     listFooter?: ReactNode;
   };
-
-// New rows at the top must be visible, and a changed filter must not keep the old scroll anchor.
-const SCROLL_ANCHORING = { disabled: true };
 
 /** A screen with a virtualized list, whose sections each look like one card. `children` precede the list. */
 export function ListScreen<Item>(props: Props<Item>) {
@@ -101,12 +99,10 @@ export function ListScreen<Item>(props: Props<Item>) {
   };
 
   return (
-    <ScreenFrame {...props}>
-      <FlashList
+    <ScreenFrame {...props} isList>
+      <VirtualList
         testID="list"
         data={entries}
-        keyExtractor={(entry) => entry.key}
-        getItemType={(entry) => entry.type}
         renderItem={({ item }) => (
           <ScreenColumn isNarrow={isNarrow}>{renderEntry(item)}</ScreenColumn>
         )}
@@ -121,10 +117,8 @@ export function ListScreen<Item>(props: Props<Item>) {
           </ScreenColumn>
         }
         onEndReached={props.onEndReached}
-        onEndReachedThreshold={1}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
         refreshControl={refreshControl}
-        keyboardShouldPersistTaps="handled"
+        {...KEYBOARD_SCROLL_PROPS}
       />
     </ScreenFrame>
   );

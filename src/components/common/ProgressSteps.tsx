@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { MAX_CHROME_FONT_SCALE } from '@/constants/fonts';
 import { radius, spacing } from '@/constants/spacing';
 import type { Theme } from '@/constants/theme';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
@@ -45,11 +46,21 @@ export function ProgressSteps({ steps }: { steps: ProgressStep[] }) {
             </View>
             <View style={getConnectorStyle(step, steps[index + 1])} />
           </Row>
-          <AppText variant="caption" weight="semibold" align="center">
+          <AppText
+            variant="caption"
+            weight="semibold"
+            align="center"
+            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+          >
             {step.label}
           </AppText>
           {step.detail !== undefined && (
-            <AppText variant="caption" color="secondary" align="center">
+            <AppText
+              variant="caption"
+              color="secondary"
+              align="center"
+              maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+            >
               {step.detail}
             </AppText>
           )}

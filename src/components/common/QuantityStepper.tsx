@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '@/constants/spacing';
 import { formatInteger } from '@/lib/format/numbers';
@@ -30,6 +30,12 @@ export function QuantityStepper({
   disabled = false,
 }: Props) {
   const { t } = useTranslation('common');
+  function changeValue(newValue: number) {
+    onChange(newValue);
+    // iOS ignores aria-live.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(formatValue(newValue));
+  }
+
   return (
     <Row gap="xs">
       <IconButton
@@ -37,7 +43,7 @@ export function QuantityStepper({
         icon="remove"
         label={t('actions.decrease', { label })}
         disabled={disabled || value <= min}
-        onPress={() => onChange(Math.max(min, value - step))}
+        onPress={() => changeValue(Math.max(min, value - step))}
       />
       <AppText aria-live="polite" variant="subheading" align="center" style={styles.value}>
         {formatValue(value)}
@@ -47,7 +53,7 @@ export function QuantityStepper({
         icon="add"
         label={t('actions.increase', { label })}
         disabled={disabled || value >= max}
-        onPress={() => onChange(Math.min(max, value + step))}
+        onPress={() => changeValue(Math.min(max, value + step))}
       />
     </Row>
   );

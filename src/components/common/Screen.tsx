@@ -5,6 +5,7 @@ import { spacing } from '@/constants/spacing';
 import { ScreenContent } from './ScreenContent';
 import { ScreenFrame } from './ScreenFrame';
 import type { ScreenProps } from './screenTypes';
+import { KEYBOARD_SCROLL_PROPS } from './scrollProps';
 import { useRefreshControl } from './useRefreshControl';
 
 export function Screen(props: ScreenProps) {
@@ -13,7 +14,7 @@ export function Screen(props: ScreenProps) {
     <ScreenFrame {...props}>
       <ScrollView
         refreshControl={refreshControl}
-        keyboardShouldPersistTaps="handled"
+        {...KEYBOARD_SCROLL_PROPS}
         contentContainerStyle={styles.content}
       >
         <ScreenContent {...props} />

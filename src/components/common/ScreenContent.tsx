@@ -46,6 +46,7 @@ export function ScreenContent({
   const { hero, toolbar, hasOverlap = false, banner, isNarrow, isCentered, children } = props;
   const styles = useThemedStyles(createStyles);
   const isWide = useIsWide();
+  const hasOnlyBanners = isListHeader && !children && !hasOverlap;
   const appBanner = use(ScreenBannerContext);
 
   if (isWide) {
@@ -75,13 +76,14 @@ export function ScreenContent({
         style={[
           styles.column,
           hasOverlap && styles.overlappingColumn,
-          isListHeader && !children && styles.bannerColumn,
+          hasOnlyBanners && styles.bannerColumn,
           isCentered && styles.fullHeight,
         ]}
       >
         {appBanner}
         {banner}
         {isCentered ? <View style={[styles.fullHeight, styles.center]}>{children}</View> : children}
+        {hasOnlyBanners && <View />}
       </ScreenColumn>
     </>
   );
@@ -90,8 +92,8 @@ export function ScreenContent({
 const createStyles = (theme: Theme) =>
   StyleSheet.create({
     column: { paddingTop: spacing.md, gap: spacing.md },
-    // Banners move down into the list's own top padding, so that without any the column takes no space.
-    bannerColumn: { paddingTop: 0, top: spacing.sm },
+    // Cancels the list's own top padding. The column ends in an empty view, so a banner brings its gap.
+    bannerColumn: { marginBottom: -spacing.md },
     fullHeight: { flexGrow: 1 },
     center: { justifyContent: 'center', gap: spacing.md },
     overlappingColumn: { paddingTop: 0 },

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/spacing';
@@ -9,22 +9,29 @@ import { useIsWide } from '@/hooks/useIsWide';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 
 import { HeaderGradient } from './HeaderGradient';
+import { ScreenColumn } from './ScreenContent';
 import { ScreenTitleBar } from './ScreenTitleBar';
 import type { ScreenProps } from './screenTypes';
+import { useIsScreenFocused } from './useIsScreenFocused';
 
 /** The parts of a screen that do not scroll. `children` is the scroll view. */
-export function ScreenFrame(props: ScreenProps) {
+export function ScreenFrame({ isList = false, ...props }: ScreenProps & { isList?: boolean }) {
   const { headerContent, toolbar, footer, children } = props;
   const styles = useThemedStyles(createStyles);
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined && !isWide;
+  const isFooterInline = isWide && !isList && Boolean(footer);
   const bottomInset = hasTabBar ? 0 : insets.bottom;
+  // In a browser, an inactive tab stays behind the active one, where the Tab key would reach it.
+  const isHidden = !useIsScreenFocused() && Platform.OS === 'web';
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      style={[styles.screen, isWide && { paddingTop: insets.top }]}
+      // The keyboard covers the home bar, so the padding for it may go behind the keyboard.
+      keyboardVerticalOffset={-bottomInset}
+      style={[styles.screen, isWide && { paddingTop: insets.top }, isHidden && styles.hidden]}
     >
       {!isWide && (
         <HeaderGradient style={[styles.header, { paddingTop: insets.top + spacing.md }]}>
@@ -33,10 +40,14 @@ export function ScreenFrame(props: ScreenProps) {
         </HeaderGradient>
       )}
       {!isWide && toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
-      <View style={styles.body}>{children}</View>
+      <View style={isFooterInline ? styles.fittedBody : styles.body}>{children}</View>
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>
-          <View style={[styles.footerContent, isWide && styles.wideFooterContent]}>{footer}</View>
+        <View
+          style={[!isFooterInline && styles.footerBar, { paddingBottom: bottomInset + spacing.md }]}
+        >
+          <ScreenColumn isNarrow={isWide && props.isNarrow}>
+            <View style={[styles.footerContent, isWide && styles.wideFooterContent]}>{footer}</View>
+          </ScreenColumn>
         </View>
       ) : (
         <View style={{ height: bottomInset }} />
@@ -48,16 +59,17 @@ export function ScreenFrame(props: ScreenProps) {
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.page },
+    hidden: { display: 'none' },
     header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md, gap: spacing.md },
     toolbar: { backgroundColor: colors.card, borderBottomWidth: 1, borderColor: colors.border },
     body: { flex: 1 },
-    footer: {
+    fittedBody: { flexShrink: 1, marginBottom: spacing.sm },
+    footerBar: {
       paddingTop: spacing.md,
-      paddingHorizontal: spacing.lg,
       backgroundColor: colors.card,
       borderTopWidth: 1,
       borderColor: colors.border,
     },
     footerContent: { gap: spacing.sm },
-    wideFooterContent: { alignSelf: 'center', width: 420 },
+    wideFooterContent: { alignSelf: 'flex-end', width: 420 },
   });

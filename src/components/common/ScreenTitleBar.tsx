@@ -1,18 +1,19 @@
 import { NavigationContext, useLinkTo } from '@react-navigation/native';
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MAX_CHROME_FONT_SCALE } from '@/constants/fonts';
 import { MIN_TOUCH_SIZE } from '@/constants/spacing';
 import { useIsWide } from '@/hooks/useIsWide';
 
 import { AppText } from './AppText';
-import { Fill } from './Fill';
 import { IconButton } from './IconButton';
 import { Logo } from './Logo';
 import { Row } from './Row';
 import type { ScreenProps } from './screenTypes';
+import { NO_FOCUS_RING } from './surfaces';
+import { useTitleFocus } from './useTitleFocus';
 
 function BackButton({ onBack }: Pick<ScreenProps, 'onBack'>) {
   const { t } = useTranslation('common');
@@ -39,13 +40,15 @@ export function ScreenTitleBar({
   headerContent,
 }: ScreenProps) {
   const isWide = useIsWide();
+  const focusProps = useTitleFocus();
   const hasBackButton = level === 'detail' || (level === 'section' && !isWide);
   return (
     <Row gap="md" wrap={isWide} style={styles.bar}>
       {hasBackButton ? <BackButton onBack={onBack} /> : !isWide && <Logo />}
-      <Fill style={isWide && styles.wideTitle}>
+      <View {...focusProps} style={[styles.title, isWide && styles.wideTitle]}>
         <AppText
           role="heading"
+          headingLevel={1}
           variant={isWide ? 'title' : 'heading'}
           weight="semibold"
           color="onHeader"
@@ -64,7 +67,7 @@ export function ScreenTitleBar({
             {subtitle}
           </AppText>
         ) : null}
-      </Fill>
+      </View>
       {isWide && headerContent}
       {actions ? <Row>{actions}</Row> : null}
     </Row>
@@ -73,5 +76,6 @@ export function ScreenTitleBar({
 
 const styles = StyleSheet.create({
   bar: { minHeight: MIN_TOUCH_SIZE },
+  title: { ...NO_FOCUS_RING, flex: 1, minWidth: 0 },
   wideTitle: { minWidth: 200 },
 });

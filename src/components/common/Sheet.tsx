@@ -1,14 +1,9 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radius, spacing } from '@/constants/spacing';
-import type { Theme } from '@/constants/theme';
+import { spacing } from '@/constants/spacing';
 import { useIsWide } from '@/hooks/useIsWide';
-import { useThemedStyles } from '@/hooks/useThemedStyles';
 
 import { AppText } from './AppText';
 import { Dialog, Overlay } from './Dialog';
@@ -16,14 +11,16 @@ import { DiscardChangesDialog } from './DiscardChangesDialog';
 import { Fill } from './Fill';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
-import { SheetContext } from './SheetContext';
+import { SlidingSheet } from './SlidingSheet';
 import { Stack } from './Stack';
+import { useUnloadWarning } from './useUnloadWarning';
 
 export type SheetControlProps = { isOpen: boolean; onClose: () => void };
 
 type Props = SheetControlProps & {
   title: string;
   subtitle?: string;
+  /** Stays in view while `children` scroll. */
   footer?: ReactNode;
   /** Asks for confirmation before the user dismisses the sheet. */
   hasUnsavedChanges?: boolean;
@@ -44,12 +41,12 @@ function OpenSheet({
   children,
 }: Props) {
   const { t } = useTranslation('common');
-  const styles = useThemedStyles(createStyles);
   const isWide = useIsWide();
-  const insets = useSafeAreaInsets();
   const [isConfirming, setIsConfirming] = useState(false);
+  useUnloadWarning(hasUnsavedChanges);
   const requestClose = () => (hasUnsavedChanges ? setIsConfirming(true) : onClose());
 
+  const actions = footer ? <Stack gap="sm">{footer}</Stack> : null;
   const content = (
     <Stack gap="lg">
       <Row>
@@ -72,7 +69,6 @@ function OpenSheet({
         />
       </Row>
       {children}
-      {footer ? <Stack gap="sm">{footer}</Stack> : null}
       <DiscardChangesDialog
         isOpen={isConfirming}
         onConfirm={onClose}
@@ -86,63 +82,25 @@ function OpenSheet({
       <Dialog label={title} maxWidth={520} onRequestClose={requestClose}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.dialogContent}
+          contentContainerStyle={[styles.dialogContent, actions && styles.aboveFooter]}
         >
           {content}
         </ScrollView>
+        {actions && <View style={styles.dialogFooter}>{actions}</View>}
       </Dialog>
     );
   }
   return (
     <Overlay label={title} onRequestClose={requestClose}>
-      <GestureHandlerRootView style={styles.root}>
-        <BottomSheet
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          topInset={insets.top + spacing.xl}
-          enablePanDownToClose={!hasUnsavedChanges}
-          keyboardBlurBehavior="restore"
-          onClose={onClose}
-          handleComponent={SheetHandle}
-          backgroundComponent={SheetBackground}
-        >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View
-              style={{ paddingHorizontal: spacing.lg, paddingBottom: insets.bottom + spacing.lg }}
-            >
-              <SheetContext value>{content}</SheetContext>
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
-      </GestureHandlerRootView>
+      <SlidingSheet canDragToClose={!hasUnsavedChanges} onClose={onClose} footer={actions}>
+        {content}
+      </SlidingSheet>
     </Overlay>
   );
 }
 
-// The library's own handle and background announce untranslated labels.
-function SheetHandle() {
-  const styles = useThemedStyles(createStyles);
-  return (
-    <View style={styles.handle}>
-      <View style={styles.handleBar} />
-    </View>
-  );
-}
-
-function SheetBackground() {
-  return <View style={[StyleSheet.absoluteFill, useThemedStyles(createStyles).background]} />;
-}
-
-const createStyles = ({ colors }: Theme) =>
-  StyleSheet.create({
-    root: { flex: 1, pointerEvents: 'box-none' },
-    dialogContent: { padding: spacing.xl },
-    background: {
-      backgroundColor: colors.card,
-      borderTopLeftRadius: radius.sheet,
-      borderTopRightRadius: radius.sheet,
-    },
-    handle: { alignItems: 'center', paddingVertical: spacing.sm },
-    handleBar: { width: 40, height: 4, borderRadius: radius.pill, backgroundColor: colors.border },
-  });
+const styles = StyleSheet.create({
+  dialogContent: { padding: spacing.xl },
+  aboveFooter: { paddingBottom: spacing.xs },
+  dialogFooter: { padding: spacing.xl, paddingTop: spacing.md },
+});

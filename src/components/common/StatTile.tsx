@@ -62,7 +62,6 @@ export function StatTile({
     <Container
       accessible
       testID={testID}
-
       accessibilityHint={accessibilityHint}
       {...(onPress && { onPress, isSelected })}
       style={[

@@ -21,7 +21,7 @@ export function SwitchRow({ title, subtitle, icon, tone, ...switchProps }: Props
       title={title}
       subtitle={subtitle}
       leading={icon && <IconTile icon={icon} tone={tone} />}
-      trailing={<Switch label={title} {...switchProps} />}
+      control={<Switch label={title} {...switchProps} />}
     />
   );
 }

@@ -40,14 +40,17 @@ export function TextLink({
 }
 
 const styles = StyleSheet.create({
-  // The negative margin keeps a full touch target from making the enclosing row taller.
+  // The negative margins keep a full touch target from displacing the label.
   link: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.sm,
     marginVertical: -spacing.md,
+    marginHorizontal: -spacing.sm,
   },
   label: { flexShrink: 1 },
 });

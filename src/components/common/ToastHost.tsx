@@ -1,5 +1,5 @@
-import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
@@ -21,6 +21,16 @@ const ICONS = {
   neutral: 'information-circle',
 } as const;
 const TAB_BAR_CLEARANCE = 88;
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
+
+// Reanimated has this hook too, but the web build must not load that library before the first paint.
+function useIsMotionReduced(): boolean {
+  const [isReduced, setIsReduced] = useState(false);
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then((value) => value && setIsReduced(true));
+  }, []);
+  return isReduced;
+}
 
 function ToastMessage({ message, tone = 'positive', action }: ToastOptions) {
   const styles = useThemedStyles(createStyles);
@@ -55,6 +65,7 @@ const TOAST_CONFIG = {
 export function ToastHost({ position = 'bottom' }: { position?: 'top' | 'bottom' }) {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useIsMotionReduced();
   const isTop = useIsTopToastHost();
   useEffect(() => {
     if (isTop) presentLatestToast();
@@ -68,6 +79,7 @@ export function ToastHost({ position = 'bottom' }: { position?: 'top' | 'bottom'
         position={position}
         topOffset={insets.top + spacing.md}
         bottomOffset={insets.bottom + TAB_BAR_CLEARANCE}
+        animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
         onHide={clearLatestToast}
       />
     </View>

@@ -11,7 +11,6 @@ import { getSelectionState } from './selectionState';
 
 type Props = Omit<PressableProps, 'style'> & {
   style?: StyleProp<ViewStyle>;
-
   isSelected?: boolean;
 };
 

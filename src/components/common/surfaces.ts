@@ -12,3 +12,6 @@ export function getCardSurface({ colors, shadows }: Theme): ViewStyle {
     boxShadow: shadows.card,
   };
 }
+
+/** For an element that shows its focus in another way, or that is no control. */
+export const NO_FOCUS_RING = { outlineWidth: 0, outlineStyle: 'solid' } as const;

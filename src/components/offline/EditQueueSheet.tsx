@@ -50,7 +50,7 @@ export default function EditQueueSheet({ onClose }: { onClose: () => void }) {
         title={description}
         titleLines={4}
         subtitle={isRejected ? getRejectionMessage(edit.error) : formatDateTime(edit.createdAt)}
-        trailing={
+        control={
           <IconButton
             icon={isRejected ? 'close' : 'trash-outline'}
             label={t(isRejected ? 'dismiss' : 'discard', { description })}

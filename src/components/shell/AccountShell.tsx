@@ -1,9 +1,11 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ComponentRef, type ReactNode, useRef } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { InvitationGate } from '@/components/account/InvitationGate';
 import { ScreenBannerContext } from '@/components/common/ScreenBannerContext';
+import { NO_FOCUS_RING } from '@/components/common/surfaces';
 import { Sidebar } from '@/components/web/Sidebar';
+import { SkipLink } from '@/components/web/SkipLink';
 import { useAccountSync } from '@/hooks/useAccountSync';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useModulePreload } from '@/hooks/useModulePreload';
@@ -22,6 +24,8 @@ function OnboardingRedirect() {
 
 function LoadedAccountShell({ children }: { children: ReactNode }) {
   const isWide = useIsWide();
+  const hasSkipLink = isWide && Platform.OS === 'web';
+  const mainRef = useRef<ComponentRef<typeof View>>(null);
   usePrefetch();
   useModulePreload();
   usePushRegistration();
@@ -29,8 +33,9 @@ function LoadedAccountShell({ children }: { children: ReactNode }) {
   return (
     <ScreenBannerContext value={<AccountBanners />}>
       <View style={styles.shell}>
+        {hasSkipLink && <SkipLink onPress={() => mainRef.current?.focus()} />}
         {isWide && <Sidebar />}
-        <View role="main" style={styles.content}>
+        <View ref={mainRef} role="main" tabIndex={-1} style={styles.content}>
           {children}
         </View>
       </View>
@@ -52,5 +57,5 @@ export function AccountShell({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   shell: { flex: 1, flexDirection: 'row' },
-  content: { flex: 1 },
+  content: { ...NO_FOCUS_RING, flex: 1 },
 });

@@ -4,12 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
-import { MAX_CHROME_FONT_SCALE } from '@/constants/fonts';
 import { MIN_TOUCH_SIZE, spacing } from '@/constants/spacing';
 import type { Theme } from '@/constants/theme';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 import { getRouteIcon } from '@/navigation/routeLists';
 import { routes, type RouteName } from '@/navigation/routes';
+
+/** Five labels share the width of the screen. */
+const MAX_LABEL_SCALE = 1.15;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useThemedStyles(createStyles);
@@ -42,7 +44,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               color={color}
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
             >
               {title}
             </AppText>

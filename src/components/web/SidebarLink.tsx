@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
@@ -42,7 +42,8 @@ const createStyles = ({ colors }: Theme) =>
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.md,
-      minHeight: MIN_TOUCH_SIZE,
+      // With a mouse, denser rows let the whole menu fit a laptop's screen.
+      minHeight: Platform.OS === 'web' ? 38 : MIN_TOUCH_SIZE,
       paddingHorizontal: spacing.md,
       borderRadius: radius.tile,
     },
