@@ -25,7 +25,7 @@ from tallyport.models.stores import Store, StoreMarketplace, StoreStatus
 from tallyport.store_sync.coverage import close_short_gaps, record_order_coverage
 from tallyport.store_sync.order_writer import split_into_batches, write_orders
 from tallyport.store_sync.product_writer import write_listings
-from tallyport.store_sync.stock_writer import write_stock_levels
+from tallyport.store_sync.stock_writer import remove_stale_fbm_levels, write_stock_levels
 from tallyport.tabular.lines import iterate_blocks
 from tallyport.tabular.table import Table
 
@@ -140,7 +140,10 @@ class ReportImporter:
                 record.progress_percent = _compute_percent(
                     batch.stop, len(listings), _VALIDATION_PERCENT, 99
                 )
-        with self._write() as (_, record):
+        with self._write() as (session, record):
+            if kind is ReportKind.LISTINGS:
+                store = self._get_store(session, marketplace.region)
+                remove_stale_fbm_levels(session, store, marketplace, listings, record.downloaded_at)
             record.outdated_stock_count = outdated_count
             _mark_succeeded(record, marketplace, len({listing.sku for listing in listings}))
 

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from tallyport.amazon.client import SellerClient
 from tallyport.amazon.errors import AmazonError, InvalidClientError, InvalidGrantError
-from tallyport.marketplaces import MARKETPLACES, Marketplace
+from tallyport.marketplaces import Marketplace, list_marketplaces
 from tallyport.models.stores import Store, StoreErrorCode, StoreMarketplace, StoreStatus
 from tallyport.services import Services
 
@@ -36,7 +36,7 @@ def list_participating_marketplaces(session: Session, store_id: int) -> list[Mar
             StoreMarketplace.store_id == store_id, StoreMarketplace.is_participating
         )
     ).all()
-    return [marketplace for marketplace in MARKETPLACES if marketplace.id in marketplace_ids]
+    return list_marketplaces(marketplace_ids)
 
 
 def record_amazon_error(services: Services, store: Store, error: AmazonError) -> None:

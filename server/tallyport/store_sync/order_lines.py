@@ -1,5 +1,6 @@
 """Turns an order record's lines into the rows that are stored for it."""
 
+from collections import Counter
 from collections.abc import Mapping
 from typing import NamedTuple
 
@@ -8,10 +9,6 @@ from tallyport.enums import OrderStatus
 from tallyport.models.orders import LineKind
 
 _ZERO_AMOUNTS = LineAmounts(0, 0, 0)
-
-
-class ListingTerms(NamedTuple):
-    estimated_unit_fee: int | None
 
 
 class LineValues(NamedTuple):
@@ -30,23 +27,39 @@ class LineValues(NamedTuple):
 def build_line_values(
     order: OrderRecord,
     product_ids: Mapping[str, int],
-    terms_by_product_id: Mapping[int, ListingTerms],
+    estimated_unit_fees: Mapping[int, int | None],
     stored_lines: list[LineValues],
 ) -> list[LineValues]:
-    """Return one line per product and kind, sales first, keeping earlier estimates."""
+    """Return one line per product and kind, sales first, keeping earlier estimates.
+
+    An `order` without lines gives none, unless it cancels `stored_lines`.
+    """
+    if not order.lines and order.status is OrderStatus.CANCELED:
+        return _cancel_lines(stored_lines)
     groups: dict[tuple[int, LineKind], list[OrderLineRecord]] = {}
     for line in order.lines:
         groups.setdefault((product_ids[line.sku], _get_line_kind(order, line)), []).append(line)
     stored_sales = {line.product_id: line for line in stored_lines if line.kind is LineKind.SALE}
     values = [
         _build_sale(
-            order, product_id, lines, terms_by_product_id[product_id], stored_sales.get(product_id)
+            order, product_id, lines, estimated_unit_fees[product_id], stored_sales.get(product_id)
         )
         if kind is LineKind.SALE
         else _build_uncounted_line(product_id, kind, lines)
         for (product_id, kind), lines in groups.items()
     ]
     return sorted(values, key=lambda line: line.kind is not LineKind.SALE)
+
+
+def _cancel_lines(stored_lines: list[LineValues]) -> list[LineValues]:
+    """Return one canceled line per product, without amounts."""
+    quantities: Counter[int] = Counter()
+    for line in stored_lines:
+        quantities[line.product_id] += line.quantity
+    return [
+        LineValues(product_id, LineKind.CANCELED, quantity, None, None, None, False, None)
+        for product_id, quantity in quantities.items()
+    ]
 
 
 def _get_line_kind(order: OrderRecord, line: OrderLineRecord) -> LineKind:
@@ -74,13 +87,13 @@ def _build_sale(
     order: OrderRecord,
     product_id: int,
     lines: list[OrderLineRecord],
-    terms: ListingTerms,
+    unit_fee: int | None,
     stored: LineValues | None,
 ) -> LineValues:
     quantity = sum(line.quantity for line in lines)
     if stored is not None and stored.quantity != quantity:
         stored = None
-    fee = _estimate_fee(order, quantity, terms, stored)
+    fee = _estimate_fee(order, quantity, unit_fee, stored)
     amounts = _sum_amounts(lines) or (_ZERO_AMOUNTS if order.is_replacement else None)
     if amounts is not None:
         return LineValues(product_id, LineKind.SALE, quantity, *amounts, False, fee)
@@ -90,10 +103,10 @@ def _build_sale(
 
 
 def _estimate_fee(
-    order: OrderRecord, quantity: int, terms: ListingTerms, stored: LineValues | None
+    order: OrderRecord, quantity: int, unit_fee: int | None, stored: LineValues | None
 ) -> int | None:
     if order.is_replacement:
         return 0
     if stored is not None and stored.estimated_fee_amount is not None:
         return stored.estimated_fee_amount
-    return None if terms.estimated_unit_fee is None else terms.estimated_unit_fee * quantity
+    return None if unit_fee is None else unit_fee * quantity

@@ -11,16 +11,13 @@ from tallyport.enums import Channel
 from tallyport.marketplaces import MARKETPLACES_BY_ID
 from tallyport.models.products import Listing
 from tallyport.models.stores import Store
-from tallyport.store_sync.order_lines import ListingTerms
 from tallyport.store_sync.product_writer import add_listings, add_products
-
-_UNKNOWN_TERMS = ListingTerms(estimated_unit_fee=None)
 
 
 def add_order_products(
     session: Session, store: Store, orders: Sequence[OrderRecord]
-) -> tuple[dict[str, int], dict[str, dict[int, ListingTerms]]]:
-    """Return the product ids by SKU, and the listing terms by marketplace id and product id."""
+) -> tuple[dict[str, int], dict[str, dict[int, int | None]]]:
+    """Return the product ids by SKU, and the estimated unit fees by marketplace and product id."""
     lines_by_sku = {line.sku: line for order in orders for line in order.lines}
     product_ids = add_products(
         session,
@@ -40,13 +37,11 @@ def add_order_products(
 
 def _add_marketplace_listings(
     session: Session, store: Store, marketplace_id: str, channels: dict[int, Channel]
-) -> dict[int, ListingTerms]:
+) -> dict[int, int | None]:
     query = select(Listing.product_id, Listing.estimated_unit_fee).where(
         Listing.marketplace_id == marketplace_id, Listing.product_id.in_(channels)
     )
-    terms = {
-        product_id: ListingTerms(fee) for product_id, fee in session.connection().execute(query)
-    }
-    unlisted = {product_id: channels[product_id] for product_id in channels.keys() - terms.keys()}
+    fees = dict(session.connection().execute(query).all())
+    unlisted = {product_id: channels[product_id] for product_id in channels.keys() - fees.keys()}
     add_listings(session, store, MARKETPLACES_BY_ID[marketplace_id], unlisted)
-    return terms | dict.fromkeys(unlisted, _UNKNOWN_TERMS)
+    return fees | dict.fromkeys(unlisted)

@@ -167,15 +167,15 @@ def _replace_lines(
     order_ids: dict[str, int],
     stored_orders: dict[str, _StoredOrder],
 ) -> None:
-    product_ids, terms_by_marketplace_id = add_order_products(session, store, orders)
+    product_ids, fees_by_marketplace_id = add_order_products(session, store, orders)
     changed_ids: dict[str, int] = {}
     changed_product_ids: set[int] = set()
     rows: list[dict[str, Any]] = []
     for order in orders:
         stored = stored_orders.get(order.amazon_order_id)
         stored_lines = stored.lines if stored else []
-        terms = terms_by_marketplace_id[order.marketplace_id]
-        lines = build_line_values(order, product_ids, terms, stored_lines)
+        unit_fees = fees_by_marketplace_id[order.marketplace_id]
+        lines = build_line_values(order, product_ids, unit_fees, stored_lines)
         line_key = (order.marketplace_id, order.channel, order.purchased_at)
         if not lines or (stored and (stored.line_key, stored_lines) == (line_key, lines)):
             continue

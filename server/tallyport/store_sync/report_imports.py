@@ -18,7 +18,7 @@ from tallyport.store_sync.order_writer import split_into_batches, write_orders
 from tallyport.store_sync.product_writer import write_listings
 from tallyport.store_sync.return_writer import write_returns
 from tallyport.store_sync.shipment_writer import merge_shipments, write_shipments
-from tallyport.store_sync.stock_writer import write_stock_levels
+from tallyport.store_sync.stock_writer import remove_stale_fbm_levels, write_stock_levels
 from tallyport.store_sync.store_jobs import StoreJob, SyncJobName, schedule_store_job
 from tallyport.tabular.table import Table
 
@@ -63,6 +63,7 @@ def _import_listings(
     with step.job.write() as session:
         write_listings(session, step.store, marketplace, snapshot.listings, taken_at)
         write_stock_levels(session, step.store, marketplace, snapshot.stock_levels, taken_at)
+        remove_stale_fbm_levels(session, step.store, marketplace, snapshot.listings, taken_at)
         for name in (SyncJobName.FBA_STOCK, SyncJobName.CATALOG, SyncJobName.FEE_ESTIMATES):
             schedule_store_job(session, step.store, name, step.now)
 

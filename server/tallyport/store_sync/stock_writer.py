@@ -1,19 +1,23 @@
 """Stores stock levels per inventory pool, and opens and closes stock-out periods."""
 
 from collections.abc import Sequence
-from datetime import date, datetime
+from datetime import date, datetime, timedelta
 
-from sqlalchemy import or_, select
+from sqlalchemy import delete, exists, or_, select
 from sqlalchemy.orm import Session
 
 from tallyport.amazon.records import ListingRecord, StockRecord
-from tallyport.marketplaces import Marketplace, get_inventory_pool
+from tallyport.enums import Channel
+from tallyport.marketplaces import FBM_POOL, Marketplace, get_inventory_pool
 from tallyport.models.inventory import StockLevel, StockoutPeriod
+from tallyport.models.products import Listing, Product
 from tallyport.models.sql import build_upsert
 from tallyport.models.stores import Store
 from tallyport.store_sync.product_writer import add_listings, add_products
 
 _BATCH_LENGTH = 5_000
+_MIN_STALE_LEVEL_AGE = timedelta(hours=6)
+"""Exceeds the listings sync's interval, so a level that another marketplace reports stays."""
 
 _StockKey = tuple[int, str]
 """A product id and a pool."""
@@ -34,6 +38,39 @@ def write_stock_levels(
         _write_batch(session, store, marketplace, levels[start : start + _BATCH_LENGTH], taken_at)
         for start in range(0, len(levels), _BATCH_LENGTH)
     )
+
+
+def remove_stale_fbm_levels(
+    session: Session,
+    store: Store,
+    marketplace: Marketplace,
+    listings: Sequence[ListingRecord],
+    taken_at: datetime,
+) -> None:
+    """Remove the FBM stock and end the FBM stock-out of each SKU that is now sold only as FBA.
+
+    `listings` is a whole All Listings report, which gives no quantity for such a SKU.
+    """
+    fba_only_skus = {listing.sku for listing in listings} - {
+        listing.sku for listing in listings if listing.channel is not Channel.FBA
+    }
+    candidates = (
+        select(Product.id, Product.sku)
+        .join(StockLevel, StockLevel.product_id == Product.id)
+        .where(
+            Product.store_id == store.id,
+            StockLevel.pool == FBM_POOL,
+            StockLevel.taken_at <= taken_at - _MIN_STALE_LEVEL_AGE,
+            ~exists().where(Listing.product_id == Product.id, Listing.channel == Channel.FBM),
+        )
+    )
+    for product_id, sku in session.execute(candidates).all():
+        if sku not in fba_only_skus:
+            continue
+        key = {"product_id": product_id, "pool": FBM_POOL}
+        session.execute(delete(StockLevel).filter_by(**key))
+        if period := session.scalar(select(StockoutPeriod).filter_by(**key, end_date=None)):
+            _close_period(session, period, marketplace.get_local_date(taken_at))
 
 
 def _write_batch(

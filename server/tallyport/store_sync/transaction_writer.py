@@ -91,11 +91,11 @@ def write_transactions(
 def _select_marketplace(
     transaction: TransactionRecord, marketplaces: Sequence[Marketplace]
 ) -> Marketplace:
-    """Fall back on the store's marketplace with the transaction's currency."""
-    if transaction.marketplace_id in MARKETPLACES_BY_ID:
-        return MARKETPLACES_BY_ID[transaction.marketplace_id]
-    matches = (entry for entry in marketplaces if entry.currency == transaction.currency)
-    return next(matches, marketplaces[0])
+    """Prefer a marketplace with the transaction's currency, since statements filter on both."""
+    named = MARKETPLACES_BY_ID.get(transaction.marketplace_id or "")
+    candidates = [named, *marketplaces] if named else marketplaces
+    matches = (entry for entry in candidates if entry.currency == transaction.currency)
+    return next(matches, candidates[0])
 
 
 def _has_amazon_order(transaction: TransactionRecord) -> bool:

@@ -6,7 +6,7 @@ import pytest
 from sqlalchemy import select
 
 from dev.fake_amazon.faults import ScriptedResponse
-from dev.fake_amazon.records import AccountTransaction, OrderLine, Refund
+from dev.fake_amazon.records import CANADA, US, AccountTransaction, OrderLine, Refund
 from tallyport.models import finances
 from tallyport.models.orders import Order
 from tallyport.models.totals import DailyTotal
@@ -90,6 +90,17 @@ def test_fees_without_an_order_line_are_account_fees(seller, add_order, sync_sel
     ]
     assert store.read_rows(select(Order.amazon_order_id)) == [(order.id,)]
     assert store.sum_measure("fee_amount") == 300
+
+
+def test_account_fee_belongs_to_a_marketplace_with_its_currency(seller, sync_seller, clock):
+    seller.marketplace_ids = [US, CANADA]
+    fee_in_usd = build_transaction(clock.get_time() - timedelta(days=1), "", "", fee=-39.99)
+    seller.raw_transactions.append(fee_in_usd | {"marketplaceDetails": {"marketplaceId": CANADA}})
+
+    table = finances.AccountTransaction
+    query = select(table.marketplace_id, table.currency, table.amount)
+
+    assert sync_seller(minutes=1).read_rows(query) == [(US, "USD", -3999)]
 
 
 def test_account_amounts_are_categorized_without_payouts(seller, sync_seller, clock):

@@ -45,6 +45,17 @@ def test_shared_european_stock_counts_once(seller, sync_seller):
     assert sync_seller().read_rows(STOCK) == [("EU", 30, 0)]
 
 
+def test_conversion_to_fba_removes_the_fbm_stock(seller, sync_seller, worker, clock):
+    listing = seller.add_listing("A", available_quantity=7, is_fba=False)
+    store = sync_seller()
+
+    listing.is_fba = True
+    clock.advance_by(timedelta(days=1))
+    worker.run_jobs_for(timedelta(minutes=10))
+
+    assert store.read_rows(STOCK) == [(US, 7, 0)]
+
+
 def test_partial_inventory_read_changes_nothing(seller, sync_seller, fake_amazon, worker, owner):
     listings = [seller.add_listing(sku, available_quantity=40) for sku in "AB"]
     store = sync_seller()

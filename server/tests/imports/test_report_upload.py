@@ -148,6 +148,14 @@ def test_inventory_asks_unless_there_is_one_marketplace(
     assert import_report(owner, INVENTORY)["error"]["code"] == "marketplace_required"
 
 
+def test_listing_converted_to_fba_loses_its_fbm_stock(owner: Account) -> None:
+    import_report(owner, LISTINGS, marketplace_id=UK.id, modified_at="2026-07-01T00:00:00Z")
+
+    import_report(owner, LISTINGS.replace(b"4\tDEFAULT", b"\tAMAZON_EU"))
+
+    assert read_stock(owner) == []
+
+
 def test_listings_can_be_the_first_upload(owner: Account) -> None:
     result = import_report(owner, LISTINGS, marketplace_id=UK.id)
 

@@ -103,6 +103,15 @@ def test_a_cancellation_leaves_the_totals(owner: Account) -> None:
     assert (read_day(owner).order_count, read_day(owner).sales_amount) == (0, 0)
 
 
+def test_a_cancellation_without_lines_cancels_the_stored_lines(owner: Account) -> None:
+    write_order_records(owner, build_order(build_line(quantity=2), build_line(quantity=0)))
+
+    write_order_records(owner, build_order(status=OrderStatus.CANCELED, updated_at=LATER))
+
+    assert (read_line(owner).kind, read_line(owner).quantity) == ("canceled", 2)
+    assert (read_day(owner).order_count, read_day(owner).sales_amount) == (0, 0)
+
+
 def test_an_order_whose_first_line_has_no_units_still_counts(owner: Account) -> None:
     write_order_records(owner, build_order(build_line("CUP", 0, None), build_line("MUG", 1, 1200)))
 

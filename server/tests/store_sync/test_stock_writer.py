@@ -3,11 +3,12 @@ from datetime import UTC, date, datetime
 import pytest
 from sqlalchemy import select
 
-from tallyport.amazon.records import StockRecord
+from tallyport.amazon.records import ListingRecord, StockRecord
 from tallyport.enums import Channel
 from tallyport.marketplaces import MARKETPLACES_BY_ID, Marketplace
 from tallyport.models.inventory import StockLevel, StockoutPeriod
-from tallyport.store_sync.stock_writer import write_stock_levels
+from tallyport.store_sync.product_writer import write_listings
+from tallyport.store_sync.stock_writer import remove_stale_fbm_levels, write_stock_levels
 from tests.factories import UK, US, Account
 
 GERMANY = MARKETPLACES_BY_ID["A1PA6795UKMFR9"]
@@ -26,6 +27,15 @@ def write_stock(
     with owner.write() as session:
         levels = [StockRecord("MUG", channel, available)]
         write_stock_levels(session, store, marketplace, levels, taken_at)
+
+
+def write_fba_listing(owner: Account, day: int, marketplace: Marketplace = US) -> None:
+    store = owner.add_store(marketplace)
+    taken_at = datetime(2026, 7, day, 18, tzinfo=UTC)
+    listings = [ListingRecord("MUG", price_amount=1000, channel=Channel.FBA)]
+    with owner.write() as session:
+        write_listings(session, store, marketplace, listings, taken_at)
+        remove_stale_fbm_levels(session, store, marketplace, listings, taken_at)
 
 
 def read_stock(owner: Account) -> dict[str, int]:
@@ -82,3 +92,19 @@ def test_fbm_stock_does_not_end_an_fba_stockout(owner: Account) -> None:
     write_stock(owner, 2, 9, channel=Channel.FBM)
 
     assert read_periods(owner) == [(date(2026, 7, 1), None)]
+
+
+def test_conversion_to_fba_ends_the_fbm_stockout(owner: Account) -> None:
+    write_stock(owner, 1, 0, channel=Channel.FBM)
+
+    write_fba_listing(owner, 3)
+
+    assert read_periods(owner) == [(date(2026, 7, 1), date(2026, 7, 3))]
+
+
+def test_fbm_stock_stays_while_another_marketplace_sells_it(owner: Account) -> None:
+    write_stock(owner, 1, 9, GERMANY, Channel.FBM)
+
+    write_fba_listing(owner, 3, FRANCE)
+
+    assert read_stock(owner) == {"FBM": 9}
