@@ -73,6 +73,7 @@ def _record_inventory(recorder: Recorder) -> None:
     for supplier in recorder.record_items("/suppliers"):
         template = "/suppliers/{supplier_id}/delivery-record"
         recorder.record_response(template, supplier_id=supplier["id"])
+        recorder.record_response("/restock-suggestions", supplier_id=supplier["id"])
     for is_open in (True, False):
         for plan in recorder.record_items("/purchase-plans", is_open=is_open):
             recorder.record_response("/purchase-plans/{plan_id}", plan_id=plan["id"])
@@ -108,8 +109,6 @@ def _record_ranking(
             "/analytics/rankings", dimension=dimension, limit=limit, **filters
         )
     }
-    if dimension == "customer":
-        keys.discard(UNKNOWN_KEY)
     for key in sorted(keys):
         for filters in sales_filters:
             template = "/analytics/ranking-detail"
@@ -128,10 +127,14 @@ def _record_ranking(
 def _record_orders(
     recorder: Recorder, period: Period, buyer_keys: Iterable[str], linked_order_ids: set[int]
 ) -> None:
+    buyer_filters: list[Parameters] = [
+        {"has_buyer_key": False} if key == UNKNOWN_KEY else {"buyer_key": key}
+        for key in sorted(buyer_keys)
+    ]
     order_ids = {
         order["id"]
-        for buyer_key in (None, *sorted(buyer_keys))
-        for order in recorder.record_items("/orders", buyer_key=buyer_key, **period.dates)
+        for filters in ({}, *buyer_filters)
+        for order in recorder.record_items("/orders", **filters, **period.dates)
     }
     for order_id in sorted(order_ids | linked_order_ids):
         recorder.record_response("/orders/{order_id}", order_id=order_id)

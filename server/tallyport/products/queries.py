@@ -5,12 +5,12 @@ from collections.abc import Collection
 from typing import Any
 
 from pydantic import TypeAdapter
-from sqlalchemy import exists, or_, select, tuple_
+from sqlalchemy import ColumnElement, exists, func, literal, or_, select, tuple_
 from sqlalchemy.orm import Session
 
-from tallyport.api.fields import RecordId, SearchText
-from tallyport.api.pagination import decode_cursor, encode_cursor
-from tallyport.models.products import EARLIEST_COST_DATE, Listing, Product
+from tallyport.api.fields import Amount, RecordId
+from tallyport.api.pagination import CursorText, decode_cursor, split_page
+from tallyport.models.products import EARLIEST_COST_DATE, Listing, Product, ProductCost
 from tallyport.models.suppliers import Supplier
 from tallyport.products.costs import CostHistory, get_latest_cost, load_cost_histories
 from tallyport.products.schemas import (
@@ -22,10 +22,13 @@ from tallyport.products.schemas import (
     ProductListItem,
     ProductListQuery,
     ProductPage,
+    ProductSort,
 )
 from tallyport.rollups.missing_costs import build_missing_cost_condition
 
-_SORT_KEY_TYPE: TypeAdapter[tuple[str, int]] = TypeAdapter(tuple[SearchText, RecordId])
+# A longer text would not fit in a cursor.
+_SORTED_CHARACTER_COUNT = 100
+_SORT_KEY_TYPE: TypeAdapter[tuple[int, str, int]] = TypeAdapter(tuple[Amount, CursorText, RecordId])
 
 
 def load_listings(session: Session, product_ids: Collection[int]) -> dict[int, list[Listing]]:
@@ -48,11 +51,12 @@ def list_currencies(listings: list[Listing]) -> list[str]:
 def load_product_page(
     session: Session, organization_id: int, query: ProductListQuery
 ) -> ProductPage:
+    sort_columns = _build_sort_columns(query)
     statement = (
-        select(Product, Supplier.name)
+        select(Product, Supplier.name, *sort_columns)
         .outerjoin(Supplier, Supplier.id == Product.supplier_id)
         .where(Product.organization_id == organization_id)
-        .order_by(Product.sku, Product.id)
+        .order_by(*(column.desc() if query.is_descending else column for column in sort_columns))
         .limit(query.limit + 1)
     )
     for word in (query.search or "").split():
@@ -67,10 +71,12 @@ def load_product_page(
             exists().where(Listing.product_id == Product.id, build_missing_cost_condition())
         )
     if query.cursor is not None:
-        sort_key = decode_cursor(query.cursor, _SORT_KEY_TYPE)
-        statement = statement.where(tuple_(Product.sku, Product.id) > sort_key)
-    rows = session.execute(statement).all()
-    product_ids = [product.id for product, _ in rows]
+        key, last_key = tuple_(*sort_columns), decode_cursor(query.cursor, _SORT_KEY_TYPE)
+        statement = statement.where(key < last_key if query.is_descending else key > last_key)
+    rows, next_cursor = split_page(
+        session.execute(statement).all(), query.limit, lambda row: tuple(row[2:])
+    )
+    product_ids = [product.id for product, *_ in rows]
     listings = load_listings(session, product_ids)
     histories = load_cost_histories(session, organization_id, product_ids)
     items = [
@@ -85,11 +91,31 @@ def load_product_page(
                 for currency in list_currencies(listings[product.id])
             ],
         )
-        for product, supplier_name in rows[: query.limit]
+        for product, supplier_name, *_ in rows
     ]
-    has_next_page = len(rows) > query.limit
-    next_cursor = encode_cursor((items[-1].sku, items[-1].id)) if has_next_page else None
     return ProductPage(items=items, next_cursor=next_cursor)
+
+
+def _build_sort_columns(query: ProductListQuery) -> tuple[ColumnElement[Any], ...]:
+    """Return a number, a text and the id. A missing cost or supplier sorts lowest."""
+    latest_cost = (
+        select(ProductCost.unit_cost)
+        .filter_by(product_id=Product.id, currency=query.currency)
+        .order_by(ProductCost.effective_date.desc())
+        .limit(1)
+        .scalar_subquery()
+    )
+    is_cost_sort = query.sort is ProductSort.UNIT_COST
+    number = func.coalesce(latest_cost + 1, 0) if is_cost_sort else literal(0)
+    text = {
+        ProductSort.TITLE: func.lower(Product.title),
+        ProductSort.SUPPLIER: func.lower(func.coalesce(Supplier.name, "")),
+    }.get(query.sort, Product.sku)
+    return (
+        number.label("sort_number"),
+        func.substr(text, 1, _SORTED_CHARACTER_COUNT).label("sort_text"),
+        Product.id.label("sort_id"),
+    )
 
 
 def load_product_detail(session: Session, product: Product) -> ProductDetail:

@@ -1,21 +1,30 @@
 import datetime
+from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
 from pydantic import BaseModel, Field
 
 from tallyport.api.fields import CalendarDate, Currency, DayCount, RequestModel, SearchText
-from tallyport.api.pagination import DEFAULT_PAGE_SIZE, Cursor, PageSize
+from tallyport.api.pagination import PageQuery
 from tallyport.enums import Channel
 from tallyport.products.limits import CaseSize, UnitAmount
 
 
-class ProductListQuery(BaseModel):
+class ProductSort(StrEnum):
+    SKU = "sku"
+    TITLE = "title"
+    SUPPLIER = "supplier"
+    UNIT_COST = "unit_cost"
+
+
+class ProductListQuery(PageQuery):
     search: SearchText | None = None
     supplier_id: UUID | None = None
     is_cost_missing: bool = False
-    cursor: Cursor | None = None
-    limit: PageSize = DEFAULT_PAGE_SIZE
+    sort: ProductSort = ProductSort.SKU
+    is_descending: bool = False
+    currency: Currency | None = Field(None, description="Of the cost that `unit_cost` sorts by.")
 
 
 class ProductIdentity(BaseModel):

@@ -1,5 +1,6 @@
 """Creates draft plans, at most one for each supplier and currency."""
 
+from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
@@ -9,11 +10,19 @@ from sqlalchemy.orm import Session
 from tallyport.errors import ConflictError
 from tallyport.models.suppliers import PurchasePlan, PurchasePlanStatus
 from tallyport.purchase_plans.lines import save_lines
-from tallyport.purchase_plans.schemas import PlanCreation
+from tallyport.purchase_plans.schemas import CreatedPlans, PlanCreation
 from tallyport.suppliers.queries import check_supplier_exists
 
 
-def save_draft(
+def save_drafts(
+    session: Session, organization_id: int, creations: Sequence[PlanCreation], now: datetime
+) -> CreatedPlans:
+    return CreatedPlans(
+        plan_ids=[_save_draft(session, organization_id, creation, now) for creation in creations]
+    )
+
+
+def _save_draft(
     session: Session, organization_id: int, creation: PlanCreation, now: datetime
 ) -> UUID:
     """Write the lines to the supplier's draft, and return its id. A replayed id changes nothing."""

@@ -5,11 +5,9 @@ from datetime import date, datetime
 from statistics import fmean
 from uuid import UUID
 
-from pydantic import AwareDatetime, TypeAdapter
-from sqlalchemy import and_, func, or_, select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from tallyport.api.pagination import decode_cursor, encode_cursor
 from tallyport.enums import Channel
 from tallyport.inventory.restock import resolve_lead_time
 from tallyport.marketplaces import FBM_POOL, MARKETPLACES_BY_ID, get_inventory_pool
@@ -17,7 +15,6 @@ from tallyport.models.products import Product
 from tallyport.models.sql import sum_integers
 from tallyport.models.stores import StoreMarketplace
 from tallyport.models.suppliers import (
-    CLOSED_PLAN_STATUSES,
     PurchasePlan,
     PurchasePlanLine,
     PurchasePlanStatus,
@@ -28,46 +25,16 @@ from tallyport.purchase_plans.schemas import (
     DeliveryRecord,
     PlanDetail,
     PlanLine,
-    PlanListQuery,
-    PlanPage,
     PlanSummary,
 )
 
 DELIVERY_RECORD_PLAN_COUNT = 10
 
-_SORT_KEY_ADAPTER: TypeAdapter[tuple[datetime, UUID]] = TypeAdapter(tuple[AwareDatetime, UUID])
 _PENDING_STATUSES = (PurchasePlanStatus.ORDERED, PurchasePlanStatus.SHIPPED)
 
 
-def load_plan_page(
-    session: Session, organization_id: int, query: PlanListQuery, now: datetime
-) -> PlanPage:
-    """Return the open or the closed plans, newest first."""
-    is_closed = PurchasePlan.status.in_(CLOSED_PLAN_STATUSES)
-    statement = (
-        select(PurchasePlan)
-        .where(PurchasePlan.organization_id == organization_id)
-        .where(~is_closed if query.is_open else is_closed)
-        .order_by(PurchasePlan.created_at.desc(), PurchasePlan.id.desc())
-        .limit(query.limit + 1)
-    )
-    if query.supplier_id is not None:
-        statement = statement.where(PurchasePlan.supplier_id == query.supplier_id)
-    if query.cursor is not None:
-        created_at, plan_id = decode_cursor(query.cursor, _SORT_KEY_ADAPTER)
-        is_later_tie = and_(PurchasePlan.created_at == created_at, PurchasePlan.id < plan_id)
-        statement = statement.where(or_(PurchasePlan.created_at < created_at, is_later_tie))
-    plans = session.scalars(statement).all()
-    page = plans[: query.limit]
-    has_next_page = len(plans) > query.limit
-    return PlanPage(
-        items=_summarize_plans(session, page, now),
-        next_cursor=encode_cursor((page[-1].created_at, page[-1].id)) if has_next_page else None,
-    )
-
-
 def load_plan_detail(session: Session, plan: PurchasePlan, now: datetime) -> PlanDetail:
-    (summary,) = _summarize_plans(session, [plan], now)
+    (summary,) = summarize_plans(session, [plan], now)
     return PlanDetail(
         **dict(summary),
         today=get_currency_date(plan.currency, now),
@@ -115,7 +82,7 @@ def _get_actual_days(plan: PurchasePlan) -> int | None:
     return (plan.received_on - plan.ordered_on).days
 
 
-def _summarize_plans(
+def summarize_plans(
     session: Session, plans: Sequence[PurchasePlan], now: datetime
 ) -> list[PlanSummary]:
     line = PurchasePlanLine

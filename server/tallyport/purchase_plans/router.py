@@ -5,13 +5,14 @@ from fastapi import APIRouter, Query
 
 from tallyport.api.fields import RecordId
 from tallyport.auth.access import StarterOperator, StarterViewer
-from tallyport.inventory.positions import get_inventory
 from tallyport.models.suppliers import PurchasePlan, Supplier
-from tallyport.purchase_plans.drafts import save_draft
+from tallyport.purchase_plans.allocation import allocate_restock
+from tallyport.purchase_plans.drafts import save_drafts
 from tallyport.purchase_plans.export import create_plan_csv
 from tallyport.purchase_plans.lifecycle import delete_draft, edit_plan, receive_plan
 from tallyport.purchase_plans.lines import edit_line, remove_line, save_lines
-from tallyport.purchase_plans.queries import load_delivery_record, load_plan_detail, load_plan_page
+from tallyport.purchase_plans.plan_list import load_plan_page
+from tallyport.purchase_plans.queries import load_delivery_record, load_plan_detail
 from tallyport.purchase_plans.schemas import (
     CreatedPlans,
     DeliveryRecord,
@@ -26,8 +27,9 @@ from tallyport.purchase_plans.schemas import (
     PoolId,
     RestockQuery,
     RestockSuggestions,
+    SuggestedPlansCreation,
 )
-from tallyport.purchase_plans.suggestions import build_suggestions
+from tallyport.purchase_plans.suggestions import build_suggestions, list_plan_creations
 from tallyport.tabular.csv_writer import CsvResponse
 
 router = APIRouter(tags=["purchase_plans"])
@@ -37,10 +39,9 @@ router = APIRouter(tags=["purchase_plans"])
 def get_restock_suggestions(
     caller: StarterViewer, query: Annotated[RestockQuery, Query()]
 ) -> RestockSuggestions:
-    services, organization_id = caller.services, caller.organization_id
-    inventory = get_inventory(services, organization_id, caller.now, query.marketplace_id)
+    restock = allocate_restock(caller.services, caller.organization_id, query, caller.now)
     with caller.read() as session:
-        return build_suggestions(session, services.cache, organization_id, inventory, query)
+        return build_suggestions(session, caller.organization_id, restock, query)
 
 
 @router.get("/purchase-plans")
@@ -55,11 +56,16 @@ def list_purchase_plans(
 def create_purchase_plans(caller: StarterOperator, body: PlanBatchCreation) -> CreatedPlans:
     """Saves all of the drafts or none."""
     with caller.write() as session:
-        plan_ids = [
-            save_draft(session, caller.organization_id, creation, caller.now)
-            for creation in body.plans
-        ]
-        return CreatedPlans(plan_ids=plan_ids)
+        return save_drafts(session, caller.organization_id, body.plans, caller.now)
+
+
+@router.post("/purchase-plans/from-suggestions", status_code=201)
+def create_suggested_plans(caller: StarterOperator, body: SuggestedPlansCreation) -> CreatedPlans:
+    """Saves the current suggestions of each supplier in `plans` to its draft."""
+    restock = allocate_restock(caller.services, caller.organization_id, body, caller.now)
+    creations = list_plan_creations(restock, body.plans)
+    with caller.write() as session:
+        return save_drafts(session, caller.organization_id, creations, caller.now)
 
 
 @router.get("/purchase-plans/{plan_id}")

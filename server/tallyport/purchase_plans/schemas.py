@@ -1,6 +1,7 @@
 """Request and response bodies of the restock and purchase plan routes."""
 
 from datetime import date
+from enum import StrEnum
 from typing import Annotated, Literal
 from uuid import UUID
 
@@ -14,8 +15,7 @@ from tallyport.api.fields import (
     RecordId,
     RequestModel,
 )
-from tallyport.api.pagination import DEFAULT_PAGE_SIZE, Cursor, PageSize
-from tallyport.inventory.schemas import StockIdentity
+from tallyport.inventory.schemas import StockIdentity, StockPageQuery
 from tallyport.models.suppliers import PurchasePlanStatus
 from tallyport.products.limits import CaseSize, UnitAmount
 from tallyport.purchase_plans.budget import OmissionReason
@@ -23,18 +23,25 @@ from tallyport.purchase_plans.budget import OmissionReason
 # With `MAX_UNIT_AMOUNT`, these limits keep a plan's total within a 64-bit integer.
 MAX_LINE_COUNT = 8000
 MAX_QUANTITY = 1_000_000
+MAX_BATCH_PLAN_COUNT = 2000
 
 PoolId = Annotated[str, Field(pattern=r"^\w{1,40}$")]
 Quantity = Annotated[int, Field(ge=1, le=MAX_QUANTITY, strict=True)]
 
 
-class RestockQuery(BaseModel):
+class RestockCriteria(BaseModel):
     marketplace_id: MarketplaceId | None = None
+    supplier_id: UUID | None = None
     currency: Currency | None = Field(None, description="Default: the first of `currencies`.")
     budget_amount: Amount | None = None
 
 
+class RestockQuery(RestockCriteria, StockPageQuery):
+    pass
+
+
 class SuggestedLine(StockIdentity):
+    supplier_id: UUID | None
     quantity: int
     case_size: int | None
     unit_cost: int | None
@@ -42,30 +49,30 @@ class SuggestedLine(StockIdentity):
     available: int
     days_left: int
     is_at_risk: bool
-
-
-class OmittedLine(SuggestedLine):
-    reason: OmissionReason
+    omission_reason: OmissionReason | None = Field(description="Set if the budget omits the line.")
 
 
 class SuggestedPlan(BaseModel):
     supplier_id: UUID | None
     supplier_name: str | None
     has_draft: bool
+    line_count: int
     total_amount: int
     missing_cost_count: int
-    lines: list[SuggestedLine]
 
 
 class RestockSuggestions(BaseModel):
+    items: list[SuggestedLine] = Field(description="In the order of `plans`, then omitted lines.")
+    next_cursor: str | None
     currencies: list[str] = Field(description="Those with suggestions, most SKUs first.")
     currency: str | None
     budget_amount: int | None
     total_amount: int
     missing_cost_count: int
     protected_profit_amount: int | None
+    has_unknown_profit: bool = Field(description="Whether a planned line has no `unit_profit`.")
     plans: list[SuggestedPlan]
-    omitted_lines: list[OmittedLine]
+    omitted_count: int
 
 
 class PlanLineCreation(RequestModel):
@@ -74,16 +81,23 @@ class PlanLineCreation(RequestModel):
     quantity: Quantity = Field(description="Rounded up to whole cases.")
 
 
-class PlanCreation(RequestModel):
-    id: UUID = Field(description="Unused if the supplier already has a draft in `currency`.")
+class PlanTarget(RequestModel):
+    id: UUID = Field(description="Unused if the supplier already has a draft in the currency.")
     supplier_id: UUID | None
-    currency: Currency
-    lines: list[PlanLineCreation] = Field(min_length=1, max_length=MAX_LINE_COUNT)
     should_replace_lines: bool = Field(False, description="Removes that draft's other lines.")
 
 
+class PlanCreation(PlanTarget):
+    currency: Currency
+    lines: list[PlanLineCreation] = Field(min_length=1, max_length=MAX_LINE_COUNT)
+
+
 class PlanBatchCreation(RequestModel):
-    plans: list[PlanCreation] = Field(min_length=1, max_length=2000)
+    plans: list[PlanCreation] = Field(min_length=1, max_length=MAX_BATCH_PLAN_COUNT)
+
+
+class SuggestedPlansCreation(RequestModel, RestockCriteria):
+    plans: list[PlanTarget] = Field(min_length=1, max_length=MAX_BATCH_PLAN_COUNT)
 
 
 class CreatedPlans(BaseModel):
@@ -114,11 +128,21 @@ class PlanReceipt(RequestModel):
     )
 
 
-class PlanListQuery(BaseModel):
+class PlanSort(StrEnum):
+    DATE = "date"
+    SUPPLIER = "supplier"
+    STATUS = "status"
+    UNITS = "units"
+    TOTAL = "total"
+
+
+class PlanListQuery(StockPageQuery):
     is_open: bool = True
     supplier_id: UUID | None = None
-    cursor: Cursor | None = None
-    limit: PageSize = DEFAULT_PAGE_SIZE
+    product_id: RecordId | None = None
+    pool: PoolId | None = Field(None, description="Narrows `product_id` to one pool.")
+    sort: PlanSort = PlanSort.DATE
+    is_descending: bool = False
 
 
 class PlanSummary(BaseModel):

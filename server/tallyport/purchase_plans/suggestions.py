@@ -1,142 +1,132 @@
-"""Groups the restock quantities of one currency by supplier, optionally within a budget."""
+"""Groups a restock by supplier, as pages of lines or as the lines of new drafts."""
 
 import math
-from collections import Counter, defaultdict
-from collections.abc import Collection, Mapping, Sequence
+from collections import defaultdict
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from tallyport.cache import VersionedCache
-from tallyport.inventory.positions import Inventory, StockPosition
+from tallyport.errors import ConflictError
+from tallyport.inventory.paging import select_page
 from tallyport.inventory.rows import build_identity
 from tallyport.models.suppliers import PurchasePlan, PurchasePlanStatus
-from tallyport.purchase_plans.budget import (
-    Allocation,
-    RestockNeed,
-    allocate_budget,
-    round_up_to_cases,
-)
+from tallyport.purchase_plans.allocation import Restock, RestockEntry, get_urgency_key
 from tallyport.purchase_plans.schemas import (
-    OmittedLine,
+    MAX_QUANTITY,
+    PlanCreation,
+    PlanLineCreation,
+    PlanTarget,
     RestockQuery,
     RestockSuggestions,
     SuggestedLine,
     SuggestedPlan,
 )
-from tallyport.purchase_plans.unit_profits import StockKey, load_unit_profits
 
 
 def build_suggestions(
-    session: Session,
-    cache: VersionedCache,
-    organization_id: int,
-    inventory: Inventory,
-    query: RestockQuery,
+    session: Session, organization_id: int, restock: Restock, query: RestockQuery
 ) -> RestockSuggestions:
-    due_positions = [entry for entry in inventory.positions if entry.advice.restock_quantity]
-    currency_counts = Counter(position.currency for position in due_positions)
-    currencies = [currency for currency, _ in currency_counts.most_common()]
-    currency = query.currency or next(iter(currencies), None)
-    positions = sorted(
-        (position for position in due_positions if position.currency == currency),
-        key=_get_urgency_key,
+    groups = _group_by_supplier(restock)
+    omitted_entries = [entry for entry in restock.entries if entry.allocation.omitted_quantity]
+    page, next_cursor = select_page(
+        (
+            ((group_index, *get_urgency_key(entry.position)), (entry, group is omitted_entries))
+            for group_index, group in enumerate([*groups.values(), omitted_entries])
+            for entry in group
+        ),
+        query,
     )
-    unit_profits: Mapping[StockKey, int] = {}
-    if query.budget_amount is not None and currency is not None:
-        unit_profits = cache.get_or_compute(
-            ("unit_profits", organization_id, inventory.marketplace_id, currency),
-            inventory,
-            lambda: load_unit_profits(session, organization_id, currency, positions),
-        )
-    needs = [_build_need(position, unit_profits) for position in positions]
-    allocations = _allocate_quantities(needs, query.budget_amount)
-
-    lines_by_supplier_id: dict[UUID | None, list[SuggestedLine]] = defaultdict(list)
-    omitted_lines = []
-    for position, need, allocation in zip(positions, needs, allocations, strict=True):
-        line = _build_line(inventory, position, need, allocation.quantity)
-        if allocation.quantity:
-            lines_by_supplier_id[position.product.supplier_id].append(line)
-        if allocation.omission_reason:
-            fields = dict(line, quantity=allocation.omitted_quantity)
-            omitted_lines.append(OmittedLine(**fields, reason=allocation.omission_reason))
-
-    draft_supplier_ids = _load_draft_supplier_ids(session, organization_id, currency)
+    draft_supplier_ids = _load_draft_supplier_ids(session, organization_id, restock.currency)
     plans = [
-        _build_plan(inventory, supplier_id, lines, draft_supplier_ids)
-        for supplier_id, lines in lines_by_supplier_id.items()
+        _build_plan(restock, supplier_id, entries, supplier_id in draft_supplier_ids)
+        for supplier_id, entries in groups.items()
     ]
+    is_any_profit_known = any(entry.unit_profit is not None for entry in restock.entries)
+    profit_amount = sum(entry.allocation.protected_profit_amount for entry in restock.entries)
     return RestockSuggestions(
-        currencies=currencies,
-        currency=currency,
+        items=[_build_line(restock, entry, is_omitted) for entry, is_omitted in page],
+        next_cursor=next_cursor,
+        currencies=restock.currencies,
+        currency=restock.currency,
         budget_amount=query.budget_amount,
         total_amount=sum(plan.total_amount for plan in plans),
         missing_cost_count=sum(plan.missing_cost_count for plan in plans),
-        protected_profit_amount=(
-            sum(entry.protected_profit_amount for entry in allocations) if unit_profits else None
+        protected_profit_amount=profit_amount if is_any_profit_known else None,
+        has_unknown_profit=any(
+            entry.allocation.quantity and entry.unit_profit is None for entry in restock.entries
         ),
-        plans=sorted(plans, key=lambda plan: plan.supplier_id is None),
-        omitted_lines=omitted_lines,
+        plans=plans,
+        omitted_count=len(omitted_entries),
     )
 
 
-def _get_urgency_key(position: StockPosition) -> tuple[bool, float, str, str]:
-    advice = position.advice
-    return (
-        not advice.is_at_risk,
-        float(advice.days_left or 0),
-        position.product.sku,
-        position.pool.id,
+def list_plan_creations(restock: Restock, targets: Sequence[PlanTarget]) -> list[PlanCreation]:
+    """Return one creation for each of `targets` whose supplier still has suggested lines."""
+    groups = _group_by_supplier(restock)
+    creations = [
+        # The lines come from the server, and `save_lines` enforces the limit on their count.
+        PlanCreation.model_construct(
+            **dict(target),
+            currency=restock.currency,
+            lines=[_build_line_creation(entry) for entry in groups[target.supplier_id]],
+        )
+        for target in targets
+        if target.supplier_id in groups
+    ]
+    if not creations:
+        raise ConflictError("nothing_to_restock", "no supplier in plans has a suggested line")
+    return creations
+
+
+def _group_by_supplier(restock: Restock) -> dict[UUID | None, list[RestockEntry]]:
+    """The supplier with the most urgent entry is first, and entries without a supplier are last."""
+    groups: dict[UUID | None, list[RestockEntry]] = defaultdict(list)
+    for entry in restock.entries:
+        if entry.allocation.quantity:
+            groups[entry.position.product.supplier_id].append(entry)
+    return dict(sorted(groups.items(), key=lambda group: group[0] is None))
+
+
+def _build_line_creation(entry: RestockEntry) -> PlanLineCreation:
+    position, quantity = entry.position, entry.allocation.quantity
+    if quantity > MAX_QUANTITY:
+        detail = f"quantity {quantity} of product {position.product.id} exceeds {MAX_QUANTITY}"
+        raise ConflictError("quantity_too_large", detail)
+    return PlanLineCreation(
+        product_id=position.product.id, pool=position.pool.id, quantity=quantity
     )
 
 
-def _build_need(position: StockPosition, unit_profits: Mapping[StockKey, int]) -> RestockNeed:
-    return RestockNeed(
-        restock_quantity=position.advice.restock_quantity,
-        case_size=position.product.case_size or 1,
-        unit_cost=position.unit_cost,
-        unit_profit=unit_profits.get((position.product.id, position.pool.id)),
-    )
-
-
-def _allocate_quantities(
-    needs: Sequence[RestockNeed], budget_amount: int | None
-) -> list[Allocation]:
-    if budget_amount is not None:
-        return allocate_budget(needs, budget_amount)
-    return [Allocation(round_up_to_cases(need.restock_quantity, need.case_size)) for need in needs]
-
-
-def _build_line(
-    inventory: Inventory, position: StockPosition, need: RestockNeed, quantity: int
-) -> SuggestedLine:
+def _build_line(restock: Restock, entry: RestockEntry, is_omitted: bool) -> SuggestedLine:
+    position, allocation = entry.position, entry.allocation
     return SuggestedLine(
-        **vars(build_identity(inventory, position)),
-        quantity=quantity,
+        **dict(build_identity(restock.inventory, position)),
+        supplier_id=position.product.supplier_id,
+        quantity=allocation.omitted_quantity if is_omitted else allocation.quantity,
         case_size=position.product.case_size,
-        unit_cost=need.unit_cost,
-        unit_profit=need.unit_profit,
+        unit_cost=position.unit_cost,
+        unit_profit=entry.unit_profit,
         available=position.available,
         days_left=math.floor(position.advice.days_left or 0),
         is_at_risk=position.advice.is_at_risk,
+        omission_reason=allocation.omission_reason if is_omitted else None,
     )
 
 
 def _build_plan(
-    inventory: Inventory,
-    supplier_id: UUID | None,
-    lines: list[SuggestedLine],
-    draft_supplier_ids: Collection[UUID | None],
+    restock: Restock, supplier_id: UUID | None, entries: Sequence[RestockEntry], has_draft: bool
 ) -> SuggestedPlan:
     return SuggestedPlan(
         supplier_id=supplier_id,
-        supplier_name=inventory.supplier_names[supplier_id] if supplier_id else None,
-        has_draft=supplier_id in draft_supplier_ids,
-        total_amount=sum(line.quantity * (line.unit_cost or 0) for line in lines),
-        missing_cost_count=sum(line.unit_cost is None for line in lines),
-        lines=lines,
+        supplier_name=restock.inventory.supplier_names[supplier_id] if supplier_id else None,
+        has_draft=has_draft,
+        line_count=len(entries),
+        total_amount=sum(
+            entry.allocation.quantity * (entry.position.unit_cost or 0) for entry in entries
+        ),
+        missing_cost_count=sum(entry.position.unit_cost is None for entry in entries),
     )
 
 

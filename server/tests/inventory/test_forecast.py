@@ -134,3 +134,5 @@ def test_timeline_agrees_with_the_skus_forecast(
         forecast["run_out_date"],
         forecast["shortage"],
     )
+    for field in ("available", "restock_quantity", "order_by_date"):
+        assert row[field] == forecast["stock"][field]

@@ -59,9 +59,9 @@ def test_ordering_60_today_makes_tomorrows_suggestion_3(owner: Account, clock: M
     clock.advance_by(timedelta(days=1))
     set_stock(owner, product, 27)
 
-    (plan,) = get_json(owner, "/restock-suggestions")["plans"]
+    (line,) = get_json(owner, "/restock-suggestions")["items"]
 
-    assert plan["lines"][0]["quantity"] == 3
+    assert line["quantity"] == 3
 
 
 def test_order_promises_the_longest_lead_time(owner: Account) -> None:

@@ -1,5 +1,6 @@
 from datetime import UTC, datetime
 from typing import Any
+from uuid import UUID, uuid4
 
 from tallyport.models.products import Product
 from tests.factories import CANADA, Account, Line
@@ -9,7 +10,12 @@ from tests.inventory.stock_factories import (
     get_json,
     set_stock,
 )
-from tests.purchase_plans.plan_factories import add_supplier, build_line, create_draft
+from tests.purchase_plans.plan_factories import (
+    add_supplier,
+    build_line,
+    create_draft,
+    get_quantities,
+)
 
 YESTERDAY = datetime(2026, 7, 14, 15, tzinfo=UTC)
 
@@ -26,11 +32,22 @@ def get_suggestions(account: Account, **params: Any) -> Any:
 
 
 def list_quantities(suggestions: Any) -> list[tuple[str | None, str, int]]:
+    names = {plan["supplier_id"]: plan["supplier_name"] for plan in suggestions["plans"]}
     return [
-        (plan["supplier_name"], line["sku"], line["quantity"])
-        for plan in suggestions["plans"]
-        for line in plan["lines"]
+        (names[line["supplier_id"]], line["sku"], line["quantity"])
+        for line in suggestions["items"]
+        if line["omission_reason"] is None
     ]
+
+
+def post_suggested_plans(account: Account, supplier_id: UUID | None = None, **fields: Any) -> Any:
+    plans = [{"id": str(uuid4()), "supplier_id": supplier_id and str(supplier_id)}]
+    return account.client.post("/purchase-plans/from-suggestions", json={"plans": plans, **fields})
+
+
+def get_created_quantities(account: Account, response: Any) -> dict[str, int]:
+    (plan_id,) = response.json()["plan_ids"]
+    return get_quantities(account, f"/purchase-plans/{plan_id}")
 
 
 def test_suggestions_are_whole_cases_by_supplier(owner: Account) -> None:
@@ -68,7 +85,8 @@ def test_budget_funds_the_best_return_and_lists_the_rest(owner: Account) -> None
     assert list_quantities(suggestions) == [(None, "BEST", 60), (None, "GOOD", 24)]
     assert suggestions["total_amount"] == 24_000
     assert suggestions["protected_profit_amount"] == 60 * 1200 + 24 * 900
-    assert [(x["sku"], x["quantity"], x["reason"]) for x in suggestions["omitted_lines"]] == [
+    omitted_lines = suggestions["items"][2:]
+    assert [(x["sku"], x["quantity"], x["omission_reason"]) for x in omitted_lines] == [
         ("GOOD", 36, "over_budget"),
         ("LOSS", 60, "unprofitable"),
         ("NO-COST", 60, "missing_cost"),
@@ -88,9 +106,53 @@ def test_store_without_fees_can_restock_within_a_budget(owner: Account) -> None:
 def test_draft_is_flagged_and_does_not_count_as_inbound(owner: Account) -> None:
     create_draft(owner, build_line(add_selling_product(owner, "A")))
 
-    (plan,) = get_suggestions(owner)["plans"]
+    suggestions = get_suggestions(owner)
 
-    assert (plan["has_draft"], plan["lines"][0]["quantity"]) == (True, 60)
+    assert (suggestions["plans"][0]["has_draft"], suggestions["items"][0]["quantity"]) == (True, 60)
+
+
+def test_pages_list_each_line_once_and_total_all_lines(owner: Account) -> None:
+    supplier_id = add_supplier(owner)
+    for sku, line_supplier_id in (("A", None), ("B", supplier_id), ("C", supplier_id)):
+        add_selling_product(owner, sku, supplier_id=line_supplier_id, unit_cost=100)
+
+    first_page = get_suggestions(owner, limit=1)
+    lines = first_page["items"] + get_suggestions(owner, cursor=first_page["next_cursor"])["items"]
+
+    assert [line["sku"] for line in lines] == ["B", "C", "A"]
+    assert [plan["line_count"] for plan in first_page["plans"]] == [2, 1]
+    assert first_page["total_amount"] == 18_000
+
+
+def test_supplier_filter_gives_that_supplier_the_whole_budget(owner: Account) -> None:
+    supplier_id = add_supplier(owner)
+    add_selling_product(owner, "BEST", unit_cost=100)
+    add_selling_product(owner, "ACME", supplier_id=supplier_id, unit_cost=500)
+
+    suggestions = get_suggestions(owner, supplier_id=str(supplier_id), budget_amount=5000)
+
+    assert list_quantities(suggestions) == [("Acme", "ACME", 10)]
+
+
+def test_created_draft_holds_the_suppliers_lines_within_the_budget(owner: Account) -> None:
+    supplier_id = add_supplier(owner)
+    add_selling_product(owner, "BEST", unit_cost=100)
+    add_selling_product(owner, "ACME", supplier_id=supplier_id, unit_cost=500)
+
+    response = post_suggested_plans(owner, supplier_id, budget_amount=11_000)
+
+    assert get_created_quantities(owner, response) == {"ACME": 10}
+
+
+def test_creation_keeps_the_lines_of_a_draft_unless_told_to_replace_them(owner: Account) -> None:
+    add_selling_product(owner, "DUE")
+    create_draft(owner, build_line(add_stocked_product(owner, 500, sku="EXTRA"), 5))
+
+    assert get_created_quantities(owner, post_suggested_plans(owner)) == {"DUE": 60, "EXTRA": 5}
+
+
+def test_creation_without_suggested_lines_is_refused(owner: Account) -> None:
+    assert post_suggested_plans(owner).json()["code"] == "nothing_to_restock"
 
 
 def test_account_without_stock_has_no_suggestions(owner: Account) -> None:
