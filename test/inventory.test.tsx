@@ -98,6 +98,28 @@ test('the timeline leads to the restock plan', async () => {
   expect(await screen.findByText('To restock everything')).toBeOnTheScreen();
 });
 
+test('a stock-out explains its estimate, and its SKU can be discontinued there', async () => {
+  const sampleAccount = await createAccount({ scenario: 'small' });
+  const { user } = await renderApp({ account: sampleAccount, path: 'inventory?tab=lost' });
+
+  const [openStockout] = await screen.findAllByText(/^Since /);
+  await user.press(openStockout!);
+  expect(await screen.findByText('Units not sold')).toBeOnTheScreen();
+  await user.press(screen.getByRole('button', { name: /Mark discontinued/ }));
+
+  expect(await screen.findByText('Discontinued')).toBeOnTheScreen();
+});
+
+test('the SKUs without a lead time lead to the import', async () => {
+  const seller = { products: [{ sku: 'MUG', available_quantity: 5, daily_unit_count: 1 }] };
+  const { user } = await renderApp({ account: await createAccount({ seller }), path: 'inventory' });
+
+  await user.press(await screen.findByText('Show'));
+  await user.press(await screen.findByRole('button', { name: 'Import a file' }));
+
+  expect(await screen.findByText('All your costs at once')).toBeOnTheScreen();
+});
+
 test('the stock value leaves out SKUs without a cost and counts them', async () => {
   await renderApp({ account, path: 'inventory?tab=value' });
 

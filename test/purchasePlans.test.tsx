@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import type { ProductDetail } from '@/lib/api/generated';
 
 import { callApi, createAccount } from './support/devApi';
+import { launchAppBehindProxy } from './support/offlineApp';
 import { renderApp } from './support/renderApp';
 
 const NEEDS_60_UNITS = {
@@ -13,8 +14,10 @@ const NEEDS_60_UNITS = {
   lead_days: 6,
 };
 
-/** Opens `getPath` for a seller whose supplier Acme sells MUG at 5.00 and CUP at 1.00. */
-async function openApp(getPath: (mugId?: number) => string, role: 'owner' | 'viewer' = 'owner') {
+type Role = 'owner' | 'viewer';
+
+/** A seller whose supplier Acme sells MUG at 5.00 and CUP at 1.00. */
+async function createSeller(role: Role = 'owner') {
   const products = [
     { sku: 'MUG', title: 'Mug', unit_cost: 500, ...NEEDS_60_UNITS },
     { sku: 'CUP', title: 'Cup', unit_cost: 100, ...NEEDS_60_UNITS },
@@ -29,6 +32,12 @@ async function openApp(getPath: (mugId?: number) => string, role: 'owner' | 'vie
       await callApi('PUT', `/products/${productId}`, { token, body: { supplier_id: id } });
     }
   }
+  return account;
+}
+
+async function openApp(getPath: (mugId?: number) => string, role?: Role) {
+  const account = await createSeller(role);
+  const { token, product_ids: productIds } = account;
   const { user, services } = await renderApp({ account, path: getPath(productIds.MUG) });
   const pressButton = async (name: string | RegExp) =>
     user.press(await screen.findByRole('button', { name, disabled: false }));
@@ -122,6 +131,43 @@ test('lines can be added and removed', async () => {
   await pressButton('Remove');
 
   await expectText('1 SKU · 60 units');
+});
+
+test('the forecast of a SKU in a draft opens that draft', async () => {
+  const { pressButton } = await openDraftFromForecast();
+
+  await pressButton('Back');
+  await pressButton('Open its draft plan');
+
+  await expectText('Order total');
+});
+
+test('a plan created offline waits in the list, and is saved on reconnection', async () => {
+  const app = await launchAppBehindProxy(await createSeller(), 'inventory');
+  await app.setAirplaneMode(true);
+
+  await app.user.press(await screen.findByText('Plan restock'));
+  await app.pressButton('Create purchase plan');
+  await expectText('Create the purchase plan for Acme');
+  await app.setAirplaneMode(false);
+
+  await expectText('2 SKUs · 120 units');
+  expect(screen.queryByText('Create the purchase plan for Acme')).not.toBeOnTheScreen();
+});
+
+test('a line added offline waits in its plan, and is saved on reconnection', async () => {
+  const account = await createSeller();
+  const app = await launchAppBehindProxy(account, `products/${account.product_ids.MUG}`);
+  await app.pressButton('Add 60 to purchase plan');
+  await expectText('1 SKU · 60 units');
+  await app.setAirplaneMode(true);
+
+  await app.user.press(screen.getByText('Add SKU'));
+  await app.pressButton(/Cup/);
+  await expectText('Add 60 × Cup to a purchase plan');
+  await app.setAirplaneMode(false);
+
+  await expectText('2 SKUs · 120 units');
 });
 
 test('a viewer sees the suggestions but cannot create a plan', async () => {

@@ -37,6 +37,9 @@ test('inventory views', async ({ app, page }) => {
   await app.capture('inventory-forecast', 'Running out in the next 60 days');
   await openTab(page, 'Lost sales');
   await app.capture('inventory-lost-sales', 'Revenue lost to stock-outs');
+  await clickButton(page, /Since /);
+  await app.capture('inventory-lost-sales-explanation', 'Units not sold');
+  await clickButton(page, 'Close');
   await clickButton(page, '12 months');
   await app.capture('inventory-lost-sales-year', 'Revenue lost to stock-outs');
   await openTab(page, 'Value');
@@ -75,6 +78,10 @@ test('forecast states', async ({ app, page }) => {
     await clickButton(page, /^Back$/);
   }
 
+  await findText(page, /^Show$/).click();
+  await app.capture('inventory-stock-bulk-lead-time', 'Set many at once');
+  await clickButton(page, /^Remove filter/);
+
   const searchField = page.getByPlaceholder('Title, SKU, ASIN or brand');
   if (!(await searchField.isVisible())) await clickButton(page, 'Search');
   await searchField.fill('teapot');
@@ -86,7 +93,12 @@ test('extreme values', async ({ app, page }) => {
   await app.signIn(await createAccount({ scenario: 'extreme' }));
   await app.open('inventory');
   await app.capture('inventory-stock-extreme', 'at risk');
-  await clickButton(page, /FB[AM]/);
+  await openTab(page, 'Forecast');
+  await app.capture('inventory-forecast-extreme', 'Running out');
+  await openTab(page, 'Value');
+  await app.capture('inventory-value-extreme', 'Stock value at cost');
+  await openTab(page, 'Stock');
+  await clickButton(page, /Pan 12/);
   await app.capture('forecast-extreme', 'Behind the figures');
 });
 

@@ -1,6 +1,8 @@
-import type { ProductPage } from '../../src/lib/api/generated';
-import { findText } from '../support/actions';
-import { callApi, createAccount, test } from '../support/fixtures';
+import type { ProductPage, SyncResponse } from '../../src/lib/api/generated';
+import { addDays } from '../../src/lib/dates/calendar';
+import { clickButton, findText } from '../support/actions';
+import { callApi, createAccount, expect, test } from '../support/fixtures';
+import { getVerticalOffset } from '../support/rowOrder';
 
 test('product list, sales, costs and the form', async ({ app, page }) => {
   const account = await createAccount({ scenario: 'small' });
@@ -34,7 +36,7 @@ test('product list, sales, costs and the form', async ({ app, page }) => {
     .click();
   await app.capture('products-sales-explanation', 'Fees, product costs and refunds');
   await page.getByRole('button', { name: 'Close' }).last().click();
-  await page.getByRole('tab', { name: '52 weeks' }).click();
+  await clickButton(page, '52 weeks');
   await app.capture('products-sales-year', 'Sold, by week');
 
   await page.getByRole('button', { name: 'Edit product' }).click();
@@ -67,4 +69,37 @@ test('a viewer, with a long title, no cost and no sales', async ({ app, page }) 
   await app.failRequests(/^\/products/);
   await page.reload();
   await app.capture('products-error', 'Try again');
+});
+
+test('sales with days missing between uploads', async ({ app }) => {
+  const lines = [{ sku: 'MUG', quantity: 3 }];
+  const orders = [1, 2, 4, 20, 22, 25].map((dayCount) => ({ days_ago: dayCount, lines }));
+  const products = [{ sku: 'MUG', title: 'Stoneware mug' }];
+  const account = await createAccount({ seller: { products, orders } });
+  await app.signIn(account);
+  await app.transformResponses<SyncResponse>('/sync', (sync) => ({
+    ...sync,
+    marketplaces: sync.marketplaces.map(({ today, ...marketplace }) => ({
+      ...marketplace,
+      today,
+      history_gaps: [{ start_date: addDays(today, -18), end_date: addDays(today, -6) }],
+    })),
+  }));
+  await app.open(`products/${account.product_ids.MUG}?tab=sales`);
+  await app.capture('products-sales-gap', /are missing/);
+});
+
+test('the wide table sorts by cost', async ({ app, page }, { project }) => {
+  test.skip(project.name !== 'desktop', 'only wide windows have a table');
+  const products = [
+    { sku: 'A', title: 'Apron', unit_cost: 100 },
+    { sku: 'B', title: 'Bowl', unit_cost: 900 },
+  ];
+  await app.signIn(await createAccount({ seller: { products } }));
+  await app.open('products');
+  await expect.poll(() => getVerticalOffset(page, 'Apron', 'Bowl')).toBeGreaterThan(0);
+
+  await clickButton(page, 'Sort by Unit cost');
+
+  await expect.poll(() => getVerticalOffset(page, 'Apron', 'Bowl')).toBeLessThan(0);
 });

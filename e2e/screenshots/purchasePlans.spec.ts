@@ -1,6 +1,6 @@
 import type { PlanDetail } from '../../src/lib/api/generated';
 import { addDays } from '../../src/lib/dates/calendar';
-import { clickButton } from '../support/actions';
+import { clickButton, findText } from '../support/actions';
 import { createAccount, test } from '../support/fixtures';
 
 test('from the inventory to a received plan', async ({ app, page }) => {
@@ -59,6 +59,8 @@ test('from the inventory to a received plan', async ({ app, page }) => {
   await app.open('suppliers');
   await clickButton(page, /Ningbo/);
   await app.capture('plans-supplier', 'Average delivery');
+  await findText(page, 'Plan restock').click();
+  await app.capture('plans-restock-supplier', 'To restock from this supplier');
 });
 
 test('a plan from the forecast, until it is canceled', async ({ app, page }) => {
@@ -79,11 +81,50 @@ test('a plan from the forecast, until it is canceled', async ({ app, page }) => 
   await clickButton(page, 'Add 60 to purchase plan');
   await app.capture('plans-draft-without-cost', 'Order total');
 
+  await clickButton(page, /^Back$/);
+  await findText(page, 'In purchase plans').scrollIntoViewIfNeeded();
+  await app.capture('plans-forecast-in-draft', 'Open its draft plan');
+  await clickButton(page, 'Open its draft plan');
+
   await clickButton(page, 'Mark ordered');
+  await clickButton(page, 'Mark shipped');
+  await app.capture('plans-shipment', 'Shipped to Amazon?');
+  await clickButton(page, 'Yes, it has shipped');
+  await page.getByText('Mark shipped').waitFor({ state: 'hidden' });
+  await app.capture('plans-shipped');
   await clickButton(page, 'Cancel order');
   await app.capture('plans-cancel', 'Cancel this order?');
   await clickButton(page, 'Yes, cancel it');
   await app.capture('plans-canceled', 'Canceled');
+});
+
+test('extreme values, offline, and a draft until it is deleted', async ({ app, page, context }) => {
+  await app.signIn(await createAccount({ scenario: 'extreme' }));
+  await app.open('purchase-plans');
+  await findText(page, 'Past').click();
+  await app.capture('plans-list-past-empty', 'No past plans');
+  await findText(page, /^Open$/).click();
+  await clickButton(page, 'Plan restock');
+  await app.capture('plans-restock-extreme', 'To restock everything');
+
+  await context.setOffline(true);
+  await app.capture('plans-restock-offline', 'A budget needs a connection.');
+  await clickButton(page, /^Create (\d+ )?purchase plan/);
+  await app.capture('plans-list-queued', 'Waiting for a connection');
+  await context.setOffline(false);
+
+  await clickButton(page, /No supplier.*Draft/s);
+  await app.capture('plans-draft-extreme', 'Order total');
+  await clickButton(page, /FB[AM]/);
+  await clickButton(page, 'Remove from plan');
+  await app.capture('plans-line-remove', /^Remove .*\?$/);
+  await clickButton(page, /^Remove$/);
+  await clickButton(page, 'Delete draft');
+  await app.capture('plans-delete', 'Delete this draft?');
+  await clickButton(page, 'Yes, delete it');
+  await findText(page, 'Draft deleted').waitFor();
+  await page.goForward();
+  await app.capture('plans-detail-missing', /find this/);
 });
 
 test('empty, loading and failed', async ({ app, page }) => {

@@ -1,5 +1,6 @@
 import { findText } from '../support/actions';
 import { createAccount, expect, test } from '../support/fixtures';
+import { getVerticalOffset } from '../support/rowOrder';
 
 test('suppliers', async ({ app, page }) => {
   await app.signIn(await createAccount({ scenario: 'small' }));
@@ -34,9 +35,7 @@ test('the wide table sorts by a column', async ({ app, page }, { project }) => {
   test.skip(project.name !== 'desktop', 'only wide windows have a table');
   await app.signIn();
   await app.open('suppliers');
-  // The list positions its rows absolutely, so the DOM order does not change.
-  const getTop = async (name: string) => (await findText(page, name).boundingBox())?.y ?? NaN;
-  const getOffset = async () => (await getTop('Vermont')) - (await getTop('Ningbo'));
+  const getOffset = () => getVerticalOffset(page, 'Ningbo', 'Vermont');
   await expect.poll(getOffset).toBeGreaterThan(0);
 
   await findText(page, /^Supplier$/).click();

@@ -33,6 +33,7 @@ export function prefetchFirstPages(marketplaceId: string | undefined): AppThunk<
     await dispatch(endpoints.listProducts.initiate({ isCostMissing: false }, OPTIONS));
     await dispatch(endpoints.listSuppliers.initiate(undefined, OPTIONS));
     await dispatch(endpoints.listExpenses.initiate(undefined, OPTIONS));
+    await dispatch(endpoints.getRestockSuggestions.initiate({ marketplaceId }, OPTIONS));
     await dispatch(endpoints.listPurchasePlans.initiate({ isOpen: true }, OPTIONS));
   };
 }

@@ -72,7 +72,7 @@ function CostForm({ product, cost, onClose }: FormProps) {
           />
           {hasCost && (
             <Button
-              variant="ghost"
+              variant="dangerGhost"
               label={t('clear.action')}
               disabled={!canEdit}
               onPress={() => form.clearCost(cost.currency)}

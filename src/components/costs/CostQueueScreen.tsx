@@ -14,11 +14,13 @@ import { RowGroup } from '@/components/common/RowGroup';
 import { Screen } from '@/components/common/Screen';
 import type { ScreenProps } from '@/components/common/screenTypes';
 import { UnsavedChangesGuard } from '@/components/common/UnsavedChangesGuard';
+import { useAnnouncement } from '@/components/common/useAnnouncement';
 import { ProductRow } from '@/components/products/ProductRow';
 import { ReadOnlyNotice } from '@/components/shell/ReadOnlyNotice';
 import { typography } from '@/constants/fonts';
 import { useCanEdit } from '@/hooks/useAccess';
 import { useCostQueue } from '@/hooks/useCostQueue';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useIsWide } from '@/hooks/useIsWide';
 import { getErrorMessage } from '@/lib/api/errorMessage';
 import type { MissingCostItem, MissingCosts } from '@/lib/api/generated';
@@ -37,6 +39,7 @@ export function CostQueueScreen({ missingCosts, screenProps, onRestart }: Props)
   const { t } = useTranslation(['costs', 'common']);
   const canEdit = useCanEdit();
   const isWide = useIsWide();
+  const hasLargeText = useHasLargeText();
   const inputRef = useRef<InputHandle>(null);
   const queue = useCostQueue(missingCosts);
   const { item, index, remainingCount } = queue;
@@ -45,6 +48,7 @@ export function CostQueueScreen({ missingCosts, screenProps, onRestart }: Props)
   const draft = lastDraft?.index === index ? lastDraft : null;
   const text = draft?.text ?? formatMoneyInput(queue.enteredAmount, currency);
   const parsed = createMoneySchema(currency).safeParse(text);
+  useAnnouncement(item?.title);
 
   const submitCost = () => {
     if (isWide) inputRef.current?.focus();
@@ -59,14 +63,11 @@ export function CostQueueScreen({ missingCosts, screenProps, onRestart }: Props)
       revenue: formatMoney(amount, currency, { isWhole: true }),
     });
 
-  const describePrice = (price: number | null) => {
-    if (!price) return t('firstCostHint');
-    const isAbovePrice = parsed.success && parsed.data > price;
-    return t(isAbovePrice ? 'keypad.abovePrice' : 'sellsFor', {
-      price: formatMoney(price, currency),
-    });
-  };
+  const price = item?.price ? formatMoney(item.price, currency) : undefined;
+  const isAbovePrice = parsed.success && parsed.data > (item?.price || Infinity);
+  const hint = price ? t('sellsFor', { price }) : t('firstCostHint');
 
+  const skipAction = { label: t('keypad.skip'), onPress: queue.skipItem };
   const previousButton = (
     <IconButton
       icon="arrow-undo-outline"
@@ -79,12 +80,19 @@ export function CostQueueScreen({ missingCosts, screenProps, onRestart }: Props)
   const buttons = (
     <Row>
       {previousButton}
-      {item && (
-        <Button variant="ghost" size="small" label={t('keypad.skip')} onPress={queue.skipItem} />
-      )}
+      {item &&
+        (hasLargeText ? (
+          <IconButton icon="play-skip-forward-outline" variant="tinted" {...skipAction} />
+        ) : (
+          <Button variant="ghost" size="small" {...skipAction} />
+        ))}
       <Fill>
         {item ? (
-          <Button label={t('keypad.save')} disabled={!canEdit} onPress={submitCost} />
+          <Button
+            label={t(hasLargeText ? 'common:actions.save' : 'keypad.save')}
+            disabled={!canEdit}
+            onPress={submitCost}
+          />
         ) : (
           <Button label={t('common:actions.done')} onPress={goBack} />
         )}
@@ -130,7 +138,7 @@ export function CostQueueScreen({ missingCosts, screenProps, onRestart }: Props)
             label={t('unitCost')}
             prefix={getCurrencySymbol(currency)}
             value={text}
-            hint={describePrice(item.price)}
+            hint={isAbovePrice ? undefined : hint}
             error={draft?.error}
             disabled={!canEdit}
             inputMode={isWide ? 'decimal' : 'none'}
@@ -141,6 +149,7 @@ export function CostQueueScreen({ missingCosts, screenProps, onRestart }: Props)
             onChangeText={(value) => setDraft({ index, text: value })}
             onSubmitEditing={submitCost}
           />
+          {isAbovePrice && <Banner message={t('keypad.abovePrice', { price })} />}
           {isWide && buttons}
         </Card>
       ) : (

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
-import { Fill } from '@/components/common/Fill';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { Row } from '@/components/common/Row';
 import { formatPercent } from '@/lib/format/numbers';
@@ -14,17 +14,18 @@ export function CoverageCard({ coverage, dayCount }: { coverage: number; dayCoun
   const label = t('keypad.coverage', { dayCount });
   return (
     <Card>
-      <Row gap="md" accessible aria-live="polite">
+      <Row wrap gap="md" accessible aria-live="polite">
         <AppText variant="title" weight="bold" color="positive">
           {percent}
         </AppText>
-        <Fill>
-          <AppText variant="caption" color="secondary">
-            {label}
-          </AppText>
-        </Fill>
+
+        <AppText variant="caption" color="secondary" style={styles.label}>
+          {label}
+        </AppText>
       </Row>
       <ProgressBar fraction={coverage} tone="positive" label={`${percent} ${label}`} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ label: { flexShrink: 1 } });

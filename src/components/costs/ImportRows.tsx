@@ -35,7 +35,7 @@ export function ImportChangeRow({ change }: { change: ImportProductChange }) {
 
   return (
     <Stack gap="xs">
-      <AppText weight="semibold" numberOfLines={1}>
+      <AppText weight="semibold" numberOfLines={2}>
         {change.title}
       </AppText>
       <AppText variant="caption" color="secondary">

@@ -4,8 +4,8 @@ import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
 import { Card } from '@/components/common/Card';
 import { Divider } from '@/components/common/Divider';
-import { Fill } from '@/components/common/Fill';
 import { Row } from '@/components/common/Row';
+import { SectionHeader } from '@/components/common/SectionHeader';
 import { TextLink } from '@/components/common/TextLink';
 import type { ProductImportPreview } from '@/lib/api/generated';
 
@@ -15,12 +15,6 @@ export function ImportSummaryCard({ preview, productCount, onEditColumns }: Prop
   const { t } = useTranslation('costs');
   const { error_count: errorCount, unchanged_row_count: unchangedCount } = preview;
   const supplierCount = preview.new_supplier_names.length;
-  const columns = preview.columns.map(({ field, header }) => {
-    const label = t(`fields.${field}`);
-    return label.toLowerCase() === header.toLowerCase()
-      ? label
-      : t('preview.column', { label, header });
-  });
 
   return (
     <Card>
@@ -41,13 +35,21 @@ export function ImportSummaryCard({ preview, productCount, onEditColumns }: Prop
         </Row>
       )}
       <Divider />
-      <Row gap="md">
-        <Fill>
-          <AppText variant="caption" color="secondary">
-            {t('preview.columns', { columns: columns.join(' · ') })}
-          </AppText>
-        </Fill>
-        <TextLink label={t('mapping.title')} onPress={onEditColumns} />
+      <SectionHeader
+        title={t('preview.columns')}
+        action={<TextLink label={t('mapping.title')} onPress={onEditColumns} />}
+      />
+      <Row wrap>
+        {preview.columns.map(({ field, header }) => {
+          const label = t(`fields.${field}`);
+          const isSameName = label.toLowerCase() === header.toLowerCase();
+          return (
+            <Badge
+              key={field}
+              label={isSameName ? label : t('preview.column', { label, header })}
+            />
+          );
+        })}
       </Row>
     </Card>
   );

@@ -5,7 +5,7 @@ import { KeyValueRow } from '@/components/common/KeyValueRow';
 import type { PoolForecast } from '@/lib/api/generated';
 import { formatDate } from '@/lib/dates/format';
 import { formatInteger } from '@/lib/format/numbers';
-import { formatCount, formatDailyUnits, INFINITE_DAYS } from '@/lib/inventory/format';
+import { formatCount, formatPreciseDailyUnits, INFINITE_DAYS } from '@/lib/inventory/format';
 
 import { REAL_SALES_PERCENT } from './WhatIfControl';
 
@@ -30,7 +30,7 @@ export function ForecastBasisCard({ forecast }: { forecast: PoolForecast }) {
       <KeyValueRow
         label={t('basis.average')}
         detail={averageSentences.filter(Boolean).join(' ')}
-        value={t('perDay', { rate: formatDailyUnits(stock.daily_units) })}
+        value={t('perDay', { rate: formatPreciseDailyUnits(stock.daily_units) })}
       />
       <KeyValueRow
         label={t('basis.daysLeft')}
@@ -40,7 +40,7 @@ export function ForecastBasisCard({ forecast }: { forecast: PoolForecast }) {
       <KeyValueRow
         label={t('basis.forecastRate')}
         detail={t('basis.forecastRateDetail')}
-        value={t('perDay', { rate: formatDailyUnits(forecast.forecast_daily_units) })}
+        value={t('perDay', { rate: formatPreciseDailyUnits(forecast.forecast_daily_units) })}
       />
       {forecast.forecast_daily_units > 0 && (
         <KeyValueRow

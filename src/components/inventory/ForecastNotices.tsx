@@ -27,7 +27,7 @@ export function ForecastNotices({ forecast }: { forecast: PoolForecast }) {
           })}
         />
       )}
-      {!stock.is_lead_time_set && (
+      {!stock.is_lead_time_set && stock.days_left !== null && (
         <Banner
           tone="info"
           icon="time-outline"

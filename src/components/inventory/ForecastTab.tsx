@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +8,7 @@ import { SkeletonCard } from '@/components/common/SkeletonCard';
 import type { ProductTabProps } from '@/components/products/productTabTypes';
 import { AddToPlanButton } from '@/components/purchasePlans/AddToPlanButton';
 import { ScreenState } from '@/components/shell/ScreenState';
-import { useGetProductForecastQuery } from '@/lib/api/generated';
+import { useGetProductForecastQuery, useListPurchasePlansQuery } from '@/lib/api/generated';
 import { formatPool } from '@/lib/inventory/format';
 
 import { PoolForecastDetails } from './PoolForecastDetails';
@@ -22,13 +23,20 @@ export function ForecastTab({ product, pool, screenProps }: ProductTabProps) {
   // The previous rate's forecast stays visible while the next loads, so the stepper stays put.
   const data = query.currentData ?? (query.isFetching ? query.data : undefined);
   const forecast = data?.pools.find(({ stock }) => stock.pool === selectedPool) ?? data?.pools[0];
+  const plansQuery = useListPurchasePlansQuery(
+    forecast ? { productId: product.id, pool: forecast.stock.pool } : skipToken,
+  );
+  const orderProps = { caseSize: product.case_size, plans: plansQuery.currentData?.items ?? [] };
 
   return (
     <Screen
       {...screenProps}
       onRefresh={query.refetch}
       footer={
-        forecast && forecast.stock.restock_quantity > 0 && <AddToPlanButton forecast={forecast} />
+        forecast &&
+        forecast.stock.restock_quantity > 0 && (
+          <AddToPlanButton forecast={forecast} {...orderProps} />
+        )
       }
     >
       <ScreenState
@@ -57,6 +65,7 @@ export function ForecastTab({ product, pool, screenProps }: ProductTabProps) {
               )}
               <PoolForecastDetails
                 forecast={forecast}
+                {...orderProps}
                 salesPercent={salesPercent}
                 onSalesPercentChange={setSalesPercent}
               />

@@ -9,12 +9,12 @@ import { RefreshErrorBanner } from '@/components/shell/RefreshErrorBanner';
 import { ScreenState } from '@/components/shell/ScreenState';
 import { usePagedList } from '@/hooks/usePagedList';
 import { useServerToday } from '@/hooks/useServerToday';
-import { api, type LostSalesPeriod } from '@/lib/api/generated';
+import { api, type LostSalesPeriod, type StockoutRow } from '@/lib/api/generated';
 import { getStockKey } from '@/lib/inventory/format';
 
 import { LostSalesCard } from './LostSalesCard';
-import { openForecast } from './openForecast';
 import { StockoutListRow, useStockoutColumns } from './StockoutRows';
+import { StockoutSheet } from './StockoutSheet';
 import type { InventoryViewProps } from './viewTypes';
 
 const PERIODS: LostSalesPeriod[] = [30, 90, 365];
@@ -24,53 +24,59 @@ export function LostSalesView({ frame, marketplaceId }: InventoryViewProps) {
   const today = useServerToday();
   const columns = useStockoutColumns(today);
   const [dayCount, setDayCount] = useState<LostSalesPeriod>(30);
+  const [explainedRow, setExplainedRow] = useState<StockoutRow | null>(null);
   const list = usePagedList(api.endpoints.listLostSales, { marketplaceId, dayCount });
   // Another period's rows would contradict the selected chip while this one loads.
   const rows = list.currentData?.items ?? [];
 
   return (
-    <ListScreen
-      {...frame}
-      {...list.listProps}
-      sections={[
-        { key: 'open', title: t('groups.open'), items: rows.filter((row) => !row.last_date) },
-        { key: 'past', title: t('groups.past'), items: rows.filter((row) => row.last_date) },
-      ]}
-      getKey={(row) => `${getStockKey(row)}:${row.start_date}`}
-      renderRow={(row) => <StockoutListRow row={row} today={today} />}
-      onPressRow={openForecast}
-      columns={columns}
-      listFooter={
-        rows.length > 0 && (
-          <>
-            <RefreshErrorBanner query={list} />
-            <AppText variant="caption" color="secondary">
-              {t('note')}
-            </AppText>
-          </>
-        )
-      }
-      placeholder={
-        <ScreenState
-          query={list}
-          skeleton={<SkeletonCard height={260} />}
-          empty={{
-            icon: 'checkmark-circle-outline',
-            tone: 'positive',
-            title: t('empty.title'),
-            message: t('empty.message'),
-          }}
+    <>
+      <ListScreen
+        {...frame}
+        {...list.listProps}
+        sections={[
+          { key: 'open', title: t('groups.open'), items: rows.filter((row) => !row.last_date) },
+          { key: 'past', title: t('groups.past'), items: rows.filter((row) => row.last_date) },
+        ]}
+        getKey={(row) => `${getStockKey(row)}:${row.start_date}`}
+        renderRow={(row) => <StockoutListRow row={row} today={today} />}
+        onPressRow={setExplainedRow}
+        columns={columns}
+        listFooter={
+          rows.length > 0 && (
+            <>
+              <RefreshErrorBanner query={list} />
+              <AppText variant="caption" color="secondary">
+                {t('note')}
+              </AppText>
+            </>
+          )
+        }
+        placeholder={
+          <ScreenState
+            query={list}
+            skeleton={<SkeletonCard height={260} />}
+            empty={{
+              icon: 'checkmark-circle-outline',
+              tone: 'positive',
+              title: t('empty.title'),
+              message: t('empty.message'),
+            }}
+          />
+        }
+      >
+        <ChipGroup
+          options={PERIODS.map((value) => ({ value, label: t(`periods.${value}`) }))}
+          value={dayCount}
+          onChange={setDayCount}
         />
-      }
-    >
-      <ChipGroup
-        options={PERIODS.map((value) => ({ value, label: t(`periods.${value}`) }))}
-        value={dayCount}
-        onChange={setDayCount}
-      />
-      {list.currentData && rows.length > 0 && (
-        <LostSalesCard page={list.currentData} dayCount={dayCount} />
+        {list.currentData && rows.length > 0 && (
+          <LostSalesCard page={list.currentData} dayCount={dayCount} />
+        )}
+      </ListScreen>
+      {explainedRow && (
+        <StockoutSheet row={explainedRow} today={today} onClose={() => setExplainedRow(null)} />
       )}
-    </ListScreen>
+    </>
   );
 }

@@ -5,7 +5,8 @@ import { Card } from '@/components/common/Card';
 import { Columns } from '@/components/common/Columns';
 import { KeyValueRow } from '@/components/common/KeyValueRow';
 import { Stack } from '@/components/common/Stack';
-import type { PoolForecast, StockArrival } from '@/lib/api/generated';
+import { ProductPlansCard } from '@/components/purchasePlans/ProductPlansCard';
+import type { PlanSummary, PoolForecast, StockArrival } from '@/lib/api/generated';
 import { formatDate } from '@/lib/dates/format';
 import { getForecastHeadline } from '@/lib/inventory/forecastHeadline';
 import { formatCount, getCountValues, getStockTone } from '@/lib/inventory/format';
@@ -19,6 +20,8 @@ import { WhatIfControl } from './WhatIfControl';
 
 type Props = {
   forecast: PoolForecast;
+  caseSize: number | null;
+  plans: readonly PlanSummary[];
   salesPercent: number;
   onSalesPercentChange: (salesPercent: number) => void;
 };
@@ -39,7 +42,8 @@ function ArrivalsCard({ arrivals }: { arrivals: StockArrival[] }) {
   );
 }
 
-export function PoolForecastDetails({ forecast, salesPercent, onSalesPercentChange }: Props) {
+export function PoolForecastDetails(props: Props) {
+  const { forecast, caseSize, plans, salesPercent, onSalesPercentChange } = props;
   const { t } = useTranslation('inventory', { keyPrefix: 'forecast' });
   const { stock, arrivals, projection } = forecast;
   const horizonDate = projection.at(-1)?.date ?? forecast.stock_date;
@@ -67,8 +71,11 @@ export function PoolForecastDetails({ forecast, salesPercent, onSalesPercentChan
         <ForecastNotices forecast={forecast} />
       </Stack>
       <Stack>
-        {hasSales && stock.urgency !== 'discontinued' && <RestockCard forecast={forecast} />}
+        {hasSales && stock.urgency !== 'discontinued' && (
+          <RestockCard forecast={forecast} caseSize={caseSize} />
+        )}
         {arrivals.length > 0 && <ArrivalsCard arrivals={arrivals} />}
+        <ProductPlansCard plans={plans} />
         <ForecastBasisCard forecast={forecast} />
       </Stack>
     </Columns>

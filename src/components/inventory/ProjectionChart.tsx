@@ -4,67 +4,64 @@ import { ChartLegend } from '@/components/charts/ChartLegend';
 import type { ChartAnnotations, ChartSeries } from '@/components/charts/chartTypes';
 import { LineChart } from '@/components/charts/LineChart';
 import { useIsWide } from '@/hooks/useIsWide';
-import type { PoolForecast, ProjectedDay } from '@/lib/api/generated';
+import type { PoolForecast } from '@/lib/api/generated';
 import { addDays, countDays } from '@/lib/dates/calendar';
 import { formatDate } from '@/lib/dates/format';
 import { formatCompactNumber, formatInteger } from '@/lib/format/numbers';
 import { formatCount } from '@/lib/inventory/format';
+import { listProjectionPoints } from '@/lib/inventory/projectionPoints';
 
 const X_TICKS = [0, 20, 40, 60];
 // A later arrival leaves no room for a label on its right, so a legend names the lines instead.
 const MAX_LABELED_ARRIVAL_X = 25;
 const LABEL_OFFSET_X = 2;
 
+type Marker = NonNullable<ChartAnnotations['markers']>[number];
+
 /** Projected stock by day, where x is the number of days from today. */
 export function ProjectionChart({ forecast }: { forecast: PoolForecast }) {
   const { t } = useTranslation('inventory');
   const isWide = useIsWide();
-  const { projection, projection_with_order: orderDays, shortage, run_out_date } = forecast;
+  const { projection, projection_with_order: orderDays, arrivals, shortage, stock } = forecast;
   const [firstDay] = projection;
   const lastDay = projection.at(-1);
   if (!firstDay || !lastDay) return null;
 
-  const getX = (date: string) => countDays(firstDay.date, date);
-  const toPoint = (day: ProjectedDay) => ({ x: getX(day.date), y: day.expected });
-  const toBandPoint = ({ date, low, high }: ProjectedDay) => ({ x: getX(date), low, high });
-  const findPoints = (date: string | null) =>
-    projection.filter((day) => day.date === date).map(toPoint);
-  const formatX = (x: number) => (x === 0 ? t('today') : formatDate(addDays(firstDay.date, x)));
+  const today = firstDay.date;
+  const getX = (date: string) => countDays(today, date);
+  const formatX = (x: number) => (x === 0 ? t('today') : formatDate(addDays(today, x)));
+  const stockPoints = listProjectionPoints(projection, arrivals, today);
+  const createMarkers = (key: string, date: string | null, tone: Marker['tone']): Marker[] =>
+    projection
+      .filter((day) => day.date === date)
+      .map((day) => ({ key, x: getX(day.date), y: day.expected, tone }));
 
-  const series: ChartSeries[] = [
-    { key: 'stock', curve: 'linear', points: projection.map(toPoint) },
-  ];
-  const bands: NonNullable<ChartAnnotations['bands']>[number][] = [
-    { key: 'stock', points: projection.map(toBandPoint) },
-  ];
-  const markers: NonNullable<ChartAnnotations['markers']>[number][] = [
-    ...forecast.arrivals.flatMap(({ date }, index) =>
-      findPoints(date).map((point) => ({
-        ...point,
-        key: `arrival-${index}`,
-        tone: 'positive' as const,
-      })),
-    ),
-    ...findPoints(run_out_date).map((point) => ({
-      ...point,
-      key: 'run-out',
-      tone: 'negative' as const,
-    })),
+  const series: ChartSeries[] = [{ key: 'stock', curve: 'linear', points: stockPoints }];
+  const markers = [
+    ...arrivals.flatMap(({ date }, index) => createMarkers(`arrival-${index}`, date, 'positive')),
+    ...createMarkers('run-out', forecast.run_out_date, 'negative'),
   ];
   const [orderDay] = orderDays;
+  const order = orderDay ? [{ date: orderDay.date, quantity: stock.restock_quantity }] : [];
+  const orderPoints = listProjectionPoints(orderDays, [...arrivals, ...order], today);
   const orderLabel = t('forecast.ifOrderedToday');
-  const hasLegend = orderDay !== undefined && getX(orderDay.date) > MAX_LABELED_ARRIVAL_X;
+  // Arrivals raise the stock line into the label's area.
+  const hasLegend =
+    arrivals.length > 0 || (orderDay !== undefined && getX(orderDay.date) > MAX_LABELED_ARRIVAL_X);
   if (orderDay) {
-    const points = [...findPoints(orderDay.date), ...orderDays.map(toPoint)];
-    series.push({ key: 'order', tone: 'accent', curve: 'linear', isDashed: true, points });
-    bands.push({ key: 'order', tone: 'accent', points: orderDays.map(toBandPoint) });
+    series.push({
+      key: 'order',
+      tone: 'accent',
+      curve: 'linear',
+      isDashed: true,
+      points: orderPoints,
+    });
   }
   if (orderDay && !hasLegend) {
-    const { x, y } = toPoint(orderDay);
     markers.push({
       key: 'order',
-      x: x + LABEL_OFFSET_X,
-      y,
+      x: getX(orderDay.date) + LABEL_OFFSET_X,
+      y: orderDay.expected,
       tone: 'accent',
       isLabelOnly: true,
       label: orderLabel,
@@ -72,21 +69,32 @@ export function ProjectionChart({ forecast }: { forecast: PoolForecast }) {
   }
 
   const formatReadout = (x: number) => {
-    const { expected, low, high } = projection[x] ?? lastDay;
+    const point = stockPoints.find((candidate) => candidate.x === x);
+    if (!point) return '';
+    const date = formatX(Math.round(x));
+    if (point.arrivingQuantity) {
+      return t('forecast.arrivalReadout', {
+        date,
+        units: formatCount('units', point.arrivingQuantity),
+      });
+    }
     return t('forecast.readout', {
-      date: formatX(x),
-      expected: formatInteger(Math.round(expected)),
-      low: formatInteger(Math.round(low)),
-      high: formatInteger(Math.round(high)),
+      date,
+      expected: formatInteger(Math.round(point.y)),
+      low: formatInteger(Math.round(point.low)),
+      high: formatInteger(Math.round(point.high)),
     });
   };
 
   return (
     <>
       <LineChart
-        height={isWide ? 300 : 190}
+        height={isWide ? 340 : 190}
         series={series}
-        bands={bands}
+        bands={[
+          { key: 'stock', points: stockPoints },
+          ...(orderDay ? [{ key: 'order', tone: 'accent' as const, points: orderPoints }] : []),
+        ]}
         markers={markers}
         spans={
           shortage && shortage.start_date < lastDay.date
@@ -106,7 +114,7 @@ export function ProjectionChart({ forecast }: { forecast: PoolForecast }) {
         formatY={formatCompactNumber}
         formatReadout={formatReadout}
         summary={t('forecast.summary', {
-          start: formatCount('units', Math.round(firstDay.expected)),
+          start: formatCount('units', stock.available),
           end: formatCount('units', Math.round(lastDay.expected)),
           date: formatDate(lastDay.date),
         })}
@@ -114,8 +122,11 @@ export function ProjectionChart({ forecast }: { forecast: PoolForecast }) {
       {hasLegend && (
         <ChartLegend
           items={[
-            { label: t('forecast.withoutOrder'), tone: 'brand' },
-            { label: orderLabel, tone: 'accent' },
+            { label: t('forecast.stockLine'), tone: 'brand' },
+            ...(arrivals.length > 0
+              ? [{ label: t('forecast.arrival'), tone: 'positive' as const }]
+              : []),
+            ...(orderDay ? [{ label: orderLabel, tone: 'accent' as const }] : []),
           ]}
         />
       )}

@@ -8,6 +8,9 @@ import { formatDate } from '@/lib/dates/format';
 import { formatInteger } from '@/lib/format/numbers';
 import { formatCount, formatPreciseDailyUnits } from '@/lib/inventory/format';
 import { formatMoney } from '@/lib/money/format';
+import { formatCases, roundUpToCases } from '@/lib/purchasePlans/format';
+
+type Props = { forecast: PoolForecast; caseSize: number | null };
 
 function formatDeduction(quantity: number): string {
   return quantity === 0 ? '0' : `−${formatInteger(quantity)}`;
@@ -26,8 +29,16 @@ function TotalRow({ forecast }: { forecast: PoolForecast }) {
   return <KeyValueRow isTotal label={t('total', { quantity })} value={amount} />;
 }
 
+function CasesRow({ forecast: { stock }, caseSize }: Props) {
+  const { t } = useTranslation('inventory', { keyPrefix: 'restock' });
+  const quantity = roundUpToCases(stock.restock_quantity, caseSize);
+  const cases = formatCases({ quantity, case_size: caseSize });
+  if (quantity === 0 || cases === null) return null;
+  return <KeyValueRow label={t('cases')} detail={cases} value={formatInteger(quantity)} />;
+}
+
 /** The arithmetic behind the restock quantity. */
-export function RestockCard({ forecast }: { forecast: PoolForecast }) {
+export function RestockCard({ forecast, caseSize }: Props) {
   const { t } = useTranslation('inventory');
   const { stock, production_days: production, lead_days: lead, buffer_days: buffer } = forecast;
   const quantity = formatInteger(stock.restock_quantity);
@@ -47,6 +58,7 @@ export function RestockCard({ forecast }: { forecast: PoolForecast }) {
       <KeyValueRow label={t('restock.available')} value={formatDeduction(stock.available)} />
       <KeyValueRow label={t('restock.inbound')} value={formatDeduction(stock.inbound)} />
       <TotalRow forecast={forecast} />
+      <CasesRow forecast={forecast} caseSize={caseSize} />
       {stock.order_by_date !== null && (
         <KeyValueRow
           label={t('restock.orderBy')}

@@ -1,16 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
-import { ProgressBar } from '@/components/common/ProgressBar';
 import type { TableColumn } from '@/components/common/tableTypes';
 import type { Tone } from '@/constants/colors';
-import { spacing } from '@/constants/spacing';
 import type { RunOutRow } from '@/lib/api/generated';
 import { formatDate } from '@/lib/dates/format';
 import { formatAmounts, formatCount } from '@/lib/inventory/format';
 
+import { OrderNote } from './OrderNote';
+import { RunOutBar } from './RunOutBar';
 import { StockItem } from './StockItem';
 
 type RowProps = { row: RunOutRow };
@@ -22,40 +20,29 @@ function getRunOutTone(row: RunOutRow): Tone {
 
 function RunOutBadge({ row }: RowProps) {
   const { t } = useTranslation('inventory');
-  const label = row.run_out_days === 0 ? t('today') : formatDate(row.run_out_date);
-  return <Badge tone={getRunOutTone(row)} label={label} />;
-}
-
-function RunOutBar({ row, horizonDays }: TimelineProps) {
-  const { t } = useTranslation('inventory');
-  const days = formatCount('days', row.run_out_days);
-  return (
-    <View style={styles.bar}>
-      <ProgressBar
-        label={t('timeline.barLabel', { days, horizon: horizonDays })}
-        fraction={row.run_out_days / horizonDays}
-        markerFraction={row.is_lead_time_set ? row.restock_days / horizonDays : undefined}
-        tone={getRunOutTone(row)}
-      />
-    </View>
-  );
+  const date = row.run_out_days === 0 ? t('today') : formatDate(row.run_out_date);
+  const isOutOfStock = row.available === 0 && row.run_out_days === 0;
+  return <Badge tone={getRunOutTone(row)} label={isOutOfStock ? t('outOfStock') : date} />;
 }
 
 function OrderOutcome({ row }: RowProps) {
   const { t } = useTranslation('inventory');
-  if (!row.shortage) {
-    return (
-      <AppText variant="caption" color="secondary">
-        {t(row.is_lead_time_set ? 'timeline.inTime' : 'setLeadTime')}
-      </AppText>
-    );
-  }
-  const days = formatCount('days', row.shortage.day_count);
-  const amount = formatAmounts(row.shortage.lost_amounts, true);
+  const describeOutcome = () => {
+    if (row.shortage) {
+      const days = formatCount('days', row.shortage.day_count);
+      const amount = formatAmounts(row.shortage.lost_amounts, true);
+      return t(amount ? 'timeline.shortage' : 'timeline.shortageWithoutAmount', { days, amount });
+    }
+    if (!row.is_lead_time_set) return t('setLeadTime');
+    if (!row.order_by_date) return t('timeline.inTime');
+    return t('stock.orderBy', { date: formatDate(row.order_by_date) });
+  };
   return (
-    <AppText variant="caption" color="negative">
-      {t(amount ? 'timeline.shortage' : 'timeline.shortageWithoutAmount', { days, amount })}
-    </AppText>
+    <OrderNote
+      note={describeOutcome()}
+      isLoss={row.shortage !== null}
+      quantity={row.restock_quantity}
+    />
   );
 }
 
@@ -72,7 +59,12 @@ export function useRunOutColumns(horizonDays: number): TableColumn<RunOutRow>[] 
   const { t } = useTranslation('inventory');
   return [
     { key: 'product', title: t('product'), flex: 3, render: (row) => <StockItem item={row} /> },
-    { key: 'date', title: t('timeline.runsOut'), render: (row) => <RunOutBadge row={row} /> },
+    {
+      key: 'date',
+      title: t('timeline.runsOut'),
+      width: 110,
+      render: (row) => <RunOutBadge row={row} />,
+    },
     {
       key: 'bar',
       title: t('timeline.bar'),
@@ -82,11 +74,8 @@ export function useRunOutColumns(horizonDays: number): TableColumn<RunOutRow>[] 
     {
       key: 'outcome',
       title: t('timeline.outcome'),
-      flex: 2.5,
-      align: 'right',
+      flex: 3,
       render: (row) => <OrderOutcome row={row} />,
     },
   ];
 }
-
-const styles = StyleSheet.create({ bar: { alignSelf: 'stretch', paddingVertical: spacing.xs } });

@@ -4,6 +4,7 @@ import { AppText } from '@/components/common/AppText';
 import { Fill } from '@/components/common/Fill';
 import { ProductTile } from '@/components/common/ProductTile';
 import { Row } from '@/components/common/Row';
+import { SplitRow } from '@/components/common/SplitRow';
 import { Stack } from '@/components/common/Stack';
 import type { StockIdentity } from '@/lib/inventory/format';
 import { formatPool } from '@/lib/inventory/format';
@@ -17,17 +18,14 @@ export function StockItem({ item, trailing, children }: Props) {
       <ProductTile imageUrl={item.image_url} category={item.category} title={item.title} />
       <Fill>
         <Stack gap="xs">
-          <Row align="start">
-            <Fill>
-              <AppText weight="semibold" numberOfLines={2}>
-                {item.title}
-              </AppText>
-              <AppText variant="caption" color="secondary" numberOfLines={1}>
-                {formatPool(item)} · {item.sku}
-              </AppText>
-            </Fill>
-            {trailing}
-          </Row>
+          <SplitRow align="start" trailing={trailing}>
+            <AppText weight="semibold" numberOfLines={2}>
+              {item.title}
+            </AppText>
+            <AppText variant="caption" color="secondary" numberOfLines={1}>
+              {formatPool(item)} · {item.sku}
+            </AppText>
+          </SplitRow>
           {children}
         </Stack>
       </Fill>

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
 import { ProgressBar } from '@/components/common/ProgressBar';
-import { Row } from '@/components/common/Row';
 import { spacing } from '@/constants/spacing';
 import type { StockRow } from '@/lib/api/generated';
 import { formatDate } from '@/lib/dates/format';
@@ -17,6 +16,7 @@ import {
   getStockTone,
 } from '@/lib/inventory/format';
 
+import { OrderNote } from './OrderNote';
 import { StockFlags } from './StockFlags';
 import { StockItem } from './StockItem';
 
@@ -46,6 +46,7 @@ function useStockNote(row: StockRow): string {
     return t('losing', { amount: formatAmounts(row.daily_lost_amounts) });
   }
   if (row.days_left === null) return t(row.has_short_history ? 'noSalesData' : 'noSales');
+  if (row.is_at_risk && row.restock_quantity === 0 && row.inbound > 0) return t('reliesOnInbound');
   if (row.order_by_date === null) return '';
   if (!row.is_order_due) {
     const style = row.urgency === 'overstock' ? 'medium' : 'short';
@@ -69,16 +70,7 @@ export function StockListRow({ row }: { row: StockRow }) {
         })}
       </AppText>
       <CoverageBar row={row} />
-      <Row wrap justify="between" gap="xs">
-        <AppText variant="caption" color={isLosingSales ? 'negative' : 'secondary'}>
-          {note}
-        </AppText>
-        {row.restock_quantity > 0 && (
-          <AppText variant="label" weight="semibold" color="accent">
-            {t('stock.order', { quantity: formatInteger(row.restock_quantity) })}
-          </AppText>
-        )}
-      </Row>
+      <OrderNote note={note} isLoss={isLosingSales} quantity={row.restock_quantity} />
       <StockFlags row={{ ...row, has_lost_sales: row.has_lost_sales && !isLosingSales }} />
     </StockItem>
   );

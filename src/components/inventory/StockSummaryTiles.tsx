@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { Grid } from '@/components/common/Grid';
 import { StatTile } from '@/components/common/StatTile';
+import { useIsWide } from '@/hooks/useIsWide';
 import type { CurrencyAmount, InventorySummary } from '@/lib/api/generated';
 import { UNKNOWN_VALUE } from '@/lib/format/numbers';
-import { formatAmounts, formatRoundedAmount } from '@/lib/inventory/format';
+import { formatAmounts, formatCount, formatRoundedAmount } from '@/lib/inventory/format';
 import { formatCompactMoney } from '@/lib/money/format';
 import { navigate } from '@/navigation/navigate';
 
@@ -29,10 +30,21 @@ function OtherCurrencies({ amounts }: { amounts: CurrencyAmount[] }) {
 
 export function StockSummaryTiles({ summary }: { summary: InventorySummary }) {
   const { t } = useTranslation('inventory', { keyPrefix: 'stock' });
+  const isWide = useIsWide();
   const [value, ...otherValues] = summary.value_amounts;
   const [loss, ...otherLosses] = summary.lost_amounts;
   return (
-    <Grid minItemWidth={150} maxColumns={2} gap="sm">
+    <Grid minItemWidth={150} maxColumns={isWide ? 3 : 2} gap="sm">
+      {isWide && (
+        <StatTile
+          layout="inline"
+          icon="alert-circle-outline"
+          tone={summary.at_risk_count > 0 ? 'warning' : 'positive'}
+          label={t('atRisk')}
+          value={formatCount('skus', summary.at_risk_count)}
+          onPress={() => navigate('Inventory', { status: 'at_risk' })}
+        />
+      )}
       <StatTile
         layout="inline"
         icon="wallet-outline"

@@ -14,7 +14,10 @@ import { StockItem } from './StockItem';
 
 type Props = { row: StockoutRow };
 
-function formatDates({ start_date: start, last_date: lastDate }: StockoutRow, today: string) {
+export function formatStockoutDates(
+  { start_date: start, last_date: lastDate }: StockoutRow,
+  today: string,
+) {
   if (lastDate !== null) return formatDateRange({ start, end: addDays(lastDate, 1) }, today);
   const isThisYear = start.slice(0, 4) === today.slice(0, 4);
   return i18n.t('inventory:lost.since', {
@@ -44,7 +47,7 @@ export function StockoutListRow({ row, today }: Props & { today: string }) {
   return (
     <StockItem item={row} trailing={<LostAmount row={row} />}>
       <AppText variant="caption" color="secondary">
-        {formatDates(row, today)} · {formatCount('days', row.day_count)} · {rate}
+        {formatStockoutDates(row, today)} · {formatCount('days', row.day_count)} · {rate}
       </AppText>
       <DiscontinuedBadge row={row} />
     </StockItem>
@@ -68,7 +71,7 @@ export function useStockoutColumns(today: string): TableColumn<StockoutRow>[] {
       key: 'dates',
       title: t('lost.columns.dates'),
       flex: 2,
-      render: (row) => formatDates(row, today),
+      render: (row) => formatStockoutDates(row, today),
     },
     {
       key: 'days',

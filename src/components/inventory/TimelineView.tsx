@@ -18,6 +18,7 @@ import { formatCount, getCountValues, getStockKey } from '@/lib/inventory/format
 import { Headline } from './Headline';
 import { openForecast } from './openForecast';
 import { RestockLink } from './RestockLink';
+import { RunOutLegend } from './RunOutBar';
 import { RunOutListRow, useRunOutColumns } from './RunOutRows';
 import type { FilteredViewProps } from './viewTypes';
 import { REAL_SALES_PERCENT, WhatIfControl } from './WhatIfControl';
@@ -46,11 +47,11 @@ function RunOutSummary({ timeline }: { timeline: RunOutTimeline }) {
       />
       <BarChart
         height={150}
-        bars={weeks.map(({ start_date, count }, index) => ({
+        bars={weeks.map(({ start_date, count }) => ({
           key: start_date,
           label: formatDate(start_date),
           value: count,
-          tone: index === 0 ? 'negative' : 'brand',
+          tone: 'accent',
         }))}
         formatY={formatCompactNumber}
         formatReadout={(index) => readouts[index] ?? ''}
@@ -115,6 +116,7 @@ export function TimelineView({ frame, criteria, filterBar, onClearFilters }: Fil
           <WhatIfControl salesPercent={salesPercent} onChange={setSalesPercent} />
         </Card>
       )}
+      {hasRows && <RunOutLegend />}
     </ListScreen>
   );
 }

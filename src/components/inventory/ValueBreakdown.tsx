@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { DonutChart } from '@/components/charts/DonutChart';
 import { DataTable } from '@/components/common/DataTable';
 import { ListRow } from '@/components/common/ListRow';
+import { useTableSort } from '@/hooks/useTableSort';
 import type { AssetValue, ValueGroup } from '@/lib/api/generated';
 import { formatInteger, formatPercent, UNKNOWN_VALUE } from '@/lib/format/numbers';
 import { formatCount, formatRoundedAmount, getCountValues } from '@/lib/inventory/format';
@@ -20,6 +21,13 @@ function getGroupName({ name, channel }: ValueGroup): string {
     ? i18n.t('inventory:value.centre', { name })
     : i18n.t('inventory:value.unknownCentre');
 }
+
+const SORT_VALUE_GETTERS = {
+  name: (group: ValueGroup) => getGroupName(group).toLowerCase(),
+  units: (group: ValueGroup) => group.unit_count,
+  missing: (group: ValueGroup) => group.missing_cost_count,
+  amount: (group: ValueGroup) => group.amount,
+};
 
 /** A value of 0 is unknown, not zero, when costs are missing. */
 export function formatAssetValue(group: AssetValue | ValueGroup, currency: string): string {
@@ -54,6 +62,7 @@ export function ValueChart({ value, groups }: Props) {
 
 export function ValueTable({ value, groups }: Props) {
   const { t } = useTranslation('inventory', { keyPrefix: 'value' });
+  const table = useTableSort(groups, SORT_VALUE_GETTERS, { key: 'amount', direction: 'desc' });
   const formatValue = (group: ValueGroup) => formatAssetValue(group, value.currency);
   const describeGroup = ({ unit_count, missing_cost_count: missingCount }: ValueGroup) => {
     const units = formatCount('units', unit_count);
@@ -62,7 +71,7 @@ export function ValueTable({ value, groups }: Props) {
 
   return (
     <DataTable
-      items={groups}
+      {...table}
       getKey={({ channel, name }) => `${channel}:${name}`}
       renderRow={(group) => (
         <ListRow
@@ -72,20 +81,28 @@ export function ValueTable({ value, groups }: Props) {
         />
       )}
       columns={[
-        { key: 'name', title: t('columns.name'), flex: 2, render: getGroupName },
+        { key: 'name', isSortable: true, title: t('columns.name'), flex: 2, render: getGroupName },
         {
           key: 'units',
+          isSortable: true,
           title: t('columns.units'),
           align: 'right',
           render: (group) => formatInteger(group.unit_count),
         },
         {
           key: 'missing',
+          isSortable: true,
           title: t('columns.missing'),
           align: 'right',
           render: (group) => formatInteger(group.missing_cost_count),
         },
-        { key: 'amount', title: t('columns.amount'), align: 'right', render: formatValue },
+        {
+          key: 'amount',
+          isSortable: true,
+          title: t('columns.amount'),
+          align: 'right',
+          render: formatValue,
+        },
       ]}
     />
   );

@@ -5,10 +5,9 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Divider } from '@/components/common/Divider';
-import { Fill } from '@/components/common/Fill';
 import { KeyValueRow } from '@/components/common/KeyValueRow';
-import { Row } from '@/components/common/Row';
 import { SectionHeader } from '@/components/common/SectionHeader';
+import { SplitRow } from '@/components/common/SplitRow';
 import { CostEditSheet } from '@/components/costs/CostEditSheet';
 import { PendingMark } from '@/components/offline/PendingMark';
 import { useCanEdit } from '@/hooks/useAccess';
@@ -36,29 +35,30 @@ export function CostCard({ product, cost }: Props) {
 
   return (
     <Card>
-      <Row gap="md">
-        <Fill>
+      <SplitRow
+        trailing={
+          <Button
+            size="small"
+            variant={unitCost === null ? 'primary' : 'secondary'}
+            label={t(unitCost === null ? 'costs:sheet.addTitle' : 'costs:sheet.editTitle')}
+            disabled={!canEdit}
+            onPress={() => setIsEditing(true)}
+          />
+        }
+      >
+        <AppText variant="caption" color="secondary">
+          {product.costs.length > 1 ? t('costs:unitCostIn', { currency }) : t('costs:unitCost')}
+        </AppText>
+        <AppText variant="title" weight="bold" color={unitCost === null ? 'warning' : 'primary'}>
+          {unitCost === null ? t('costMissing') : formatMoney(unitCost, currency)}
+        </AppText>
+        {price ? (
           <AppText variant="caption" color="secondary">
-            {product.costs.length > 1 ? t('costs:unitCostIn', { currency }) : t('costs:unitCost')}
+            {t('costs:sellsFor', { price: formatMoney(price, currency) })}
           </AppText>
-          <AppText variant="title" weight="bold" color={unitCost === null ? 'warning' : 'primary'}>
-            {unitCost === null ? t('costMissing') : formatMoney(unitCost, currency)}
-          </AppText>
-          {price ? (
-            <AppText variant="caption" color="secondary">
-              {t('costs:sellsFor', { price: formatMoney(price, currency) })}
-            </AppText>
-          ) : null}
-          <PendingMark recordKey={`cost:${product.id}:${currency}`} />
-        </Fill>
-        <Button
-          size="small"
-          variant={unitCost === null ? 'primary' : 'secondary'}
-          label={t(unitCost === null ? 'costs:sheet.addTitle' : 'costs:sheet.editTitle')}
-          disabled={!canEdit}
-          onPress={() => setIsEditing(true)}
-        />
-      </Row>
+        ) : null}
+        <PendingMark recordKey={`cost:${product.id}:${currency}`} />
+      </SplitRow>
       <Divider />
       {unitCost === null ? (
         <AppText variant="label" color="secondary">

@@ -4,6 +4,7 @@ import { Stack } from '@/components/common/Stack';
 import { ReadOnlyNotice } from '@/components/shell/ReadOnlyNotice';
 
 import { CostCard } from './CostCard';
+import { ListingCard } from './ListingCard';
 import type { ProductTabProps } from './productTabTypes';
 import { SourcingCard } from './SourcingCard';
 
@@ -17,7 +18,10 @@ export function CostsTab({ product, screenProps }: ProductTabProps) {
             <CostCard key={cost.currency} product={product} cost={cost} />
           ))}
         </Stack>
-        <SourcingCard product={product} />
+        <Stack>
+          <SourcingCard product={product} />
+          <ListingCard product={product} />
+        </Stack>
       </Columns>
     </Screen>
   );

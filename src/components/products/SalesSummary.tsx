@@ -1,17 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
 import { BarChart } from '@/components/charts/BarChart';
-import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
 import { Card } from '@/components/common/Card';
-import { Fill } from '@/components/common/Fill';
-import { Row } from '@/components/common/Row';
+import { HistoryNotice } from '@/components/dashboard/HistoryNotice';
+import { Headline } from '@/components/inventory/Headline';
+import { useAccount } from '@/hooks/useAccount';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useServerToday } from '@/hooks/useServerToday';
 import type { ProductSalesSeries } from '@/lib/api/generated';
 import { formatDate, formatDateRange } from '@/lib/dates/format';
 import { formatCompactNumber } from '@/lib/format/numbers';
 import { formatMoney } from '@/lib/money/format';
 import { summarizeSales } from '@/lib/products/salesWindow';
+import { findGap, getHistory } from '@/lib/sales/history';
 
 import { SalesTiles } from './SalesTiles';
 
@@ -26,15 +28,21 @@ export function SalesSummary({ series, dayCount, bucketLength, showsCurrency }: 
   const { t } = useTranslation('products');
   const today = useServerToday();
   const { currency } = series;
-  const { range, buckets, totals } = summarizeSales(series, dayCount, bucketLength);
+  const isWide = useIsWide();
+  const history = getHistory(
+    useAccount().marketplaces.filter((entry) => entry.currency === currency),
+  );
+  const { range, buckets, totals } = summarizeSales(series, history, dayCount, bucketLength);
   const units = t('unitCount', { count: totals.unit_count });
   const period = formatDateRange(range, today);
 
   const formatReadout = (index: number) => {
     const bucket = buckets[index];
     if (!bucket) return '';
+    const dates = formatDateRange(bucket.range, today);
+    if (!bucket.isKnown) return `${dates} · ${t('sales.unknown')}`;
     return [
-      formatDateRange(bucket.range, today),
+      dates,
       t('unitCount', { count: bucket.unit_count }),
       formatMoney(bucket.revenue_amount, currency),
     ].join(' · ');
@@ -43,31 +51,25 @@ export function SalesSummary({ series, dayCount, bucketLength, showsCurrency }: 
   return (
     <>
       <Card>
-        <Row>
-          <Fill>
-            <AppText variant="caption" color="secondary">
-              {t(bucketLength === 1 ? 'sales.byDay' : 'sales.byWeek')}
-            </AppText>
-            <AppText variant="title" weight="bold">
-              {units}
-            </AppText>
-            <AppText variant="caption" color="secondary">
-              {period}
-            </AppText>
-          </Fill>
-          {showsCurrency && <Badge label={currency} tone="brand" />}
-        </Row>
+        <Headline
+          label={t(bucketLength === 1 ? 'sales.byDay' : 'sales.byWeek')}
+          value={units}
+          detail={period}
+          badge={showsCurrency && <Badge label={currency} tone="brand" />}
+        />
         <BarChart
+          height={isWide ? 300 : undefined}
           bars={buckets.map((bucket) => ({
             key: bucket.range.start,
             label: formatDate(bucket.range.start),
-            value: bucket.unit_count,
+            value: bucket.isKnown ? bucket.unit_count : null,
           }))}
           formatY={formatCompactNumber}
           formatReadout={formatReadout}
           summary={t('sales.summary', { units, period })}
         />
       </Card>
+      {findGap(history, range) && <HistoryNotice history={history} range={range} canUpload />}
       <SalesTiles totals={totals} currency={currency} period={period} />
     </>
   );

@@ -2,11 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
+import { ChipGroup } from '@/components/common/ChipGroup';
+import { Row } from '@/components/common/Row';
 import { Screen } from '@/components/common/Screen';
-import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { SkeletonCard } from '@/components/common/SkeletonCard';
 import { SkeletonTiles } from '@/components/common/SkeletonTiles';
+import { TextLink } from '@/components/common/TextLink';
 import { ScreenState } from '@/components/shell/ScreenState';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useGetProductSalesQuery } from '@/lib/api/generated';
 import { navigate } from '@/navigation/navigate';
 
@@ -21,9 +24,14 @@ const WINDOWS = {
 const WINDOW_NAMES = ['month', 'quarter', 'year'] as const;
 
 export function SalesTab({ product, screenProps }: ProductTabProps) {
-  const { t } = useTranslation(['products', 'common']);
+  const { t } = useTranslation('products');
+  const isWide = useIsWide();
   const query = useGetProductSalesQuery({ productId: product.id });
   const [windowName, setWindowName] = useState<keyof typeof WINDOWS>('month');
+  const ordersAction = {
+    label: t('sales.orders'),
+    onPress: () => navigate('Orders', { productId: product.id }),
+  };
 
   return (
     <Screen {...screenProps} onRefresh={query.refetch}>
@@ -44,12 +52,17 @@ export function SalesTab({ product, screenProps }: ProductTabProps) {
       >
         {({ series }) => (
           <>
-            <SegmentedControl
-              label={t('common:period.label')}
-              options={WINDOW_NAMES.map((value) => ({ value, label: t(`sales.windows.${value}`) }))}
-              value={windowName}
-              onChange={setWindowName}
-            />
+            <Row wrap justify="between">
+              <ChipGroup
+                options={WINDOW_NAMES.map((value) => ({
+                  value,
+                  label: t(`sales.windows.${value}`),
+                }))}
+                value={windowName}
+                onChange={setWindowName}
+              />
+              {isWide && <TextLink {...ordersAction} hasChevron />}
+            </Row>
             {series
               .filter(({ days }) => days.length > 0)
               .map((item) => (
@@ -60,11 +73,7 @@ export function SalesTab({ product, screenProps }: ProductTabProps) {
                   {...WINDOWS[windowName]}
                 />
               ))}
-            <Button
-              variant="secondary"
-              label={t('sales.orders')}
-              onPress={() => navigate('Orders', { productId: product.id })}
-            />
+            {!isWide && <Button variant="secondary" {...ordersAction} />}
           </>
         )}
       </ScreenState>

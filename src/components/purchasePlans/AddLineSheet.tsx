@@ -10,6 +10,8 @@ import { ErrorBanner } from '@/components/shell/ErrorBanner';
 import { ScreenState } from '@/components/shell/ScreenState';
 import { useAccount } from '@/hooks/useAccount';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useMarketplaceScope } from '@/hooks/useMarketplaceScope';
 import {
   type PlanDetail,
   type StockRow,
@@ -17,6 +19,7 @@ import {
   useListStockQuery,
 } from '@/lib/api/generated';
 import { formatInteger } from '@/lib/format/numbers';
+import { DEFAULT_STOCK_ORDER } from '@/lib/inventory/filters';
 import { formatDaysLeft, getStockKey } from '@/lib/inventory/format';
 
 const MAX_ROW_COUNT = 15;
@@ -33,12 +36,19 @@ export function AddLineSheet({ plan, onAdded, onClose }: Props) {
   const marketplaceIds = useAccount()
     .marketplaces.filter(({ currency }) => currency === plan.currency)
     .map(({ id }) => id);
-  const query = useListStockQuery({
-    search,
-    supplierId: search ? undefined : (plan.supplier_id ?? undefined),
-    marketplaceId: marketplaceIds.length === 1 ? marketplaceIds[0] : undefined,
-    limit: PAGE_SIZE,
-  });
+  const isOnline = useIsOnline();
+  const { marketplaceId } = useMarketplaceScope();
+  // Without a connection, the stored first page of the inventory is all that can be offered.
+  const query = useListStockQuery(
+    isOnline
+      ? {
+          search,
+          supplierId: search ? undefined : (plan.supplier_id ?? undefined),
+          marketplaceId: marketplaceIds.length === 1 ? marketplaceIds[0] : undefined,
+          limit: PAGE_SIZE,
+        }
+      : { marketplaceId, ...DEFAULT_STOCK_ORDER },
+  );
   const plannedKeys = new Set(plan.lines.map(getStockKey));
   const rows = (query.currentData?.items ?? [])
     .filter((row) => !plannedKeys.has(getStockKey(row)))
@@ -53,7 +63,9 @@ export function AddLineSheet({ plan, onAdded, onClose }: Props) {
 
   return (
     <Sheet isOpen onClose={onClose} title={t('title')}>
-      <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('search')} />
+      {isOnline && (
+        <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('search')} />
+      )}
       <ErrorBanner error={error} />
       <ScreenState
         query={query}

@@ -36,7 +36,7 @@ export function DiscardPlanButton({ plan }: { plan: PlanDetail }) {
   return (
     <>
       <Button
-        variant="ghost"
+        variant="dangerGhost"
         label={t(action)}
         disabled={!canEdit}
         onPress={() => setIsConfirming(true)}

@@ -70,7 +70,7 @@ export function LineEditSheet({ plan, line, onClose }: Props) {
       footer={
         <>
           <Button label={t('save')} isLoading={update.isLoading} onPress={submitForm} />
-          <Button variant="ghost" label={t('remove')} onPress={() => setIsConfirming(true)} />
+          <Button variant="dangerGhost" label={t('remove')} onPress={() => setIsConfirming(true)} />
         </>
       }
     >

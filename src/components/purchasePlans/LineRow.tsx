@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Row } from '@/components/common/Row';
@@ -27,7 +28,7 @@ export function LineRow({ line, currency, note }: Props) {
       trailing={<AppText weight="semibold">{formatCount('units', quantity)}</AppText>}
     >
       <Row wrap justify="between" gap="xs">
-        <AppText variant="caption" color="secondary">
+        <AppText variant="caption" color="secondary" style={styles.packaging}>
           {[formatCases(line), unitCostText].filter(Boolean).join(' · ')}
         </AppText>
         <AppText
@@ -43,6 +44,14 @@ export function LineRow({ line, currency, note }: Props) {
   );
 }
 
+export const LINE_SORT_VALUE_GETTERS = {
+  product: (line: Line) => line.title.toLowerCase(),
+  quantity: (line: Line) => line.quantity,
+  cases: (line: Line) => (line.case_size ? line.quantity / line.case_size : 0),
+  unitCost: (line: Line) => line.unit_cost ?? -1,
+  total: (line: Line) => (line.unit_cost ?? -1) * line.quantity,
+};
+
 export function useLineColumns<Item extends Line>(
   currency: string,
   renderNote?: (line: Item) => ReactNode,
@@ -51,12 +60,13 @@ export function useLineColumns<Item extends Line>(
   const createFigureColumn = (
     key: 'quantity' | 'cases' | 'unitCost' | 'total',
     render: (line: Item) => string,
-  ): TableColumn<Item> => ({ key, title: t(key), align: 'right', flex: 1, render });
+  ): TableColumn<Item> => ({ key, title: t(key), align: 'right', isSortable: true, render });
   return [
     {
       key: 'product',
       title: t('product'),
       flex: 3,
+      isSortable: true,
       render: (line) => <StockItem item={line}>{renderNote?.(line)}</StockItem>,
     },
     createFigureColumn('quantity', (line) => formatInteger(line.quantity)),
@@ -67,3 +77,5 @@ export function useLineColumns<Item extends Line>(
     createFigureColumn('total', (line) => formatCost(line.unit_cost, line.quantity, currency)),
   ];
 }
+
+const styles = StyleSheet.create({ packaging: { flexShrink: 1 } });

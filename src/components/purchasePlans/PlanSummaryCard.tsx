@@ -60,7 +60,7 @@ export function PlanSummaryCard({ plan }: { plan: PlanDetail }) {
         badge={<PlanStatusBadge plan={plan} />}
       />
       <PendingMark recordKey={`plan:${plan.id}`} />
-      <MissingCostNote count={plan.missing_cost_count} />
+      {plan.status !== 'canceled' && <MissingCostNote count={plan.missing_cost_count} />}
       {plan.status !== 'canceled' && (
         <>
           <ProgressSteps steps={steps} />

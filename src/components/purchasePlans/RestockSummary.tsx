@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,21 +15,24 @@ import { formatTotal } from '@/lib/purchasePlans/format';
 
 import { MissingCostNote } from './MissingCostNote';
 
-type Props = { suggestions: RestockSuggestions; currency: string; budgetField: ReactNode };
+type Props = {
+  suggestions: RestockSuggestions;
+  currency: string;
+  isForSupplier: boolean;
+  budgetField: ReactNode;
+};
 
-export function RestockSummary({ suggestions, currency, budgetField }: Props) {
+export function RestockSummary({ suggestions, currency, isForSupplier, budgetField }: Props) {
   const { t } = useTranslation('purchasePlans', { keyPrefix: 'restock' });
   const { plans, budget_amount: budget, protected_profit_amount: profit } = suggestions;
-  const lineCount = plans.reduce((sum, { lines }) => sum + lines.length, 0);
-  const hasUnknownProfit = plans.some(({ lines }) =>
-    lines.some((line) => line.unit_profit === null),
-  );
+  const lineCount = sum(plans, (plan) => plan.line_count);
+  const totalLabel = t(isForSupplier ? 'supplierTotal' : 'total');
   return (
     <Card>
       <Columns>
         <Stack gap="sm">
           <Headline
-            label={t(budget === null ? 'total' : 'budgetTotal')}
+            label={budget === null ? totalLabel : t('budgetTotal')}
             value={formatTotal(suggestions, currency)}
             detail={`${formatCount('skus', lineCount)} · ${t('suppliers', getCountValues(plans.length))}`}
           />
@@ -43,7 +47,7 @@ export function RestockSummary({ suggestions, currency, budgetField }: Props) {
             value={
               profit === null ? UNKNOWN_VALUE : formatMoney(profit, currency, { isEstimate: true })
             }
-            detail={hasUnknownProfit ? t('unknownProfit') : undefined}
+            detail={suggestions.has_unknown_profit ? t('unknownProfit') : undefined}
             tone={profit === null ? undefined : 'positive'}
           />
           <KeyValueRow

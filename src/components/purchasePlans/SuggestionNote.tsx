@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
-import type { OmittedLine, SuggestedLine } from '@/lib/api/generated';
+import type { SuggestedLine } from '@/lib/api/generated';
 import { formatCount } from '@/lib/inventory/format';
 import { formatMoney } from '@/lib/money/format';
 
-type Props = { line: SuggestedLine | OmittedLine; currency: string };
+type Props = { line: SuggestedLine; currency: string };
 
 /** States why a line is suggested, or why the budget omits it. */
 export function SuggestionNote({ line, currency }: Props) {
   const { t } = useTranslation(['purchasePlans', 'inventory']);
-  const isOmitted = 'reason' in line;
+  const reason = line.omission_reason;
   const stockText =
     line.available === 0
       ? t('inventory:outOfStock')
@@ -25,9 +25,9 @@ export function SuggestionNote({ line, currency }: Props) {
       <AppText
         variant="caption"
         weight="medium"
-        color={line.is_at_risk && !isOmitted ? 'negative' : 'warning'}
+        color={line.is_at_risk && !reason ? 'negative' : 'warning'}
       >
-        {isOmitted ? t(`restock.reasons.${line.reason}`) : stockText}
+        {reason ? t(`restock.reasons.${reason}`) : stockText}
       </AppText>
       {profitText ? ` · ${profitText}` : null}
     </AppText>

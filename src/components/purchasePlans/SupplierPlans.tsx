@@ -13,6 +13,7 @@ import { formatCount, getCountValues } from '@/lib/inventory/format';
 import { navigate } from '@/navigation/navigate';
 
 import { DelayBadge } from './DeliveryTime';
+import { openPlan } from './openPlan';
 import { PlanRow, usePlanColumns } from './PlanRow';
 
 type Props = { supplierId: string };
@@ -50,7 +51,11 @@ export function SupplierPlans({ supplierId }: Props) {
       <SectionHeader
         title={t('supplier.title')}
         action={
-          <TextLink label={t('restock.title')} hasChevron onPress={() => navigate('Restock')} />
+          <TextLink
+            label={t('restock.title')}
+            hasChevron
+            onPress={() => navigate('Restock', { supplierId })}
+          />
         }
       />
       <ScreenState query={query} skeleton={<SkeletonCard height={56} />}>
@@ -63,8 +68,8 @@ export function SupplierPlans({ supplierId }: Props) {
                 items={items}
                 getKey={({ id }) => id}
                 columns={columns}
-                renderRow={(plan) => <PlanRow plan={plan} />}
-                onPressRow={({ id }) => navigate('PurchasePlan', { planId: id })}
+                renderRow={(plan) => <PlanRow plan={plan} showsSupplier={false} />}
+                onPressRow={openPlan}
               />
             )}
           </Card>

@@ -1,23 +1,27 @@
 import { useState } from 'react';
 
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import { useGetRestockSuggestionsQuery } from '@/lib/api/generated';
+import { usePagedList } from '@/hooks/usePagedList';
+import { api, type RestockSuggestions } from '@/lib/api/generated';
 import { createOptionalMoneySchema } from '@/lib/forms/schemas';
 
 type Budget = { text: string; amount?: number; error?: string };
 
 const NO_BUDGET: Budget = { text: '' };
 
-export function useRestockSuggestions(marketplaceId: string | undefined) {
+export function useRestockSuggestions(scope: { marketplaceId?: string; supplierId?: string }) {
   const [selectedCurrency, setSelectedCurrency] = useState<string>();
   const [budget, setBudget] = useState(NO_BUDGET);
   const budgetAmount = useDebouncedValue(budget.amount);
-  const query = useGetRestockSuggestionsQuery({
-    marketplaceId,
+  const list = usePagedList(api.endpoints.getRestockSuggestions, {
+    ...scope,
     currency: selectedCurrency,
     budgetAmount,
   });
-  const currency = query.data?.currency ?? undefined;
+  // The last result stays visible if another budget fails to load, so that its field stays too.
+  const [suggestions, setSuggestions] = useState<RestockSuggestions>();
+  if (list.data && list.data !== suggestions) setSuggestions(list.data);
+  const currency = suggestions?.currency ?? undefined;
 
   const changeBudget = (text: string) => {
     if (currency === undefined) return;
@@ -31,12 +35,13 @@ export function useRestockSuggestions(marketplaceId: string | undefined) {
   };
 
   return {
-    query,
+    list,
+    suggestions,
     currency,
     changeCurrency,
     budget,
     changeBudget,
     /** False while the visible suggestions belong to other inputs than the entered ones. */
-    isCurrent: query.currentData !== undefined && !budget.error && budget.amount === budgetAmount,
+    isCurrent: list.currentData !== undefined && !budget.error && budget.amount === budgetAmount,
   };
 }

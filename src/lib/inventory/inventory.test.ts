@@ -1,6 +1,7 @@
 import { buildExportRequest, buildStockCriteria } from './filters';
 import { getForecastHeadline } from './forecastHeadline';
 import { formatAmounts, formatDailyUnits } from './format';
+import { listProjectionPoints } from './projectionPoints';
 
 const RUNNING_OUT = {
   available: 30,
@@ -20,6 +21,21 @@ test.each([
   [{ forecast_daily_units: 0 }, 'No recent sales', 'The forecast starts with the next sale.'],
 ])('the headline for %j is "%s"', (overrides, value, detail) => {
   expect(getForecastHeadline({ ...RUNNING_OUT, ...overrides })).toMatchObject({ value, detail });
+});
+
+test('an arrival is a vertical step from the stock that was left', () => {
+  const days = [
+    { date: '2027-01-10', expected: 6, low: 6, high: 6 },
+    { date: '2027-01-11', expected: 43, low: 40, high: 45 },
+  ];
+
+  const points = listProjectionPoints(days, [{ date: '2027-01-11', quantity: 40 }], '2027-01-10');
+
+  expect(points.map(({ x, y }) => [Math.round(x), y])).toEqual([
+    [0, 6],
+    [1, 3],
+    [1, 43],
+  ]);
 });
 
 test('the headline says when its date counts inbound units', () => {

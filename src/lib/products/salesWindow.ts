@@ -1,11 +1,14 @@
 import type { ProductSalesDay, ProductSalesSeries } from '@/lib/api/generated';
 import { addDays, type IsoDate } from '@/lib/dates/calendar';
 import { type DateRange, listDates } from '@/lib/dates/periods';
+import { isDateKnown, type MarketplaceHistory } from '@/lib/sales/history';
 
 export type SalesTotals = Omit<ProductSalesDay, 'date'>;
 
 export interface SalesBucket extends SalesTotals {
   range: DateRange;
+  /** False if `range` has neither a sale nor a day that the order history covers. */
+  isKnown: boolean;
 }
 
 function sumSales(days: ProductSalesDay[], { start, end }: DateRange): SalesTotals {
@@ -27,7 +30,12 @@ function getLaterDate(first: IsoDate, second: IsoDate): IsoDate {
 }
 
 /** Sums the last `dayCount` days of `series`, and splits them into buckets that end with it. */
-export function summarizeSales(series: ProductSalesSeries, dayCount: number, bucketLength: number) {
+export function summarizeSales(
+  series: ProductSalesSeries,
+  history: readonly MarketplaceHistory[],
+  dayCount: number,
+  bucketLength: number,
+) {
   const end = series.end_date;
   const range = { start: getLaterDate(addDays(end, -dayCount), series.start_date), end };
   const buckets = listDates(range)
@@ -37,7 +45,10 @@ export function summarizeSales(series: ProductSalesSeries, dayCount: number, buc
     .map((lastDate): SalesBucket => {
       const start = getLaterDate(addDays(lastDate, 1 - bucketLength), range.start);
       const bucketRange = { start, end: addDays(lastDate, 1) };
-      return { range: bucketRange, ...sumSales(series.days, bucketRange) };
+      const totals = sumSales(series.days, bucketRange);
+      const isKnown =
+        totals.unit_count > 0 || listDates(bucketRange).some((date) => isDateKnown(history, date));
+      return { range: bucketRange, isKnown, ...totals };
     });
   return { range, buckets, totals: sumSales(series.days, range) };
 }

@@ -11,6 +11,11 @@ export function formatSupplierName({ supplier_name }: Pick<PlanSummary, 'supplie
   return supplier_name ?? i18n.t('purchasePlans:noSupplier');
 }
 
+export function roundUpToCases(quantity: number, caseSize: number | null): number {
+  const unitCount = caseSize ?? 1;
+  return Math.ceil(quantity / unitCount) * unitCount;
+}
+
 /** Returns null unless `quantity` is a whole number of cases with several units each. */
 export function formatCases({ quantity, case_size }: LineQuantity): string | null {
   if (case_size === null || case_size === 1 || quantity % case_size !== 0) return null;
@@ -39,17 +44,20 @@ export function formatContents(plan: PlanSummary): string {
   return `${formatCount('skus', plan.line_count)} · ${formatCount('units', plan.unit_count)}`;
 }
 
-/** Formats the date that matters most in the plan's status. */
-export function formatPlanDate(plan: PlanSummary): string {
-  const formatLabel = (kind: 'created' | 'ordered' | 'expected' | 'received', date: string) =>
-    i18n.t(`purchasePlans:dates.${kind}`, {
-      date: formatDate(date, isPlanOpen(plan) ? 'short' : 'medium'),
-    });
-  if (plan.received_on) return formatLabel('received', plan.received_on);
-  if (!plan.ordered_on) return formatLabel('created', plan.created_on);
+/** The date that matters most in the plan's status. */
+export function getListedDate(plan: PlanSummary) {
+  if (plan.received_on) return { kind: 'received', date: plan.received_on } as const;
+  if (!plan.ordered_on) return { kind: 'created', date: plan.created_on } as const;
   return plan.expected_arrival_date && isPlanOpen(plan)
-    ? formatLabel('expected', plan.expected_arrival_date)
-    : formatLabel('ordered', plan.ordered_on);
+    ? ({ kind: 'expected', date: plan.expected_arrival_date } as const)
+    : ({ kind: 'ordered', date: plan.ordered_on } as const);
+}
+
+export function formatPlanDate(plan: PlanSummary): string {
+  const { kind, date } = getListedDate(plan);
+  return i18n.t(`purchasePlans:dates.${kind}`, {
+    date: formatDate(date, isPlanOpen(plan) ? 'short' : 'medium'),
+  });
 }
 
 export function isPlanOpen({ status }: PlanSummary): boolean {

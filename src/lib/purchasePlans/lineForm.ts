@@ -7,6 +7,8 @@ import {
 } from '@/lib/forms/schemas';
 import { MAX_CASE_SIZE } from '@/lib/products/productForm';
 
+import { roundUpToCases } from './format';
+
 const quantitySchema = createIntegerSchema({ min: 1 });
 const caseSizeSchema = createOptionalIntegerSchema({ min: 1, max: MAX_CASE_SIZE });
 
@@ -22,6 +24,6 @@ export function createLineSchema(currency: string) {
 export function previewQuantity(quantityText?: string, caseSizeText?: string) {
   const enteredQuantity = quantitySchema.safeParse(quantityText).data ?? 0;
   const caseSize = caseSizeSchema.safeParse(caseSizeText).data ?? 1;
-  const quantity = Math.ceil(enteredQuantity / caseSize) * caseSize;
+  const quantity = roundUpToCases(enteredQuantity, caseSize);
   return { quantity, caseSize, isRounded: quantity !== enteredQuantity };
 }

@@ -14,12 +14,14 @@ export const costsRoutes: RouteDefinitions<CostsParamList> = {
     path: 'costs/missing',
     getTitle: () => i18n.t('costs:keypad.title'),
     load: () => import('@/screens/costs/MissingCostsScreen'),
+    menuPath: 'products',
     requires,
   },
   CostImport: {
     path: 'costs/import',
     getTitle: () => i18n.t('costs:import.title'),
     load: () => import('@/screens/costs/CostImportScreen'),
+    menuPath: 'products',
     requires,
   },
 };

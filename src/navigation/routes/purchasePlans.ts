@@ -3,7 +3,7 @@ import { i18n } from '@/locales';
 import type { RouteDefinitions } from '../routeDefinition';
 
 export type PurchasePlansParamList = {
-  Restock: undefined;
+  Restock: { supplierId?: string } | undefined;
   PurchasePlans: undefined;
   PurchasePlan: { planId: string };
 };
@@ -15,6 +15,7 @@ export const purchasePlansRoutes: RouteDefinitions<PurchasePlansParamList> = {
     path: 'restock',
     getTitle: () => i18n.t('purchasePlans:restock.title'),
     load: () => import('@/screens/purchasePlans/RestockScreen'),
+    menuPath: 'purchase-plans',
     requires,
   },
   PurchasePlans: {

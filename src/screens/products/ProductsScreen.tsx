@@ -6,7 +6,7 @@ import { Chip } from '@/components/common/Chip';
 import { ListScreen } from '@/components/common/ListScreen';
 import { Row } from '@/components/common/Row';
 import { SearchField } from '@/components/common/SearchField';
-import type { TableColumn } from '@/components/common/tableTypes';
+import type { TableColumn, TableSort } from '@/components/common/tableTypes';
 import { TextLink } from '@/components/common/TextLink';
 import { ExportButton } from '@/components/exports/ExportButton';
 import { ProductCosts } from '@/components/products/ProductCosts';
@@ -16,10 +16,13 @@ import { ScreenState } from '@/components/shell/ScreenState';
 import { useCanEdit } from '@/hooks/useAccess';
 import { useSync } from '@/hooks/useAccount';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useMarketplaceScope } from '@/hooks/useMarketplaceScope';
 import { usePagedList } from '@/hooks/usePagedList';
-import { api, type ProductListItem } from '@/lib/api/generated';
+import { api, type ProductListItem, type ProductSort } from '@/lib/api/generated';
 import { UNKNOWN_VALUE } from '@/lib/format/numbers';
 import { navigate } from '@/navigation/navigate';
+
+const DEFAULT_SORT: TableSort = { key: 'sku', direction: 'asc' };
 
 export default function ProductsScreen() {
   const { t } = useTranslation(['products', 'costs']);
@@ -28,33 +31,45 @@ export default function ProductsScreen() {
   const [searchText, setSearchText] = useState('');
   const [isCostMissing, setIsCostMissing] = useState(false);
   const search = useDebouncedValue(searchText.trim()) || undefined;
-  const list = usePagedList(api.endpoints.listProducts, { search, isCostMissing });
+  const [sort, setSort] = useState(DEFAULT_SORT);
+  const [currency] = useMarketplaceScope().currencies;
 
   const clearFilters = () => {
     setSearchText('');
     setIsCostMissing(false);
   };
 
-  const columns: TableColumn<ProductListItem>[] = [
+  const columns: (TableColumn<ProductListItem> & { key: ProductSort })[] = [
     {
-      key: 'product',
+      key: 'title',
+      isSortable: true,
       title: t('detailTitle'),
       flex: 3,
-      render: (item) => <ProductRow product={item} />,
+      render: (item) => <ProductRow product={item} subtitle={undefined} />,
     },
+    { key: 'sku', isSortable: true, title: t('list.sku'), flex: 1.5, render: (item) => item.sku },
     {
       key: 'supplier',
+      isSortable: true,
       title: t('form.supplier'),
       flex: 2,
       render: (item) => item.supplier_name ?? UNKNOWN_VALUE,
     },
     {
-      key: 'cost',
+      key: 'unit_cost',
+      isSortable: true,
       title: t('costs:unitCost'),
       align: 'right',
       render: (item) => <ProductCosts costs={item.costs} />,
     },
   ];
+  // The default order sends no arguments, so that it matches the page that is stored for offline use.
+  const order = sort !== DEFAULT_SORT && {
+    sort: columns.find(({ key }) => key === sort.key)?.key,
+    isDescending: sort.direction === 'desc',
+    currency,
+  };
+  const list = usePagedList(api.endpoints.listProducts, { search, isCostMissing, ...order });
 
   return (
     <ListScreen
@@ -71,6 +86,8 @@ export default function ProductsScreen() {
       }
       {...list.listProps}
       columns={columns}
+      sort={sort}
+      onSortChange={setSort}
       getKey={(item) => String(item.id)}
       renderRow={(item) => (
         <ProductRow product={item} trailing={<ProductCosts costs={item.costs} />} />

@@ -13,14 +13,20 @@ import { openForecast } from '@/components/inventory/openForecast';
 import { AddLineSheet } from '@/components/purchasePlans/AddLineSheet';
 import { DiscardPlanButton } from '@/components/purchasePlans/DiscardPlanButton';
 import { LineEditSheet } from '@/components/purchasePlans/LineEditSheet';
-import { LineRow, useLineColumns } from '@/components/purchasePlans/LineRow';
+import {
+  LINE_SORT_VALUE_GETTERS,
+  LineRow,
+  useLineColumns,
+} from '@/components/purchasePlans/LineRow';
 import { getPlanExportRequest, PlanActions } from '@/components/purchasePlans/PlanActions';
 import { PlanEditSheet } from '@/components/purchasePlans/PlanEditSheet';
 import { PlanSummaryCard } from '@/components/purchasePlans/PlanSummaryCard';
+import { QueuedAdditions, useQueuedAdditions } from '@/components/purchasePlans/QueuedAdditions';
 import { ReadOnlyNotice } from '@/components/shell/ReadOnlyNotice';
 import { type QueryState, RefreshErrorBanner } from '@/components/shell/RefreshErrorBanner';
 import { ScreenState } from '@/components/shell/ScreenState';
 import { useCanEdit } from '@/hooks/useAccess';
+import { useTableSort } from '@/hooks/useTableSort';
 import { isApiError } from '@/lib/api/apiError';
 import { type PlanDetail, type PlanLine, useGetPurchasePlanQuery } from '@/lib/api/generated';
 import { getStockKey } from '@/lib/inventory/format';
@@ -54,6 +60,11 @@ function PlanView({ plan, query }: { plan: PlanDetail; query: QueryState<PlanDet
   const isOpen = isPlanOpen(plan);
   const canEdit = useCanEdit() && isOpen;
   const columns = useLineColumns<PlanLine>(plan.currency);
+  const { items: lines, ...sortProps } = useTableSort(plan.lines, LINE_SORT_VALUE_GETTERS, {
+    key: 'product',
+    direction: 'asc',
+  });
+  const additions = useQueuedAdditions(plan.id);
   const [openSheet, setOpenSheet] = useState<'edit' | 'add' | null>(null);
   const [editedLineKey, setEditedLineKey] = useState<string | null>(null);
   const editedLine = plan.lines.find((line) => getStockKey(line) === editedLineKey);
@@ -84,11 +95,12 @@ function PlanView({ plan, query }: { plan: PlanDetail; query: QueryState<PlanDet
             key: 'lines',
             title: t('detail.products'),
             action: isOpen && <TextLink {...addAction} disabled={!canEdit} />,
-            items: plan.lines,
+            items: lines,
           },
         ]}
         getKey={getStockKey}
         columns={columns}
+        {...sortProps}
         renderRow={(line) => <LineRow line={line} currency={plan.currency} />}
         onPressRow={(line) => (canEdit ? setEditedLineKey(getStockKey(line)) : openForecast(line))}
         onRefresh={query.refetch}
@@ -106,6 +118,7 @@ function PlanView({ plan, query }: { plan: PlanDetail; query: QueryState<PlanDet
         <RefreshErrorBanner query={query} />
         {isOpen && <ReadOnlyNotice />}
         <PlanSummaryCard plan={plan} />
+        <QueuedAdditions {...additions} />
       </ListScreen>
       {openSheet === 'edit' && <PlanEditSheet plan={plan} onClose={closeSheet} />}
       {openSheet === 'add' && (

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { group } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
@@ -13,24 +13,29 @@ import { TextLink } from '@/components/common/TextLink';
 import { LineRow, useLineColumns } from '@/components/purchasePlans/LineRow';
 import { RestockSummary } from '@/components/purchasePlans/RestockSummary';
 import { SuggestionNote } from '@/components/purchasePlans/SuggestionNote';
-import { useDraftCreation } from '@/components/purchasePlans/useDraftCreation';
 import { useRestockSuggestions } from '@/components/purchasePlans/useRestockSuggestions';
+import { useSuggestedPlans } from '@/components/purchasePlans/useSuggestedPlans';
 import { MarketplaceButton } from '@/components/shell/MarketplaceButton';
 import { ReadOnlyNotice } from '@/components/shell/ReadOnlyNotice';
 import { RefreshErrorBanner } from '@/components/shell/RefreshErrorBanner';
 import { ScreenState } from '@/components/shell/ScreenState';
 import { useCanEdit, useIsDemo } from '@/hooks/useAccess';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useMarketplaceScope } from '@/hooks/useMarketplaceScope';
-import type { SuggestedLine, SuggestedPlan } from '@/lib/api/generated';
+import type { SuggestedLine } from '@/lib/api/generated';
 import { formatCount, getCountValues, getStockKey } from '@/lib/inventory/format';
 import { getCurrencySymbol } from '@/lib/money/format';
 import { formatSupplierName, formatTotal } from '@/lib/purchasePlans/format';
 import { navigate } from '@/navigation/navigate';
+import { useRouteParams } from '@/navigation/useRouteParams';
+
+const OMITTED_SECTION_KEY = 'omitted';
 
 export default function RestockScreen() {
   const { marketplaceId } = useMarketplaceScope();
-  // The key resets the currency and the budget, which belong to one marketplace.
-  return <RestockPlanner key={marketplaceId} />;
+  const supplierId = useRouteParams('Restock')?.supplierId;
+  // The key resets the currency and the budget, which belong to one scope.
+  return <RestockPlanner key={`${marketplaceId}:${supplierId}`} supplierId={supplierId} />;
 }
 
 function openProduct({ product_id, pool, unit_cost }: SuggestedLine): void {
@@ -41,50 +46,35 @@ function openProduct({ product_id, pool, unit_cost }: SuggestedLine): void {
   });
 }
 
-function RestockPlanner() {
+function RestockPlanner({ supplierId }: { supplierId?: string }) {
   const { t } = useTranslation('purchasePlans');
   const { marketplaceId, label } = useMarketplaceScope();
   const canEdit = useCanEdit();
   const isDemo = useIsDemo();
-  const {
-    query,
-    currency = '',
-    changeCurrency,
-    budget,
-    changeBudget,
-    isCurrent,
-  } = useRestockSuggestions(marketplaceId);
-  const { createDrafts, isCreating } = useDraftCreation();
-  const [unconfirmedPlans, setUnconfirmedPlans] = useState<SuggestedPlan[]>([]);
+  const isOnline = useIsOnline();
+  const restock = useRestockSuggestions({ marketplaceId, supplierId });
+  const { list, suggestions, currency = '', budget, isCurrent } = restock;
+  const { requestPlans, isCreating, dialogProps } = useSuggestedPlans({
+    marketplace_id: marketplaceId,
+    supplier_id: supplierId,
+    currency,
+    budget_amount: budget.amount,
+  });
   const renderNote = (line: SuggestedLine) => <SuggestionNote line={line} currency={currency} />;
   const columns = useLineColumns(currency, renderNote);
 
-  // The previous result stays visible while another budget loads, so the field keeps its focus.
-  const { plans = [], omitted_lines: omittedLines = [], currencies = [] } = query.data ?? {};
-  const replacedPlans = unconfirmedPlans.filter((plan) => plan.has_draft);
+  const { plans = [], items: lines = [], currencies = [] } = suggestions ?? {};
+  const linesBySection = group(lines, (line) =>
+    line.omission_reason ? OMITTED_SECTION_KEY : line.supplier_id,
+  );
   const canCreate = canEdit && isCurrent && !isCreating;
-
-  const savePlans = (selectedPlans: SuggestedPlan[]) => {
-    setUnconfirmedPlans([]);
-    const drafts = selectedPlans.map(({ supplier_id, lines }) => ({
-      supplier_id,
-      currency,
-      lines: lines.map(({ product_id, pool, quantity }) => ({ product_id, pool, quantity })),
-      should_replace_lines: true,
-    }));
-    void createDrafts(drafts);
-  };
-  const requestPlans = (selectedPlans: SuggestedPlan[]) => {
-    if (selectedPlans.some((plan) => plan.has_draft)) setUnconfirmedPlans(selectedPlans);
-    else savePlans(selectedPlans);
-  };
 
   const sections = [
     ...plans.map((plan) => ({
       key: plan.supplier_id ?? 'none',
       title: formatSupplierName(plan),
       detail: formatTotal(plan, currency),
-      items: plan.lines,
+      items: linesBySection.get(plan.supplier_id) ?? [],
       action: plans.length > 1 && (
         <TextLink
           label={t('restock.create')}
@@ -96,10 +86,10 @@ function RestockPlanner() {
       ),
     })),
     {
-      key: 'omitted',
+      key: OMITTED_SECTION_KEY,
       title: t('restock.omitted'),
-      detail: formatCount('skus', omittedLines.length),
-      items: omittedLines,
+      detail: formatCount('skus', suggestions?.omitted_count ?? 0),
+      items: linesBySection.get(OMITTED_SECTION_KEY) ?? [],
     },
   ];
 
@@ -119,12 +109,12 @@ function RestockPlanner() {
             />
           </>
         }
+        {...list.listProps}
         sections={sections}
         getKey={getStockKey}
         columns={columns}
         renderRow={(line) => <LineRow line={line} currency={currency} note={renderNote(line)} />}
         onPressRow={openProduct}
-        onRefresh={query.refetch}
         footer={
           plans.length > 0 && (
             <Button
@@ -137,7 +127,7 @@ function RestockPlanner() {
         }
         placeholder={
           <ScreenState
-            query={query}
+            query={list}
             skeleton={
               <>
                 <SkeletonCard height={150} />
@@ -148,7 +138,7 @@ function RestockPlanner() {
               icon: 'checkmark-done-outline',
               tone: 'positive',
               title: t('restock.emptyTitle'),
-              message: t('restock.emptyMessage'),
+              message: t(supplierId ? 'restock.emptySupplierMessage' : 'restock.emptyMessage'),
               secondaryAction: {
                 label: t('restock.seePlans'),
                 onPress: () => navigate('PurchasePlans'),
@@ -161,42 +151,34 @@ function RestockPlanner() {
           <ChipGroup
             options={currencies.map((value) => ({ value, label: value }))}
             value={currency}
-            onChange={changeCurrency}
+            onChange={restock.changeCurrency}
           />
         )}
-        {query.data && plans.length + omittedLines.length > 0 && (
+        {suggestions && lines.length > 0 && (
           <>
-            <RefreshErrorBanner query={{ ...query, currentData: query.data }} />
+            <RefreshErrorBanner query={{ ...list, currentData: suggestions }} />
             <ReadOnlyNotice />
             <RestockSummary
-              suggestions={query.data}
+              suggestions={suggestions}
               currency={currency}
+              isForSupplier={supplierId !== undefined}
               budgetField={
                 <Input
                   label={t('restock.budget')}
-                  hint={t('restock.budgetHint')}
+                  hint={t(isOnline ? 'restock.budgetHint' : 'restock.budgetOffline')}
                   prefix={getCurrencySymbol(currency)}
                   inputMode="decimal"
                   value={budget.text}
                   error={budget.error}
-                  disabled={isDemo}
-                  onChangeText={changeBudget}
+                  disabled={isDemo || (!isOnline && budget.text === '')}
+                  onChangeText={restock.changeBudget}
                 />
               }
             />
           </>
         )}
       </ListScreen>
-      <ConfirmDialog
-        isOpen={replacedPlans.length > 0}
-        title={t('restock.replaceTitle', getCountValues(replacedPlans.length))}
-        message={t('restock.replaceMessage', {
-          suppliers: replacedPlans.map(formatSupplierName).join(', '),
-        })}
-        confirmLabel={t('restock.replace')}
-        onConfirm={() => savePlans(unconfirmedPlans)}
-        onCancel={() => setUnconfirmedPlans([])}
-      />
+      <ConfirmDialog {...dialogProps} />
     </>
   );
 }

@@ -56,7 +56,7 @@ export default function SupplierProductsScreen() {
           <ProductTile imageUrl={product.image_url} category={product.category} title={title} />
         }
         title={title}
-        subtitle={hasOtherSupplier ? t('link.otherSupplier', { sku, name }) : sku}
+        subtitle={hasOtherSupplier ? `${sku}\n${t('link.otherSupplier', { name })}` : sku}
         isSelected={getSelection(product).isLinked}
         disabled={!canEdit}
         onPress={() => void toggleProduct(product)}

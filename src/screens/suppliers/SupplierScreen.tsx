@@ -5,13 +5,12 @@ import { Fill } from '@/components/common/Fill';
 import { IconButton } from '@/components/common/IconButton';
 import { ListScreen } from '@/components/common/ListScreen';
 import { Row } from '@/components/common/Row';
-import { Screen } from '@/components/common/Screen';
 import { SectionHeader } from '@/components/common/SectionHeader';
-import { SkeletonCard } from '@/components/common/SkeletonCard';
 import { TextLink } from '@/components/common/TextLink';
 import { showUndoToast } from '@/components/common/toast';
 import { ProductRow } from '@/components/products/ProductRow';
 import { SupplierPlans } from '@/components/purchasePlans/SupplierPlans';
+import { MissingRecordScreen } from '@/components/shell/MissingRecordScreen';
 import { ReadOnlyNotice } from '@/components/shell/ReadOnlyNotice';
 import { ScreenState } from '@/components/shell/ScreenState';
 import { DeleteSupplierDialog } from '@/components/suppliers/DeleteSupplierDialog';
@@ -30,34 +29,17 @@ import { navigate } from '@/navigation/navigate';
 import { useRouteParams } from '@/navigation/useRouteParams';
 
 export default function SupplierScreen() {
-  const { t } = useTranslation(['suppliers', 'products']);
+  const { t } = useTranslation('products');
   const { supplierId } = useRouteParams('Supplier');
   const query = useListSuppliersQuery();
   const supplier = query.data?.items.find(({ id }) => id === supplierId);
-  const skeleton = <SkeletonCard height={160} />;
 
   if (supplier) return <SupplierDetails supplier={supplier} />;
-  return (
-    <Screen title={t('products:form.supplier')} isNarrow>
-      {query.isFetching ? (
-        skeleton
-      ) : (
-        <ScreenState
-          query={query}
-          skeleton={skeleton}
-          empty={{
-            icon: 'business-outline',
-            title: t('detail.missingTitle'),
-            message: t('detail.missingMessage'),
-          }}
-        />
-      )}
-    </Screen>
-  );
+  return <MissingRecordScreen title={t('form.supplier')} query={query} />;
 }
 
 function SupplierDetails({ supplier }: { supplier: SupplierDetail }) {
-  const { t } = useTranslation(['suppliers', 'products']);
+  const { t } = useTranslation('suppliers');
   const canEdit = useCanEdit();
   const setSupplier = useSupplierLink();
   const [openDialog, setOpenDialog] = useState<'edit' | 'delete' | null>(null);

@@ -5,13 +5,14 @@ import { IconButton } from '@/components/common/IconButton';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { ListScreen } from '@/components/common/ListScreen';
-import type { TableColumn, TableSort } from '@/components/common/tableTypes';
+import type { TableColumn } from '@/components/common/tableTypes';
 import { PendingMark } from '@/components/offline/PendingMark';
 import { ReadOnlyNotice } from '@/components/shell/ReadOnlyNotice';
 import { RefreshErrorBanner } from '@/components/shell/RefreshErrorBanner';
 import { ScreenState } from '@/components/shell/ScreenState';
 import { SupplierFormSheet } from '@/components/suppliers/SupplierFormSheet';
 import { useCanEdit } from '@/hooks/useAccess';
+import { useTableSort } from '@/hooks/useTableSort';
 import { type SupplierDetail, useListSuppliersQuery } from '@/lib/api/generated';
 import { formatInteger } from '@/lib/format/numbers';
 import { navigate } from '@/navigation/navigate';
@@ -23,12 +24,12 @@ const COUNT_COLUMN_KEYS = [
   'open_plan_count',
 ] as const;
 
-/** Sorts `suppliers`, which the server lists by name. */
-function sortSuppliers(suppliers: SupplierDetail[], { key, direction }: TableSort) {
-  const countKey = COUNT_COLUMN_KEYS.find((candidate) => candidate === key);
-  const sorted = [...suppliers].sort((a, b) => (countKey ? a[countKey] - b[countKey] : 0));
-  return direction === 'asc' ? sorted : sorted.reverse();
-}
+const SORT_VALUE_GETTERS = {
+  name: ({ name }: SupplierDetail) => name.toLowerCase(),
+  ...Object.fromEntries(
+    COUNT_COLUMN_KEYS.map((key) => [key, (supplier: SupplierDetail) => supplier[key]]),
+  ),
+};
 
 const openSupplier = (supplierId: string) => navigate('Supplier', { supplierId });
 
@@ -37,8 +38,11 @@ export default function SuppliersScreen() {
   const canEdit = useCanEdit();
   const query = useListSuppliersQuery();
   const [isCreating, setIsCreating] = useState(false);
-  const [sort, setSort] = useState<TableSort>({ key: 'name', direction: 'asc' });
-  const suppliers = query.data && sortSuppliers(query.data.items, sort);
+  const suppliers = query.data?.items;
+  const table = useTableSort(suppliers ?? [], SORT_VALUE_GETTERS, {
+    key: 'name',
+    direction: 'asc',
+  });
   const icon = <IconTile icon="business-outline" size={44} />;
 
   const describeSupplier = (supplier: SupplierDetail) =>
@@ -92,10 +96,8 @@ export default function SuppliersScreen() {
         }
         banner={<ReadOnlyNotice />}
         onRefresh={query.refetch}
-        items={suppliers}
+        {...table}
         columns={columns}
-        sort={sort}
-        onSortChange={setSort}
         getKey={({ id }) => id}
         onPressRow={({ id }) => openSupplier(id)}
         renderRow={(supplier) => (

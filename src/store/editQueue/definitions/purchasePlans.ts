@@ -1,4 +1,4 @@
-import type { PlanDetail, PlanLine } from '@/lib/api/generated';
+import type { PlanDetail, PlanLine, PlanLineCreation } from '@/lib/api/generated';
 import { i18n } from '@/locales';
 
 import type { EditContext, EditDefinition, EditDefinitions } from '../types';
@@ -20,6 +20,20 @@ function describePlan(context: EditContext, planId: string): string {
   return name ? i18n.t('offline:edits.supplierPlan', { name }) : i18n.t('offline:edits.aPlan');
 }
 
+function describeLine(
+  context: EditContext,
+  { product_id: id, quantity }: PlanLineCreation,
+): string {
+  const name =
+    context.listResponses('getProduct').find((product) => product.id === id)?.title ??
+    context
+      .listResponses('listStock')
+      .flatMap(({ items }) => items)
+      .find((row) => row.product_id === id)?.title ??
+    i18n.t('offline:edits.aProduct');
+  return i18n.t('offline:edits.addPlanLine', { quantity, name });
+}
+
 const planEdit = {
   describe: ({ planId }, context) =>
     i18n.t('offline:edits.updatePlan', { plan: describePlan(context, planId) }),
@@ -37,8 +51,32 @@ function createPlanPatches<Arguments extends { planId: string }>(
   };
 }
 
-/** New plans and lines need a connection: the server prices them and picks the draft they join. */
+/**
+ * New plans and lines have no patches, because the server prices them and picks their draft.
+ * `QueuedAdditions` lists them by their record keys instead.
+ */
 export const purchasePlanEdits: EditDefinitions = {
+  createPurchasePlans: {
+    describe: ({ planBatchCreation: { plans } }, context) =>
+      plans.flatMap(({ lines }) => lines.map((line) => describeLine(context, line))).join(', '),
+    listRecordKeys: () => ['plans'],
+    patches: {},
+  },
+  createSuggestedPlans: {
+    describe: ({ suggestedPlansCreation: { plans } }, context) => {
+      const name = plans.length === 1 && findName(context, 'listSuppliers', plans[0]?.supplier_id);
+      return name
+        ? i18n.t('offline:edits.createSupplierPlan', { name })
+        : i18n.t('offline:edits.createPlans', { count: plans.length });
+    },
+    listRecordKeys: () => ['plans'],
+    patches: {},
+  },
+  addPlanLine: {
+    describe: ({ planLineCreation }, context) => describeLine(context, planLineCreation),
+    listRecordKeys: ({ planId }) => [`plan:${planId}`, `plan-lines:${planId}`],
+    patches: {},
+  },
   updatePurchasePlan: {
     ...planEdit,
     listDerivedFigures: () => ['restock'],
