@@ -28,14 +28,6 @@ class FeeQuery:
     price_amount: int
 
 
-@dataclass(frozen=True)
-class FeeEstimate:
-    """The fees of one unit, as positive minor units."""
-
-    total_amount: int
-    amounts_by_type: dict[str, int]
-
-
 class Money(PascalCaseModel):
     """An amount as the v0 APIs send it."""
 
@@ -47,14 +39,8 @@ class Money(PascalCaseModel):
         return convert_to_minor_units(self.amount, self.currency_code)
 
 
-class _FeeDetail(PascalCaseModel):
-    fee_type: str
-    final_fee: Money
-
-
 class _Estimate(PascalCaseModel):
     total_fees_estimate: Money | None = None
-    fee_detail_list: tuple[_FeeDetail, ...] = ()
 
 
 class _Identifier(PascalCaseModel):
@@ -71,10 +57,8 @@ class _FeesEstimatesResponse(RootModel[list[_Result]]):
     pass
 
 
-def fetch_fee_estimates(
-    client: SellerClient, queries: Sequence[FeeQuery]
-) -> list[FeeEstimate | None]:
-    """Estimate at most `MAX_ESTIMATE_COUNT` queries, in order. None means no estimate."""
+def fetch_fee_estimates(client: SellerClient, queries: Sequence[FeeQuery]) -> list[int | None]:
+    """Return the total unit fee of each of at most `MAX_ESTIMATE_COUNT` queries, or None."""
     response = client.call_operation(
         _GET_FEES_ESTIMATES,
         "POST",
@@ -83,7 +67,7 @@ def fetch_fee_estimates(
         body=[_build_request(str(index), query) for index, query in enumerate(queries)],
     )
     estimates = {
-        result.fees_estimate_identifier.seller_input_identifier: _convert_result(result)
+        result.fees_estimate_identifier.seller_input_identifier: _get_total_fee(result)
         for result in response.root
     }
     return [estimates.get(str(index)) for index in range(len(queries))]
@@ -104,11 +88,6 @@ def _build_request(request_id: str, query: FeeQuery) -> dict[str, object]:
     }
 
 
-def _convert_result(result: _Result) -> FeeEstimate | None:
-    estimate = result.fees_estimate
-    if result.status != "Success" or estimate.total_fees_estimate is None:
-        return None
-    return FeeEstimate(
-        estimate.total_fees_estimate.minor_units,
-        {detail.fee_type: detail.final_fee.minor_units for detail in estimate.fee_detail_list},
-    )
+def _get_total_fee(result: _Result) -> int | None:
+    total = result.fees_estimate.total_fees_estimate
+    return total.minor_units if result.status == "Success" and total is not None else None

@@ -3,7 +3,6 @@
 from collections import Counter
 from collections.abc import Sequence
 from datetime import datetime, timedelta
-from decimal import Decimal
 
 from pydantic import AwareDatetime
 
@@ -11,10 +10,9 @@ from tallyport.amazon.client import SellerClient
 from tallyport.amazon.paging import Page
 from tallyport.amazon.rate_limiter import Operation
 from tallyport.amazon.records import LineAmounts, OrderLineRecord, OrderRecord, derive_line_amounts
-from tallyport.amazon.responses import CamelCaseModel, Pagination
+from tallyport.amazon.responses import CamelCaseModel, CamelCaseMoney, Pagination
 from tallyport.enums import Channel, OrderStatus
 from tallyport.marketplaces import MARKETPLACES_BY_ID, Marketplace
-from tallyport.money import convert_to_minor_units
 
 UPPER_BOUND_MIN_AGE = timedelta(minutes=2, seconds=15)
 """Amazon refuses an upper bound younger than two minutes. The rest allows for clock skew."""
@@ -31,28 +29,19 @@ _STATUSES = {
 _REPLACEMENT_ASSOCIATION_TYPES = ("REPLACEMENT_ORIGINAL_ID", "EXCHANGE_ORIGINAL_ID")
 
 
-class _Money(CamelCaseModel):
-    amount: Decimal
-    currency_code: str
-
-    @property
-    def minor_units(self) -> int:
-        return convert_to_minor_units(self.amount, self.currency_code)
-
-
 class _DetailedBreakdown(CamelCaseModel):
     subtype: str = ""
-    value: _Money | None = None
+    value: CamelCaseMoney | None = None
 
 
 class _Breakdown(CamelCaseModel):
     type: str
-    subtotal: _Money
+    subtotal: CamelCaseMoney
     detailed_breakdowns: tuple[_DetailedBreakdown, ...] = ()
 
 
 class _Proceeds(CamelCaseModel):
-    proceeds_total: _Money | None = None
+    proceeds_total: CamelCaseMoney | None = None
     breakdowns: tuple[_Breakdown, ...] = ()
 
 
@@ -181,7 +170,6 @@ def _convert_item(item: _OrderItem, marketplace: Marketplace) -> OrderLineRecord
         amounts=_convert_proceeds(item.proceeds, marketplace),
         asin=item.product.asin,
         title=item.product.title,
-        order_item_id=item.order_item_id,
         is_canceled=item.cancellation.cancellation_execution is not None,
     )
 

@@ -50,7 +50,6 @@ class OrderLineRecord:
     """None when Amazon gives no price, as for a pending or multi-channel order."""
     asin: str | None = None
     title: str | None = None
-    order_item_id: str | None = None
     is_canceled: bool = False
 
 
@@ -126,4 +125,3 @@ class LedgerRecord:
     sku: str
     location: str
     ending_quantity: int
-    in_transit_quantity: int

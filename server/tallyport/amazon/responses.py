@@ -9,6 +9,7 @@ from pydantic import BaseModel, ConfigDict, ValidationError
 from pydantic.alias_generators import to_camel, to_pascal
 
 from tallyport.amazon.errors import InvalidResponseError
+from tallyport.money import convert_to_minor_units
 
 Model = TypeVar("Model", bound=BaseModel)
 
@@ -19,6 +20,15 @@ class CamelCaseModel(BaseModel):
 
 class PascalCaseModel(BaseModel):
     model_config = ConfigDict(alias_generator=to_pascal, frozen=True)
+
+
+class CamelCaseMoney(CamelCaseModel):
+    amount: Decimal
+    currency_code: str
+
+    @property
+    def minor_units(self) -> int:
+        return convert_to_minor_units(self.amount, self.currency_code)
 
 
 class Pagination(CamelCaseModel):

@@ -8,7 +8,7 @@ from sqlalchemy import Select, func, select
 from tallyport.auth.access import Caller
 from tallyport.errors import TooManyRequestsError
 from tallyport.imports.schemas import ReportUploadFields
-from tallyport.jobs.scheduling import schedule_job
+from tallyport.jobs.scheduling import schedule_organization_job
 from tallyport.models.accounts import Organization
 from tallyport.models.report_imports import ReportImport, ReportImportStatus
 from tallyport.store_sync.store_purge import reject_during_purge
@@ -50,13 +50,7 @@ def enqueue_import(
             status=ReportImportStatus.QUEUED,
         )
         session.add(record)
-        schedule_job(
-            session,
-            IMPORT_JOB_NAME,
-            caller.organization_id,
-            caller.now,
-            organization_id=caller.organization_id,
-        )
+        schedule_organization_job(session, IMPORT_JOB_NAME, caller.organization_id, caller.now)
     return record
 
 

@@ -39,3 +39,9 @@ def schedule_job(
             index_elements=["name", "key"], set_={"run_at": earlier_run_at}
         )
     )
+
+
+def schedule_organization_job(
+    session: Session, name: str, organization_id: int, run_at: datetime
+) -> None:
+    schedule_job(session, name, organization_id, run_at, organization_id=organization_id)

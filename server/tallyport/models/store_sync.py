@@ -35,7 +35,7 @@ class StoreAuthorization(Base):
     encrypted_refresh_token: Mapped[str | None]
 
 
-class ReportKind(StrEnum):
+class SyncReportKind(StrEnum):
     """Members are declared in descending order of priority."""
 
     ORDER_UPDATES = "order_updates"
@@ -56,7 +56,7 @@ class ReportRequest(Base):
     id: Mapped[int] = mapped_column(primary_key=True)
     organization_id: Mapped[OrganizationId]
     store_id: Mapped[StoreId] = mapped_column(index=True)
-    kind: Mapped[ReportKind]
+    kind: Mapped[SyncReportKind]
     marketplace_id: Mapped[str | None]
     """None for a report over all of the store's marketplaces."""
     start_time: Mapped[datetime | None]

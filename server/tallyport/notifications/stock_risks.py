@@ -8,7 +8,7 @@ from sqlalchemy import delete, exists, select
 
 from tallyport.inventory.positions import StockPosition, get_inventory
 from tallyport.jobs.definitions import JobContext, JobDefinition, JobQueue
-from tallyport.jobs.scheduling import schedule_job
+from tallyport.jobs.scheduling import schedule_organization_job
 from tallyport.models.accounts import Organization, Tier
 from tallyport.models.notifications import AnnouncedStockRisk, NotificationEvent
 from tallyport.models.report_imports import ReportImport, ReportImportStatus
@@ -39,9 +39,7 @@ def schedule_stock_risk_checks(job: JobContext) -> None:
         ).all()
         for organization in organizations:
             if organization.get_effective_tier(now).includes(Tier.STARTER):
-                schedule_job(
-                    session, _CHECK_JOB.name, organization.id, now, organization_id=organization.id
-                )
+                schedule_organization_job(session, _CHECK_JOB.name, organization.id, now)
 
 
 def check_stock_risks(job: JobContext) -> None:

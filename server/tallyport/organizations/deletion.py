@@ -11,7 +11,7 @@ from tallyport.auth.codes import consume_code
 from tallyport.auth.users import ensure_membership
 from tallyport.imports.files import get_upload_path
 from tallyport.jobs.definitions import JobContext, JobDefinition, JobQueue
-from tallyport.jobs.scheduling import schedule_job
+from tallyport.jobs.scheduling import schedule_organization_job
 from tallyport.models.accounts import Membership, Organization, Role, Tier, User
 from tallyport.models.auth import SignInCode, SignInLockout
 from tallyport.models.billing import Subscription
@@ -90,9 +90,7 @@ def _close_organization(session: Session, organization_id: int, now: datetime) -
     )
     for user in staff:
         ensure_membership(session, user, now)
-    schedule_job(
-        session, PURGE_ORGANIZATION_JOB.name, organization_id, now, organization_id=organization_id
-    )
+    schedule_organization_job(session, PURGE_ORGANIZATION_JOB.name, organization_id, now)
 
 
 def _delete_uploaded_files(services: Services, organization_id: int) -> None:

@@ -91,7 +91,7 @@ def _get_fees(
             for price in prices
         ]
         estimates = zip(prices, fetch_fee_estimates(client, queries), strict=True)
-        return {price: estimate.total_amount for price, estimate in estimates if estimate}
+        return {price: estimate for price, estimate in estimates if estimate is not None}
 
     key = ("repricer_fees", caller.organization_id, listing.product_id, listing.marketplace_id)
     try:

@@ -68,7 +68,7 @@ def _fetch_fees(
         logger.warning("fee estimates in marketplace %s failed: %s", marketplace_id, error)
         return {}
     return {
-        (query.identifier, query.channel): estimate.total_amount
+        (query.identifier, query.channel): estimate
         for query, estimate in zip(queries, estimates, strict=True)
         if estimate is not None
     }

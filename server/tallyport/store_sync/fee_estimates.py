@@ -47,14 +47,15 @@ def _estimate_listing_batch(step: StoreJob) -> bool:
         for listing, sku in rows
     ]
     estimates = fetch_fee_estimates(step.client, queries)
-    with step.job.write(is_data_change=any(estimates)) as session:
+    has_estimate = any(estimate is not None for estimate in estimates)
+    with step.job.write(is_data_change=has_estimate) as session:
         for (listing, _), estimate in zip(rows, estimates, strict=True):
             if estimate is not None:
                 session.execute(
                     update(Listing)
                     .filter_by(product_id=listing.product_id, marketplace_id=listing.marketplace_id)
                     .where(Listing.estimated_unit_fee.is_(None))
-                    .values(estimated_unit_fee=estimate.total_amount)
+                    .values(estimated_unit_fee=estimate)
                 )
             step.job.state["last_listing_key"] = [listing.product_id, listing.marketplace_id]
     return True

@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from sqlalchemy import update
 
 from tallyport.amazon.sellers import fetch_participations
-from tallyport.models.store_sync import ReportKind
+from tallyport.models.store_sync import SyncReportKind
 from tallyport.models.stores import Store, StoreErrorCode, StoreMarketplace, StoreStatus
 from tallyport.store_sync import report_plan
 from tallyport.store_sync.connection import set_store_status
@@ -37,7 +37,7 @@ def sync_marketplaces(step: StoreJob) -> datetime:
         )
         if last_queued_at is None:
             since = now - step.history
-            report_plan.queue_period_reports(session, store, ReportKind.ORDERS, since, now)
+            report_plan.queue_period_reports(session, store, SyncReportKind.ORDERS, since, now)
         else:
             since = last_queued_at - _OVERLAP
         report_plan.queue_listings_reports(session, store, marketplace_ids, now)

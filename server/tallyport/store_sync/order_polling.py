@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from tallyport.amazon.errors import InvalidResponseError, RateLimitError, RequestRejectedError
 from tallyport.amazon.orders import UPPER_BOUND_MIN_AGE, search_updated_orders
 from tallyport.amazon.paging import is_page_token_error
-from tallyport.models.store_sync import ReportKind
+from tallyport.models.store_sync import SyncReportKind
 from tallyport.models.stores import Store, StoreStatus
 from tallyport.store_sync.connection import set_store_status
 from tallyport.store_sync.new_orders import write_polled_orders
@@ -36,7 +36,7 @@ def poll_orders(step: StoreJob) -> datetime:
         is_complete = False
     with step.job.write() as session:
         if not is_complete:
-            kind = ReportKind.ORDER_UPDATES
+            kind = SyncReportKind.ORDER_UPDATES
             queue_period_reports(session, step.store, kind, start, step.now, end=end)
             schedule_store_job(session, step.store, SyncJobName.REPORTS, step.now)
         record_progress(session, step.store.id, polled_until=end)

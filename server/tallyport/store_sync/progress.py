@@ -8,7 +8,7 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from tallyport.marketplaces import Marketplace
-from tallyport.models.store_sync import ReportKind, ReportRequest
+from tallyport.models.store_sync import ReportRequest, SyncReportKind
 from tallyport.models.stores import Store
 from tallyport.store_sync.connection import list_participating_marketplaces
 from tallyport.store_sync.coverage import record_order_coverage
@@ -35,7 +35,7 @@ class BackfillProgress:
 def read_backfill_progress(session: Session, store_id: int) -> BackfillProgress:
     windows = session.scalars(
         select(ReportRequest)
-        .where(ReportRequest.store_id == store_id, ReportRequest.kind == ReportKind.ORDERS)
+        .where(ReportRequest.store_id == store_id, ReportRequest.kind == SyncReportKind.ORDERS)
         .order_by(ReportRequest.end_time.desc())
     ).all()
     covered_windows = list(takewhile(lambda window: window.is_complete, windows))
@@ -60,7 +60,7 @@ def record_progress(session: Session, store_id: int, polled_until: datetime | No
     gap_start = session.scalar(
         select(func.min(ReportRequest.start_time)).where(
             ReportRequest.store_id == store_id,
-            ReportRequest.kind == ReportKind.ORDER_UPDATES,
+            ReportRequest.kind == SyncReportKind.ORDER_UPDATES,
             ~ReportRequest.is_complete,
         )
     )

@@ -11,7 +11,7 @@ from tallyport.amazon.reports.returns import parse_fba_returns_report, parse_fbm
 from tallyport.amazon.reports.shipments import parse_shipments_report
 from tallyport.enums import Channel
 from tallyport.marketplaces import MARKETPLACES_BY_ID, Marketplace, get_inventory_pool
-from tallyport.models.store_sync import ReportKind, ReportRequest
+from tallyport.models.store_sync import ReportRequest, SyncReportKind
 from tallyport.store_sync.ledger_writer import summarize_ledger, write_ledger
 from tallyport.store_sync.new_orders import write_polled_orders
 from tallyport.store_sync.order_writer import split_into_batches, write_orders
@@ -29,17 +29,17 @@ def import_report(step: StoreJob, request: ReportRequest, table: Table) -> None:
     """Validate the whole of `table`, then write it. A damaged report raises `TableError`."""
     marketplace = MARKETPLACES_BY_ID.get(request.marketplace_id or "", step.marketplaces[0])
     match request.kind:
-        case ReportKind.ORDERS | ReportKind.ORDER_UPDATES:
+        case SyncReportKind.ORDERS | SyncReportKind.ORDER_UPDATES:
             _import_orders(step, request, table, marketplace)
-        case ReportKind.LISTINGS:
+        case SyncReportKind.LISTINGS:
             _import_listings(step, request, table, marketplace)
-        case ReportKind.LEDGER:
+        case SyncReportKind.LEDGER:
             _import_ledger(step, table, marketplace)
-        case ReportKind.FBA_RETURNS:
+        case SyncReportKind.FBA_RETURNS:
             _import_returns(step, parse_fba_returns_report(table, marketplace), marketplace)
-        case ReportKind.FBM_RETURNS:
+        case SyncReportKind.FBM_RETURNS:
             _import_returns(step, parse_fbm_returns_report(table, marketplace), marketplace)
-        case ReportKind.SHIPMENTS:
+        case SyncReportKind.SHIPMENTS:
             _import_shipments(step, table, marketplace)
 
 
@@ -49,7 +49,7 @@ def _import_orders(
     with parse_orders_report(table, marketplace, accept_unknown_status=True) as report:
         for batch in split_into_batches(report.iterate_orders()):
             with step.job.write() as session:
-                if request.kind == ReportKind.ORDER_UPDATES:
+                if request.kind == SyncReportKind.ORDER_UPDATES:
                     write_polled_orders(session, step.store, batch, step.now)
                 else:
                     write_orders(session, step.store, batch)

@@ -9,20 +9,20 @@ from sqlalchemy.orm import Session
 
 from tallyport.enums import Channel
 from tallyport.marketplaces import get_inventory_pool
-from tallyport.models.store_sync import ReportKind, ReportRequest
+from tallyport.models.store_sync import ReportRequest, SyncReportKind
 from tallyport.models.stores import Store
 
 _HISTORIES = {
-    ReportKind.LEDGER: timedelta(days=180),
-    ReportKind.FBA_RETURNS: timedelta(days=540),
-    ReportKind.FBM_RETURNS: timedelta(days=540),
-    ReportKind.SHIPMENTS: timedelta(days=540),
+    SyncReportKind.LEDGER: timedelta(days=180),
+    SyncReportKind.FBA_RETURNS: timedelta(days=540),
+    SyncReportKind.FBM_RETURNS: timedelta(days=540),
+    SyncReportKind.SHIPMENTS: timedelta(days=540),
 }
 _WINDOW_LENGTHS = _HISTORIES | {
-    ReportKind.ORDERS: timedelta(days=30),
-    ReportKind.ORDER_UPDATES: timedelta(days=30),
-    ReportKind.FBM_RETURNS: timedelta(days=60),
-    ReportKind.SHIPMENTS: timedelta(days=30),
+    SyncReportKind.ORDERS: timedelta(days=30),
+    SyncReportKind.ORDER_UPDATES: timedelta(days=30),
+    SyncReportKind.FBM_RETURNS: timedelta(days=60),
+    SyncReportKind.SHIPMENTS: timedelta(days=30),
 }
 
 # Amazon allows 12 shipment reports in 8 hours. The rest of that quota serves retries.
@@ -42,7 +42,7 @@ def split_period(
 
 
 def count_order_windows(history: timedelta) -> int:
-    return math.ceil(history / _WINDOW_LENGTHS[ReportKind.ORDERS])
+    return math.ceil(history / _WINDOW_LENGTHS[SyncReportKind.ORDERS])
 
 
 def select_pool_marketplace_ids(marketplace_ids: Sequence[str]) -> list[str]:
@@ -54,7 +54,7 @@ def select_pool_marketplace_ids(marketplace_ids: Sequence[str]) -> list[str]:
 def queue_period_reports(
     session: Session,
     store: Store,
-    kind: ReportKind,
+    kind: SyncReportKind,
     start: datetime,
     now: datetime,
     *,
@@ -64,7 +64,7 @@ def queue_period_reports(
     """Queue the reports that cover `start` to `end`, which defaults to `now`."""
     windows = split_period(start, end or now, _WINDOW_LENGTHS[kind])
     for index, (start_time, end_time) in enumerate(windows):
-        batch_index = index // _SHIPMENT_BATCH_LENGTH if kind == ReportKind.SHIPMENTS else 0
+        batch_index = index // _SHIPMENT_BATCH_LENGTH if kind == SyncReportKind.SHIPMENTS else 0
         session.add(
             ReportRequest(
                 organization_id=store.organization_id,
@@ -88,7 +88,7 @@ def queue_daily_reports(
     """Queue the ledger, returns and shipments from `since`, within each report's history."""
     for kind, history in _HISTORIES.items():
         start = max(now - history, since)
-        if kind == ReportKind.LEDGER:
+        if kind == SyncReportKind.LEDGER:
             for marketplace_id in select_pool_marketplace_ids(marketplace_ids):
                 queue_period_reports(
                     session, store, kind, start, now, marketplace_id=marketplace_id
@@ -102,14 +102,14 @@ def queue_listings_reports(
 ) -> None:
     queued_ids = session.scalars(
         select(ReportRequest.marketplace_id).where(
-            ReportRequest.store_id == store.id, ReportRequest.kind == ReportKind.LISTINGS
+            ReportRequest.store_id == store.id, ReportRequest.kind == SyncReportKind.LISTINGS
         )
     ).all()
     session.add_all(
         ReportRequest(
             organization_id=store.organization_id,
             store_id=store.id,
-            kind=ReportKind.LISTINGS,
+            kind=SyncReportKind.LISTINGS,
             marketplace_id=marketplace_id,
             next_attempt_at=now,
         )

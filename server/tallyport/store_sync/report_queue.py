@@ -5,12 +5,17 @@ from datetime import datetime, timedelta
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from tallyport.models.store_sync import ReportKind, ReportRequest
+from tallyport.models.store_sync import ReportRequest, SyncReportKind
 from tallyport.store_sync.store_jobs import calculate_retry_delay
 
-_PRIORITIES = {kind: index for index, kind in enumerate(ReportKind)}
+_PRIORITIES = {kind: index for index, kind in enumerate(SyncReportKind)}
 _KINDS_THAT_NEED_ORDERS = frozenset(
-    {ReportKind.LEDGER, ReportKind.FBA_RETURNS, ReportKind.FBM_RETURNS, ReportKind.SHIPMENTS}
+    {
+        SyncReportKind.LEDGER,
+        SyncReportKind.FBA_RETURNS,
+        SyncReportKind.FBM_RETURNS,
+        SyncReportKind.SHIPMENTS,
+    }
 )
 _CANCELLATION_RETRY_DELAYS = (timedelta(minutes=1), timedelta(hours=5))
 """CANCELLED means no data, or a repetition within as much as four hours."""
@@ -53,7 +58,7 @@ def record_failure(request: ReportRequest, now: datetime, *, should_keep_report:
     request.failure_count += 1
     if not should_keep_report:
         request.amazon_report_id = None
-    has_orders = request.kind in (ReportKind.ORDERS, ReportKind.ORDER_UPDATES)
+    has_orders = request.kind in (SyncReportKind.ORDERS, SyncReportKind.ORDER_UPDATES)
     if request.failure_count >= _MAX_FAILURE_COUNT and not has_orders:
         request.next_attempt_at = None
     elif request.failure_count > _MAX_BACKOFF_COUNT:
@@ -65,14 +70,14 @@ def record_failure(request: ReportRequest, now: datetime, *, should_keep_report:
 def save_request(session: Session, request: ReportRequest) -> None:
     """Store the detached `request`. A finished one stays only as the backfill's progress."""
     stored_request = session.merge(request)
-    if request.next_attempt_at is None and request.kind != ReportKind.ORDERS:
+    if request.next_attempt_at is None and request.kind != SyncReportKind.ORDERS:
         session.delete(stored_request)
     session.flush()
 
 
 def _is_running_backfill(request: ReportRequest) -> bool:
     return (
-        request.kind == ReportKind.ORDERS
+        request.kind == SyncReportKind.ORDERS
         and not request.is_complete
         and request.failure_count <= _MAX_BACKOFF_COUNT
     )

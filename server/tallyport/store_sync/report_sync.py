@@ -15,7 +15,7 @@ from tallyport.amazon.report_requests import create_report, download_document, f
 from tallyport.amazon.reports.documents import open_report
 from tallyport.enums import Channel
 from tallyport.marketplaces import get_inventory_pool
-from tallyport.models.store_sync import ReportKind, ReportRequest
+from tallyport.models.store_sync import ReportRequest, SyncReportKind
 from tallyport.store_sync import report_queue
 from tallyport.store_sync.progress import record_progress
 from tallyport.store_sync.report_imports import import_report
@@ -29,17 +29,17 @@ _POLL_INTERVAL = timedelta(seconds=30)
 _PROCESSING_TIMEOUT = timedelta(hours=6)
 _RETENTION = timedelta(days=730, minutes=-5)
 _REPORT_TYPES = {
-    ReportKind.ORDER_UPDATES: "GET_FLAT_FILE_ALL_ORDERS_DATA_BY_LAST_UPDATE_GENERAL",
-    ReportKind.LISTINGS: "GET_MERCHANT_LISTINGS_ALL_DATA",
-    ReportKind.ORDERS: "GET_FLAT_FILE_ALL_ORDERS_DATA_BY_ORDER_DATE_GENERAL",
-    ReportKind.LEDGER: "GET_LEDGER_SUMMARY_VIEW_DATA",
-    ReportKind.FBA_RETURNS: "GET_FBA_FULFILLMENT_CUSTOMER_RETURNS_DATA",
-    ReportKind.FBM_RETURNS: "GET_FLAT_FILE_RETURNS_DATA_BY_RETURN_DATE",
-    ReportKind.SHIPMENTS: "GET_AMAZON_FULFILLED_SHIPMENTS_DATA_GENERAL",
+    SyncReportKind.ORDER_UPDATES: "GET_FLAT_FILE_ALL_ORDERS_DATA_BY_LAST_UPDATE_GENERAL",
+    SyncReportKind.LISTINGS: "GET_MERCHANT_LISTINGS_ALL_DATA",
+    SyncReportKind.ORDERS: "GET_FLAT_FILE_ALL_ORDERS_DATA_BY_ORDER_DATE_GENERAL",
+    SyncReportKind.LEDGER: "GET_LEDGER_SUMMARY_VIEW_DATA",
+    SyncReportKind.FBA_RETURNS: "GET_FBA_FULFILLMENT_CUSTOMER_RETURNS_DATA",
+    SyncReportKind.FBM_RETURNS: "GET_FLAT_FILE_RETURNS_DATA_BY_RETURN_DATE",
+    SyncReportKind.SHIPMENTS: "GET_AMAZON_FULFILLED_SHIPMENTS_DATA_GENERAL",
 }
 _REPORT_OPTIONS = {
-    ReportKind.LISTINGS: {"preferredReportDocumentLocale": "en_US"},
-    ReportKind.LEDGER: {"aggregateByLocation": "FC", "aggregatedByTimePeriod": "DAILY"},
+    SyncReportKind.LISTINGS: {"preferredReportDocumentLocale": "en_US"},
+    SyncReportKind.LEDGER: {"aggregateByLocation": "FC", "aggregatedByTimePeriod": "DAILY"},
 }
 
 
@@ -78,7 +78,7 @@ def _advance_request(step: StoreJob, request: ReportRequest) -> bool:
         _record_failure(step, request, error, should_keep_report=True)
     except (RequestRejectedError, InvalidResponseError, TableError) as error:
         _record_failure(step, request, error, should_keep_report=False)
-    is_progress = has_ended and request.kind == ReportKind.ORDERS
+    is_progress = has_ended and request.kind == SyncReportKind.ORDERS
     with step.job.write(is_data_change=is_progress) as session:
         report_queue.save_request(session, request)
         if is_progress:
@@ -108,7 +108,7 @@ def _create_report(step: StoreJob, request: ReportRequest) -> None:
 def _select_marketplace_ids(step: StoreJob, request: ReportRequest) -> list[str]:
     if request.marketplace_id is None:
         return step.marketplace_ids
-    if request.kind != ReportKind.LEDGER:
+    if request.kind != SyncReportKind.LEDGER:
         return [request.marketplace_id]
     pool = get_inventory_pool(request.marketplace_id, Channel.FBA)
     return [id_ for id_ in step.marketplace_ids if get_inventory_pool(id_, Channel.FBA) == pool]

@@ -9,7 +9,7 @@ from tallyport.jobs.scheduling import schedule_job
 
 
 @pytest.fixture
-def schedule(database, clock):
+def add_job(database, clock):
     def schedule_now(key="key"):
         with database.write() as session:
             schedule_job(session, "job", key, clock.get_time())
@@ -21,14 +21,14 @@ def create_runner(services, handler, **options):
     return JobRunner(services, [JobDefinition("job", handler, **options)])
 
 
-def test_completed_job_does_not_run_again(services, schedule):
+def test_completed_job_does_not_run_again(services, add_job):
     runner = create_runner(services, lambda job: None)
-    schedule()
+    add_job()
 
     assert [runner.run_next_job(), runner.run_next_job()] == [True, False]
 
 
-def test_retry_resumes_from_the_last_committed_state(services, clock, schedule):
+def test_retry_resumes_from_the_last_committed_state(services, clock, add_job):
     initial_states = []
 
     def fail_after_commit(job):
@@ -39,7 +39,7 @@ def test_retry_resumes_from_the_last_committed_state(services, clock, schedule):
         raise RuntimeError("step failed")
 
     runner = create_runner(services, fail_after_commit)
-    schedule()
+    add_job()
     runner.run_next_job()
     assert not runner.run_next_job()
     clock.advance_by(FIRST_RETRY_DELAY)
@@ -48,15 +48,15 @@ def test_retry_resumes_from_the_last_committed_state(services, clock, schedule):
     assert initial_states == [{}, {"page": 1}]
 
 
-def test_request_during_a_run_causes_another_run(services, schedule):
-    runner = create_runner(services, lambda job: schedule())
-    schedule()
+def test_request_during_a_run_causes_another_run(services, add_job):
+    runner = create_runner(services, lambda job: add_job())
+    add_job()
     runner.run_next_job()
 
     assert runner.run_next_job()
 
 
-def test_worker_that_lost_its_lease_commits_nothing(services, clock, schedule):
+def test_worker_that_lost_its_lease_commits_nothing(services, clock, add_job):
     committed_workers = []
 
     def commit_second(job):
@@ -69,13 +69,13 @@ def test_worker_that_lost_its_lease_commits_nothing(services, clock, schedule):
         with job.write():
             committed_workers.append("first")
 
-    schedule()
+    add_job()
     create_runner(services, outlast_lease).run_next_job(should_raise=True)
 
     assert committed_workers == ["second"]
 
 
-def test_renewed_lease_keeps_other_workers_out(services, clock, schedule):
+def test_renewed_lease_keeps_other_workers_out(services, clock, add_job):
     claims = []
 
     def run_long_step(job):
@@ -85,13 +85,13 @@ def test_renewed_lease_keeps_other_workers_out(services, clock, schedule):
         claims.append(create_runner(services, lambda job: None).run_next_job())
 
     runner = create_runner(services, run_long_step)
-    schedule()
+    add_job()
     runner.run_next_job(should_raise=True)
 
     assert claims == [False]
 
 
-def test_concurrent_workers_run_each_job_once(services, schedule):
+def test_concurrent_workers_run_each_job_once(services, add_job):
     keys = []
 
     def drain_jobs(_worker_index):
@@ -100,7 +100,7 @@ def test_concurrent_workers_run_each_job_once(services, schedule):
             pass
 
     for key in range(30):
-        schedule(key)
+        add_job(key)
     with ThreadPoolExecutor(4) as executor:
         list(executor.map(drain_jobs, range(4)))
 

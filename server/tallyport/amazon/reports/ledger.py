@@ -12,7 +12,6 @@ _COLUMNS = (
     Column("MSKU", is_required=True, is_text=True),
     Column("Disposition", is_required=True, is_text=True),
     Column("Ending Warehouse Balance", is_required=True),
-    Column("In Transit Between Warehouses"),
     Column("Location", is_text=True),
 )
 
@@ -26,11 +25,9 @@ def parse_ledger_report(table: Table, marketplace: Marketplace) -> Iterator[Ledg
         if ledger_date is None:
             raise row.build_error(TableErrorCode.MISSING_VALUE, "Date")
         ending_quantity = row.parse_count("Ending Warehouse Balance", is_signed=True)
-        in_transit_quantity = row.parse_count("In Transit Between Warehouses", is_signed=True)
         yield LedgerRecord(
             date=ledger_date,
             sku=row.get_identifier("MSKU"),
             location=row.get_text("Location") or marketplace.country_code,
             ending_quantity=max(ending_quantity or 0, 0),
-            in_transit_quantity=max(in_transit_quantity or 0, 0),
         )

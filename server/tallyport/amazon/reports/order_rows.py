@@ -10,7 +10,7 @@ from tallyport.amazon.reports.documents import read_asin, read_price, read_title
 from tallyport.enums import Channel, OrderStatus
 from tallyport.marketplaces import MARKETPLACES, Marketplace
 from tallyport.tabular.errors import TableErrorCode
-from tallyport.tabular.table import Column, Row, is_rounded_identifier
+from tallyport.tabular.table import Column, Row
 
 ORDER_COLUMNS = (
     Column("amazon-order-id", ("order-id",), is_required=True, is_text=True),
@@ -24,7 +24,6 @@ ORDER_COLUMNS = (
     Column("last-updated-date"),
     Column("product-name", is_text=True),
     Column("asin", is_text=True),
-    Column("order-item-id", is_text=True),
     Column("item-status", is_text=True),
     Column("is-replacement-order", is_text=True),
     Column("currency", is_text=True),
@@ -70,7 +69,7 @@ class OrderFields(NamedTuple):
     is_replacement: bool
 
 
-LineFields = tuple[str, int, tuple[int, ...] | None, str | None, str | None, str | None, bool]
+LineFields = tuple[str, int, tuple[int, ...] | None, str | None, str | None, bool]
 """The fields of an `OrderLineRecord`, in its order."""
 
 
@@ -129,16 +128,12 @@ def read_line_fields(row: Row, marketplace: Marketplace | None, status: OrderSta
     if quantity is None and not is_canceled and status is not OrderStatus.CANCELED:
         raise row.build_error(TableErrorCode.MISSING_VALUE, "quantity")
     amounts = _read_amounts(row, marketplace) if marketplace else None
-    order_item_id = row.get_text("order-item-id")
-    if is_rounded_identifier(order_item_id) or len(order_item_id) > _MAX_ORDER_ID_LENGTH:
-        order_item_id = ""
     return (
         row.get_identifier("sku"),
         quantity or 0,
         tuple(amounts) if amounts else None,
         read_asin(row, "asin"),
         read_title(row, "product-name"),
-        order_item_id or None,
         is_canceled,
     )
 
