@@ -8,6 +8,29 @@ from zoneinfo import ZoneInfo
 from tallyport.enums import Channel, Region
 
 _TAX_EXCLUSIVE_COUNTRY_CODES = frozenset({"US", "CA"})
+# Brazil is absent: its rate depends on the state.
+_STANDARD_TAX_PERCENTS = {
+    "AE": 5,
+    "AU": 10,
+    "BE": 21,
+    "DE": 19,
+    "EG": 14,
+    "ES": 21,
+    "FR": 20,
+    "GB": 20,
+    "IE": 23,
+    "IN": 18,
+    "IT": 22,
+    "JP": 10,
+    "MX": 16,
+    "NL": 21,
+    "PL": 23,
+    "SA": 15,
+    "SE": 25,
+    "SG": 9,
+    "TR": 20,
+    "ZA": 15,
+}
 
 
 @dataclass(frozen=True)
@@ -27,6 +50,11 @@ class Marketplace:
     @property
     def prices_include_tax(self) -> bool:
         return self.country_code not in _TAX_EXCLUSIVE_COUNTRY_CODES
+
+    @property
+    def standard_tax_percent(self) -> int | None:
+        """The standard VAT rate in prices, or None where there is no single rate."""
+        return _STANDARD_TAX_PERCENTS.get(self.country_code)
 
     def get_local_date(self, instant: datetime) -> date:
         return instant.astimezone(self.time_zone).date()

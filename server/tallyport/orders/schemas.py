@@ -1,5 +1,6 @@
 import datetime
 from enum import StrEnum
+from typing import Literal
 
 from pydantic import BaseModel, Field
 
@@ -25,7 +26,8 @@ class OrderFilters(BaseModel):
 
 
 class OrderPageQuery(OrderFilters):
-    is_oldest_first: bool = False
+    sort: Literal["time", "total"] = "time"
+    direction: Literal["asc", "desc"] = "desc"
     cursor: Cursor | None = None
     limit: PageSize = DEFAULT_PAGE_SIZE
 

@@ -9,30 +9,6 @@ from tallyport.scout.schemas import ScoutAssumptions
 
 DEFAULT_TARGET_RETURN_PERCENT = 30
 
-# Brazil is absent: its rate depends on the state.
-_STANDARD_TAX_PERCENTS = {
-    "AE": 5,
-    "AU": 10,
-    "BE": 21,
-    "DE": 19,
-    "EG": 14,
-    "ES": 21,
-    "FR": 20,
-    "GB": 20,
-    "IE": 23,
-    "IN": 18,
-    "IT": 22,
-    "JP": 10,
-    "MX": 16,
-    "NL": 21,
-    "PL": 23,
-    "SA": 15,
-    "SE": 25,
-    "SG": 9,
-    "TR": 20,
-    "ZA": 15,
-}
-
 
 def load_assumptions(
     session: Session, caller: Caller, marketplace: Marketplace
@@ -52,5 +28,5 @@ def _select_tax_rate(marketplace: Marketplace, custom_basis_points: int | None) 
         return 0
     if custom_basis_points is not None:
         return custom_basis_points
-    standard_percent = _STANDARD_TAX_PERCENTS.get(marketplace.country_code)
+    standard_percent = marketplace.standard_tax_percent
     return None if standard_percent is None else standard_percent * 100

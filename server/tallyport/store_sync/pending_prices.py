@@ -71,7 +71,10 @@ def estimate_pending_prices(session: Session, store: Store, marketplace: Marketp
 def _estimate_tax_shares(
     session: Session, store: Store, marketplace: Marketplace, product_ids: set[int]
 ) -> dict[int, Fraction | None]:
-    """Return the VAT in a price, as in the product's latest sales, else the marketplace's."""
+    """Return the VAT in a price, as in the product's latest sales, else the marketplace's.
+
+    Without any such sale, the standard rate applies.
+    """
     if not marketplace.prices_include_tax:
         return {}
     is_priced_sale = and_(
@@ -97,6 +100,8 @@ def _estimate_tax_shares(
     marketplace_share = load_tax_share(
         OrderLine.organization_id == store.organization_id, OrderLine.purchase_date.desc()
     )
+    if marketplace_share is None and (percent := marketplace.standard_tax_percent) is not None:
+        marketplace_share = Fraction(percent, 100 + percent)
     shares = {}
     for product_id in product_ids:
         share = load_tax_share(OrderLine.product_id == product_id, OrderLine.purchased_at.desc())

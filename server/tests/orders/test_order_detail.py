@@ -65,3 +65,14 @@ def test_canceled_order_has_no_profit(owner):
     detail = get_order(owner, owner.add_order(line, status=OrderStatus.CANCELED))
 
     assert (detail["profit_amount"], detail["profit_status"]) == (None, "canceled")
+
+
+def test_partial_refunds_of_one_unit_count_it_once(owner):
+    product = owner.add_product()
+    order = owner.add_order(Line(product))
+    owner.add_refund(order, product, 500)
+    owner.add_refund(order, product, 700)
+
+    [line] = get_order(owner, order)["lines"]
+
+    assert (line["refund_unit_count"], line["refund_amount"]) == (1, 1200)
