@@ -1,19 +1,13 @@
 """A development server with organizations that hold a record of every kind."""
 
-from collections.abc import Iterator
-from contextlib import contextmanager
 from dataclasses import dataclass
 from typing import Any
 
-import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import select
 
-from dev.application import create_dev_app
-from dev.options import DevOptions
 from tallyport.database import Database
 from tallyport.models.base import Base
-from tests.fixtures.database import prepare_empty_database
 
 ID_COLUMNS_BY_PARAMETER = {
     "campaign_id": "feedback_campaigns.id",
@@ -60,18 +54,6 @@ class SeededOrganization:
                 for table in Base.metadata.sorted_tables
                 if "organization_id" in table.c
             }
-
-
-@contextmanager
-def start_dev_client(request: pytest.FixtureRequest) -> Iterator[TestClient]:
-    """Serve without the lifespan, so that no worker changes rows in the background."""
-    directory = request.getfixturevalue("tmp_path_factory").mktemp("access")
-    with pytest.MonkeyPatch.context() as monkeypatch:
-        monkeypatch.setenv("DATABASE_URL", prepare_empty_database(request, directory))
-        monkeypatch.setattr("dev.application.upgrade_database", lambda _database: None)
-        app = create_dev_app(DevOptions(port=8000, data_directory=directory))
-    yield TestClient(app)
-    app.state.services.database.close()
 
 
 def create_organization(client: TestClient, **account_options: Any) -> SeededOrganization:

@@ -8,7 +8,7 @@ from dataclasses import replace
 import pytest
 
 from tallyport.errors import ErrorResponse
-from tests.access.organizations import create_complete_organization, start_dev_client
+from tests.access.organizations import create_complete_organization
 from tests.access.routes import (
     ROUTE_KEYS,
     SampleRequest,
@@ -32,12 +32,6 @@ FUZZED_ROUTE_KEYS = sorted(
     (key for key in ROUTE_KEYS if get_operation(key) and key != "POST /auth/sign-out"),
     key=lambda key: key.startswith("DELETE"),
 )
-
-
-@pytest.fixture(scope="module")
-def dev_client(request):
-    with start_dev_client(request) as client:
-        yield client
 
 
 @pytest.fixture(scope="module")

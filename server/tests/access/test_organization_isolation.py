@@ -9,7 +9,6 @@ from tests.access.organizations import (
     ID_COLUMNS_BY_PARAMETER,
     create_complete_organization,
     create_organization,
-    start_dev_client,
 )
 from tests.access.routes import build_request
 
@@ -22,12 +21,6 @@ ROUTE_KEYS = sorted(set(PRIVATE_ROUTE_KEYS) - SESSION_ENDING_ROUTE_KEYS)
 
 def list_record_parameters(route_key):
     return build_request(route_key, {}).path_values.keys() - NON_RECORD_PATH_PARAMETERS
-
-
-@pytest.fixture(scope="module")
-def dev_client(request):
-    with start_dev_client(request) as client:
-        yield client
 
 
 @pytest.fixture(scope="module")

@@ -15,24 +15,26 @@ def store_id(owner, seller):
 
 
 @pytest.fixture
-def consent(owner, store_id, advertiser, amazon_http_client):
-    """Answer the consent page, and return the address of the callback."""
+def submit_consent(owner, store_id, advertiser, amazon_http_client):
+    """Submit the consent form, and return the callback URL."""
 
-    def answer(**form):
+    def submit_form(**form):
         body = {"store_id": store_id, "return_url": "tallyport://app/ads"}
         url = owner.client.post("/ads/connect", json=body).json()["authorization_url"]
         response = amazon_http_client.post(url, data={"account": advertiser.seller.id} | form)
         return response.headers["location"]
 
-    return answer
+    return submit_form
 
 
 def open_callback(client, url):
     return dict(httpx.URL(client.get(url, follow_redirects=False).headers["location"]).params)
 
 
-def test_a_confirmed_authorization_starts_the_sync(owner, client, consent, run_ads_sync, seller):
-    parameters = open_callback(client, consent())
+def test_a_confirmed_authorization_starts_the_sync(
+    owner, client, submit_consent, run_ads_sync, seller
+):
+    parameters = open_callback(client, submit_consent())
     assert fetch_connection(owner)["status"] is None
 
     owner.client.post("/ads/confirm", json=parameters)
@@ -46,8 +48,8 @@ def test_a_confirmed_authorization_starts_the_sync(owner, client, consent, run_a
     assert connection["last_sync_at"] is not None
 
 
-def test_the_state_and_the_code_are_single_use(owner, client, consent):
-    url = consent()
+def test_the_state_and_the_code_are_single_use(owner, client, submit_consent):
+    url = submit_consent()
     parameters = open_callback(client, url)
 
     assert client.get(url, follow_redirects=False).status_code == 400
@@ -55,27 +57,29 @@ def test_the_state_and_the_code_are_single_use(owner, client, consent):
     assert owner.client.post("/ads/confirm", json=parameters).status_code == 400
 
 
-def test_another_account_cannot_confirm(other_owner, client, consent):
-    response = other_owner.client.post("/ads/confirm", json=open_callback(client, consent()))
+def test_another_account_cannot_confirm(other_owner, client, submit_consent):
+    response = other_owner.client.post("/ads/confirm", json=open_callback(client, submit_consent()))
 
     assert response.json()["code"] == "store_confirmation_invalid"
 
 
-def test_an_ads_authorization_cannot_connect_a_store(owner, client, consent):
-    url = consent()
+def test_an_ads_authorization_cannot_connect_a_store(owner, client, submit_consent):
+    url = submit_consent()
 
     assert client.get(url.replace("/ads/", "/stores/"), follow_redirects=False).status_code == 400
     assert owner.client.post("/stores/confirm", json=open_callback(client, url)).status_code == 400
 
 
-def test_a_denial_returns_an_error(client, consent):
-    assert open_callback(client, consent(decision="deny")) == {"error": "denied"}
+def test_a_denial_returns_an_error(client, submit_consent):
+    assert open_callback(client, submit_consent(decision="deny")) == {"error": "denied"}
 
 
-def test_the_ads_of_another_seller_are_refused(client, consent, fake_amazon):
+def test_the_ads_of_another_seller_are_refused(client, submit_consent, fake_amazon):
     other_seller = fake_amazon.add_seller(Seller(id="A2OTHER"))
 
-    assert open_callback(client, consent(account=other_seller.id)) == {"error": "no_ad_profiles"}
+    assert open_callback(client, submit_consent(account=other_seller.id)) == {
+        "error": "no_ad_profiles"
+    }
 
 
 def test_a_server_without_credentials_refuses_to_connect(owner, store_id, settings):
@@ -86,7 +90,7 @@ def test_a_server_without_credentials_refuses_to_connect(owner, store_id, settin
 
 
 def test_a_revocation_keeps_the_data_and_a_reconnection_catches_up(
-    owner, client, consent, advertiser, connect_ads, run_ads_sync, clock
+    owner, client, submit_consent, advertiser, connect_ads, run_ads_sync, clock
 ):
     advertiser.activities.append(AdActivity(YESTERDAY, spend_amount=100))
     connect_ads()
@@ -98,7 +102,7 @@ def test_a_revocation_keeps_the_data_and_a_reconnection_catches_up(
 
     advertiser.activities.append(AdActivity(YESTERDAY + timedelta(3), spend_amount=50))
     clock.sleep(timedelta(days=5).total_seconds())
-    owner.client.post("/ads/confirm", json=open_callback(client, consent()))
+    owner.client.post("/ads/confirm", json=open_callback(client, submit_consent()))
     run_ads_sync()
 
     assert fetch_connection(owner)["status"] == "active"

@@ -76,7 +76,9 @@ def test_booleans_may_be_strings(seller_client, fake_amazon):
         ("ADDED_NEXT_YEAR", [], "pending"),
     ],
 )
-def test_order_status(parse_orders, status, package_statuses, expected_status):
+def test_order_status_follows_the_order_and_its_packages(
+    parse_orders, status, package_statuses, expected_status
+):
     packages = [{"packageStatus": {"status": value}} for value in package_statuses]
 
     [order] = parse_orders(

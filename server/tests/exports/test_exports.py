@@ -7,7 +7,7 @@ from tallyport.enums import OrderStatus
 from tests.factories import UK, Account, Line
 from tests.product_imports.import_requests import import_file, preview_file
 
-AWKWARD_SKUS = ["=1+1", "'=1+1", "+A", "-B", "-", "@C", "00123", "123", 'A,"B";C', "Été", "1E+10"]
+EDGE_CASE_SKUS = ["=1+1", "'=1+1", "+A", "-B", "-", "@C", "00123", "123", 'A,"B";C', "Été", "1E+10"]
 
 
 def read_export(account: Account, path: str) -> list[dict[str, str]]:
@@ -15,19 +15,19 @@ def read_export(account: Account, path: str) -> list[dict[str, str]]:
 
 
 def test_product_export_imports_again_unchanged(owner: Account) -> None:
-    for index, sku in enumerate(AWKWARD_SKUS):
+    for index, sku in enumerate(EDGE_CASE_SKUS):
         owner.add_product(sku, unit_cost=100_000 + index, lead_days=index)
     owner.add_product("123", marketplace=UK, unit_cost=0, lead_days=99)
     import_file(owner, "SKU,Supplier,Min price,Max price\n00123,=Acme,10,15\n")
     preview = preview_file(owner, owner.client.get("/exports/products").content)
     assert (preview["changes"], preview["errors"]) == ([], [])
-    assert preview["unchanged_row_count"] == len(AWKWARD_SKUS) + 1
+    assert preview["unchanged_row_count"] == len(EDGE_CASE_SKUS) + 1
 
 
 def test_product_export_restores_costs_in_another_account(
     owner: Account, other_owner: Account
 ) -> None:
-    expected = {sku: index for index, sku in enumerate(AWKWARD_SKUS)}
+    expected = {sku: index for index, sku in enumerate(EDGE_CASE_SKUS)}
     for sku, unit_cost in expected.items():
         owner.add_product(sku, unit_cost=unit_cost)
         other_owner.add_product(sku)

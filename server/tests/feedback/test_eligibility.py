@@ -12,7 +12,7 @@ from tests.feedback.scenario import CREATE_OPERATION
 SENT = ("sent", None)
 
 
-def test_acceptance_check_7_two_campaigns_give_one_send(scenario):
+def test_two_campaigns_give_one_send(scenario):
     order = scenario.add_order(delivered_days_ago=6.5, status=OrderStatus.DELIVERED)
     scenario.add_campaign()
     scenario.add_campaign()
@@ -78,7 +78,7 @@ def test_send_outside_the_window_is_skipped(scenario):
     assert scenario.read_results() == [("skipped", "window_closed")]
 
 
-def test_case_23_refusal_is_skipped_and_keeps_the_store_active(scenario, fake_amazon):
+def test_refusal_is_skipped_and_keeps_the_store_active(scenario, fake_amazon):
     error = {"code": "Unauthorized", "message": "The solicitation type is not available."}
     refusal = ScriptedResponse({"errors": [error]}, 403)
     fake_amazon.faults.add_script(CREATE_OPERATION, refusal, refusal)
@@ -91,7 +91,7 @@ def test_case_23_refusal_is_skipped_and_keeps_the_store_active(scenario, fake_am
     assert scenario.client.get("/stores").json()["stores"][0]["status"] == "active"
 
 
-def test_case_23_empty_action_list_is_retried_the_next_day(scenario, seller, fake_amazon):
+def test_empty_action_list_is_retried_the_next_day(scenario, seller, fake_amazon):
     order = scenario.add_order(5)
     seller.unsolicitable_order_ids = {order.amazon_order_id}
     scenario.add_campaign(delay_days=5)
@@ -106,7 +106,7 @@ def test_case_23_empty_action_list_is_retried_the_next_day(scenario, seller, fak
 
 
 @pytest.mark.parametrize("has_shipment_time", [True, False])
-def test_case_24_order_without_delivery_time_gets_amazons_request(
+def test_order_without_delivery_time_gets_amazons_request(
     scenario, clock, fake_amazon, has_shipment_time
 ):
     shipped_at = clock.get_time() - timedelta(days=12) if has_shipment_time else None

@@ -74,7 +74,9 @@ def test_risk_compares_unrounded_days_left(available: int, is_at_risk: bool) -> 
         (0, 0, 0, Urgency.ENOUGH),
     ],
 )
-def test_urgency(available: int, inbound: int, daily_units: int, expected: Urgency) -> None:
+def test_urgency_follows_stock_and_demand(
+    available: int, inbound: int, daily_units: int, expected: Urgency
+) -> None:
     assert compute_advice(available, daily_units, inbound).urgency is expected
 
 

@@ -11,7 +11,7 @@ from tests.inventory.stock_factories import TODAY, add_stocked_product, get_json
 
 
 @pytest.fixture
-def seller(owner: Account) -> Account:
+def stocked_owner(owner: Account) -> Account:
     add_stocked_product(owner, 900, sku="OVER", title="Äpfel crate", brand="Orchard")
     add_stocked_product(owner, 200, sku="ENOUGH", title="Canvas tote", unit_cost=300)
     add_stocked_product(owner, 60, sku="SOON", title="Steel mug", brand="Forge")
@@ -25,12 +25,12 @@ def list_skus(account: Account, **params: Any) -> list[str]:
     return [row["sku"] for row in get_json(account, "/inventory", **params)["items"]]
 
 
-def test_rows_are_grouped_by_urgency(seller: Account) -> None:
-    assert list_skus(seller) == ["NOW", "SOON", "ENOUGH", "FBM", "OVER", "GONE"]
+def test_rows_are_grouped_by_urgency(stocked_owner: Account) -> None:
+    assert list_skus(stocked_owner) == ["NOW", "SOON", "ENOUGH", "FBM", "OVER", "GONE"]
 
 
-def test_urgency_counts_cover_all_pages_of_the_filter(seller: Account) -> None:
-    counts = get_json(seller, "/inventory", brand="Forge", limit=1)["urgency_counts"]
+def test_urgency_counts_cover_all_pages_of_the_filter(stocked_owner: Account) -> None:
+    counts = get_json(stocked_owner, "/inventory", brand="Forge", limit=1)["urgency_counts"]
 
     assert [entry["count"] for entry in counts] == [1, 1, 0, 0, 0]
 
@@ -48,23 +48,29 @@ def test_urgency_counts_cover_all_pages_of_the_filter(seller: Account) -> None:
         ({"marketplace_id": CANADA.id}, []),
     ],
 )
-def test_filter(seller: Account, params: dict[str, Any], expected: list[str]) -> None:
-    assert list_skus(seller, **params) == expected
+def test_filter_selects_the_matching_rows(
+    stocked_owner: Account, params: dict[str, Any], expected: list[str]
+) -> None:
+    assert list_skus(stocked_owner, **params) == expected
 
 
-def test_sort_by_available_descending(seller: Account) -> None:
-    assert list_skus(seller, sort="available", is_descending=True)[:2] == ["OVER", "ENOUGH"]
+def test_sort_by_available_descending(stocked_owner: Account) -> None:
+    assert list_skus(stocked_owner, sort="available", is_descending=True)[:2] == ["OVER", "ENOUGH"]
 
 
 @pytest.mark.parametrize("is_descending", [False, True])
-def test_pages_add_up_to_the_list_in_every_order(seller: Account, is_descending: bool) -> None:
+def test_pages_add_up_to_the_list_in_every_order(
+    stocked_owner: Account, is_descending: bool
+) -> None:
     for sort in StockSort:
         params = {"sort": sort.value, "is_descending": is_descending}
-        first = get_json(seller, "/inventory", limit=3, **params)
-        second = get_json(seller, "/inventory", limit=3, cursor=first["next_cursor"], **params)
+        first = get_json(stocked_owner, "/inventory", limit=3, **params)
+        second = get_json(
+            stocked_owner, "/inventory", limit=3, cursor=first["next_cursor"], **params
+        )
 
         assert [row["sku"] for row in first["items"] + second["items"]] == list_skus(
-            seller, **params
+            stocked_owner, **params
         )
         assert second["next_cursor"] is None
 
@@ -73,8 +79,8 @@ def test_malformed_cursor_is_rejected(owner: Account) -> None:
     assert owner.client.get("/inventory", params={"cursor": "x"}).status_code == 422
 
 
-def test_summary_counts_skus_and_values_those_with_a_cost(seller: Account) -> None:
-    summary = get_json(seller, "/inventory/summary")
+def test_summary_counts_skus_and_values_those_with_a_cost(stocked_owner: Account) -> None:
+    summary = get_json(stocked_owner, "/inventory/summary")
 
     assert (summary["sku_count"], summary["at_risk_count"]) == (6, 1)
     assert summary["value_amounts"] == [{"currency": "USD", "amount": 75_000}]
@@ -86,8 +92,8 @@ def test_account_without_a_store_has_empty_lists(owner: Account, path: str) -> N
     assert get_json(owner, path)["items"] == []
 
 
-def test_export_has_the_lists_figures_and_no_formula(seller: Account) -> None:
-    text = seller.client.get("/exports/inventory").content.decode("utf-8-sig")
+def test_export_has_the_lists_figures_and_no_formula(stocked_owner: Account) -> None:
+    text = stocked_owner.client.get("/exports/inventory").content.decode("utf-8-sig")
 
     rows = list(csv.DictReader(io.StringIO(text)))
 

@@ -5,11 +5,11 @@ import pytest
 from sqlalchemy import update
 
 from tallyport.enums import Channel, OrderStatus
-from tallyport.marketplaces import FBM_POOL, MARKETPLACES_BY_ID
+from tallyport.marketplaces import FBM_POOL
 from tallyport.models.products import Listing
 from tallyport.models.stores import StoreMarketplace
 from tallyport.models.suppliers import PurchasePlanStatus, Supplier
-from tests.factories import US, Account
+from tests.factories import FRANCE, GERMANY, US, Account
 from tests.inventory.stock_factories import (
     add_plan,
     add_sales,
@@ -19,9 +19,6 @@ from tests.inventory.stock_factories import (
     get_json,
     set_stock,
 )
-
-GERMANY = MARKETPLACES_BY_ID["A1PA6795UKMFR9"]
-FRANCE = MARKETPLACES_BY_ID["A13V1IB3VIYZZH"]
 
 
 def get_only_row(account: Account) -> Any:

@@ -3,11 +3,11 @@ from uuid import uuid4
 
 import pytest
 
-from tallyport.enums import Channel, Region
-from tallyport.models.inventory import StockLevel
+from tallyport.enums import Region
 from tallyport.models.report_imports import ReportImport, ReportImportStatus
 from tallyport.models.stores import Store, StoreStatus
-from tests.factories import US, Line
+from tests.factories import Line
+from tests.inventory.stock_factories import set_stock
 
 
 @pytest.fixture
@@ -24,21 +24,10 @@ def add_selling_product(owner, clock):
 
 
 @pytest.fixture
-def check_stock(owner, clock, worker):
+def check_stock(owner, worker):
     def run_check(products, available):
-        with owner.write() as session:
-            for product in products:
-                session.merge(
-                    StockLevel(
-                        product_id=product.id,
-                        pool=US.id,
-                        organization_id=owner.organization_id,
-                        channel=Channel.FBA,
-                        available=available,
-                        inbound=0,
-                        taken_at=clock.get_time(),
-                    )
-                )
+        for product in products:
+            set_stock(owner, product, available)
         worker.runner.schedule_periodic_jobs()
         worker.run_jobs_for(timedelta(hours=1))
 

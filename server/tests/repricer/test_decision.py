@@ -28,7 +28,9 @@ WINNERS = [Offer(1100, is_buy_box_winner=True), Offer(1200, is_buy_box_winner=Tr
         (BUY_BOX, WINNERS[::-1], 1100, None),
     ],
 )
-def test_target_price(rule, offers, expected_price, expected_limit):
+def test_target_price_follows_the_rule_within_its_limits(
+    rule, offers, expected_price, expected_limit
+):
     target = decide_price(rule, Market(1200, True, offers))
 
     assert (target.new_price, target.clamped_to) == (expected_price, expected_limit)
@@ -50,7 +52,7 @@ def test_own_shipping_is_subtracted_before_clamping():
         (MATCH, False, [Offer(1100)], HoldReason.OWN_SHIPPING_UNKNOWN),
     ],
 )
-def test_hold(rule, is_fba, offers, expected_reason):
+def test_price_is_held_with_a_reason(rule, is_fba, offers, expected_reason):
     assert decide_price(rule, Market(1200, is_fba, offers)) == expected_reason
 
 

@@ -1,13 +1,10 @@
 import pytest
 from sqlalchemy import update
 
-from tallyport.marketplaces import MARKETPLACES_BY_ID
 from tallyport.models.orders import OrderLine
 from tallyport.repricer import preview
 from tallyport.repricer.decision import Market
-from tests.factories import Line
-
-UK = MARKETPLACES_BY_ID["A1F83G8C2ARO7P"]
+from tests.factories import UK, Line
 
 
 @pytest.fixture

@@ -24,7 +24,7 @@ def create_replaying_client(reference_directory, fake_amazon, seller, services):
     return create_client
 
 
-def test_listing_offers(create_replaying_client):
+def test_listing_offers_are_parsed(create_replaying_client):
     client = create_replaying_client("getListingOffersBatch", "get_listing_offers_batch.json")
 
     offers = fetch_listing_offers_batch(client, US, ["VT-DEIT-57TQ"])
@@ -34,7 +34,7 @@ def test_listing_offers(create_replaying_client):
     assert [offer.is_own for offer in offers["VT-DEIT-57TQ"]] == [False, True, False]
 
 
-def test_item_offers(create_replaying_client):
+def test_item_offers_are_parsed(create_replaying_client):
     client = create_replaying_client("getItemOffersBatch", "get_item_offers_batch.json")
 
     offers = fetch_item_offers_batch(client, US, ["B000OQA3N4", "B00KFRNZY6"])
@@ -43,7 +43,7 @@ def test_item_offers(create_replaying_client):
     assert offers["B00KFRNZY6"] == []
 
 
-def test_accepted_patch(create_replaying_client):
+def test_accepted_patch_is_recognized(create_replaying_client):
     client = create_replaying_client("patchListingsItem", "patch_listings_item.json")
 
     assert patch_listing_price(client, US, "SKU123", 1150).is_accepted

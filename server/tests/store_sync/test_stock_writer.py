@@ -5,14 +5,11 @@ from sqlalchemy import select
 
 from tallyport.amazon.records import ListingRecord, StockRecord
 from tallyport.enums import Channel
-from tallyport.marketplaces import MARKETPLACES_BY_ID, Marketplace
+from tallyport.marketplaces import Marketplace
 from tallyport.models.inventory import StockLevel, StockoutPeriod
 from tallyport.store_sync.product_writer import write_listings
 from tallyport.store_sync.stock_writer import remove_stale_fbm_levels, write_stock_levels
-from tests.factories import UK, US, Account
-
-GERMANY = MARKETPLACES_BY_ID["A1PA6795UKMFR9"]
-FRANCE = MARKETPLACES_BY_ID["A13V1IB3VIYZZH"]
+from tests.factories import FRANCE, GERMANY, UK, US, Account
 
 
 def write_stock(
