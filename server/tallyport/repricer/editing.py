@@ -5,7 +5,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import select, update
-from sqlalchemy.orm import Session, aliased
+from sqlalchemy.orm import Session
 
 from tallyport.auth.access import Caller
 from tallyport.errors import ConflictError, InvalidFieldError, NotFoundError
@@ -18,6 +18,7 @@ from tallyport.products.limits import are_price_limits_valid
 from tallyport.repricer.jobs import schedule_cycles
 from tallyport.repricer.rules import is_new_condition
 from tallyport.repricer.schemas import ListingKey, ListingPricingUpdate
+from tallyport.repricer.shared_seller import claim_listings
 from tallyport.repricer.state import STARTER_PRODUCT_LIMIT, get_product_limit, is_over_limit
 
 _BEST_SELLER_PERIOD = timedelta(days=30)
@@ -83,7 +84,7 @@ def _switch_on(session: Session, caller: Caller, listings: Sequence[Listing]) ->
     if unauthorized_product_id is not None:
         detail = f"the store of product {unauthorized_product_id} has no authorization"
         raise ConflictError("store_not_connected", detail)
-    _check_no_other_organization_reprices(session, caller, listings)
+    claim_listings(session, caller, listings)
     if is_over_limit(session, caller.organization_id, caller.tier):
         detail = f"tier {caller.tier} reprices at most {STARTER_PRODUCT_LIMIT} SKUs"
         raise ConflictError("repricer_limit_reached", detail)
@@ -137,37 +138,3 @@ def _check_is_ready(listing: Listing) -> None:
         raise InvalidFieldError("is_on", "strategy_required", f"{subject} has no strategy")
     if not is_new_condition(listing.condition):
         raise InvalidFieldError("is_on", "condition_unsupported", f"{subject} is not new")
-
-
-def _check_no_other_organization_reprices(
-    session: Session, caller: Caller, listings: Sequence[Listing]
-) -> None:
-    """Refuse a listing that another organization reprices: same seller, SKU and marketplace."""
-    seller_ids = select(Store.seller_id).where(Store.organization_id == caller.organization_id)
-    # A write locks only its organization, so the sellers' store rows serialize concurrent checks.
-    store_ids = session.scalars(
-        select(Store.id)
-        .where(Store.seller_id.in_(seller_ids.correlate(None)))
-        .order_by(Store.id)
-        .with_for_update(key_share=True)
-    ).all()
-    other_store, other_product = aliased(Store), aliased(Product)
-    repriced_rows = session.execute(
-        select(Product.id, Listing.marketplace_id)
-        .join(Store, Store.id == Product.store_id)
-        .join(other_store, other_store.seller_id == Store.seller_id)
-        .join(other_product, other_product.store_id == other_store.id)
-        .join(Listing, Listing.product_id == other_product.id)
-        .where(
-            Product.id.in_({listing.product_id for listing in listings}),
-            other_store.id.in_(store_ids),
-            other_store.organization_id != caller.organization_id,
-            other_product.sku == Product.sku,
-            Listing.is_repricing_on,
-        )
-    )
-    selected_keys = {(listing.product_id, listing.marketplace_id) for listing in listings}
-    if conflicting_keys := selected_keys & {(row.id, row.marketplace_id) for row in repriced_rows}:
-        product_id, marketplace_id = min(conflicting_keys)
-        detail = f"product {product_id} in marketplace {marketplace_id} is already repriced"
-        raise ConflictError("repriced_elsewhere", detail)
