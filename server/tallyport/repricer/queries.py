@@ -1,13 +1,14 @@
 """Reads the overview, the listings and the log."""
 
 from datetime import date, datetime
+from typing import Annotated, Any
 
-from pydantic import TypeAdapter
-from sqlalchemy import case, func, or_, select, tuple_
+from pydantic import StringConstraints, TypeAdapter
+from sqlalchemy import ColumnElement, case, func, or_, select, tuple_
 from sqlalchemy.orm import Session
 
 from tallyport.analytics.schemas import ProductLabel
-from tallyport.api.fields import CalendarDate, MarketplaceId, RecordId, SearchText
+from tallyport.api.fields import Amount, CalendarDate, MarketplaceId, RecordId
 from tallyport.api.pagination import decode_cursor, encode_cursor
 from tallyport.auth.access import Caller
 from tallyport.models.products import Listing, Product
@@ -32,13 +33,22 @@ from tallyport.repricer.state import (
 )
 
 _RECENT_CHANGE_COUNT = 20
-_LISTING_KEY_TYPE: TypeAdapter[tuple[str, int, str]] = TypeAdapter(
-    tuple[SearchText, RecordId, MarketplaceId]
-)
+_SORT_TEXT_LENGTH = 100
+"""Keeps a cursor short, however long the title is."""
+_SortText = Annotated[str, StringConstraints(pattern=r"^[^\x00]*$")]
+_TEXT_KEY_TYPE: TypeAdapter[Any] = TypeAdapter(tuple[_SortText, RecordId, MarketplaceId])
+_AMOUNT_KEY_TYPE: TypeAdapter[Any] = TypeAdapter(tuple[Amount, RecordId, MarketplaceId])
+_LISTING_SORTS: dict[str, tuple[ColumnElement[Any], TypeAdapter[Any]]] = {
+    "title": (func.lower(func.substr(Product.title, 1, _SORT_TEXT_LENGTH)), _TEXT_KEY_TYPE),
+    "price": (func.coalesce(Listing.price, 0), _AMOUNT_KEY_TYPE),
+    "min_price": (func.coalesce(Listing.min_price, 0), _AMOUNT_KEY_TYPE),
+    "strategy": (func.lower(func.coalesce(Strategy.name, "")), _TEXT_KEY_TYPE),
+}
 _CHANGE_KEY_TYPE: TypeAdapter[tuple[date, int]] = TypeAdapter(tuple[CalendarDate, RecordId])
 _STATUS_CONDITIONS = {
     "on": Listing.is_repricing_on.is_(True),
     "off": Listing.is_repricing_on.is_(False),
+    "at_min": Listing.is_repricing_on.is_(True) & (Listing.price <= Listing.min_price),
     "failing": Listing.repricing_failure.is_not(None),
 }
 
@@ -63,13 +73,15 @@ def load_overview(session: Session, caller: Caller) -> RepricerOverview:
 def load_listing_page(
     session: Session, organization_id: int, query: RepricerListingQuery
 ) -> RepricerListingPage:
-    sort_columns = (Product.sku, Product.id, Listing.marketplace_id)
+    sort_value, sort_key_type = _LISTING_SORTS[query.sort]
+    sort_columns = (sort_value, Product.id, Listing.marketplace_id)
+    is_ascending = query.direction == "asc"
     statement = (
-        select(Listing, Product, Strategy)
+        select(Listing, Product, Strategy, sort_value)
         .join(Product, Product.id == Listing.product_id)
         .outerjoin(Strategy, Strategy.id == Listing.strategy_id)
         .where(Listing.organization_id == organization_id)
-        .order_by(*sort_columns)
+        .order_by(*(column.asc() if is_ascending else column.desc() for column in sort_columns))
         .limit(query.limit + 1)
     )
     for word in (query.search or "").split():
@@ -82,14 +94,14 @@ def load_listing_page(
     if query.status is not None:
         statement = statement.where(_STATUS_CONDITIONS[query.status])
     if query.cursor is not None:
-        sort_key = decode_cursor(query.cursor, _LISTING_KEY_TYPE)
-        statement = statement.where(tuple_(*sort_columns) > sort_key)
+        row_key, cursor_key = tuple_(*sort_columns), decode_cursor(query.cursor, sort_key_type)
+        statement = statement.where(row_key > cursor_key if is_ascending else row_key < cursor_key)
     rows = session.execute(statement).all()
-    items = [_build_listing(*row) for row in rows[: query.limit]]
+    items = [_build_listing(*row[:-1]) for row in rows[: query.limit]]
     if len(rows) <= query.limit:
         return RepricerListingPage(items=items, next_cursor=None)
     last = items[-1]
-    next_cursor = encode_cursor((last.product.sku, last.product.id, last.marketplace_id))
+    next_cursor = encode_cursor((rows[query.limit - 1][-1], last.product.id, last.marketplace_id))
     return RepricerListingPage(items=items, next_cursor=next_cursor)
 
 
@@ -110,11 +122,13 @@ def load_listing_pricing(session: Session, listing: Listing, now: datetime) -> L
 
 
 def load_log_page(session: Session, organization_id: int, query: PriceChangeQuery) -> PriceLogPage:
+    sort_columns = (PriceChange.local_date, PriceChange.id)
+    is_ascending = query.is_oldest_first
     statement = (
         select(PriceChange, Product)
         .join(Product, Product.id == PriceChange.product_id)
         .where(PriceChange.organization_id == organization_id)
-        .order_by(PriceChange.local_date.desc(), PriceChange.id.desc())
+        .order_by(*(column.asc() if is_ascending else column.desc() for column in sort_columns))
         .limit(query.limit + 1)
     )
     if query.marketplace_id is not None:
@@ -126,8 +140,8 @@ def load_log_page(session: Session, organization_id: int, query: PriceChangeQuer
     if query.result is not None:
         statement = statement.where(PriceChange.result == query.result)
     if query.cursor is not None:
-        sort_key = decode_cursor(query.cursor, _CHANGE_KEY_TYPE)
-        statement = statement.where(tuple_(PriceChange.local_date, PriceChange.id) < sort_key)
+        row_key, cursor_key = tuple_(*sort_columns), decode_cursor(query.cursor, _CHANGE_KEY_TYPE)
+        statement = statement.where(row_key > cursor_key if is_ascending else row_key < cursor_key)
     rows = session.execute(statement).all()
     items = [
         PriceLogEntry(

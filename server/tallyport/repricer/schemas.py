@@ -112,7 +112,9 @@ class _PageQuery(RequestModel):
 
 class RepricerListingQuery(_PageQuery):
     search: SearchText | None = None
-    status: Literal["on", "off", "failing"] | None = None
+    status: Literal["on", "off", "at_min", "failing"] | None = None
+    sort: Literal["title", "price", "min_price", "strategy"] = "title"
+    direction: Literal["asc", "desc"] = "asc"
 
 
 class RepricerListing(BaseModel):
@@ -136,6 +138,7 @@ class PriceChangeQuery(_PageQuery):
     start_date: CalendarDate | None = None
     end_date: CalendarDate | None = None
     result: PriceChangeResult | None = None
+    is_oldest_first: bool = False
 
 
 class PriceChangeEntry(_RecordModel):
