@@ -16,6 +16,8 @@ from tallyport.feedback.order_queries import (
 )
 from tallyport.feedback.queue import (
     build_due_sends,
+    fail_interrupted_sends,
+    find_interrupted_send_time,
     has_feedback_tier,
     insert_sends,
     list_active_campaigns,
@@ -52,10 +54,11 @@ def schedule_queueing(session: Session, organization_id: int, run_at: datetime) 
 def queue_due_orders(job: JobContext) -> datetime | None:
     """Repeat while the organization has an active campaign, also through an expired tier."""
     organization_id, now = job.organization_id, job.services.clock.get_time()
+    _end_interrupted_sends(job, now)
     with job.services.database.read() as session:
         campaigns = list_active_campaigns(session, organization_id)
         if not campaigns:
-            return None
+            return find_interrupted_send_time(session, organization_id)
         if not has_feedback_tier(session, organization_id, now):
             return now + QUEUE_INTERVAL
         # During a backfill, an order can be stored before its refund and its delivery estimate.
@@ -70,6 +73,14 @@ def queue_due_orders(job: JobContext) -> datetime | None:
         for store in stores:
             schedule_store_job(session, store, SEND_JOB.name, now)
     return now + QUEUE_INTERVAL
+
+
+def _end_interrupted_sends(job: JobContext, now: datetime) -> None:
+    with job.services.database.read() as session:
+        interrupted_at = find_interrupted_send_time(session, job.organization_id)
+    if interrupted_at is not None and interrupted_at <= now:
+        with job.write() as session:
+            fail_interrupted_sends(session, job.organization_id, now)
 
 
 def send_due_requests(step: StoreJob) -> datetime | None:

@@ -4,13 +4,13 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 from typing import Any
 
-from sqlalchemy import delete, exists, select
+from sqlalchemy import ColumnElement, delete, exists, select, update
 from sqlalchemy.orm import Session
 
 from tallyport.feedback.eligibility import assign_campaigns, find_skip_reason
 from tallyport.feedback.order_queries import list_unassigned_orders
 from tallyport.models.accounts import Organization, Tier
-from tallyport.models.feedback import FeedbackCampaign, FeedbackSend, FeedbackStatus
+from tallyport.models.feedback import FeedbackCampaign, FeedbackReason, FeedbackSend, FeedbackStatus
 from tallyport.models.sql import build_upsert
 from tallyport.models.stores import Store
 
@@ -61,15 +61,50 @@ def insert_sends(session: Session, organization_id: int, rows: Sequence[dict[str
 
 def release_inactive_sends(session: Session, organization_id: int) -> None:
     """Delete the queued, unattempted sends of inactive and deleted campaigns."""
+    session.execute(
+        delete(FeedbackSend).where(
+            _is_inactive_send(organization_id), FeedbackSend.method.is_(None)
+        ),
+        execution_options={"synchronize_session": False},
+    )
+
+
+def find_interrupted_send_time(session: Session, organization_id: int) -> datetime | None:
+    """Return when the first attempted send of an inactive campaign counts as interrupted."""
+    return session.scalar(
+        select(FeedbackSend.next_attempt_at)
+        .where(_is_inactive_send(organization_id), FeedbackSend.method.is_not(None))
+        .order_by(FeedbackSend.next_attempt_at)
+        .limit(1)
+    )
+
+
+def fail_interrupted_sends(session: Session, organization_id: int, now: datetime) -> None:
+    """End the attempts that no worker finished and that an inactive campaign will not resume."""
+    session.execute(
+        update(FeedbackSend)
+        .where(
+            _is_inactive_send(organization_id),
+            FeedbackSend.method.is_not(None),
+            FeedbackSend.next_attempt_at <= now,
+        )
+        .values(
+            status=FeedbackStatus.FAILED,
+            reason=FeedbackReason.OUTCOME_UNKNOWN,
+            next_attempt_at=None,
+            updated_at=now,
+        ),
+        execution_options={"synchronize_session": False},
+    )
+
+
+def _is_inactive_send(organization_id: int) -> ColumnElement[bool]:
+    """Whether the send is queued, and its campaign is inactive or deleted."""
     has_active_campaign = exists().where(
         FeedbackCampaign.id == FeedbackSend.campaign_id, FeedbackCampaign.is_active
     )
-    session.execute(
-        delete(FeedbackSend).where(
-            FeedbackSend.organization_id == organization_id,
-            FeedbackSend.next_attempt_at.is_not(None),
-            FeedbackSend.method.is_(None),
-            ~has_active_campaign,
-        ),
-        execution_options={"synchronize_session": False},
+    return (
+        (FeedbackSend.organization_id == organization_id)
+        & FeedbackSend.next_attempt_at.is_not(None)
+        & ~has_active_campaign
     )

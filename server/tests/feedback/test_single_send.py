@@ -100,6 +100,19 @@ def test_crash_between_the_send_and_its_record_repeats_nothing(
     assert scenario.read_results() == [expected_result]
 
 
+@BOTH_METHODS
+def test_interrupted_send_of_an_inactive_campaign_fails(scenario, fake_amazon, fields):
+    scenario.add_order()
+    path = scenario.add_campaign(**fields)
+    crash_worker_at(scenario, SendAttempt, "finish_send")
+
+    scenario.set_activation(path, is_active=False)
+    scenario.run_jobs(hours=2)
+
+    assert count_attempts(scenario, fake_amazon) == 1
+    assert scenario.read_results() == [("failed", "outcome_unknown")]
+
+
 def test_interrupted_amazon_request_is_never_repeated_as_an_email(scenario):
     scenario.add_order()
     path = scenario.add_campaign()
