@@ -9,9 +9,10 @@ from sqlalchemy import exists, select
 from sqlalchemy.orm import Session
 
 from tallyport.jobs.scheduling import schedule_job
-from tallyport.models.accounts import Membership
+from tallyport.models.accounts import Membership, Organization
 from tallyport.models.auth import AuthSession
 from tallyport.models.notifications import MutedEvent, NotificationEvent, PushDevice, PushMessage
+from tallyport.models.stores import Store
 
 SEND_PUSH_JOB_NAME = "send_push_messages"
 
@@ -38,13 +39,18 @@ def enqueue_notifications(
     session_ids = list_recipient_session_ids(session, organization_id, event, now)
     if not notifications or not session_ids:
         return
+    organization_name = session.get_one(Organization, organization_id).name
+    prefixes = dict.fromkeys(
+        _list_sessions_with_other_stores(session, organization_id, session_ids),
+        f"{organization_name}: ",
+    )
     session.add_all(
         PushMessage(
             organization_id=organization_id,
             session_id=session_id,
             event=event,
             title=_shorten_text(notification.title),
-            body=_shorten_text(notification.body),
+            body=_shorten_text(prefixes.get(session_id, "") + notification.body),
             record_id=None if notification.record_id is None else str(notification.record_id),
             created_at=now,
         )
@@ -65,6 +71,18 @@ def list_recipient_session_ids(
         .where(
             Membership.organization_id == organization_id, AuthSession.expires_at > now, ~is_muted
         )
+    ).all()
+
+
+def _list_sessions_with_other_stores(
+    session: Session, organization_id: int, session_ids: Sequence[UUID]
+) -> Sequence[UUID]:
+    """These users get notifications from several organizations, so each must name its own."""
+    return session.scalars(
+        select(AuthSession.id)
+        .join(Membership, Membership.user_id == AuthSession.user_id)
+        .join(Store, Store.organization_id == Membership.organization_id)
+        .where(AuthSession.id.in_(session_ids), Membership.organization_id != organization_id)
     ).all()
 
 

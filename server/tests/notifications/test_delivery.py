@@ -133,3 +133,24 @@ def test_partial_update_keeps_the_other_settings(owner):
     settings = owner.client.put("/notifications/settings", json={"new_order": True}).json()
 
     assert [event for event, is_enabled in settings.items() if not is_enabled] == ["stock_risk"]
+
+
+def test_member_of_two_organizations_with_stores_reads_which_one_notifies(
+    owner, other_owner, fake_push, worker
+):
+    other_owner.add_store()
+    with other_owner.write() as session:
+        session.add(
+            Membership(
+                organization_id=other_owner.organization_id,
+                user_id=owner.user_id,
+                role=Role.VIEWER,
+                created_at=owner.services.clock.get_time(),
+            )
+        )
+    register_device(owner)
+    enqueue_notification(owner)
+
+    worker.run_due_jobs()
+
+    assert [push.body for push in fake_push.delivered_pushes] == ["My business: 2 × Mug"]
