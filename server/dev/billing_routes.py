@@ -1,10 +1,11 @@
-"""The route through which the app's fake billing service reports a simulated purchase."""
+"""The routes that simulate a purchase in an app store."""
 
 from datetime import timedelta
 
 from fastapi import APIRouter
 from pydantic import BaseModel
 
+from dev.context import DevContextDependency
 from tallyport.app_stores.interface import StoreSubscription
 from tallyport.auth.access import Owner
 from tallyport.billing.binding import save_subscription
@@ -35,3 +36,15 @@ def simulate_purchase(body: SimulatedPurchase, caller: Owner) -> Entitlement:
     )
     save_subscription(caller.services, caller.organization_id, subscription, caller.now)
     return get_entitlement(caller)
+
+
+class ReceiptRequest(BaseModel):
+    tier: PaidTier
+
+
+@router.post("/dev/billing/receipts")
+def create_receipt(body: ReceiptRequest, context: DevContextDependency) -> dict[str, str]:
+    """Make a purchase in the fake App Store that no organization is bound to yet."""
+    product_id = get_plan(context.services.settings.billing, body.tier).apple_product_id
+    purchase = context.fakes.app_stores.apple.create_purchase(product_id)
+    return {"order_number": purchase.order_number}

@@ -67,6 +67,13 @@ def update_organization(body: OrganizationUpdate, caller: Owner) -> None:
         session.get_one(Organization, caller.organization_id).name = body.name
 
 
+@router.post("/organization/leave", status_code=204)
+def leave_organization(caller: Viewer) -> None:
+    """End the caller's own staff membership. The owner cannot leave."""
+    with caller.write() as session:
+        remove_membership(session, caller, caller.user_id)
+
+
 @router.get("/organization/export", response_class=ZipResponse)
 def export_organization(caller: Owner) -> ZipResponse:
     with caller.services.database.write() as session:

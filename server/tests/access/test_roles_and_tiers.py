@@ -5,6 +5,8 @@ from tests.access.access_table import ACCESS_BY_ROUTE_KEY, PRIVATE_ROUTE_KEYS, P
 from tests.access.routes import ROUTE_KEYS, build_request
 
 REFUSAL_STATUS_CODES = {401, 402, 403}
+# These end the membership and the session that the other requests need.
+FINAL_ROUTE_KEYS = ["POST /organization/leave", "POST /auth/sign-out"]
 
 
 def test_table_lists_every_route_once():
@@ -28,7 +30,8 @@ def test_private_routes_enforce_role_and_tier(client, account_factory, role, tie
     account = owner if role == Role.OWNER else owner.add_member(role)
     refusals, expected_refusals = {}, {}
 
-    for route_key in sorted(PRIVATE_ROUTE_KEYS, key=lambda key: key == "POST /auth/sign-out"):
+    route_keys = [key for key in PRIVATE_ROUTE_KEYS if key not in FINAL_ROUTE_KEYS]
+    for route_key in route_keys + FINAL_ROUTE_KEYS:
         required_role, required_tier = ACCESS_BY_ROUTE_KEY[route_key]
         if not role.includes(required_role):
             expected_refusals[route_key] = 403

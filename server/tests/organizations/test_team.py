@@ -174,3 +174,16 @@ def test_default_organization_requires_a_membership(owner, other_owner):
     body = {"default_organization_id": other_owner.organization_id}
 
     assert owner.client.put("/account", json=body).status_code == 404
+
+
+def test_member_who_leaves_returns_to_their_own_organization(owner, other_owner, invitation_id):
+    answer_invitation(other_owner, invitation_id)
+
+    assert other_owner.client.post("/organization/leave").status_code == 204
+
+    assert get_account_state(other_owner)["organization_id"] == other_owner.organization_id
+    assert len(owner.client.get("/team").json()["members"]) == 1
+
+
+def test_owner_cannot_leave(owner):
+    assert owner.client.post("/organization/leave").json()["code"] == "owner_not_editable"
