@@ -42,7 +42,7 @@ function createProject(platform) {
       '@shopify/flash-list/jestSetup',
       './test/support/mockNativeModules.js',
     ],
-    setupFilesAfterEnv: ['./test/support/configureTests.ts'],
+    setupFilesAfterEnv: ['./test/support/unmountAfterEach.js', './test/support/configureTests.ts'],
   };
 }
 

@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { createAccount } from './support/devApi';
+import { i18n } from '@/locales';
+
+import { FakePush } from '../dev/FakePush';
+import { createAccount, getApiUrl } from './support/devApi';
 import { renderApp } from './support/renderApp';
 
 const seller = { products: [{ sku: 'A' }] };
@@ -44,4 +47,32 @@ test('Back from a deep-linked screen opens the tabs', async () => {
   await user.press(screen.getByRole('button', { name: 'Back' }));
 
   expect(await screen.findByRole('tab', { name: 'Dashboard' })).toBeSelected();
+});
+
+test('a link that launches the app while signed out continues after the sign-in', async () => {
+  const { email } = await createAccount({ seller });
+  const { user } = await renderApp({ path: 'orders/999999' });
+
+  await user.press(await screen.findByRole('button', { name: 'Sign in / Create account' }));
+  await user.paste(await screen.findByLabelText('Email'), email);
+  await user.press(screen.getByRole('button', { name: 'Send code' }));
+  await user.paste(await screen.findByLabelText('Six-digit code'), '123456');
+
+  expect(await screen.findByText('We can’t find this')).toBeOnTheScreen();
+});
+
+test('a crash outside any screen shows the recovery state, and a retry restarts the app', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const push = new FakePush(getApiUrl(), () => {});
+  const onOpen = jest.spyOn(push, 'onOpen').mockImplementation(() => {
+    throw new Error('the native module is missing');
+  });
+  const { user } = await renderApp({ account: await createAccount(), services: { push } });
+  await screen.findByText(i18n.t('states:crash.title'));
+
+  onOpen.mockRestore();
+  await user.press(screen.getByRole('button', { name: i18n.t('states:retry') }));
+
+  expect(await screen.findByRole('tab', { name: 'Dashboard' })).toBeSelected();
+  consoleError.mockRestore();
 });

@@ -6,6 +6,9 @@ import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-rean
 
 import type * as HttpTransportModule from '@/lib/api/httpTransport';
 
+import type * as DevApiModule from './devApi';
+import type * as WaitModule from './waitForResult';
+
 // The server closes an idle connection while Jest compiles a module, and reusing it then fails.
 axios.defaults.httpAgent = new Agent({ keepAlive: false });
 
@@ -19,7 +22,18 @@ jest.mock('@/lib/api/httpTransport', () => {
   };
 });
 
-// Screens wait for that compilation and for a real server.
+// The browser tests share devApi, so it cannot import Testing Library itself.
+jest.mock('./devApi', () => {
+  const actual = jest.requireActual<typeof DevApiModule>('./devApi');
+  const { waitForResult } = jest.requireActual<typeof WaitModule>('./waitForResult');
+  return {
+    ...actual,
+    callApi: (...args) => waitForResult(() => actual.callApi(...args)),
+    createAccount: (options) => waitForResult(() => actual.createAccount(options)),
+  } satisfies typeof DevApiModule;
+});
+
+// Screens wait for Jest's compilation and for a real server.
 configure({ asyncUtilTimeout: 60_000 });
 
 // The bottom sheet package triggers a development warning from Reanimated on every render.

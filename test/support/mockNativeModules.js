@@ -10,6 +10,8 @@ jest.mock(
 );
 // The package's CommonJS build requires the native DevMenu module; its source does not.
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
+// The test renderer has no native views, and the sheet warns about a scroll view without a handle.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 jest.mock('expo-notifications', () => ({}));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -21,3 +23,6 @@ jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path) => `tallyport://${path.replace(/^\//, '')}`,
 }));
+
+// The preset replaces the test context's global fetch, so Node's comes from the main context.
+jest.mock('expo/fetch', () => ({ fetch: require('node:vm').runInThisContext('fetch') }));

@@ -1,12 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { routes } from '@/navigation/routes';
 
 import type { TestAccount } from './devApi';
 import { startFaultProxy, type FaultProxy } from './faultProxy';
 import { renderApp } from './renderApp';
+import { waitForResult } from './waitForResult';
 
 let proxy: FaultProxy | undefined;
 afterEach(() => {
@@ -47,7 +48,7 @@ export async function launchAppBehindProxy(account: TestAccount, path: string) {
     setAirplaneMode: async (isEnabled: boolean) => {
       isConnected = !isEnabled;
       appProxy.mode = isEnabled ? 'offline' : 'online';
-      await act(async () => notifyApp({ isConnected } as NetInfoState));
+      await waitForResult(async () => notifyApp({ isConnected } as NetInfoState));
     },
     /** Keeps only what the device has stored. */
     restartApp: async (restartPath = path) => {

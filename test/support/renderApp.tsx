@@ -5,6 +5,7 @@ import { App } from '@/App';
 import type { Services } from '@/services/types';
 
 import { createTestServices } from './createTestServices';
+import { waitForResult } from './waitForResult';
 
 interface RenderOptions {
   /** Starts signed in. */
@@ -20,6 +21,6 @@ export async function renderApp({ account, path, services: overrides }: RenderOp
   jest
     .spyOn(Linking, 'getInitialURL')
     .mockResolvedValue(path === undefined ? null : `tallyport://app/${path}`);
-  await render(<App services={services} />);
+  await waitForResult(() => render(<App services={services} />));
   return { user: userEvent.setup(), services };
 }

@@ -43,6 +43,7 @@ export function ScreenFrame({ isList = false, ...props }: ScreenProps & { isList
       <View style={isFooterInline ? styles.fittedBody : styles.body}>{children}</View>
       {footer ? (
         <View
+          testID="screen-footer"
           style={[!isFooterInline && styles.footerBar, { paddingBottom: bottomInset + spacing.md }]}
         >
           <ScreenColumn isNarrow={isWide && props.isNarrow}>

@@ -76,6 +76,8 @@ export function ToastHost({ position = 'bottom' }: { position?: 'top' | 'bottom'
     <View style={[StyleSheet.absoluteFill, styles.clip]}>
       <Toast
         config={TOAST_CONFIG}
+        // The default type renders an empty button off screen, which the Tab key would reach.
+        type="message"
         position={position}
         topOffset={insets.top + spacing.md}
         bottomOffset={insets.bottom + TAB_BAR_CLEARANCE}
