@@ -4,10 +4,11 @@ Results are cached under the highest `DailyTotal.version` of their days, which e
 refund, buyer key and cost edit increments.
 """
 
+from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from datetime import date, datetime
 from functools import partial
-from typing import Literal
+from typing import Any, Literal
 
 import numpy as np
 from sqlalchemy import func, select
@@ -81,7 +82,7 @@ class SalesReader:
         for marketplace_id, cutoff_minute in self._load_cutoff_minutes().items():
             last_minute = cutoff_minute if is_partial else _LAST_MINUTE_OF_DAY
             ids_by_minute.setdefault(last_minute, []).append(marketplace_id)
-        rows = []
+        rows: list[Sequence[Any]] = []
         for last_minute, marketplace_ids in ids_by_minute.items():
             scope = replace(self.scope, marketplace_ids=tuple(marketplace_ids))
             parameters = scope.get_parameters(date_range) | {
@@ -107,7 +108,7 @@ class SalesReader:
             for row, status in rows
         }
 
-    def _read_version(self, date_range: DateRange) -> tuple[int, int]:
+    def _read_version(self, date_range: DateRange) -> tuple[int, ...]:
         """The row count changes when a store is deleted, which increments no version."""
         parameters = self.scope.get_parameters(date_range)
         return tuple(self.session.connection().execute(_RANGE_VERSION, parameters).one())

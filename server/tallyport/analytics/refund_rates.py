@@ -6,7 +6,7 @@ from dataclasses import dataclass, field
 from datetime import date, timedelta
 from typing import Any
 
-from sqlalchemy import Select, and_, bindparam, case, select
+from sqlalchemy import Select, bindparam, select
 
 from tallyport.analytics.reader import SalesReader
 from tallyport.analytics.schemas import RefundFigures, RefundReasonCount
@@ -16,11 +16,11 @@ from tallyport.analytics.scope import (
     build_market_condition,
     build_scope_condition,
 )
-from tallyport.enums import OrderTransactionType
 from tallyport.models.finances import OrderTransaction, ProductReturn
-from tallyport.models.orders import LineKind, Order, OrderLine
+from tallyport.models.orders import OrderLine
 from tallyport.models.sql import get_table, sum_integers
 from tallyport.models.totals import DailyTotal
+from tallyport.rollups.lines import cap_refunded_units, select_refunded_lines
 
 MIN_RISING_UNIT_COUNT = 3
 MIN_RISING_RATIO = 1.5
@@ -140,9 +140,11 @@ def _load_refunds(
     refunds: dict[int | None, _Refunds] = defaultdict(_Refunds)
     rows = reader.session.connection().execute(_REFUNDED_LINES, parameters)
     for product_id, reason, unit_count, amount in rows:
+        # Merchant-fulfilled returns prefix the same codes.
+        reason_code = reason and reason.removeprefix("CR-")
         for entry in (refunds[product_id], refunds[None]):
             entry.amount += amount
-            entry.units_by_reason[reason] += unit_count
+            entry.units_by_reason[reason_code] += unit_count
     return dict(refunds)
 
 
@@ -159,27 +161,15 @@ def _select_refunded_lines() -> Select[*tuple[Any, ...]]:
         .limit(1)
         .scalar_subquery()
     )
-    # Several partial refunds of one unit each carry its quantity.
-    quantity = sum_integers(refund.quantity)
-    unit_count = case((quantity > OrderLine.quantity, OrderLine.quantity), else_=quantity)
+    unit_count = cap_refunded_units(sum_integers(refund.quantity))
     return (
-        select(refund.product_id, reason, unit_count, sum_integers(refund.refund_amount))
-        .join(
-            Order,
-            and_(
-                Order.store_id == refund.store_id, Order.amazon_order_id == refund.amazon_order_id
-            ),
-        )
-        .join(
-            OrderLine,
-            and_(OrderLine.order_id == Order.id, OrderLine.product_id == refund.product_id),
+        select_refunded_lines(
+            refund.product_id, reason, unit_count, sum_integers(refund.refund_amount)
         )
         .where(
             refund.organization_id == bindparam("organization_id"),
-            refund.type == OrderTransactionType.REFUND,
             refund.posted_date >= bindparam("start_date"),
             refund.posted_date <= bindparam("last_posted_date"),
-            OrderLine.kind == LineKind.SALE,
             build_date_condition(lines.c.purchase_date),
             build_market_condition(lines),
         )

@@ -1,12 +1,14 @@
 """The orders file: one row per order line, newest order first."""
 
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
+from typing import Any
 
 from tallyport.database import Database
 from tallyport.marketplaces import MARKETPLACES_BY_ID
-from tallyport.orders.figures import load_order_figures
+from tallyport.models.orders import Order, OrderLine
+from tallyport.orders.figures import ORDER_LINE_FIGURES
 from tallyport.orders.listing import load_orders
-from tallyport.orders.schemas import OrderDetail, OrderFilters, OrderLineDetail, ProfitStatus
+from tallyport.orders.schemas import OrderFilters, ProfitStatus
 from tallyport.tabular.csv_writer import CsvCell, convert_amount_to_cell
 
 ORDER_HEADER = (
@@ -38,6 +40,26 @@ _STATUS_NOTES = {
     ProfitStatus.MULTI_CHANNEL: "Sold outside Amazon",
 }
 _UNCOUNTED_STATUSES = (ProfitStatus.CANCELED, ProfitStatus.MULTI_CHANNEL)
+_LINES = ORDER_LINE_FIGURES.with_only_columns(
+    OrderLine.purchase_date,
+    OrderLine.purchase_minute,
+    *ORDER_LINE_FIGURES.selected_columns[
+        "order_id",
+        "channel",
+        "sku",
+        "title",
+        "profit_status",
+        "is_price_estimated",
+        "is_fee_estimated",
+        "quantity",
+        "sales_amount",
+        "revenue_amount",
+        "fee_amount",
+        "cost_amount",
+        "refund_amount",
+        "profit_amount",
+    ],
+)
 
 
 def iterate_order_rows(
@@ -50,40 +72,40 @@ def iterate_order_rows(
             orders, cursor = load_orders(
                 session, organization_id, filters, cursor, BATCH_ORDER_COUNT
             )
-            details = load_order_figures(session, orders)
-        yield from (_build_row(order, line) for order in details for line in order.lines)
+            lines_by_order_id: dict[int, list[Sequence[Any]]] = {order.id: [] for order in orders}
+            parameters = {"order_ids": list(lines_by_order_id)}
+            for line in session.connection().execute(_LINES, parameters).all():
+                lines_by_order_id[line.order_id].append(line)
+        for order in orders:
+            yield from (_build_row(order, line) for line in lines_by_order_id[order.id])
         if cursor is None:
             return
 
 
-def _build_row(order: OrderDetail, line: OrderLineDetail) -> list[CsvCell]:
+def _build_row(order: Order, line: Sequence[Any]) -> list[CsvCell]:
     """Lines that count nowhere have no amounts, so that each column sums to the true total."""
-    is_counted = line.profit_status not in _UNCOUNTED_STATUSES
-    amounts = (
-        line.sales_amount,
-        line.revenue_amount,
-        line.fee_amount,
-        line.cost_amount,
-        line.refund_amount,
-        line.profit_amount,
-    )
+    purchase_date, purchase_minute, _, channel, sku, title, profit_status, *figures = line
+    is_price_estimated, is_fee_estimated, quantity, *amounts = figures
+    if profit_status in _UNCOUNTED_STATUSES:
+        quantity, amounts = None, [None] * len(amounts)
     notes = (
-        _STATUS_NOTES.get(line.profit_status),
-        "Price estimated" if line.is_price_estimated else None,
-        "Fees estimated" if line.is_fee_estimated else None,
+        _STATUS_NOTES.get(profit_status),
+        "Price estimated" if is_price_estimated else None,
+        "Fees estimated" if is_fee_estimated else None,
     )
-    hour, minute = divmod(order.purchase_minute, 60)
+    marketplace = MARKETPLACES_BY_ID[order.marketplace_id]
+    hour, minute = divmod(purchase_minute, 60)
     return [
         order.amazon_order_id,
-        order.purchase_date,
+        purchase_date,
         f"{hour:02}:{minute:02}",
-        MARKETPLACES_BY_ID[order.marketplace_id].country_code,
-        line.channel.value,
+        marketplace.country_code,
+        channel,
         order.status.capitalize(),
-        line.sku,
-        line.title,
-        line.quantity if is_counted else None,
-        order.currency,
-        *(convert_amount_to_cell(item, order.currency) if is_counted else None for item in amounts),
+        sku,
+        title,
+        quantity,
+        marketplace.currency,
+        *[convert_amount_to_cell(amount, marketplace.currency) for amount in amounts],
         ", ".join(filter(None, notes)),
     ]

@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from typing import Any
 
-from sqlalchemy import Row, Select, and_, bindparam, select
+from sqlalchemy import Select, and_, bindparam, case, func, select
 from sqlalchemy.orm import Session
 
 from tallyport.marketplaces import MARKETPLACES_BY_ID
@@ -13,9 +13,19 @@ from tallyport.models.orders import LineKind, Order, OrderLine
 from tallyport.models.products import Product
 from tallyport.models.sql import get_table
 from tallyport.orders.schemas import OrderDetail, OrderLineDetail, ProfitStatus
-from tallyport.rollups.lines import select_unit_cost
+from tallyport.rollups.lines import cap_refunded_units, select_unit_cost
 from tallyport.rollups.measures import select_costed_entries, sum_measures
 
+_LINE_COLUMN_NAMES = (
+    "order_id",
+    "product_id",
+    "channel",
+    "quantity",
+    "sales_amount",
+    "revenue_amount",
+    "tax_amount",
+    "is_price_estimated",
+)
 _MEASURE_NAMES = (
     "fee_amount",
     "estimated_fee_amount",
@@ -24,10 +34,6 @@ _MEASURE_NAMES = (
     "refund_unit_count",
     "profit_amount",
 )
-_UNCOUNTED_STATUSES = {
-    LineKind.CANCELED: ProfitStatus.CANCELED,
-    LineKind.MULTI_CHANNEL: ProfitStatus.MULTI_CHANNEL,
-}
 
 
 def _select_lines() -> Select[*tuple[Any, ...]]:
@@ -48,16 +54,29 @@ def _select_lines() -> Select[*tuple[Any, ...]]:
         .scalar_subquery()
     )
     unit_cost = select_unit_cost(OrderLine.product_id, OrderLine.currency, OrderLine.purchase_date)
+    has_fee = totals.c.known_fee_unit_count > 0
+    profit_status = case(
+        (OrderLine.kind == LineKind.CANCELED, ProfitStatus.CANCELED.value),
+        (OrderLine.kind == LineKind.MULTI_CHANNEL, ProfitStatus.MULTI_CHANNEL.value),
+        (OrderLine.revenue_amount.is_(None), ProfitStatus.PRICE_MISSING.value),
+        (unit_cost.is_(None), ProfitStatus.COST_MISSING.value),
+        (has_fee, ProfitStatus.KNOWN.value),
+        else_=ProfitStatus.FEES_MISSING.value,
+    )
+    refund_unit_count = cap_refunded_units(func.coalesce(totals.c.refund_unit_count, 0))
     return (
         select(
-            get_table(OrderLine),
-            Product.sku,
-            Product.title,
-            Product.image_url,
-            Product.category,
+            *get_table(OrderLine).c[_LINE_COLUMN_NAMES],
+            *get_table(Product).c["sku", "title", "image_url", "category"],
+            case((has_fee, totals.c.fee_amount)).label("fee_amount"),
             unit_cost.label("unit_cost"),
+            (unit_cost * OrderLine.quantity).label("cost_amount"),
+            func.coalesce(totals.c.refund_amount, 0).label("refund_amount"),
+            refund_unit_count.label("refund_unit_count"),
             refund_reason.label("refund_reason"),
-            *(totals.c[name].label(f"total_{name}") for name in _MEASURE_NAMES),
+            case((has_fee & unit_cost.is_not(None), totals.c.profit_amount)).label("profit_amount"),
+            profit_status.label("profit_status"),
+            (func.coalesce(totals.c.estimated_fee_amount, 0) != 0).label("is_fee_estimated"),
         )
         .select_from(Order)
         .join(OrderLine, OrderLine.order_id == Order.id)
@@ -75,52 +94,20 @@ def _select_lines() -> Select[*tuple[Any, ...]]:
     )
 
 
-_LINES = _select_lines()
+ORDER_LINE_FIGURES = _select_lines()
+"""`order_id` and the fields of `OrderLineDetail`, for the orders in the parameter `order_ids`."""
 
 
 def load_order_figures(session: Session, orders: Sequence[Order]) -> list[OrderDetail]:
     """Return each of `orders` with its lines and their profit, in the same sequence."""
     lines_by_order_id: defaultdict[int, list[OrderLineDetail]] = defaultdict(list)
-    rows = session.connection().execute(_LINES, {"order_ids": [order.id for order in orders]})
-    for row in rows.all():
-        lines_by_order_id[row.order_id].append(_build_line(row))
+    parameters = {"order_ids": [order.id for order in orders]}
+    result = session.connection().execute(ORDER_LINE_FIGURES, parameters)
+    names = list(result.keys())
+    for row in result.all():
+        line = OrderLineDetail.model_validate(dict(zip(names, row, strict=True)))
+        lines_by_order_id[row.order_id].append(line)
     return [_build_order(order, lines_by_order_id[order.id]) for order in orders]
-
-
-def _get_profit_status(row: Row[*tuple[Any, ...]]) -> ProfitStatus:
-    if row.kind in _UNCOUNTED_STATUSES:
-        return _UNCOUNTED_STATUSES[row.kind]
-    if row.revenue_amount is None:
-        return ProfitStatus.PRICE_MISSING
-    if row.unit_cost is None:
-        return ProfitStatus.COST_MISSING
-    return ProfitStatus.KNOWN if row.total_known_fee_unit_count else ProfitStatus.FEES_MISSING
-
-
-def _build_line(row: Row[*tuple[Any, ...]]) -> OrderLineDetail:
-    profit_status = _get_profit_status(row)
-    return OrderLineDetail(
-        product_id=row.product_id,
-        sku=row.sku,
-        title=row.title,
-        image_url=row.image_url,
-        category=row.category,
-        channel=row.channel,
-        quantity=row.quantity,
-        sales_amount=row.sales_amount,
-        revenue_amount=row.revenue_amount,
-        tax_amount=row.tax_amount,
-        fee_amount=row.total_fee_amount if row.total_known_fee_unit_count else None,
-        unit_cost=row.unit_cost,
-        cost_amount=None if row.unit_cost is None else row.unit_cost * row.quantity,
-        refund_amount=row.total_refund_amount or 0,
-        refund_unit_count=row.total_refund_unit_count or 0,
-        refund_reason=row.refund_reason,
-        profit_amount=row.total_profit_amount if profit_status == ProfitStatus.KNOWN else None,
-        profit_status=profit_status,
-        is_price_estimated=row.is_price_estimated,
-        is_fee_estimated=bool(row.total_estimated_fee_amount),
-    )
 
 
 def _build_order(order: Order, lines: list[OrderLineDetail]) -> OrderDetail:

@@ -63,6 +63,31 @@ def select_entries(
     ).subquery("entries")
 
 
+def select_refunded_lines(*columns: Any) -> Select[*tuple[Any, ...]]:
+    """Select `columns` of each refund's `OrderTransaction`, `Order` and sale `OrderLine`."""
+    refund = OrderTransaction
+    return (
+        select(*columns)
+        .select_from(refund)
+        .join(
+            Order,
+            and_(
+                Order.store_id == refund.store_id, Order.amazon_order_id == refund.amazon_order_id
+            ),
+        )
+        .join(
+            OrderLine,
+            and_(OrderLine.order_id == Order.id, OrderLine.product_id == refund.product_id),
+        )
+        .where(refund.type == OrderTransactionType.REFUND, OrderLine.kind == LineKind.SALE)
+    )
+
+
+def cap_refunded_units(unit_count: ColumnElement[int]) -> ColumnElement[int]:
+    """Limit `unit_count` to the line's quantity: each partial refund of a unit carries its own."""
+    return case((unit_count > OrderLine.quantity, OrderLine.quantity), else_=unit_count)
+
+
 def _list_dimensions(buyer_key: SQLColumnExpression[str | None]) -> list[Any]:
     return [
         OrderLine.organization_id,
@@ -146,42 +171,26 @@ def _select_refund_entries(condition: ColumnElement[bool]) -> Select[*tuple[Any,
             exists().where(_match_shipments(aliased(OrderTransaction))).correlate(OrderLine, Order),
         ),
     )
-    return (
-        select(
-            *_list_dimensions(Order.buyer_key),
-            refund.posted_date.label("date"),
-            refund.posted_minute.label("minute"),
-            _ZERO.label("sales_amount"),
-            _ZERO.label("revenue_amount"),
-            _ZERO.label("unit_count"),
-            _ZERO.label("order_count"),
-            _ZERO.label("demand_unit_count"),
-            refund.refund_amount,
-            refund.quantity.label("refund_unit_count"),
-            _keep_if(has_fee, refund.fee_amount).label("fee_amount"),
-            _keep_if(has_fee, refund.commission_amount).label("commission_amount"),
-            _keep_if(has_fee, refund.fulfillment_fee_amount).label("fulfillment_fee_amount"),
-            _ZERO.label("estimated_fee_amount"),
-            _ZERO.label("estimated_price_line_count"),
-            _ZERO.label("known_fee_unit_count"),
-            _ZERO.label("known_fee_revenue_amount"),
-            _keep_if(has_fee, refund.refund_amount).label("known_fee_refund_amount"),
-        )
-        .select_from(refund)
-        .join(
-            Order,
-            and_(
-                Order.store_id == refund.store_id, Order.amazon_order_id == refund.amazon_order_id
-            ),
-        )
-        .join(
-            OrderLine,
-            and_(OrderLine.order_id == Order.id, OrderLine.product_id == refund.product_id),
-        )
-        .where(
-            condition, refund.type == OrderTransactionType.REFUND, OrderLine.kind == LineKind.SALE
-        )
-    )
+    return select_refunded_lines(
+        *_list_dimensions(Order.buyer_key),
+        refund.posted_date.label("date"),
+        refund.posted_minute.label("minute"),
+        _ZERO.label("sales_amount"),
+        _ZERO.label("revenue_amount"),
+        _ZERO.label("unit_count"),
+        _ZERO.label("order_count"),
+        _ZERO.label("demand_unit_count"),
+        refund.refund_amount,
+        refund.quantity.label("refund_unit_count"),
+        _keep_if(has_fee, refund.fee_amount).label("fee_amount"),
+        _keep_if(has_fee, refund.commission_amount).label("commission_amount"),
+        _keep_if(has_fee, refund.fulfillment_fee_amount).label("fulfillment_fee_amount"),
+        _ZERO.label("estimated_fee_amount"),
+        _ZERO.label("estimated_price_line_count"),
+        _ZERO.label("known_fee_unit_count"),
+        _ZERO.label("known_fee_revenue_amount"),
+        _keep_if(has_fee, refund.refund_amount).label("known_fee_refund_amount"),
+    ).where(condition)
 
 
 def _keep_if(condition: ColumnElement[bool], value: SQLColumnExpression[Any]) -> ColumnElement[int]:

@@ -43,7 +43,8 @@ def test_the_previous_rate_is_taken_at_the_same_age(owner):
     assert fetch_report(owner, PATH)["totals"]["previous_rate"] == 0.1
 
 
-def test_reasons_sum_to_the_refunded_units(owner):
+@pytest.mark.parametrize("stored_reason", ["DEFECTIVE", "CR-DEFECTIVE"])
+def test_reasons_sum_to_the_refunded_units(owner, stored_reason):
     product = owner.add_product()
     orders = [owner.add_order(Line(product, quantity)) for quantity in (2, 1)]
     owner.add_refund(orders[0], product, 400, quantity=2)
@@ -57,7 +58,7 @@ def test_reasons_sum_to_the_refunded_units(owner):
                 product_id=product.id,
                 amazon_order_id=orders[0].amazon_order_id,
                 return_date=date(2026, 7, 15),
-                reason="DEFECTIVE",
+                reason=stored_reason,
                 is_sellable=False,
                 quantity=2,
             )
