@@ -58,6 +58,8 @@ def schedule_arrivals(
     A plan shipped to Amazon adds no units: it only dates `amazon_inbound`. Amazon gives no date
     for the remainder, which is estimated to take the SKU's lead days.
     """
+    if not amazon_inbound and not plan_lines:
+        return ()
     arrivals = []
     undated_quantity = amazon_inbound
     for line in plan_lines:

@@ -7,12 +7,14 @@ from datetime import date
 from typing import NamedTuple
 
 import numpy as np
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tallyport.inventory.demand import DemandHistory, IntArray
 from tallyport.models.inventory import StockoutPeriod
-from tallyport.models.products import Listing
+
+ListingDates = Mapping[str, Mapping[int, date | None]]
+"""The first day of every listing, where known, by marketplace id and product id."""
 
 
 class StockoutRange(NamedTuple):
@@ -53,8 +55,9 @@ class Availability:
 
 
 def load_availability(
-    session: Session, organization_id: int, pool_id: str, marketplace_ids: Sequence[str]
+    session: Session, organization_id: int, pool_id: str, listing_dates: ListingDates
 ) -> Availability:
+    """`listing_dates` has the pool's marketplaces only."""
     stockouts = defaultdict(list)
     for row in (
         session.connection()
@@ -68,14 +71,9 @@ def load_availability(
         .all()
     ):
         stockouts[row[0]].append(StockoutRange(*row))
-    listings = session.connection().execute(
-        select(Listing.product_id, func.min(Listing.listed_on))
-        .where(
-            Listing.organization_id == organization_id,
-            Listing.marketplace_id.in_(marketplace_ids),
-            Listing.listed_on.is_not(None),
-        )
-        .group_by(Listing.product_id)
-    )
-    listing_dates = {product_id: day for product_id, day in listings.all() if day is not None}
-    return Availability(dict(stockouts), listing_dates)
+    first_dates: dict[int, date] = {}
+    for dates in listing_dates.values():
+        for product_id, day in dates.items():
+            if day is not None and day < first_dates.get(product_id, date.max):
+                first_dates[product_id] = day
+    return Availability(dict(stockouts), first_dates)

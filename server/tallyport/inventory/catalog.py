@@ -1,5 +1,6 @@
 """The product, supplier and cost data that stock positions refer to."""
 
+from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date
@@ -9,6 +10,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from tallyport.inventory.availability import ListingDates
 from tallyport.inventory.pools import Pool
 from tallyport.inventory.restock import LeadTime, resolve_lead_time
 from tallyport.marketplaces import Marketplace
@@ -38,8 +40,7 @@ class StockedProduct(NamedTuple):
 class Catalog:
     products: Mapping[int, StockedProduct]
     suppliers: Mapping[UUID, Supplier]
-    listing_keys: set[tuple[int, str]]
-    """Product ids and marketplace ids."""
+    listing_dates: ListingDates
 
     def get_lead_time(self, product: StockedProduct) -> LeadTime:
         supplier = self.suppliers.get(product.supplier_id) if product.supplier_id else None
@@ -55,7 +56,7 @@ class Catalog:
         listed = [
             marketplace
             for marketplace in pool.marketplaces
-            if (product_id, marketplace.id) in self.listing_keys
+            if product_id in self.listing_dates.get(marketplace.id, ())
         ]
         return listed or pool.marketplaces
 
@@ -67,28 +68,28 @@ def load_catalog(session: Session, organization_id: int) -> Catalog:
     )
     products_by_id = {product.id: product for product in map(StockedProduct._make, products.all())}
     listings = session.connection().execute(
-        select(Listing.product_id, Listing.marketplace_id).where(
+        select(Listing.product_id, Listing.marketplace_id, Listing.listed_on).where(
             Listing.organization_id == organization_id
         )
     )
-    listing_keys = {(product_id, marketplace_id) for product_id, marketplace_id in listings.all()}
+    listing_dates: dict[str, dict[int, date | None]] = defaultdict(dict)
+    for product_id, marketplace_id, listed_on in listings.all():
+        listing_dates[marketplace_id][product_id] = listed_on
     suppliers = session.scalars(select(Supplier).where(Supplier.organization_id == organization_id))
     return Catalog(
         products=products_by_id,
         suppliers={supplier.id: supplier for supplier in suppliers},
-        listing_keys=listing_keys,
+        listing_dates=dict(listing_dates),
     )
 
 
-def load_unit_costs(session: Session, pool: Pool) -> dict[tuple[int, str], int]:
-    """Return today's costs by product id and currency."""
+def load_unit_costs(
+    session: Session, organization_id: int, today: date
+) -> dict[tuple[int, str], int]:
+    """Return the costs in effect `today`, by product id and currency."""
     rows = session.connection().execute(
         select(ProductCost.product_id, ProductCost.currency, ProductCost.unit_cost)
-        .where(
-            ProductCost.organization_id == pool.organization_id,
-            ProductCost.currency.in_({marketplace.currency for marketplace in pool.marketplaces}),
-            ProductCost.effective_date <= pool.today,
-        )
+        .where(ProductCost.organization_id == organization_id, ProductCost.effective_date <= today)
         .order_by(ProductCost.effective_date)
     )
     return {(product_id, currency): unit_cost for product_id, currency, unit_cost in rows.all()}

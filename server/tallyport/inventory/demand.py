@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from datetime import date, timedelta
 from fractions import Fraction
+from functools import cached_property
 
 import numpy as np
 from numpy.typing import NDArray
@@ -26,7 +27,7 @@ class SalesRate:
     unit_count: int
     day_count: int
 
-    @property
+    @cached_property
     def daily_units(self) -> Fraction:
         return Fraction(self.unit_count, self.day_count) if self.day_count else Fraction(0)
 
@@ -71,7 +72,10 @@ def compute_sales_rates(history: DemandHistory, window_days: int) -> list[SalesR
     window = history.slice_last_days(window_days)
     unit_counts = window.unit_counts.sum(axis=1).tolist()
     day_counts = window.is_sellable.sum(axis=1).tolist()
-    return [SalesRate(*counts) for counts in zip(unit_counts, day_counts, strict=True)]
+    count_pairs = list(zip(unit_counts, day_counts, strict=True))
+    # Most series share their rate with others, and so share the `Fraction` too.
+    rates = {pair: SalesRate(*pair) for pair in set(count_pairs)}
+    return [rates[pair] for pair in count_pairs]
 
 
 def get_weekdays(start_date: date, day_count: int) -> IntArray:

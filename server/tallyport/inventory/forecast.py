@@ -33,7 +33,7 @@ from tallyport.inventory.projection import (
 )
 from tallyport.inventory.restock import BUFFER_DAYS, RestockAdvice, compute_restock_advice
 from tallyport.inventory.rows import build_stock_row, list_amounts
-from tallyport.inventory.sales_history import MAX_PRODUCT_FILTER_SIZE, SalesReader
+from tallyport.inventory.sales_history import MAX_PRODUCT_FILTER_SIZE, PoolSalesReader
 from tallyport.inventory.schemas import (
     PoolForecast,
     ProductForecast,
@@ -57,7 +57,7 @@ def build_product_forecast(
     forecasts = []
     with services.database.read() as session:
         for position in positions:
-            reader = SalesReader(session, services.cache, position.pool)
+            reader = PoolSalesReader(session, services.cache, position.pool)
             calibration = _get_calibration(services, reader, inventory, position.pool)
             demand = _forecast_demand_range(reader, position, calibration)
             forecasts.append(
@@ -107,7 +107,7 @@ def _forecast_units(position: StockPosition, day_count: int) -> FloatArray:
 
 
 def _get_calibration(
-    services: Services, reader: SalesReader, inventory: Inventory, pool: Pool
+    services: Services, reader: PoolSalesReader, inventory: Inventory, pool: Pool
 ) -> Calibration:
     """Backtest an evenly spaced sample of the pool's SKUs, once per version of its history."""
 
@@ -127,7 +127,7 @@ def _get_calibration(
 
 
 def _forecast_demand_range(
-    reader: SalesReader, position: StockPosition, calibration: Calibration
+    reader: PoolSalesReader, position: StockPosition, calibration: Calibration
 ) -> DemandRange:
     window = reader.load_history(
         [position.product.id], position.sales.end_date, FORECAST_WINDOW_DAYS

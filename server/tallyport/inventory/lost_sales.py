@@ -10,7 +10,7 @@ from tallyport.inventory.demand import DAYS_PER_WEEK
 from tallyport.inventory.paging import SortKey, select_page
 from tallyport.inventory.positions import Inventory, StockPosition
 from tallyport.inventory.rows import build_identity, list_amounts
-from tallyport.inventory.sales_history import SalesBaseline, SalesReader
+from tallyport.inventory.sales_history import PoolSalesReader, SalesBaseline
 from tallyport.inventory.schemas import (
     LostSalesBucket,
     LostSalesPage,
@@ -90,7 +90,7 @@ def _load_lost_sales(
                 for product_id in positions
                 for row in pool.availability.iterate_stockouts(product_id, start_date)
             )
-            reader = SalesReader(session, services.cache, pool)
+            reader = PoolSalesReader(session, services.cache, pool)
             for row, sales in reader.load_stockout_baselines(rows).items():
                 position = positions[row.product_id]
                 end_dates = (row.end_date, position.product.discontinued_on)

@@ -10,7 +10,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tallyport.enums import Channel
-from tallyport.inventory.availability import Availability, load_availability
+from tallyport.inventory.availability import Availability, ListingDates, load_availability
 from tallyport.inventory.demand import BoolArray, FloatArray, compute_weekday_ratios
 from tallyport.marketplaces import MARKETPLACES_BY_ID, Marketplace, get_inventory_pool
 from tallyport.models.stores import StoreMarketplace, load_history_gaps
@@ -54,7 +54,11 @@ class Pool:
 
 
 def load_pools(
-    session: Session, organization_id: int, now: datetime, pool_keys: Collection[tuple[int, str]]
+    session: Session,
+    organization_id: int,
+    now: datetime,
+    pool_keys: Collection[tuple[int, str]],
+    listing_dates: ListingDates,
 ) -> list[Pool]:
     """Return the pools whose store id and pool id are in `pool_keys`."""
     members: dict[tuple[int, str, Channel], list[StoreMarketplace]] = defaultdict(list)
@@ -67,7 +71,7 @@ def load_pools(
             pool_id = get_inventory_pool(row.marketplace_id, channel)
             members[row.store_id, pool_id, channel].append(row)
     return [
-        _load_pool(session, pool_id, channel, rows, now)
+        _load_pool(session, pool_id, channel, rows, now, listing_dates)
         for (store_id, pool_id, channel), rows in members.items()
         if (store_id, pool_id) in pool_keys
     ]
@@ -91,6 +95,7 @@ def _load_pool(
     channel: Channel,
     rows: Sequence[StoreMarketplace],
     now: datetime,
+    listing_dates: ListingDates,
 ) -> Pool:
     organization_id = rows[0].organization_id
     start_date, end_date = find_history_bounds(rows, now)
@@ -146,5 +151,10 @@ def _load_pool(
             np.array(daily_unit_counts), end_date, is_history_gap
         ),
         daily_sales=daily_sales,
-        availability=load_availability(session, organization_id, pool_id, list(marketplace_units)),
+        availability=load_availability(
+            session,
+            organization_id,
+            pool_id,
+            {key: listing_dates.get(key, {}) for key in marketplace_units},
+        ),
     )

@@ -23,7 +23,7 @@ from tallyport.inventory.restock import (
     RestockAdvice,
     compute_restock_advice,
 )
-from tallyport.inventory.sales_history import SalesBaseline, SalesReader
+from tallyport.inventory.sales_history import PoolSalesReader, SalesBaseline
 from tallyport.inventory.versions import read_inventory_version
 from tallyport.marketplaces import MARKETPLACES_BY_ID, Marketplace
 from tallyport.models.inventory import StockLevel
@@ -137,24 +137,35 @@ def _load_inventory(
     for product_id, pool_id, available, inbound, taken_at in rows.all():
         store_id = catalog.products[product_id].store_id
         levels[store_id, pool_id][product_id] = _Level(available, inbound, taken_at)
-    pools = load_pools(session, organization_id, now, levels)
+    pools = load_pools(session, organization_id, now, levels, catalog.listing_dates)
+    costs_by_date = {
+        today: load_unit_costs(session, organization_id, today)
+        for today in {pool.today for pool in pools}
+    }
     positions = []
     for pool in pools:
-        reader = SalesReader(session, cache, pool)
-        positions += _load_positions(session, reader, pool, levels[pool.store_id, pool.id], catalog)
+        reader = PoolSalesReader(session, cache, pool)
+        positions += _load_positions(
+            session,
+            reader,
+            pool,
+            levels[pool.store_id, pool.id],
+            catalog,
+            costs_by_date[pool.today],
+        )
     supplier_names = {supplier.id: supplier.name for supplier in catalog.suppliers.values()}
     return Inventory(pools, positions, supplier_names)
 
 
 def _load_positions(
     session: Session,
-    reader: SalesReader,
+    reader: PoolSalesReader,
     pool: Pool,
     levels: Mapping[int, _Level],
     catalog: Catalog,
+    unit_costs: Mapping[tuple[int, str], int],
 ) -> list[StockPosition]:
     plan_lines_by_product_id = load_open_plan_lines(session, pool)
-    unit_costs = load_unit_costs(session, pool)
     baselines = reader.load_baselines(sorted(levels), pool.history_end_date)
     window_start_date = pool.history_end_date - timedelta(days=AVERAGE_WINDOW_DAYS)
     latest_stockouts = {

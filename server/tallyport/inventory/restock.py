@@ -1,10 +1,10 @@
 """The restock rules. Rates are exact fractions, so no rounding error adds a unit."""
 
-import math
 from dataclasses import dataclass
 from datetime import date, timedelta
 from enum import StrEnum
 from fractions import Fraction
+from functools import lru_cache
 
 BUFFER_DAYS = 14
 OVERSTOCK_DAYS = 180
@@ -45,6 +45,7 @@ class RestockAdvice:
     urgency: Urgency
 
 
+@lru_cache(maxsize=1024)
 def resolve_lead_time(
     production_days: int | None,
     lead_days: int | None,
@@ -102,9 +103,8 @@ def compute_restock_advice(
         return RestockAdvice(days_left, False, 0, 0, None, Urgency.DISCONTINUED)
     is_at_risk = unit_count > 0 and stock_days <= unit_count * lead_time.total_days
     is_overstock = has_sales_data and stock_days > unit_count * OVERSTOCK_DAYS
-    target_quantity = math.ceil(
-        Fraction(unit_count * (lead_time.total_days + BUFFER_DAYS), day_count)
-    )
+    target_days = lead_time.total_days + BUFFER_DAYS
+    target_quantity = (unit_count * target_days + day_count - 1) // day_count
     restock_quantity = max(target_quantity - available - inbound, 0)
     return RestockAdvice(
         days_left=days_left,

@@ -59,7 +59,7 @@ class _Sales(NamedTuple):
     priced_unit_counts: list[int]
 
 
-class SalesReader:
+class PoolSalesReader:
     """Reads windows of one pool's sales, and reuses a window until its daily totals change.
 
     New orders and edits raise the data version every few minutes, but leave complete days alone.
