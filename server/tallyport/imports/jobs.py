@@ -4,6 +4,7 @@ from datetime import datetime, timedelta
 
 from tallyport.imports.files import get_upload_directory, get_upload_path
 from tallyport.imports.importer import ImportRejectedError, ReportImporter
+from tallyport.imports.pruning import PRUNE_IMPORTS_JOB
 from tallyport.imports.queue import IMPORT_JOB_NAME, select_unfinished_imports
 from tallyport.imports.schemas import ReportImportError
 from tallyport.imports.sku_matching import AmbiguousSkuError
@@ -71,6 +72,7 @@ def delete_abandoned_uploads(job: JobContext) -> None:
 
 
 IMPORT_JOBS = [
+    PRUNE_IMPORTS_JOB,
     JobDefinition(IMPORT_JOB_NAME, import_next_report, JobQueue.BULK),
     JobDefinition(
         "delete_abandoned_uploads", delete_abandoned_uploads, JobQueue.BULK, timedelta(hours=1)
