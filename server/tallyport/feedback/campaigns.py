@@ -1,14 +1,14 @@
 """Creates, edits, activates and deletes campaigns."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from tallyport.errors import ConflictError, InvalidFieldError
-from tallyport.feedback.eligibility import assign_campaigns, choose_campaign, find_skip_reason
+from tallyport.feedback.eligibility import choose_campaign
 from tallyport.feedback.jobs import schedule_queueing
-from tallyport.feedback.order_queries import list_connected_stores, list_unassigned_orders
+from tallyport.feedback.order_queries import count_eligible_orders, list_connected_stores
 from tallyport.feedback.queue import list_active_campaigns, release_inactive_sends
 from tallyport.feedback.schemas import (
     FeedbackCampaignCreation,
@@ -64,19 +64,17 @@ def calculate_coverage(
     session: Session, campaign: FeedbackCampaign, now: datetime
 ) -> FeedbackCoverage:
     campaigns = [campaign, *list_active_campaigns(session, campaign.organization_id)]
-    due_times = [
-        order.calculate_due_time(campaign)
-        for store in list_connected_stores(session, campaign.organization_id)
-        for order, assigned_campaign in assign_campaigns(
-            list_unassigned_orders(session, store, now, now), campaigns
-        )
-        if assigned_campaign is campaign and find_skip_reason(order, campaign, now) is None
-    ]
-    due_count = sum(due_at <= now for due_at in due_times)
     earliest_campaign = choose_campaign(campaigns, is_refunded=False)
+    refund_states = [False] if earliest_campaign is campaign else []
+    if choose_campaign(campaigns, is_refunded=True) is campaign and not campaign.skips_refunded:
+        refund_states.append(True)
+    counts = [
+        count_eligible_orders(session, store, refund_states, timedelta(campaign.delay_days), now)
+        for store in list_connected_stores(session, campaign.organization_id)
+    ]
     return FeedbackCoverage(
-        due_count=due_count,
-        upcoming_count=len(due_times) - due_count,
+        due_count=sum(due_count for due_count, _ in counts),
+        upcoming_count=sum(total_count - due_count for due_count, total_count in counts),
         preceding_campaign_name=None if earliest_campaign is campaign else earliest_campaign.name,
     )
 

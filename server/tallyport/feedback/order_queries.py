@@ -1,9 +1,9 @@
 """Reads the orders that review requests refer to."""
 
 from collections.abc import Collection
-from datetime import datetime
+from datetime import datetime, timedelta
 
-from sqlalchemy import ColumnElement, exists, select
+from sqlalchemy import ColumnElement, and_, exists, func, select
 from sqlalchemy.orm import Session
 
 from tallyport.enums import OrderStatus, OrderTransactionType
@@ -14,13 +14,14 @@ from tallyport.models.orders import Order, OrderLine
 from tallyport.models.products import Product
 from tallyport.models.stores import Store
 
+_IS_REFUNDED = exists().where(
+    OrderTransaction.store_id == Order.store_id,
+    OrderTransaction.amazon_order_id == Order.amazon_order_id,
+    OrderTransaction.type == OrderTransactionType.REFUND,
+)
+
 
 def load_order_facts(session: Session, *conditions: ColumnElement[bool]) -> list[OrderFacts]:
-    is_refunded = exists().where(
-        OrderTransaction.store_id == Order.store_id,
-        OrderTransaction.amazon_order_id == Order.amazon_order_id,
-        OrderTransaction.type == OrderTransactionType.REFUND,
-    )
     statement = select(
         Order.id,
         Order.amazon_order_id,
@@ -28,7 +29,7 @@ def load_order_facts(session: Session, *conditions: ColumnElement[bool]) -> list
         Order.channel,
         Order.status,
         Order.is_replacement,
-        is_refunded,
+        _IS_REFUNDED,
         Order.purchased_at,
         Order.shipped_at,
         Order.estimated_delivery_at,
@@ -51,12 +52,35 @@ def list_unassigned_orders(
     session: Session, store: Store, delivered_until: datetime, now: datetime
 ) -> list[OrderFacts]:
     """Return the orders without a send whose window has not closed at `now`."""
+    return load_order_facts(session, _build_unassigned_condition(store, delivered_until, now))
+
+
+def count_eligible_orders(
+    session: Session, store: Store, refund_states: Collection[bool], delay: timedelta, now: datetime
+) -> tuple[int, int]:
+    """Count the delivered orders without a send or a skip reason: the due ones, and all.
+
+    `refund_states` holds the values of `OrderFacts.is_refunded` that count.
+    """
+    is_due = build_delivery_condition(now - WINDOW_END, now - delay)
+    statement = select(func.count().filter(is_due), func.count()).where(
+        _build_unassigned_condition(store, now, now),
+        Order.status != OrderStatus.CANCELED,
+        ~Order.is_replacement,
+        _IS_REFUNDED.in_(refund_states),
+    )
+    due_count, total_count = session.execute(statement).one()
+    return due_count, total_count
+
+
+def _build_unassigned_condition(
+    store: Store, delivered_until: datetime, now: datetime
+) -> ColumnElement[bool]:
     has_send = exists().where(
         FeedbackSend.organization_id == Order.organization_id,
         FeedbackSend.amazon_order_id == Order.amazon_order_id,
     )
-    return load_order_facts(
-        session,
+    return and_(
         Order.organization_id == store.organization_id,
         # The addition keeps SQLite from reading all of the store's orders by a store_id index.
         Order.store_id + 0 == store.id,

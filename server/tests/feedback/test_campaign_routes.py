@@ -85,6 +85,18 @@ def test_coverage_equals_what_activation_sends(scenario, owner):
     assert list_campaigns(owner)[0]["counts"] == {"queued": 0, "sent": 2, "skipped": 1, "failed": 0}
 
 
+def test_coverage_of_a_later_campaign_is_the_refunded_orders_that_it_accepts(scenario, owner):
+    scenario.add_order(12)
+    owner.add_refund(scenario.add_order(12), scenario.product, 2000)
+    scenario.add_order(12, is_replacement=True)
+    scenario.add_campaign(name="First")
+    path = scenario.add_campaign(is_active=False, delay_days=10, skips_refunded=False)
+
+    coverage = owner.client.get(f"{path}/coverage").json()
+
+    assert coverage == {"due_count": 1, "upcoming_count": 0, "preceding_campaign_name": "First"}
+
+
 def test_sends_are_paged_without_gaps(scenario):
     order_ids = [scenario.add_order().id for _ in range(3)]
     path = scenario.add_campaign()
