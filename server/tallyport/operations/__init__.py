@@ -1,1 +1,1 @@
-"""What running a server needs: logs, backups, pruning and the web build."""
+"""What running a server needs: its processes, logs and backups."""

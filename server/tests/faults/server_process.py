@@ -5,7 +5,7 @@ import socket
 import subprocess
 import sys
 import time
-from collections.abc import Callable, Iterator
+from collections.abc import Callable, Iterator, Sequence
 from contextlib import closing, contextmanager, suppress
 from dataclasses import dataclass
 from pathlib import Path
@@ -61,7 +61,11 @@ class ServerProcess:
 
 
 @contextmanager
-def run_server_process(data_directory: Path) -> Iterator[ServerProcess]:
+def run_server_process(
+    data_directory: Path,
+    command: Sequence[str | Path] = (sys.executable, "-m", "tallyport"),
+    extra_environment: dict[str, str] | None = None,
+) -> Iterator[ServerProcess]:
     with socket.create_server((_HOST, 0)) as listener:
         port = listener.getsockname()[1]
     settings = Settings(
@@ -73,9 +77,9 @@ def run_server_process(data_directory: Path) -> Iterator[ServerProcess]:
         smtp=SmtpSettings(host=_HOST, sender="mail@tallyport.test"),
     )
     headers = {"Authorization": f"Bearer {_create_owner_token(settings)}"}
-    command = [sys.executable, "-m", "tallyport", "serve", "--port", str(port)]
+    environment = _build_environment(settings) | (extra_environment or {})
     with (
-        subprocess.Popen(command, env=_build_environment(settings)) as process,
+        subprocess.Popen([*command, "serve", "--port", str(port)], env=environment) as process,
         httpx.Client(
             base_url=settings.public_url, headers=headers, timeout=TIMEOUT_SECONDS, trust_env=False
         ) as client,
