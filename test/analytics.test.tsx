@@ -77,6 +77,15 @@ test('the Customers tab shows the repeat rate', async () => {
   expect(await screen.findByText(/^Customer [0-9A-F]{6}$/)).toBeOnTheScreen();
 });
 
+test('the Unknown customer opens the orders without a known buyer', async () => {
+  const { user } = await renderApp({ account, path: 'analytics?tab=customer&preset=30d' });
+
+  await user.press(await screen.findByText('Unknown'));
+
+  expect(await screen.findAllByText(/^\d{3}-\d{7}-\d{7}$/)).toHaveLength(1);
+  expect(screen.queryByText('111-0000000-0000001')).toBeNull();
+});
+
 test('the Refunds tab gives the reason in plain words', async () => {
   await renderApp({ account, path: 'analytics?tab=refunds' });
 

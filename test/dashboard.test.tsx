@@ -77,3 +77,14 @@ test('a figure explains its arithmetic and can become the chart', async () => {
   await user.press(screen.getByRole('button', { name: 'Show on the chart' }));
   expect(screen.getByLabelText(/^Profit chart for .*: \$24\.00/)).toBeOnTheScreen();
 });
+
+test('the order count opens the orders of the period and channel', async () => {
+  const user = await openDashboard();
+  await user.press(screen.getByRole('button', { name: 'FBM' }));
+
+  await user.press(screen.getByTestId('orders-USD'));
+  await user.press(screen.getByRole('button', { name: 'See these orders' }));
+
+  expect(await screen.findByText(/^FBM only · /)).toBeOnTheScreen();
+  expect(await screen.findAllByText(/^\d{3}-\d{7}-\d{7}$/)).toHaveLength(1);
+});

@@ -117,3 +117,11 @@ test('the export has only the orders that the filters list', async () => {
     TRAY_ORDER_ID,
   ]);
 });
+
+test('a link restores the filters', async () => {
+  const account = await createAccount({ seller: SELLER });
+  await renderApp({ account, path: 'orders?status=unshipped&channel=FBM&period=7d' });
+
+  expect(await screen.findByText(TRAY_ORDER_ID)).toBeOnTheScreen();
+  expect(screen.queryByText(BOTTLE_ORDER_ID)).toBeNull();
+});

@@ -1,3 +1,4 @@
+import { clickButton } from '../support/actions';
 import { createAccount, expect, test } from '../support/fixtures';
 
 const ORDER_COUNT = 70;
@@ -19,4 +20,18 @@ test('scrolling the order list loads the older pages', async ({ app, page }) => 
     await page.mouse.wheel(0, 3000);
     await expect(page.getByText('Oldest product')).toBeInViewport({ timeout: 500 });
   }).toPass({ timeout: 60_000 });
+});
+
+test('a wide window sorts the orders by total', async ({ app, page }) => {
+  const orders = [1000, 3000, 2000].map((price, index) => ({
+    days_ago: index + 1,
+    lines: [{ sku: 'MUG', unit_price: price }],
+  }));
+  await page.setViewportSize({ width: 1440, height: 900 });
+  await app.signIn(await createAccount({ seller: { products: [{ sku: 'MUG' }], orders } }));
+  await app.open('orders');
+
+  await clickButton(page, 'Sort by Total');
+
+  await expect(page.getByTestId('item-row')).toHaveText([/\$30\.00/, /\$20\.00/, /\$10\.00/]);
 });

@@ -15,6 +15,9 @@ test('the rankings and their details', async ({ app, page }) => {
   await findText(page, 'Repeat rate').click();
   await app.capture('analytics-customers-explanation', 'Ordered more than once');
   await page.getByRole('button', { name: 'Close' }).last().click();
+  await findText(page, 'Unknown').click();
+  await app.capture('analytics-unknown-customer', /^\d{3}-\d{7}/);
+  await page.getByRole('button', { name: 'Back', exact: true }).last().click();
   await openTab(page, 'Refunds');
   await app.capture('analytics-refunds', 'Reasons');
   await findText(page, /^\d+ of \d+/).click();
@@ -84,7 +87,13 @@ test('all marketplaces, an explained total and a snoozed item', async ({ app, pa
   await page.getByRole('button', { name: 'Close' }).last().click();
   await clickButton(page, 'Choose a marketplace');
   await page.getByRole('radio', { name: 'All marketplaces' }).click();
-  await app.capture('analytics-all-marketplaces', 'CAD');
+  await app.capture('analytics-all-marketplaces', 'Canada · CAD');
+  await openTab(page, 'Refunds');
+  await app.capture('analytics-all-refunds', 'Canada · CAD');
+  await app.expectNoAccessibilityViolations();
+
+  await app.open('profit-and-loss');
+  await app.capture('profit-and-loss-all-marketplaces', /^Net profit \d+%/);
 
   await app.open('dashboard/attention');
   await findText(page, /· order \d/).click();

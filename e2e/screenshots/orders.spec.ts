@@ -45,6 +45,11 @@ test('the order list with filters and search', async ({ app, page }, { project }
   await app.capture('orders-filters', 'Any date');
   await page.getByRole('button', { name: 'Done' }).click();
 
+  if (project.name === 'desktop') {
+    await page.getByRole('button', { name: 'Sort by Total' }).first().click();
+    await app.capture('orders-by-total', /, \d{4}, \d+:\d\d/);
+  }
+
   if (project.name !== 'desktop') await page.getByRole('button', { name: 'Search' }).click();
   await page.getByRole('searchbox').fill('no such product');
   await app.capture('orders-no-results', 'No results');
@@ -80,4 +85,15 @@ test('order details', async ({ app, page }) => {
     await app.expectNoAccessibilityViolations();
     await page.getByRole('button', { name: 'Back', exact: true }).click();
   }
+});
+
+test('orders with long titles and very large amounts', async ({ app, page }) => {
+  await app.signIn(await createAccount({ scenario: 'extreme' }));
+  await app.open('orders');
+  await app.capture('orders-extreme', /^\d{3}-\d{7}-\d{7}$/);
+  await page
+    .getByText(/^Extra-large/)
+    .first()
+    .click();
+  await app.capture('order-extreme', 'Fulfilled by');
 });

@@ -10,15 +10,23 @@ import { useSalesFilters } from '@/hooks/useSalesFilters';
 import { buildSalesReports, type SalesReport } from '@/lib/sales/salesReport';
 
 type Props = Pick<ScreenProps, 'title' | 'level'> & {
-  /** The group to show under "All marketplaces". The first one is the default. */
+  /** The group to show under "All marketplaces". The default is the overview, else the first. */
   currency?: string;
   /** Compares the periods even when the Dashboard's comparison is off. */
   isComparisonForced?: boolean;
+  /** Renders every currency's group together. */
+  renderOverview?: (reports: SalesReport[]) => ReactNode;
   children: (report: SalesReport) => ReactNode;
 };
 
 /** Renders a screen for one currency's report, or a waiting state before the first data. */
-export function CurrencyScope({ currency, isComparisonForced, children, ...screenProps }: Props) {
+export function CurrencyScope({
+  currency,
+  isComparisonForced,
+  renderOverview,
+  children,
+  ...screenProps
+}: Props) {
   const { t } = useTranslation('dashboard');
   const { marketplaces } = useMarketplaceScope();
   const filters = useSalesFilters();
@@ -26,8 +34,10 @@ export function CurrencyScope({ currency, isComparisonForced, children, ...scree
     ...filters,
     isComparing: isComparisonForced ?? filters.isComparing,
   });
-  const report = reports.find((candidate) => candidate.currency === currency) ?? reports[0];
+  const selectedReport = reports.find((candidate) => candidate.currency === currency);
+  const report = selectedReport ?? reports[0];
 
+  if (renderOverview && !selectedReport && reports.length > 1) return renderOverview(reports);
   if (report) return children(report);
   return (
     <Screen {...screenProps}>

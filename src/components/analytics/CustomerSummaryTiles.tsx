@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ExplanationSheet } from '@/components/common/ExplanationSheet';
@@ -6,14 +7,9 @@ import { StatTile } from '@/components/common/StatTile';
 import type { CustomerSummary } from '@/lib/api/generated';
 import { divideOrNull, formatInteger, formatPercent } from '@/lib/format/numbers';
 
-type Props = {
-  summary: CustomerSummary;
-  isExplained: boolean;
-  onExplain: (isOpen: boolean) => void;
-};
-
-export function CustomerSummaryTiles({ summary, isExplained, onExplain }: Props) {
+export function CustomerSummaryTiles({ summary }: { summary: CustomerSummary }) {
   const { t } = useTranslation('analytics', { keyPrefix: 'customers' });
+  const [isExplained, setIsExplained] = useState(false);
   const repeatRate = divideOrNull(summary.repeat_customer_count, summary.customer_count);
   const coverage = divideOrNull(summary.identified_order_count, summary.order_count);
   const count = { label: t('count'), value: formatInteger(summary.customer_count) };
@@ -23,12 +19,12 @@ export function CustomerSummaryTiles({ summary, isExplained, onExplain }: Props)
     <>
       <Grid minItemWidth={104} gap="sm">
         {[count, repeat, identified].map((tile) => (
-          <StatTile key={tile.label} {...tile} onPress={() => onExplain(true)} />
+          <StatTile key={tile.label} {...tile} onPress={() => setIsExplained(true)} />
         ))}
       </Grid>
       <ExplanationSheet
         isOpen={isExplained}
-        onClose={() => onExplain(false)}
+        onClose={() => setIsExplained(false)}
         title={t('title')}
         description={t('description')}
         rows={[

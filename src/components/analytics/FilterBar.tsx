@@ -9,12 +9,10 @@ import { useSalesFilters } from '@/hooks/useSalesFilters';
 import { formatDateRange } from '@/lib/dates/format';
 import type { SalesReport } from '@/lib/sales/salesReport';
 
-import { CurrencyChips } from './CurrencyChips';
-
-type Props = { report: SalesReport; hasCurrencyChoice?: boolean; children?: ReactNode };
+type Props = { report: SalesReport; currencyChips?: ReactNode; children?: ReactNode };
 
 /** The channel and currency choices, and the dates that the figures cover. */
-export function FilterBar({ report, hasCurrencyChoice = true, children }: Props) {
+export function FilterBar({ report, currencyChips, children }: Props) {
   const { t } = useTranslation('analytics');
   const { channel, today, isComparing, updateFilters } = useSalesFilters();
   const isWide = useIsWide();
@@ -28,7 +26,7 @@ export function FilterBar({ report, hasCurrencyChoice = true, children }: Props)
           {children}
         </Row>
       )}
-      {hasCurrencyChoice && <CurrencyChips value={report.currency} />}
+      {currencyChips}
       <AppText variant="caption" color="secondary">
         {report.comparison
           ? t('period.compared', {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { DivergingBars } from '@/components/charts/DivergingBars';
-import { formatSignedMoney } from '@/lib/analytics/profitChangeText';
+import { formatSignedMoney, listShownParts } from '@/lib/analytics/profitChangeText';
 import type { ProfitChangeFigures, ProfitChangePart } from '@/lib/api/generated';
 
 type Props = {
@@ -12,14 +12,12 @@ type Props = {
 
 export function ProfitChangeBars({ figures, currency, onPressPart }: Props) {
   const { t } = useTranslation('analytics');
-  const rows = figures.parts
-    .filter(({ part, amount }) => part !== 'coverage' || amount !== 0)
-    .map(({ part, amount }) => ({
-      key: part,
-      label: t(`change.parts.${part}`),
-      value: amount,
-      valueLabel: formatSignedMoney(amount, currency),
-      onPress: onPressPart && (() => onPressPart(part)),
-    }));
+  const rows = listShownParts(figures).map(({ part, amount }) => ({
+    key: part,
+    label: t(`change.parts.${part}`),
+    value: amount,
+    valueLabel: formatSignedMoney(amount, currency),
+    onPress: onPressPart && (() => onPressPart(part)),
+  }));
   return <DivergingBars rows={rows} />;
 }

@@ -1,3 +1,4 @@
+import { useIsWide } from '@/hooks/useIsWide';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,7 +6,7 @@ import { ExplanationSheet } from '@/components/common/ExplanationSheet';
 import { Grid } from '@/components/common/Grid';
 import { StatTile } from '@/components/common/StatTile';
 import { MetricChange } from '@/components/dashboard/MetricChange';
-import { RANKING_METRICS } from '@/lib/analytics/rankingText';
+import { listRankingMetrics } from '@/lib/analytics/rankingText';
 import { explainMetric } from '@/lib/sales/explanation';
 import { formatMetricFigure, type Metric } from '@/lib/sales/metrics';
 import type { SalesReport } from '@/lib/sales/salesReport';
@@ -14,10 +15,13 @@ import type { SalesReport } from '@/lib/sales/salesReport';
 export function RankingSummary({ report }: { report: SalesReport }) {
   const { t } = useTranslation('dashboard');
   const [explainedMetric, setExplainedMetric] = useState<Metric | null>(null);
+  const isWide = useIsWide();
+  const metrics: Metric[] = [...listRankingMetrics(report)];
+  if (isWide && !report.isUploadOnly) metrics.push('margin');
   return (
     <>
       <Grid minItemWidth={104} gap="sm">
-        {RANKING_METRICS.map((metric) => (
+        {metrics.map((metric) => (
           <StatTile
             key={metric}
             label={t(`metrics.${metric}`)}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { CurrencyChips } from './CurrencyChips';
 import { useTranslation } from 'react-i18next';
 
 import { ListScreen } from '@/components/common/ListScreen';
@@ -12,8 +12,8 @@ import { ScreenState } from '@/components/shell/ScreenState';
 import { usePagedList } from '@/hooks/usePagedList';
 import { usePeriodArguments } from '@/hooks/usePeriodArguments';
 import { convertToQueryParameters } from '@/lib/analytics/periodArguments';
-import { RANKING_METRICS, UNKNOWN_KEY } from '@/lib/analytics/rankingText';
-import { api, type RankingDimension, type RankingRow } from '@/lib/api/generated';
+import { listRankingMetrics, RANKING_METRICS } from '@/lib/analytics/rankingText';
+import { api, type RankingDimension } from '@/lib/api/generated';
 import type { SalesReport } from '@/lib/sales/salesReport';
 
 import { CustomerSummaryTiles } from './CustomerSummaryTiles';
@@ -28,25 +28,17 @@ type Props = { dimension: RankingDimension; report: SalesReport; screenProps: Sc
 export function RankingView({ dimension, report, screenProps }: Props) {
   const { t } = useTranslation(['analytics', 'dashboard']);
   const { sort, sortArguments, selectKey, onSortChange } = useListSort(RANKING_METRICS);
-  const [isCoverageExplained, setIsCoverageExplained] = useState(false);
   const filters = { ...usePeriodArguments(report), dimension, ...sortArguments };
   const list = usePagedList(api.endpoints.listRanking, filters);
-  const rowProps = getRankingListProps(dimension, report.currency, sort.key);
   const customers = list.currentData?.customers;
-
-  const handleRowPress = (row: RankingRow) => {
-    if (dimension === 'customer' && row.key === UNKNOWN_KEY) setIsCoverageExplained(true);
-    else rowProps.onPressRow(row);
-  };
 
   return (
     <ListScreen
       {...screenProps}
       {...list.listProps}
-      {...rowProps}
+      {...getRankingListProps(dimension, report, { metric: sort.key, hasShare: true })}
       // Rows of the previous filters would show under the new dimension and currency.
       items={list.currentData?.items}
-      onPressRow={handleRowPress}
       sort={sort}
       onSortChange={onSortChange}
       actions={
@@ -71,9 +63,12 @@ export function RankingView({ dimension, report, screenProps }: Props) {
       }
       listFooter={<RefreshErrorBanner query={list} />}
     >
-      <FilterBar report={report}>
+      <FilterBar
+        report={report}
+        currencyChips={<CurrencyChips hasOverview value={report.currency} />}
+      >
         <SortChip
-          options={RANKING_METRICS.map((value) => ({
+          options={listRankingMetrics(report).map((value) => ({
             value,
             label: t(`dashboard:metrics.${value}`),
           }))}
@@ -82,13 +77,7 @@ export function RankingView({ dimension, report, screenProps }: Props) {
         />
       </FilterBar>
       {dimension !== 'customer' && <RankingSummary report={report} />}
-      {customers && (
-        <CustomerSummaryTiles
-          summary={customers}
-          isExplained={isCoverageExplained}
-          onExplain={setIsCoverageExplained}
-        />
-      )}
+      {customers && <CustomerSummaryTiles summary={customers} />}
       <CoverageNote report={report} />
       <ReportNotices report={report} />
     </ListScreen>

@@ -19,31 +19,38 @@ const SHOWN_REASON_COUNT = 3;
 
 type Props = { page: RefundPage; currency: string; onExplain: () => void };
 
+export function RefundTiles({ page: { totals }, currency, onExplain }: Props) {
+  const { t } = useTranslation('analytics');
+  const change = computePointChange(totals.rate, totals.previous_rate);
+  return (
+    <Grid minItemWidth={104} gap="sm">
+      <StatTile
+        label={t('refunds.rate')}
+        value={formatPercent(totals.rate)}
+        footer={<ChangeIndicator change={change} isInverted />}
+        onPress={onExplain}
+      />
+      <StatTile
+        label={t('refunds.units')}
+        value={formatInteger(totals.refunded_unit_count)}
+        onPress={onExplain}
+      />
+      <StatTile
+        label={t('refunds.amount')}
+        value={formatMetricValue('refunds', totals.refund_amount, currency, 'rounded')}
+        onPress={onExplain}
+      />
+    </Grid>
+  );
+}
+
 export function RefundSummary({ page, currency, onExplain }: Props) {
   const { t } = useTranslation(['analytics', 'common']);
   const { totals, rising_product_count: risingCount } = page;
-  const change = computePointChange(totals.rate, totals.previous_rate);
   return (
     <Columns>
       <Stack>
-        <Grid minItemWidth={104} gap="sm">
-          <StatTile
-            label={t('refunds.rate')}
-            value={formatPercent(totals.rate)}
-            footer={<ChangeIndicator change={change} isInverted />}
-            onPress={onExplain}
-          />
-          <StatTile
-            label={t('refunds.units')}
-            value={formatInteger(totals.refunded_unit_count)}
-            onPress={onExplain}
-          />
-          <StatTile
-            label={t('refunds.amount')}
-            value={formatMetricValue('refunds', totals.refund_amount, currency, 'rounded')}
-            onPress={onExplain}
-          />
-        </Grid>
+        <RefundTiles page={page} currency={currency} onExplain={onExplain} />
         {risingCount > 0 && (
           <Banner icon="trending-up" message={t('refunds.risingCount', { count: risingCount })} />
         )}

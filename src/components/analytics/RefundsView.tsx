@@ -1,3 +1,6 @@
+import { useCanEdit } from '@/hooks/useAccess';
+import { navigate } from '@/navigation/navigate';
+import { CurrencyChips } from './CurrencyChips';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -33,6 +36,7 @@ export function RefundsView({ report, screenProps }: Props) {
     ...periodArguments,
     ...sortArguments,
   });
+  const canConnect = useCanEdit('owner');
   const page = list.currentData;
   const { currency } = report;
   const emptyKey = report.isUploadOnly ? 'uploadOnly' : 'empty';
@@ -63,12 +67,19 @@ export function RefundsView({ report, screenProps }: Props) {
             icon: 'return-down-back-outline',
             title: t(`${emptyKey}.title`),
             message: t(`${emptyKey}.message`),
+            action:
+              report.isUploadOnly && canConnect
+                ? { label: t('uploadOnly.action'), onPress: () => navigate('ConnectStore') }
+                : undefined,
           }}
         />
       }
       listFooter={<RefreshErrorBanner query={list} />}
     >
-      <FilterBar report={report}>
+      <FilterBar
+        report={report}
+        currencyChips={<CurrencyChips hasOverview value={report.currency} />}
+      >
         <SortChip
           options={SORT_KEYS.map((value) => ({ value, label: t(value) }))}
           value={sort.key}

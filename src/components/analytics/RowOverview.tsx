@@ -12,7 +12,7 @@ import {
   formatMargin,
   getFigure,
   getRowChange,
-  RANKING_METRICS,
+  listRankingMetrics,
   type RankingMetric,
 } from '@/lib/analytics/rankingText';
 import type { RankingDetail } from '@/lib/api/generated';
@@ -43,7 +43,7 @@ export function RowOverview({ detail: { row, days }, report }: Props) {
   return (
     <>
       <Grid minItemWidth={104} gap="sm">
-        {RANKING_METRICS.map((tileMetric) => (
+        {listRankingMetrics(report).map((tileMetric) => (
           <StatTile
             key={tileMetric}
             label={t(`dashboard:metrics.${tileMetric}`)}
@@ -59,12 +59,12 @@ export function RowOverview({ detail: { row, days }, report }: Props) {
           />
         ))}
       </Grid>
-      {row.current.covered_revenue_amount < row.current.revenue_amount && (
+      {!report.isUploadOnly && row.current.covered_revenue_amount < row.current.revenue_amount && (
         <AppText variant="caption" color="secondary">
           {t('detail.partlyCovered')}
         </AppText>
       )}
-      {points.length > 1 && (
+      {points.length > 1 && days.length > 0 && (
         <Card
           title={t('detail.byDay', { metric: metricName })}
           detail={

@@ -20,7 +20,7 @@ export function TopProductsCard({ report }: { report: SalesReport }) {
   const { t } = useTranslation(['analytics', 'common']);
   const query = useListTopProductsQuery(usePeriodArguments(report));
   const { currency } = report;
-  const listProps = getRankingListProps('product', currency, 'revenue');
+  const listProps = getRankingListProps('product', report);
   const stockColumn: TableColumn<TopProduct> = {
     key: 'stock',
     title: t('top.stock'),

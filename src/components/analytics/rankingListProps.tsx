@@ -1,3 +1,8 @@
+import { AppText } from '@/components/common/AppText';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { Stack } from '@/components/common/Stack';
+import { divideOrNull, formatPercent } from '@/lib/format/numbers';
+import type { SalesReport } from '@/lib/sales/salesReport';
 import { ChangeIndicator } from '@/components/common/ChangeIndicator';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow, type ListRowProps } from '@/components/common/ListRow';
@@ -10,7 +15,7 @@ import {
   formatRowName,
   getFigure,
   getRowChange,
-  RANKING_METRICS,
+  listRankingMetrics,
   type RankingMetric,
   UNKNOWN_KEY,
 } from '@/lib/analytics/rankingText';
@@ -61,22 +66,44 @@ function renderFigure(row: RankingRow, metric: RankingMetric, currency: string) 
   );
 }
 
-function listColumns(dimension: RankingDimension, currency: string): TableColumn<RankingRow>[] {
-  return [
+function renderShare(row: RankingRow, report: SalesReport) {
+  const share = divideOrNull(row.current.revenue_amount, report.current.sums?.revenue_amount ?? 0);
+  return (
+    <Stack gap="xs">
+      <AppText variant="caption" color="secondary">
+        {formatPercent(share)}
+      </AppText>
+      <ProgressBar label={i18n.t('analytics:share')} fraction={share ?? 0} />
+    </Stack>
+  );
+}
+
+function listColumns(
+  dimension: RankingDimension,
+  report: SalesReport,
+  hasShare: boolean,
+): TableColumn<RankingRow>[] {
+  const columns: (TableColumn<RankingRow> | false)[] = [
     {
       key: 'name',
       title: i18n.t(`analytics:dimensions.${dimension}`),
       flex: 3.5,
       render: (row) => renderName(row, dimension, { subtitle: formatRowDetail(row, dimension) }),
     },
-    ...RANKING_METRICS.map((metric) => ({
+    hasShare && {
+      key: 'share',
+      title: i18n.t('analytics:share'),
+      flex: 1.5,
+      render: (row) => renderShare(row, report),
+    },
+    ...listRankingMetrics(report).map((metric) => ({
       key: metric,
       title: i18n.t(`dashboard:metrics.${metric}`),
       align: 'right' as const,
       isSortable: true,
-      render: (row: RankingRow) => renderFigure(row, metric, currency),
+      render: (row: RankingRow) => renderFigure(row, metric, report.currency),
     })),
-    {
+    !report.isUploadOnly && {
       key: 'margin',
       title: i18n.t('dashboard:metrics.margin'),
       width: 64,
@@ -84,30 +111,39 @@ function listColumns(dimension: RankingDimension, currency: string): TableColumn
       render: (row) => formatMargin(row.current),
     },
   ];
+  return columns.filter((column) => column !== false);
 }
 
 function openRow({ key }: RankingRow, dimension: RankingDimension, currency: string): void {
+  const params = { rowKey: key === UNKNOWN_KEY ? undefined : key, currency };
   if (dimension === 'brand' || dimension === 'supplier') {
-    navigate('AnalyticsProducts', { dimension, rowKey: key || undefined, currency });
+    navigate('AnalyticsProducts', { dimension, ...params });
   } else {
-    navigate('AnalyticsOrders', { dimension, rowKey: key, currency });
+    navigate('AnalyticsOrders', { dimension, ...params });
   }
 }
 
-/** The list props that show ranking rows and open their details. Phone rows lead with `metric`. */
+type Options = {
+  /** The figure that leads a phone row. */
+  metric?: RankingMetric;
+  /** Adds a column with each row's share of the report's revenue. */
+  hasShare?: boolean;
+};
+
+/** The list props that show ranking rows and open their details. */
 export function getRankingListProps(
   dimension: RankingDimension,
-  currency: string,
-  metric: RankingMetric,
+  report: SalesReport,
+  { metric = 'revenue', hasShare = false }: Options = {},
 ) {
   return {
-    columns: listColumns(dimension, currency),
+    columns: listColumns(dimension, report, hasShare),
     getKey: (row: RankingRow) => row.key,
-    onPressRow: (row: RankingRow) => openRow(row, dimension, currency),
+    onPressRow: (row: RankingRow) => openRow(row, dimension, report.currency),
     renderRow: (row: RankingRow) =>
       renderName(row, dimension, {
-        subtitle: formatOtherFigures(row.current, metric, currency),
-        trailing: renderFigure(row, metric, currency),
+        subtitle: formatOtherFigures(row.current, metric, report),
+        trailing: renderFigure(row, metric, report.currency),
       }),
   };
 }

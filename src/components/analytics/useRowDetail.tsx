@@ -1,3 +1,4 @@
+import { ReportNotices } from '@/components/dashboard/ReportNotices';
 import { useTranslation } from 'react-i18next';
 
 import { SkeletonCard } from '@/components/common/SkeletonCard';
@@ -32,10 +33,11 @@ export function useRowDetail(report: SalesReport, dimension: RankingDimension, k
     },
     overview: (
       <>
-        <FilterBar report={report} hasCurrencyChoice={false} />
+        <FilterBar report={report} />
         <ScreenState query={query} skeleton={<SkeletonCard height={300} />}>
           {(detail) => <RowOverview detail={detail} report={report} />}
         </ScreenState>
+        <ReportNotices report={report} />
       </>
     ),
   };

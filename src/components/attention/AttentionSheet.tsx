@@ -5,7 +5,7 @@ import { Button } from '@/components/common/Button';
 import { Chip } from '@/components/common/Chip';
 import { ExplanationSheet } from '@/components/common/ExplanationSheet';
 import { Row } from '@/components/common/Row';
-import { showToast } from '@/components/common/toast';
+import { showUndoToast } from '@/components/common/toast';
 import { ErrorBanner } from '@/components/shell/ErrorBanner';
 import { useCanEdit } from '@/hooks/useAccess';
 import {
@@ -33,7 +33,7 @@ export function AttentionSheet({ item, onClose }: Props) {
   const submitSnooze = async (dayCount: number) => {
     if ((await snoozeItem({ itemKey, snoozeRequest: { day_count: dayCount } })).error) return;
     onClose();
-    showToast({ message: t('snoozeDone', { count: dayCount }) });
+    showUndoToast(t('snoozeDone', { count: dayCount }), () => void restoreItem({ itemKey }));
   };
 
   const submitRestoration = async () => {

@@ -23,7 +23,7 @@ export function ComparisonLegend({ report }: { report: SalesReport }) {
 
   return (
     <Stack gap="xs">
-      <Row wrap justify="between" gap="xs">
+      <Row wrap justify="between">
         <ChartLegend
           items={[
             { label: formatDateRange(current.range, today), tone: 'brand' },

@@ -2,11 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
 import { ExplanationSheet } from '@/components/common/ExplanationSheet';
+import { Stack } from '@/components/common/Stack';
 import { useSalesFilters } from '@/hooks/useSalesFilters';
 import { formatDateRange } from '@/lib/dates/format';
 import { explainMetric } from '@/lib/sales/explanation';
 import { formatMetricFigure, getMetricValue, type Metric } from '@/lib/sales/metrics';
 import type { SalesReport } from '@/lib/sales/salesReport';
+
+import { MetricSourceButton } from './MetricSourceButton';
 
 type Props = {
   metric: Metric;
@@ -30,12 +33,15 @@ export function MetricExplanationSheet({ metric, report, onClose, onShowOnChart 
       {...explainMetric(metric, report, t)}
       footer={
         isKnown && (
-          <Button
-            variant="secondary"
-            icon="analytics-outline"
-            label={t('chart.show')}
-            onPress={onShowOnChart}
-          />
+          <Stack gap="sm">
+            <MetricSourceButton metric={metric} currency={report.currency} onNavigate={onClose} />
+            <Button
+              variant="secondary"
+              icon="analytics-outline"
+              label={t('chart.show')}
+              onPress={onShowOnChart}
+            />
+          </Stack>
         )
       }
     />

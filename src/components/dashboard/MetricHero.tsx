@@ -1,3 +1,6 @@
+import { spacing } from '@/constants/spacing';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useTranslation } from 'react-i18next';
 
 import { ProfitChangeLink } from '@/components/analytics/ProfitChangeLink';
@@ -9,22 +12,32 @@ import { Touchable } from '@/components/common/Touchable';
 import { PendingMark } from '@/components/offline/PendingMark';
 import { NetProfitLink } from '@/components/profitAndLoss/NetProfitLink';
 import { MAX_CHROME_FONT_SCALE } from '@/constants/fonts';
-import { formatMetricFigure, getMetricChange, type Metric } from '@/lib/sales/metrics';
+import {
+  formatMetricFigure,
+  getHeroMetric,
+  getMetricChange,
+  type Metric,
+} from '@/lib/sales/metrics';
 import type { SalesReport } from '@/lib/sales/salesReport';
 
 import { MetricChange } from './MetricChange';
 
 const LONG_FIGURE_LENGTH = 13;
+const DIGIT_WIDTH = 20;
+/** The screen's margins and the link beside the figure. */
+const RESERVED_WIDTH = 164;
 
 type Props = {
-  metric: Metric;
   report: SalesReport;
   onExplain: (metric: Metric) => void;
 };
 
-export function MetricHero({ metric, report, onExplain }: Props) {
+export function MetricHero({ report, onExplain }: Props) {
   const { t } = useTranslation('dashboard');
+  const metric = getHeroMetric(report);
   const figure = formatMetricFigure(metric, report);
+  const { width } = useWindowDimensions();
+  const isStacked = useHasLargeText() || figure.length * DIGIT_WIDTH + RESERVED_WIDTH > width;
   const action = getMetricChange('profit', report) && (
     <ProfitChangeLink currency={report.currency} />
   );
@@ -51,15 +64,28 @@ export function MetricHero({ metric, report, onExplain }: Props) {
             {figure}
           </AppText>
         </Touchable>
-        <Stack
-          gap="xs"
-          style={{ flexGrow: 1, alignItems: 'flex-end', paddingBottom: action ? 0 : 10 }}
+        <View
+          style={
+            isStacked ? styles.belowFigure : [styles.besideFigure, !action && styles.onBaseline]
+          }
         >
           <MetricChange metric={metric} report={report} variant="header" />
           {action}
-        </Stack>
+        </View>
       </Row>
       <NetProfitLink report={report} isOnHeader />
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  besideFigure: { flexGrow: 1, alignItems: 'flex-end', gap: spacing.xs },
+  belowFigure: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  onBaseline: { paddingBottom: 10 },
+});

@@ -1,17 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
-import { Banner } from '@/components/common/Banner';
-import { useCanEdit } from '@/hooks/useAccess';
 import type { SalesReport } from '@/lib/sales/salesReport';
-import { navigate } from '@/navigation/navigate';
 
 import { HistoryNotice } from './HistoryNotice';
+import { UploadOnlyNotice } from './UploadOnlyNotice';
 
 /** States what a report's figures leave out: days without data, or fees. */
 export function ReportNotices({ report }: { report: SalesReport }) {
-  const { t } = useTranslation('dashboard');
-  const canConnect = useCanEdit('owner');
-
   return (
     <>
       <HistoryNotice
@@ -19,18 +12,7 @@ export function ReportNotices({ report }: { report: SalesReport }) {
         range={report.current.range}
         canUpload={report.isUploadOnly}
       />
-      {report.isUploadOnly && (
-        <Banner
-          tone="info"
-          icon="link-outline"
-          message={t('notices.uploadOnly')}
-          action={
-            canConnect
-              ? { label: t('notices.connect'), onPress: () => navigate('ConnectStore') }
-              : undefined
-          }
-        />
-      )}
+      {report.isUploadOnly && <UploadOnlyNotice />}
     </>
   );
 }

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { InsightCards } from '@/components/analytics/InsightCards';
@@ -10,11 +9,12 @@ import { NetProfitLink } from '@/components/profitAndLoss/NetProfitLink';
 import { spacing } from '@/constants/spacing';
 import { useHasAccess } from '@/hooks/useAccess';
 import { useIsWide } from '@/hooks/useIsWide';
-import { type Metric, METRICS } from '@/lib/sales/metrics';
+import { getHeroMetric, type Metric, METRICS } from '@/lib/sales/metrics';
 import type { SalesReport } from '@/lib/sales/salesReport';
 
 import { ChartCard } from './ChartCard';
 import { CoverageNote } from './CoverageNote';
+import { FilterRow } from './FilterRow';
 import { MetricTiles } from './MetricTiles';
 import { ReportNotices } from './ReportNotices';
 
@@ -23,9 +23,8 @@ type Props = {
   chartMetric: Metric;
   onChartMetricChange: (metric: Metric) => void;
   onExplain: (metric: Metric) => void;
-  /** The metric that the header shows, which then has no tile. */
-  heroMetric?: Metric;
-  filterRow?: ReactNode;
+  /** False for one of the groups under "All marketplaces", which share their filters. */
+  isOnlyReport?: boolean;
 };
 
 /** One currency's seven figures and chart, which need no request, and the cards that do. */
@@ -34,14 +33,16 @@ export function ReportSection({
   chartMetric,
   onChartMetricChange,
   onExplain,
-  heroMetric,
-  filterRow,
+  isOnlyReport = false,
 }: Props) {
   const isWide = useIsWide();
   const hasInsights = useHasAccess({ tier: 'starter' });
   const aside = hasInsights ? <AttentionCard currency={report.currency} /> : <UpgradeCard />;
   const insights = hasInsights && <InsightCards report={report} />;
-  const netProfit = !heroMetric && <NetProfitLink report={report} />;
+  const filterRow = isOnlyReport && <FilterRow />;
+  // A phone shows the leading figure in the header, and with one currency the net profit too.
+  const heroMetric = isWide ? undefined : getHeroMetric(report);
+  const netProfit = (isWide || !isOnlyReport) && <NetProfitLink report={report} />;
   const chart = (
     <ChartCard report={report} metric={chartMetric} onMetricChange={onChartMetricChange} />
   );
@@ -56,7 +57,7 @@ export function ReportSection({
   if (isWide) {
     return (
       <>
-        <View style={filterRow ? styles.overlappingTiles : undefined}>{tiles}</View>
+        <View style={isOnlyReport ? styles.overlappingTiles : undefined}>{tiles}</View>
         <Row wrap justify="between" style={styles.wideNotes}>
           <Row wrap gap="lg">
             {netProfit}
@@ -64,24 +65,24 @@ export function ReportSection({
           </Row>
           {filterRow}
         </Row>
+        <ReportNotices report={report} />
         <Columns weights={[2, 1]}>
           {chart}
           {aside}
         </Columns>
-        <ReportNotices report={report} />
         {insights}
       </>
     );
   }
   return (
     <>
-      {heroMetric && chart}
+      {isOnlyReport && chart}
       {filterRow}
       {tiles}
       {netProfit}
       <CoverageNote report={report} />
       <ReportNotices report={report} />
-      {!heroMetric && chart}
+      {!isOnlyReport && chart}
       {aside}
       {insights}
     </>

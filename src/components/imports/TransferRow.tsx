@@ -27,7 +27,7 @@ export function TransferRow({ transfer: { file, sentFraction, error }, onRemove,
         tone={error ? 'negative' : 'info'}
         title={file.name}
         subtitle={error ? t('notImported') : stage}
-        trailing={
+        control={
           <IconButton
             icon="close"
             label={t(error ? 'dismiss' : 'cancel', { name: file.name })}

@@ -6,19 +6,15 @@ import { ReviewRequestRow } from '@/components/feedback/ReviewRequestRow';
 import { useAccount } from '@/hooks/useAccount';
 import { getMarketplaceName } from '@/lib/account/marketplaceName';
 import type { OrderDetail } from '@/lib/api/generated';
-import { formatDate, formatMinuteOfDay } from '@/lib/dates/format';
-import { formatOrderTotal } from '@/lib/orders/orderText';
+import { formatOrderTotal, formatPurchaseTime } from '@/lib/orders/orderText';
 
 export function OrderFactsCard({ order }: { order: OrderDetail }) {
   const { t } = useTranslation('orders');
   const marketplace = useAccount().marketplaces.find(({ id }) => id === order.marketplace_id);
   return (
-    <Card>
+    <Card style={{ flexGrow: 1 }}>
       <KeyValueRow label={t('facts.total')} value={formatOrderTotal(order)} />
-      <KeyValueRow
-        label={t('steps.placed')}
-        value={`${formatDate(order.purchase_date, 'medium')}, ${formatMinuteOfDay(order.purchase_minute)}`}
-      />
+      <KeyValueRow label={t('steps.placed')} value={formatPurchaseTime(order)} />
       <KeyValueRow label={t('facts.fulfilledBy')} value={t(`facts.${order.channel}`)} />
       {marketplace && (
         <KeyValueRow

@@ -12,18 +12,12 @@ import { useIsDemo } from '@/hooks/useAccess';
 import type { IsoDate } from '@/lib/dates/calendar';
 import { formatDateRange } from '@/lib/dates/format';
 import { type PeriodSelection, resolvePeriod } from '@/lib/dates/periods';
-import type { ChannelFilter } from '@/lib/sales/totals';
-
-export type OrderFilters = { channel: ChannelFilter; period: PeriodSelection | null };
-
-export const NO_ORDER_FILTERS: OrderFilters = { channel: 'all', period: null };
-
-const PRESETS = ['today', '7d', '30d'] as const;
+import { type OrderFilters, PERIOD_PRESETS } from '@/lib/orders/orderFilters';
 
 type Props = SheetControlProps & {
   filters: OrderFilters;
   today: IsoDate;
-  onChange: (filters: OrderFilters) => void;
+  onChange: (changes: Partial<OrderFilters>) => void;
   onExport: () => void;
 };
 
@@ -34,17 +28,23 @@ export function OrderFilterSheet({ filters, today, onChange, onExport, ...sheetP
   const { period } = filters;
 
   return (
-    <FilterSheet {...sheetProps} onReset={() => onChange(NO_ORDER_FILTERS)}>
+    <FilterSheet
+      {...sheetProps}
+      onReset={() => onChange({ channel: 'all', period: null, currency: undefined })}
+    >
       <ChannelPicker
         variant="labeledChips"
         value={filters.channel}
-        onChange={(channel) => onChange({ ...filters, channel })}
+        onChange={(channel) => onChange({ channel })}
       />
       <ChipGroup<PeriodSelection['preset'] | null>
         label={t('filters.date')}
         options={[
           { value: null, label: t('filters.anyDate') },
-          ...PRESETS.map((preset) => ({ value: preset, label: t(`common:period.${preset}`) })),
+          ...PERIOD_PRESETS.map((preset) => ({
+            value: preset,
+            label: t(`common:period.${preset}`),
+          })),
           {
             value: 'custom',
             label:
@@ -58,7 +58,7 @@ export function OrderFilterSheet({ filters, today, onChange, onExport, ...sheetP
         onChange={(preset) =>
           preset === 'custom'
             ? setIsChoosingDates(true)
-            : onChange({ ...filters, period: preset && { preset } })
+            : onChange({ period: preset && { preset } })
         }
       />
       <Divider />
@@ -68,7 +68,7 @@ export function OrderFilterSheet({ filters, today, onChange, onExport, ...sheetP
         onClose={() => setIsChoosingDates(false)}
         range={resolvePeriod(period ?? { preset: '30d' }, today)}
         today={today}
-        onApply={(range) => onChange({ ...filters, period: { preset: 'custom', range } })}
+        onApply={(range) => onChange({ period: { preset: 'custom', range } })}
       />
     </FilterSheet>
   );

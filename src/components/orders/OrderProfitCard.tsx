@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ShareBar } from '@/components/charts/ShareBar';
 import { AppText } from '@/components/common/AppText';
@@ -34,7 +35,7 @@ export function OrderProfitCard({ order }: { order: OrderDetail }) {
 
   if (order.profit_amount === null) {
     return (
-      <Card>
+      <Card style={styles.card}>
         <Stack gap="xs">
           {label}
           <AppText variant="heading" color={status === 'cost_missing' ? 'warning' : 'primary'}>
@@ -65,7 +66,7 @@ export function OrderProfitCard({ order }: { order: OrderDetail }) {
   ];
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <Row wrap justify="between">
         <Touchable testID="order-profit" onPress={() => setIsExplaining(true)}>
           {label}
@@ -109,3 +110,5 @@ export function OrderProfitCard({ order }: { order: OrderDetail }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { flexGrow: 1, justifyContent: 'center' } });

@@ -1,3 +1,5 @@
+import { SplitRow } from '@/components/common/SplitRow';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,31 +20,29 @@ import { OrderStatusBadge } from './OrderStatusBadge';
 
 export function OrderRow({ order }: { order: OrderSummary }) {
   const { t } = useTranslation('orders');
+  const hasLargeText = useHasLargeText();
   const profit = describeOrderProfit(order);
   return (
     <Row gap="md">
       <ProductTile imageUrl={order.image_url} category={order.category} title={order.title} />
       <Fill>
-        <Row>
-          <Fill>
-            <Row gap="xs">
-              <AppText weight="semibold" numberOfLines={1} style={styles.title}>
-                {order.title || t('untitled')}
+        <SplitRow trailing={<AppText weight="semibold">{formatOrderTotal(order)}</AppText>}>
+          <Row gap="xs" wrap={hasLargeText}>
+            <AppText weight="semibold" numberOfLines={1} style={styles.title}>
+              {order.title || t('untitled')}
+            </AppText>
+            {order.line_count > 1 && (
+              <AppText
+                variant="caption"
+                color="secondary"
+                numberOfLines={1}
+                style={styles.otherLines}
+              >
+                {formatOtherLines(order.line_count)}
               </AppText>
-              {order.line_count > 1 && (
-                <AppText
-                  variant="caption"
-                  color="secondary"
-                  numberOfLines={1}
-                  style={styles.otherLines}
-                >
-                  {formatOtherLines(order.line_count)}
-                </AppText>
-              )}
-            </Row>
-          </Fill>
-          <AppText weight="semibold">{formatOrderTotal(order)}</AppText>
-        </Row>
+            )}
+          </Row>
+        </SplitRow>
         <View style={styles.line}>
           <AppText variant="caption" color="secondary">
             {formatOrderFacts(order)}

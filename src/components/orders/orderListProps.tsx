@@ -5,7 +5,12 @@ import type { TableColumn } from '@/components/common/tableTypes';
 import type { OrderSummary } from '@/lib/api/generated';
 import { formatMinuteOfDay } from '@/lib/dates/format';
 import { formatInteger } from '@/lib/format/numbers';
-import { describeOrderProfit, formatOrderTitle, formatOrderTotal } from '@/lib/orders/orderText';
+import {
+  describeOrderProfit,
+  formatOrderTitle,
+  formatOrderTotal,
+  formatPurchaseTime,
+} from '@/lib/orders/orderText';
 import { i18n } from '@/locales';
 import { navigate } from '@/navigation/navigate';
 
@@ -21,7 +26,16 @@ function renderProfitCell(order: OrderSummary) {
   );
 }
 
-function listColumns(isSortable: boolean): TableColumn<OrderSummary>[] {
+type Options = {
+  sortableKeys?: readonly string[];
+  /** Adds the date to the time, for a list without day headings. */
+  hasDates?: boolean;
+};
+
+function listColumns({
+  sortableKeys = [],
+  hasDates = false,
+}: Options): TableColumn<OrderSummary>[] {
   const t = i18n.getFixedT(null, 'orders', 'columns');
   return [
     {
@@ -46,9 +60,11 @@ function listColumns(isSortable: boolean): TableColumn<OrderSummary>[] {
     },
     {
       key: 'time',
-      title: t('time'),
-      isSortable,
-      render: (order) => formatMinuteOfDay(order.purchase_minute),
+      title: t(hasDates ? 'placed' : 'time'),
+      flex: hasDates ? 2 : 1,
+      isSortable: sortableKeys.includes('time'),
+      render: (order) =>
+        hasDates ? formatPurchaseTime(order) : formatMinuteOfDay(order.purchase_minute),
     },
     { key: 'channel', title: t('channel'), width: 60, render: (order) => order.channel },
     {
@@ -64,15 +80,22 @@ function listColumns(isSortable: boolean): TableColumn<OrderSummary>[] {
       align: 'right',
       render: (order) => formatInteger(order.unit_count),
     },
-    { key: 'total', title: t('total'), flex: 1.4, align: 'right', render: formatOrderTotal },
+    {
+      key: 'total',
+      title: t('total'),
+      flex: 1.4,
+      align: 'right',
+      isSortable: sortableKeys.includes('total'),
+      render: formatOrderTotal,
+    },
     { key: 'profit', title: t('profit'), flex: 1.4, align: 'right', render: renderProfitCell },
   ];
 }
 
 /** The ListScreen props that show orders and open their details. */
-export function getOrderListProps({ isSortable = false } = {}) {
+export function getOrderListProps(options: Options = {}) {
   return {
-    columns: listColumns(isSortable),
+    columns: listColumns(options),
     getKey: (order: OrderSummary) => order.id,
     renderRow: (order: OrderSummary) => <OrderRow order={order} />,
     onPressRow: (order: OrderSummary) => navigate('Order', { orderId: order.id }),

@@ -20,7 +20,7 @@ export function DeleteExpenseButton({ expense, onDeleted }: Props) {
   return (
     <>
       <Button
-        variant="ghost"
+        variant="dangerGhost"
         icon="trash-outline"
         label={t('delete')}
         onPress={() => setIsConfirming(true)}

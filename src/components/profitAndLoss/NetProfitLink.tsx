@@ -1,3 +1,4 @@
+import { isStatementIncomplete } from '@/lib/profitAndLoss/statementFigures';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,7 +12,7 @@ import { usePeriodArguments } from '@/hooks/usePeriodArguments';
 import { useServerToday } from '@/hooks/useServerToday';
 import { useGetProfitAndLossQuery } from '@/lib/api/generated';
 import { formatDateRange } from '@/lib/dates/format';
-import { formatNetProfit, isStatementIncomplete } from '@/lib/profitAndLoss/statementText';
+import { formatStatementAmount } from '@/lib/profitAndLoss/statementText';
 import { getMetricValue } from '@/lib/sales/metrics';
 import type { SalesReport } from '@/lib/sales/salesReport';
 import { navigate } from '@/navigation/navigate';
@@ -38,7 +39,9 @@ function NetProfit({ report, isOnHeader = false }: Props) {
   const query = useGetProfitAndLossQuery({ currency, marketplaceId, startDate, endDate });
   const total = query.currentData?.total;
   const label = [
-    [t('netProfit'), total && formatNetProfit(total, currency)].filter(Boolean).join(' '),
+    [t('netProfit'), total && formatStatementAmount(total, 'netProfit', currency)]
+      .filter(Boolean)
+      .join(' '),
     channel && t('allChannels'),
     total && isStatementIncomplete(total) && t('incomplete'),
   ].filter(Boolean);

@@ -1,3 +1,5 @@
+import { UploadOnlyNotice } from '@/components/dashboard/UploadOnlyNotice';
+import { isStatementIncomplete, isStatementUnknown } from '@/lib/profitAndLoss/statementFigures';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common/Banner';
@@ -5,9 +7,8 @@ import { KeyValueRow } from '@/components/common/KeyValueRow';
 import { useCanEdit } from '@/hooks/useAccess';
 import type { ProfitStatement, StatementLine } from '@/lib/api/generated';
 import { formatPercent } from '@/lib/format/numbers';
-import { formatMoney } from '@/lib/money/format';
-import { formatKnownMoney } from '@/lib/orders/orderText';
-import { formatNetProfit, isStatementIncomplete } from '@/lib/profitAndLoss/statementText';
+import { formatKnownMoney, formatMoney } from '@/lib/money/format';
+import { formatStatementAmount } from '@/lib/profitAndLoss/statementText';
 import type { SalesReport } from '@/lib/sales/salesReport';
 import { navigate } from '@/navigation/navigate';
 
@@ -30,9 +31,15 @@ export function StatementLines({ statement, report }: Props) {
         />
       ));
 
+  if (isStatementUnknown(statement))
+    return <Banner icon="calendar-outline" message={t('noHistoryMessage')} />;
+  // Without a profit, this line would only cancel the revenue.
+  const orderLines = statement.order_lines.filter(
+    ({ name }) => name !== 'uncovered_sales' || statement.profit_amount !== null,
+  );
   return (
     <>
-      {renderLines(statement.order_lines)}
+      {renderLines(orderLines)}
       <KeyValueRow
         isTotal
         label={t('profit')}
@@ -42,9 +49,15 @@ export function StatementLines({ statement, report }: Props) {
       <KeyValueRow
         isTotal
         label={t('netProfit')}
-        value={formatNetProfit(statement, currency)}
+        value={formatStatementAmount(statement, 'netProfit', currency)}
         tone={(statement.net_profit_amount ?? 0) < 0 ? 'negative' : undefined}
       />
+      {statement.unknown_day_count > 0 && (
+        <Banner
+          icon="calendar-outline"
+          message={t('unknownDaysMessage', { count: statement.unknown_day_count })}
+        />
+      )}
       {isStatementIncomplete(statement) && <CoverageBanner statement={statement} report={report} />}
     </>
   );
@@ -56,7 +69,7 @@ function CoverageBanner({ statement, report }: Props) {
   const costedPercent = Math.floor(
     (statement.costed_revenue_amount * 100) / statement.revenue_amount,
   );
-  if (report.isUploadOnly) return <Banner tone="info" message={t('uploadOnly')} />;
+  if (report.isUploadOnly) return <UploadOnlyNotice />;
   if (costedPercent >= 100) return <Banner tone="info" message={t('missingFees')} />;
   const openCosts = () => navigate('MissingCosts', { currency: report.currency });
   return (

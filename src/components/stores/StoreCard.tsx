@@ -1,3 +1,5 @@
+import { max, min } from 'd3-array';
+import { getHistory } from '@/lib/sales/history';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/common/Badge';
@@ -13,8 +15,8 @@ import { useCanEdit } from '@/hooks/useAccess';
 import { useSync } from '@/hooks/useAccount';
 import { getMarketplaceName } from '@/lib/account/marketplaceName';
 import type { StoreResponse } from '@/lib/api/generated';
-import { getZonedDate } from '@/lib/dates/calendar';
-import { formatDate, formatDateTime } from '@/lib/dates/format';
+import { addDays, getZonedDate } from '@/lib/dates/calendar';
+import { formatDate, formatDateRange, formatDateTime } from '@/lib/dates/format';
 import { formatPercent } from '@/lib/format/numbers';
 import {
   getStoreCondition,
@@ -43,7 +45,12 @@ export function StoreCard({ store, canConnect }: { store: StoreResponse; canConn
   const tone = CONDITION_TONES[condition];
   const name = store.name ?? t(`regions.${store.region}.name`);
   const marketplaces = sync.marketplaces.filter(({ store_id: storeId }) => storeId === store.id);
-  const [historyStart] = marketplaces.flatMap((entry) => entry.history_start_date ?? []).sort();
+  const history = getHistory(marketplaces);
+  const historyStart = min(history, ({ start }) => start);
+  const historyEnd = max(history, ({ end }) => end);
+  const gaps = [
+    ...new Set(history.flatMap((entry) => entry.gaps.map((gap) => formatDateRange(gap)))),
+  ];
   const { backfill, last_sync_at: lastSyncAt, reauthorization_due_at: dueAt } = store;
   const dueDate = dueAt && formatDate(getZonedDate(dueAt), 'medium');
   const backfillFraction = backfill ? backfill.completed_count / backfill.total_count : 0;
@@ -70,6 +77,15 @@ export function StoreCard({ store, canConnect }: { store: StoreResponse; canConn
       />
       {historyStart && (
         <KeyValueRow label={t('card.historyStart')} value={formatDate(historyStart, 'medium')} />
+      )}
+      {historyEnd && store.status !== 'active' && (
+        <KeyValueRow
+          label={t('card.historyEnd')}
+          value={formatDate(addDays(historyEnd, -1), 'medium')}
+        />
+      )}
+      {gaps.length > 0 && (
+        <KeyValueRow label={t('card.gaps')} tone="warning" value={gaps.join('\n')} />
       )}
       {dueDate && (condition === 'connected' || condition === 'importing') && (
         <KeyValueRow label={t('card.renewBy')} value={dueDate} />

@@ -1,7 +1,9 @@
+import type { SalesReport } from '@/lib/sales/salesReport';
 import type { RankingDimension, RankingRow, SalesFigures } from '@/lib/api/generated';
 import { type Change, computeChange } from '@/lib/format/change';
 import {
   divideOrNull,
+  formatCompactNumber,
   formatInteger,
   formatPercent,
   markEstimate,
@@ -13,9 +15,16 @@ import { i18n } from '@/locales';
 export const RANKING_METRICS = ['revenue', 'units', 'profit'] as const;
 export type RankingMetric = (typeof RANKING_METRICS)[number];
 
+/** Uploads have no fees, so profit is unknown in every row. */
+export function listRankingMetrics({ isUploadOnly }: SalesReport): readonly RankingMetric[] {
+  return RANKING_METRICS.filter((metric) => metric !== 'profit' || !isUploadOnly);
+}
+
 /** The key of the row for sales without a brand, supplier or buyer key. */
 export const UNKNOWN_KEY = '';
 const CUSTOMER_CODE_LENGTH = 6;
+/** A loss of this many times the revenue has a margin too long for its column. */
+const COMPACT_MARGIN_RATIO = 10;
 
 const FIELD_NAMES = {
   revenue: 'revenue_amount',
@@ -39,7 +48,9 @@ export function formatFigure(figures: SalesFigures, metric: RankingMetric, curre
 }
 
 export function formatMargin({ profit_amount, covered_revenue_amount }: SalesFigures): string {
-  return formatPercent(divideOrNull(profit_amount ?? 0, covered_revenue_amount));
+  const margin = divideOrNull(profit_amount ?? 0, covered_revenue_amount);
+  if (margin === null || margin > -COMPACT_MARGIN_RATIO) return formatPercent(margin);
+  return `${formatCompactNumber(margin * 100)}%`;
 }
 
 export function getRowChange(
@@ -73,15 +84,20 @@ export function formatRowDetail(row: RankingRow, dimension: RankingDimension): s
   });
 }
 
-/** The two metrics other than `metric`, for a phone row. */
-export function formatOtherFigures(figures: SalesFigures, metric: RankingMetric, currency: string) {
-  return RANKING_METRICS.filter((other) => other !== metric)
+/** The metrics other than `metric`, for a phone row. */
+export function formatOtherFigures(
+  figures: SalesFigures,
+  metric: RankingMetric,
+  report: SalesReport,
+) {
+  return listRankingMetrics(report)
+    .filter((other) => other !== metric)
     .map((other) => {
       if (other === 'units') return formatUnitCount(figures.unit_count);
       if (getFigure(figures, other) === null) return i18n.t('analytics:profitUnknown');
       return i18n.t(`analytics:amounts.${other}`, {
         // A non-breaking space keeps the estimate mark with its amount.
-        amount: formatFigure(figures, other, currency).replace(' ', '\u00a0'),
+        amount: formatFigure(figures, other, report.currency).replace(' ', '\u00a0'),
       });
     })
     .join(' · ');

@@ -3,6 +3,7 @@ import {
   formatCompactNumber,
   getNumberFormatter,
   markEstimate,
+  UNKNOWN_VALUE,
 } from '@/lib/format/numbers';
 
 const ZERO_DECIMAL_CURRENCIES = new Set(['JPY']);
@@ -37,6 +38,14 @@ export function formatMoney(
     maximumFractionDigits: fractionDigits,
   }).format(toMajorUnits(Math.abs(amount), currency));
   return markEstimate(addSign(magnitudeText, amount, isSigned), isEstimate);
+}
+
+export function formatKnownMoney(
+  amount: number | null,
+  currency: string,
+  isEstimate = false,
+): string {
+  return amount === null ? UNKNOWN_VALUE : formatMoney(amount, currency, { isEstimate });
 }
 
 export function formatCompactMoney(amount: number, currency: string): string {

@@ -1,19 +1,14 @@
 import type { OrderLineDetail, OrderSummary } from '@/lib/api/generated';
-import { formatMinuteOfDay } from '@/lib/dates/format';
-import { UNKNOWN_VALUE } from '@/lib/format/numbers';
-import { formatMoney } from '@/lib/money/format';
+import { formatDate, formatMinuteOfDay } from '@/lib/dates/format';
+import { formatKnownMoney, formatMoney } from '@/lib/money/format';
 import { i18n } from '@/locales';
-
-export function formatKnownMoney(
-  amount: number | null,
-  currency: string,
-  isEstimate = false,
-): string {
-  return amount === null ? UNKNOWN_VALUE : formatMoney(amount, currency, { isEstimate });
-}
 
 export function formatOrderTotal(order: OrderSummary): string {
   return formatKnownMoney(order.total_amount, order.currency, order.is_total_estimated);
+}
+
+export function formatPurchaseTime(order: OrderSummary): string {
+  return `${formatDate(order.purchase_date, 'medium')}, ${formatMinuteOfDay(order.purchase_minute)}`;
 }
 
 export function formatOtherLines(lineCount: number): string {
@@ -53,6 +48,28 @@ export function describeOrderProfit(order: OrderSummary, { isAmountOnly = false 
         amount: format(Math.abs(amount)),
       });
   return { text, color: isLoss ? 'negative' : 'positive' } as const;
+}
+
+export function isLineCounted({ profit_status: status }: OrderLineDetail): boolean {
+  return status !== 'canceled' && status !== 'multi_channel';
+}
+
+export function formatLineFees(line: OrderLineDetail, currency: string): string {
+  if (line.fee_amount === null) return i18n.t('orders:line.notKnown');
+  return formatMoney(-line.fee_amount, currency, { isEstimate: line.is_fee_estimated });
+}
+
+export function formatLineCost({ cost_amount: cost }: OrderLineDetail, currency: string): string {
+  return cost === null ? i18n.t('orders:profitStatus.cost_missing') : formatMoney(-cost, currency);
+}
+
+export function describeLineProfit(line: OrderLineDetail, currency: string) {
+  const { profit_amount: profit, profit_status: status } = line;
+  if (!isLineCounted(line))
+    return { text: i18n.t(`orders:profitStatus.${status}`), tone: 'neutral' } as const;
+  const text = formatKnownMoney(profit, currency, line.is_fee_estimated || line.is_price_estimated);
+  if (profit === null) return { text, tone: 'neutral' } as const;
+  return { text, tone: profit < 0 ? 'negative' : 'positive' } as const;
 }
 
 /** Why an order has no profit. A cost alone does not give one while the fees are unknown too. */

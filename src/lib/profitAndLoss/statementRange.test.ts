@@ -15,3 +15,13 @@ test('the years are those that the history reaches', () => {
   expect(listStatementYears(HISTORY, TODAY)).toEqual([2026, 2025]);
   expect(listStatementYears([], TODAY)).toEqual([2026]);
 });
+
+test('the last 12 months end with a history that ends before today', () => {
+  const history = [{ start: '2023-01-01', end: '2024-03-10' }];
+
+  expect(getStatementRange(null, history, TODAY)).toEqual({
+    start: '2023-04-01',
+    end: '2024-03-10',
+  });
+  expect(listStatementYears(history, TODAY)).toEqual([2024, 2023]);
+});

@@ -54,6 +54,13 @@ export function getMetricValue(
   }
 }
 
+/** Profit leads, unless it is unknown while sales are known. */
+export function getHeroMetric(report: SalesReport): Metric {
+  const { sums } = report.current;
+  const isProfitUnknown = sums !== null && getMetricValue('profit', sums, report) === null;
+  return report.isUploadOnly || isProfitUnknown ? 'sales' : 'profit';
+}
+
 export function isMetricEstimated(metric: Metric, sums: Sums | null): boolean {
   if (!sums) return false;
   const hasEstimatedPrices = sums.estimated_price_line_count > 0;

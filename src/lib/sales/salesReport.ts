@@ -1,10 +1,10 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { group, range as listIndexes, transpose } from 'd3-array';
 
 import type { MarketplaceState, SyncResponse, Totals } from '@/lib/api/generated';
 import { addDays, type IsoDate } from '@/lib/dates/calendar';
 import {
   type ComparisonKind,
-  containsDate,
   type DateRange,
   getComparisonRange,
   getLastDate,
@@ -13,8 +13,9 @@ import {
   resolvePeriod,
 } from '@/lib/dates/periods';
 
-import { coversRange, getHistory, type MarketplaceHistory } from './history';
+import { coversRange, getHistory, isDateKnown, type MarketplaceHistory } from './history';
 import { type ChannelFilter, matchesChannel, sumRows, type Sums } from './totals';
+import { getMarketplaceTotals } from './totalsIndex';
 
 export type ReportFilters = {
   period: PeriodSelection;
@@ -46,40 +47,28 @@ export type SalesReport = {
 /** The rows of one day or hour. Null when that time is unknown. */
 type RowBucket = Totals[] | null;
 
-function createRowSelector(
-  marketplace: MarketplaceState,
-  channel: ChannelFilter,
-  range: DateRange,
-) {
-  return (row: Totals) =>
-    row.marketplace_id === marketplace.id &&
-    matchesChannel(row, channel) &&
-    containsDate(range, row.date);
+function selectRows<Row extends Totals>(rows: Row[], marketplace: MarketplaceState, date: IsoDate) {
+  return rows.filter((row) => row.marketplace_id === marketplace.id && row.date === date);
 }
 
-/** One marketplace's rows for each day of `range`. With `isCut`, the last day ends at the time that today’s orders reach. */
+/** One marketplace's rows for each of `dates`. With `isCut`, the last day ends at the time that today’s orders reach. */
 function groupByDay(
   data: SalesData,
   marketplace: MarketplaceState,
   channel: ChannelFilter,
-  range: DateRange,
+  dates: readonly IsoDate[],
   isCut: boolean,
 ): RowBucket[] {
-  const isSelected = createRowSelector(marketplace, channel, range);
-  const rowsByDate = group(data.daily_totals.filter(isSelected), (row) => row.date);
-  if (isCut) {
-    const lastDate = getLastDate(range);
-    rowsByDate.set(
-      lastDate,
-      data.partial_day_totals.filter((row) => isSelected(row) && row.date === lastDate),
-    );
-  }
-  const [history] = getHistory([marketplace]);
-  const isCovered = (date: IsoDate) =>
-    history && containsDate(history, date) && !history.gaps.some((gap) => containsDate(gap, date));
-  return listDates(range).map((date) => {
-    const rows = rowsByDate.get(date) ?? [];
-    return rows.length > 0 || isCovered(date) ? rows : null;
+  const { rowsByDate } = getMarketplaceTotals(data.daily_totals, marketplace.id);
+  const history = getHistory([marketplace]);
+  const cutDate = isCut ? dates.at(-1) : undefined;
+  return dates.map((date) => {
+    const dayRows =
+      date === cutDate
+        ? selectRows(data.partial_day_totals, marketplace, date)
+        : rowsByDate.get(date);
+    const rows = dayRows?.filter((row) => matchesChannel(row, channel)) ?? [];
+    return rows.length > 0 || isDateKnown(history, date) ? rows : null;
   });
 }
 
@@ -87,14 +76,14 @@ function groupByHour(
   data: SalesData,
   marketplace: MarketplaceState,
   channel: ChannelFilter,
-  range: DateRange,
+  date: IsoDate,
 ): RowBucket[] {
   const rowsByHour = group(
-    data.hourly_totals.filter(createRowSelector(marketplace, channel, range)),
+    selectRows(data.hourly_totals, marketplace, date).filter((row) => matchesChannel(row, channel)),
     (row) => row.hour,
   );
   const lastHour =
-    range.start === marketplace.today ? Math.floor(marketplace.comparison_end_minute / 60) : 23;
+    date === marketplace.today ? Math.floor(marketplace.comparison_end_minute / 60) : 23;
   return listIndexes(24).map((hour) => (hour > lastHour ? null : (rowsByHour.get(hour) ?? [])));
 }
 
@@ -114,9 +103,7 @@ function isSingleDay(range: DateRange, date: IsoDate): boolean {
 function isFedOnlyByUploads(data: SalesData, marketplace: MarketplaceState): boolean {
   return (
     data.stores.some(({ id, status }) => id === marketplace.store_id && status === 'uploaded') &&
-    !data.daily_totals.some(
-      (row) => row.marketplace_id === marketplace.id && row.known_fee_revenue_amount !== 0,
-    )
+    !getMarketplaceTotals(data.daily_totals, marketplace.id).hasFees
   );
 }
 
@@ -135,11 +122,17 @@ function buildReport(
     isSingleDay(getRange(firstMarketplace), date),
   );
 
+  // Marketplaces on the same date share a range, and listing its dates costs more than the sums.
+  const listCachedDates = weakMapMemoize((start: IsoDate, end: IsoDate) =>
+    listDates({ start, end }),
+  );
+
   const buildPeriod = (getPeriodRange: typeof getRange, { isCut = false } = {}): PeriodReport => {
     const days = sumBuckets(
-      marketplaces.map((marketplace) =>
-        groupByDay(data, marketplace, channel, getPeriodRange(marketplace), isCut),
-      ),
+      marketplaces.map((marketplace) => {
+        const { start, end } = getPeriodRange(marketplace);
+        return groupByDay(data, marketplace, channel, listCachedDates(start, end), isCut);
+      }),
     );
     const knownDays = days.filter((sums) => sums !== null);
     const report = {
@@ -153,7 +146,7 @@ function buildReport(
       ...report,
       buckets: sumBuckets(
         marketplaces.map((marketplace) =>
-          groupByHour(data, marketplace, channel, getPeriodRange(marketplace)),
+          groupByHour(data, marketplace, channel, getPeriodRange(marketplace).start),
         ),
       ),
     };

@@ -7,7 +7,8 @@ export type AnalyticsParamList = {
   Analytics: { tab?: RankingDimension | 'refunds'; currency?: string; preset?: '30d' } | undefined;
   /** Without `rowKey`, the products that have no brand or supplier. */
   AnalyticsProducts: { dimension: 'brand' | 'supplier'; rowKey?: string; currency?: string };
-  AnalyticsOrders: { dimension: 'product' | 'customer'; rowKey: string; currency?: string };
+  /** Without `rowKey`, the orders that have no known buyer. */
+  AnalyticsOrders: { dimension: 'product' | 'customer'; rowKey?: string; currency?: string };
   ProfitChange: { currency?: string; part?: ProfitChangePart } | undefined;
   Attention: { currency?: string; tab?: 'open' | 'snoozed' } | undefined;
 };

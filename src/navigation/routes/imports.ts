@@ -7,6 +7,7 @@ export type ImportsParamList = { ReportUpload: undefined };
 export const importsRoutes: RouteDefinitions<ImportsParamList> = {
   ReportUpload: {
     path: 'upload-reports',
+    menuPath: 'stores',
     getTitle: () => i18n.t('imports:title'),
     load: () => import('@/screens/imports/ReportUploadScreen'),
     requires: { role: 'owner' },

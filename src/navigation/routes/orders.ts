@@ -1,9 +1,10 @@
+import type { OrderParams } from '@/lib/orders/orderFilters';
 import { i18n } from '@/locales';
 
 import type { RouteDefinitions } from '../routeDefinition';
 
 export type OrdersParamList = {
-  Orders: { productId?: number; buyerKey?: string } | undefined;
+  Orders: OrderParams | undefined;
   Order: { orderId: number };
 };
 

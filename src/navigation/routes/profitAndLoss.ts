@@ -3,7 +3,7 @@ import { i18n } from '@/locales';
 import type { RouteDefinitions } from '../routeDefinition';
 
 export type ProfitAndLossParamList = {
-  ProfitAndLoss: { currency?: string } | undefined;
+  ProfitAndLoss: { currency?: string; year?: string } | undefined;
   Expenses: { currency?: string } | undefined;
 };
 

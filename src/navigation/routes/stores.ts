@@ -23,6 +23,7 @@ export type StoresParamList = {
 export const storesRoutes: RouteDefinitions<StoresParamList> = {
   ConnectStore: {
     path: 'connect-store',
+    menuPath: 'stores',
     getTitle: () => i18n.t('stores:connect.title'),
     load: () => import('@/screens/stores/ConnectStoreScreen'),
     requires: { role: 'owner' },

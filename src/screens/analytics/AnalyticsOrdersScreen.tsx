@@ -1,3 +1,4 @@
+import { UNKNOWN_KEY } from '@/lib/analytics/rankingText';
 import { useTranslation } from 'react-i18next';
 
 import { CurrencyScope } from '@/components/analytics/CurrencyScope';
@@ -28,7 +29,7 @@ export default function AnalyticsOrdersScreen() {
 
 function RowOrders({ report }: { report: SalesReport }) {
   const { t } = useTranslation('analytics');
-  const { dimension, rowKey } = useRouteParams('AnalyticsOrders');
+  const { dimension, rowKey = UNKNOWN_KEY } = useRouteParams('AnalyticsOrders');
   const today = useServerToday();
   const detail = useRowDetail(report, dimension, rowKey);
   const { startDate, endDate, channel } = detail.periodArguments;
@@ -41,7 +42,8 @@ function RowOrders({ report }: { report: SalesReport }) {
       ? { marketplaceId: report.marketplaces[0]?.id }
       : { currency: report.currency }),
     productId,
-    buyerKey: dimension === 'customer' ? rowKey : undefined,
+    ...(dimension === 'customer' &&
+      (rowKey === UNKNOWN_KEY ? { hasBuyerKey: false } : { buyerKey: rowKey })),
   });
 
   return (

@@ -42,7 +42,7 @@ function GroupProducts({ report }: { report: SalesReport }) {
     <ListScreen
       {...detail.screenProps}
       {...list.listProps}
-      {...getRankingListProps('product', report.currency, sort.key)}
+      {...getRankingListProps('product', report, { metric: sort.key })}
       sections={items.length > 0 ? [{ key: 'products', title: t('tabs.product'), items }] : []}
       sort={sort}
       onSortChange={onSortChange}

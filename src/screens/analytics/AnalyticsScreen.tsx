@@ -1,3 +1,4 @@
+import { AnalyticsOverview } from '@/components/analytics/AnalyticsOverview';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -45,7 +46,14 @@ export default function AnalyticsScreen() {
   };
 
   return (
-    <CurrencyScope level="section" title={t('title')} currency={params?.currency}>
+    <CurrencyScope
+      level="section"
+      title={t('title')}
+      currency={params?.currency}
+      renderOverview={(reports) => (
+        <AnalyticsOverview tab={tab} reports={reports} screenProps={screenProps} />
+      )}
+    >
       {(report) =>
         tab === 'refunds' ? (
           <RefundsView report={report} screenProps={screenProps} />

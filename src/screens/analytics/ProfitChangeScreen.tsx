@@ -1,3 +1,9 @@
+import { CurrencyChips } from '@/components/analytics/CurrencyChips';
+import {
+  listProfitChangeColumns,
+  renderProfitDifference,
+} from '@/components/analytics/profitChangeColumns';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +12,6 @@ import { FilterBar } from '@/components/analytics/FilterBar';
 import { ProductLabelRow } from '@/components/analytics/ProductLabelRow';
 import { ProfitChangeArithmetic } from '@/components/analytics/ProfitChangeArithmetic';
 import { ProfitChangeBars } from '@/components/analytics/ProfitChangeBars';
-import { TrailingFigure } from '@/components/analytics/TrailingFigure';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
@@ -25,7 +30,7 @@ import { useProfitChange } from '@/hooks/useProfitChange';
 import {
   formatChangeTitle,
   formatMainCause,
-  formatSignedMoney,
+  getPartAmount,
   getProfitDifference,
 } from '@/lib/analytics/profitChangeText';
 import type { ProductProfitChange, ProfitChangePart } from '@/lib/api/generated';
@@ -51,20 +56,19 @@ function ProfitChangeList({ report, part }: { report: SalesReport; part?: Profit
   const { t } = useTranslation('analytics', { keyPrefix: 'change' });
   const { label } = useMarketplaceScope();
   const isDemo = useIsDemo();
+  const isWide = useIsWide();
   const { list, isAvailable } = useProfitChange(report, part);
   const [selected, setSelected] = useState<ProductProfitChange | null>(null);
   const page = isAvailable ? list.currentData : undefined;
   const { currency } = report;
 
   const renderRow = (item: ProductProfitChange) => {
-    const amount =
-      item.parts.find((entry) => entry.part === part)?.amount ?? getProfitDifference(item);
-    const tone = amount < 0 ? 'negative' : 'positive';
+    const amount = part ? getPartAmount(item, part) : getProfitDifference(item);
     return (
       <ProductLabelRow
         product={item.product}
         subtitle={part ? undefined : formatMainCause(item)}
-        trailing={<TrailingFigure value={formatSignedMoney(amount, currency)} tone={tone} />}
+        trailing={renderProfitDifference(amount, currency)}
       />
     );
   };
@@ -83,6 +87,7 @@ function ProfitChangeList({ report, part }: { report: SalesReport; part?: Profit
       items={page?.items}
       getKey={(item) => item.product.id}
       renderRow={renderRow}
+      columns={page && listProfitChangeColumns(page.totals, currency)}
       onPressRow={setSelected}
       onRefresh={isAvailable ? list.refetch : undefined}
       placeholder={
@@ -98,7 +103,7 @@ function ProfitChangeList({ report, part }: { report: SalesReport; part?: Profit
       }
       listFooter={<RefreshErrorBanner query={list} />}
     >
-      <FilterBar report={report} />
+      <FilterBar report={report} currencyChips={<CurrencyChips value={currency} />} />
       {page && (
         <>
           <Columns weights={[2, 1]}>
@@ -109,8 +114,8 @@ function ProfitChangeList({ report, part }: { report: SalesReport; part?: Profit
                 onPressPart={selectPart}
               />
             </Card>
-            {!part && (
-              <Card style={{ flexGrow: 1 }}>
+            {(isWide || !part) && (
+              <Card style={{ flexGrow: 1, justifyContent: 'center' }}>
                 <ProfitChangeArithmetic figures={page.totals} currency={currency} />
               </Card>
             )}

@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/common/EmptyState';
 import { Screen } from '@/components/common/Screen';
-import { SectionHeader } from '@/components/common/SectionHeader';
+import { CurrencyHero } from '@/components/dashboard/CurrencyHero';
 import { FilterRow } from '@/components/dashboard/FilterRow';
 import { ImportBanner } from '@/components/dashboard/ImportBanner';
 import { MetricExplanationSheet } from '@/components/dashboard/MetricExplanationSheet';
 import { MetricHero } from '@/components/dashboard/MetricHero';
 import { ReportSection } from '@/components/dashboard/ReportSection';
+import { CurrencyHeader } from '@/components/sales/CurrencyHeader';
 import { SalesHeaderControls } from '@/components/sales/SalesHeaderControls';
 import { MarketplaceButton } from '@/components/shell/MarketplaceButton';
 import { RefusalState } from '@/components/shell/RefusalState';
@@ -17,17 +18,9 @@ import { useRefreshAccount, useSync } from '@/hooks/useAccount';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useMarketplaceScope } from '@/hooks/useMarketplaceScope';
 import { useSalesFilters } from '@/hooks/useSalesFilters';
-import { getMarketplaceName } from '@/lib/account/marketplaceName';
 import { formatLastUpdate } from '@/lib/sales/lastUpdate';
-import { getMetricValue, type Metric } from '@/lib/sales/metrics';
+import { type Metric } from '@/lib/sales/metrics';
 import { buildSalesReports, type SalesReport } from '@/lib/sales/salesReport';
-
-/** Profit leads, unless it is unknown while sales are known. */
-function getHeroMetric(report: SalesReport): Metric {
-  const { sums } = report.current;
-  const isProfitUnknown = sums !== null && getMetricValue('profit', sums, report) === null;
-  return report.isUploadOnly || isProfitUnknown ? 'sales' : 'profit';
-}
 
 export default function DashboardScreen() {
   const { t } = useTranslation('dashboard');
@@ -48,7 +41,6 @@ export default function DashboardScreen() {
   });
   const onlyReport = reports.length === 1 ? reports[0] : undefined;
   const explainedReport = reports.find(({ currency }) => currency === explained?.currency);
-  const heroMetric = onlyReport && !isWide ? getHeroMetric(onlyReport) : undefined;
   const getReportProps = (report: SalesReport) => ({
     report,
     chartMetric,
@@ -90,30 +82,27 @@ export default function DashboardScreen() {
       actions={<MarketplaceButton />}
       headerContent={<SalesHeaderControls />}
       hero={
-        onlyReport &&
-        heroMetric && <MetricHero metric={heroMetric} {...getReportProps(onlyReport)} />
+        onlyReport ? (
+          !isWide && <MetricHero {...getReportProps(onlyReport)} />
+        ) : (
+          <CurrencyHero
+            reports={reports}
+            onExplain={(metric, currency) => setExplained({ metric, currency })}
+          />
+        )
       }
       hasOverlap={onlyReport !== undefined}
       banner={<ImportBanner />}
       onRefresh={refreshAccount}
     >
       {onlyReport ? (
-        <ReportSection
-          {...getReportProps(onlyReport)}
-          heroMetric={heroMetric}
-          filterRow={<FilterRow />}
-        />
+        <ReportSection {...getReportProps(onlyReport)} isOnlyReport />
       ) : (
         <>
           <FilterRow />
           {reports.map((report) => (
             <Fragment key={report.currency}>
-              <SectionHeader
-                title={report.marketplaces
-                  .map((marketplace) => getMarketplaceName(marketplace.country_code))
-                  .join(', ')}
-                detail={report.currency}
-              />
+              <CurrencyHeader report={report} />
               <ReportSection {...getReportProps(report)} />
             </Fragment>
           ))}

@@ -4,51 +4,36 @@ import { useTranslation } from 'react-i18next';
 
 import { Columns } from '@/components/common/Columns';
 import { IconButton } from '@/components/common/IconButton';
-import { Screen } from '@/components/common/Screen';
+import { ListScreen } from '@/components/common/ListScreen';
 import { SkeletonCard } from '@/components/common/SkeletonCard';
-import { Stack } from '@/components/common/Stack';
 import { showToast } from '@/components/common/toast';
 import { CostEditSheet } from '@/components/costs/CostEditSheet';
 import { OrderFactsCard } from '@/components/orders/OrderFactsCard';
-import { OrderLineCard } from '@/components/orders/OrderLineCard';
+import { listOrderLineColumns } from '@/components/orders/orderLineColumns';
+import { OrderLineDetails } from '@/components/orders/OrderLineDetails';
 import { OrderProfitCard } from '@/components/orders/OrderProfitCard';
 import { OrderProgressCard } from '@/components/orders/OrderProgressCard';
 import { ScreenState } from '@/components/shell/ScreenState';
 import { useIsWide } from '@/hooks/useIsWide';
-import { type OrderDetail, useGetOrderQuery } from '@/lib/api/generated';
+import { type OrderLineDetail, useGetOrderQuery } from '@/lib/api/generated';
 import { useRouteParams } from '@/navigation/useRouteParams';
 
 const SKELETON_HEIGHTS = [48, 64, 160];
 
-function OrderContent({ order }: { order: OrderDetail }) {
-  const [editedProductId, setEditedProductId] = useState<number | null>(null);
+function CopyOrderIdButton({ amazonOrderId }: { amazonOrderId: string }) {
+  const { t } = useTranslation('orders', { keyPrefix: 'detail' });
+  const copyOrderId = async () => {
+    const isCopied = await setStringAsync(amazonOrderId).catch(() => false);
+    showToast(isCopied ? { message: t('copied') } : { message: t('copyFailed'), tone: 'negative' });
+  };
   return (
-    <>
-      <OrderProgressCard order={order} />
-      <Columns weights={[3, 2]}>
-        <Stack>
-          {order.status !== 'canceled' && <OrderProfitCard order={order} />}
-          {order.lines.map((line, index) => (
-            <OrderLineCard
-              key={index}
-              line={line}
-              currency={order.currency}
-              onEditCost={() => setEditedProductId(line.product_id)}
-            />
-          ))}
-        </Stack>
-        <OrderFactsCard order={order} />
-      </Columns>
-      {editedProductId !== null && (
-        <CostEditSheet
-          isOpen
-          productId={editedProductId}
-          currency={order.currency}
-          onClose={() => setEditedProductId(null)}
-        />
-      )}
-    </>
+    <IconButton variant="header" icon="copy-outline" label={t('copy')} onPress={copyOrderId} />
   );
+}
+
+/** A product can have a sold and a canceled line in one order. */
+function getLineKey(line: OrderLineDetail): string {
+  return `${line.product_id}:${line.profit_status === 'canceled'}`;
 }
 
 export default function OrderScreen() {
@@ -56,33 +41,30 @@ export default function OrderScreen() {
   const isWide = useIsWide();
   const { orderId } = useRouteParams('Order');
   const query = useGetOrderQuery({ orderId });
-  const amazonOrderId = query.currentData?.amazon_order_id;
-
-  const copyOrderId = async (text: string) => {
-    const isCopied = await setStringAsync(text).catch(() => false);
-    showToast(
-      isCopied
-        ? { message: t('detail.copied') }
-        : { message: t('detail.copyFailed'), tone: 'negative' },
-    );
-  };
+  const [editedLine, setEditedLine] = useState<OrderLineDetail | null>(null);
+  const order = query.currentData;
+  const { lines = [], currency = '' } = order ?? {};
+  const facts = order && <OrderFactsCard order={order} />;
 
   return (
-    <Screen
+    <ListScreen
       hasOverlap={!isWide}
       title={t('detail.title')}
-      subtitle={amazonOrderId}
-      actions={
-        amazonOrderId && (
-          <IconButton
-            variant="header"
-            icon="copy-outline"
-            label={t('detail.copy')}
-            onPress={() => copyOrderId(amazonOrderId)}
-          />
-        )
-      }
+      subtitle={order?.amazon_order_id}
+      actions={order && <CopyOrderIdButton amazonOrderId={order.amazon_order_id} />}
       onRefresh={query.refetch}
+      // On a phone, each line is a card of its own.
+      sections={
+        isWide
+          ? [{ key: 'lines', items: lines }]
+          : lines.map((line) => ({ key: getLineKey(line), items: [line] }))
+      }
+      getKey={getLineKey}
+      columns={listOrderLineColumns(currency, setEditedLine)}
+      renderRow={(line) => (
+        <OrderLineDetails line={line} currency={currency} onEditCost={() => setEditedLine(line)} />
+      )}
+      listFooter={!isWide && facts}
     >
       <ScreenState
         query={query}
@@ -90,8 +72,26 @@ export default function OrderScreen() {
           <SkeletonCard key={height} height={height} />
         ))}
       >
-        {(order) => <OrderContent order={order} />}
+        {(loadedOrder) => (
+          <>
+            <OrderProgressCard order={loadedOrder} />
+            {(isWide || loadedOrder.status !== 'canceled') && (
+              <Columns weights={[3, 2]}>
+                {loadedOrder.status !== 'canceled' && <OrderProfitCard order={loadedOrder} />}
+                {isWide && facts}
+              </Columns>
+            )}
+          </>
+        )}
       </ScreenState>
-    </Screen>
+      {editedLine && (
+        <CostEditSheet
+          isOpen
+          productId={editedLine.product_id}
+          currency={currency}
+          onClose={() => setEditedLine(null)}
+        />
+      )}
+    </ListScreen>
   );
 }

@@ -1,3 +1,6 @@
+import { SortLimitState } from '@/components/orders/SortLimitState';
+import { useOrderList } from '@/hooks/useOrderList';
+import { getErrorCode } from '@/lib/api/apiError';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,92 +8,69 @@ import { Banner } from '@/components/common/Banner';
 import { IconButton } from '@/components/common/IconButton';
 import { ListScreen } from '@/components/common/ListScreen';
 import { SearchField } from '@/components/common/SearchField';
-import type { TableSort } from '@/components/common/tableTypes';
 import { Tabs } from '@/components/common/Tabs';
 import { ExportButton } from '@/components/exports/ExportButton';
 import { PermissionInvitation } from '@/components/notifications/PermissionInvitation';
-import { NO_ORDER_FILTERS, OrderFilterSheet } from '@/components/orders/OrderFilterSheet';
+import { OrderFilterSheet } from '@/components/orders/OrderFilterSheet';
 import { getOrderListProps } from '@/components/orders/orderListProps';
 import { MarketplaceButton } from '@/components/shell/MarketplaceButton';
 import { RefreshErrorBanner } from '@/components/shell/RefreshErrorBanner';
 import { ScreenState } from '@/components/shell/ScreenState';
-import { useSync } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/useAccount';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useExport } from '@/hooks/useExport';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useMarketplaceScope } from '@/hooks/useMarketplaceScope';
-import { usePagedList } from '@/hooks/usePagedList';
 import { useServerToday } from '@/hooks/useServerToday';
-import { api } from '@/lib/api/generated';
+import { convertToQueryParameters } from '@/lib/analytics/periodArguments';
 import { formatDateRange } from '@/lib/dates/format';
 import { resolvePeriod } from '@/lib/dates/periods';
-import { createOrderExportRequest } from '@/lib/orders/exportRequest';
-import { groupOrdersByDay } from '@/lib/orders/orderSections';
-import { matchesChannel } from '@/lib/sales/totals';
-import { navigate } from '@/navigation/navigate';
+import {
+  formatOrderParams,
+  type OrderFilters,
+  parseOrderParams,
+  STATUS_FILTERS,
+} from '@/lib/orders/orderFilters';
+import { navigationRef } from '@/navigation/navigate';
 import { useRouteParams } from '@/navigation/useRouteParams';
-
-const STATUS_TABS = ['all', 'pending', 'unshipped', 'shipped', 'delivered', 'canceled'] as const;
 
 export default function OrdersScreen() {
   const { t } = useTranslation(['orders', 'common']);
-  const { productId, buyerKey } = useRouteParams('Orders') ?? {};
+  const filters = parseOrderParams(useRouteParams('Orders'));
   const isWide = useIsWide();
-  const { daily_totals: dailyTotals, marketplaces } = useSync();
-  const { marketplaceId, label: scopeLabel } = useMarketplaceScope();
+  const { marketplaces } = useAccount();
+  const { label: scopeLabel } = useMarketplaceScope();
   const today = useServerToday();
   const { exportFile } = useExport();
-  const [status, setStatus] = useState<(typeof STATUS_TABS)[number]>('all');
-  const [filters, setFilters] = useState(NO_ORDER_FILTERS);
-  const [sort, setSort] = useState<TableSort>({ key: 'time', direction: 'desc' });
   const [isFiltering, setIsFiltering] = useState(false);
   const [searchText, setSearchText] = useState('');
   const [isSearching, setIsSearching] = useState(false);
+  const { query, filterArguments, hasWholeDays, sections, sort, sortableKeys, setSort, resetSort } =
+    useOrderList(filters, useDebouncedValue(searchText.trim()));
 
-  const search = useDebouncedValue(searchText.trim());
   const range = filters.period && resolvePeriod(filters.period, today);
-  const queryArguments = {
-    marketplaceId,
-    channel: filters.channel === 'all' ? undefined : filters.channel,
-    status: status === 'all' ? undefined : status,
-    startDate: range?.start,
-    endDate: range?.end,
-    productId,
-    buyerKey,
-    search: search || undefined,
+  const { currency } = filterArguments;
+  const exportRequest = {
+    path: '/exports/orders',
+    fileName: 'orders.csv',
+    params: convertToQueryParameters(filterArguments),
   };
-  const query = usePagedList(api.endpoints.listOrders, {
-    ...queryArguments,
-    isOldestFirst: isWide && sort.direction === 'asc' ? true : undefined,
-  });
-
-  const exportRequest = createOrderExportRequest(queryArguments);
-
-  const hasSheetFilters = filters.channel !== 'all' || range !== null;
-  const hasRouteFilter = productId !== undefined || buyerKey !== undefined;
-  const showsWholeDays = status === 'all' && search === '' && !hasRouteFilter;
-  const matchingTotals = showsWholeDays
-    ? dailyTotals.filter(
-        (row) =>
-          matchesChannel(row, filters.channel) &&
-          (marketplaceId === undefined || row.marketplace_id === marketplaceId),
-      )
-    : [];
+  const hasSheetFilters = filters.channel !== 'all' || range !== null || currency !== undefined;
   const subtitleParts = [
     marketplaces.length > 1 && scopeLabel,
+    currency,
     (marketplaces.length < 2 || filters.channel !== 'all') && t(`subtitle.${filters.channel}`),
     range && formatDateRange(range, today),
   ];
 
+  const updateFilters = (changes: Partial<OrderFilters>) =>
+    navigationRef.setParams(formatOrderParams({ ...filters, ...changes }));
   const toggleSearch = () => {
     setIsSearching(!isSearching);
     setSearchText('');
   };
-  const clearRouteFilter = () => navigate('Orders', { productId: undefined, buyerKey: undefined });
   const clearFilters = () => {
-    clearRouteFilter();
-    setStatus('all');
-    setFilters(NO_ORDER_FILTERS);
+    navigationRef.setParams(formatOrderParams({}));
     setSearchText('');
   };
 
@@ -98,13 +78,13 @@ export default function OrdersScreen() {
     <>
       <ListScreen
         {...query.listProps}
-        {...getOrderListProps({ isSortable: true })}
+        {...getOrderListProps({ sortableKeys, hasDates: sort.key === 'total' })}
         sort={sort}
         onSortChange={setSort}
         level="tab"
         title={t('title')}
         subtitle={subtitleParts.filter(Boolean).join(' · ')}
-        sections={groupOrdersByDay(query.listProps.items, today, matchingTotals)}
+        sections={sections}
         actions={
           <>
             {!isWide && (
@@ -139,18 +119,21 @@ export default function OrdersScreen() {
         toolbar={
           <Tabs
             label={t('columns.status')}
-            options={STATUS_TABS.map((value) => ({ value, label: t(`status.${value}`) }))}
-            value={status}
-            onChange={setStatus}
+            options={STATUS_FILTERS.map((value) => ({ value, label: t(`status.${value}`) }))}
+            value={filters.status}
+            onChange={(status) => updateFilters({ status })}
           />
         }
         banner={
-          hasRouteFilter ? (
+          filters.productId !== undefined ? (
             <Banner
               tone="brand"
               icon="funnel-outline"
-              message={t(buyerKey ? 'filters.oneCustomer' : 'filters.oneProduct')}
-              action={{ label: t('filters.showAll'), onPress: clearRouteFilter }}
+              message={t('filters.oneProduct')}
+              action={{
+                label: t('filters.showAll'),
+                onPress: () => updateFilters({ productId: undefined }),
+              }}
             />
           ) : (
             <PermissionInvitation />
@@ -158,15 +141,19 @@ export default function OrdersScreen() {
         }
         listFooter={<RefreshErrorBanner query={query} />}
         placeholder={
-          <ScreenState
-            query={query}
-            onClearFilters={hasSheetFilters || !showsWholeDays ? clearFilters : undefined}
-            empty={{
-              icon: 'receipt-outline',
-              title: t('empty.title'),
-              message: t('empty.message'),
-            }}
-          />
+          getErrorCode(query.error) === 'too_many_orders_to_sort' && !query.isFetching ? (
+            <SortLimitState onChooseDates={() => setIsFiltering(true)} onSortByTime={resetSort} />
+          ) : (
+            <ScreenState
+              query={query}
+              onClearFilters={hasSheetFilters || !hasWholeDays ? clearFilters : undefined}
+              empty={{
+                icon: 'receipt-outline',
+                title: t('empty.title'),
+                message: t('empty.message'),
+              }}
+            />
+          )
         }
       />
       <OrderFilterSheet
@@ -174,7 +161,7 @@ export default function OrdersScreen() {
         onClose={() => setIsFiltering(false)}
         filters={filters}
         today={today}
-        onChange={setFilters}
+        onChange={updateFilters}
         onExport={() => {
           setIsFiltering(false);
           void exportFile(exportRequest);

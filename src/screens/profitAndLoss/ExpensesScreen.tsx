@@ -1,3 +1,5 @@
+import { useServerToday } from '@/hooks/useServerToday';
+import { sumMonthlyExpenses } from '@/lib/profitAndLoss/monthlyExpenses';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -40,13 +42,16 @@ function ExpenseList({ report: { currency, marketplaces } }: { report: SalesRepo
   const expenses = (query.data?.items ?? []).filter((expense) =>
     marketplaces.some(({ id }) => id === expense.marketplace_id),
   );
-  const sections = (['monthly', 'oneOff'] as const)
-    .map((key) => ({
-      key,
-      title: t(key),
-      items: expenses.filter((expense) => expense.is_monthly === (key === 'monthly')),
-    }))
-    .filter(({ items }) => items.length > 0);
+  const monthlyAmount = sumMonthlyExpenses(expenses, useServerToday());
+  const sections = (['monthly', 'oneOff'] as const).map((key) => ({
+    key,
+    title: t(key),
+    detail:
+      key === 'monthly'
+        ? t('thisMonth', { amount: formatMoney(monthlyAmount, currency) })
+        : undefined,
+    items: expenses.filter((expense) => expense.is_monthly === (key === 'monthly')),
+  }));
 
   const formatDates = ({ is_monthly, first_date, last_date }: ExpenseDetail) => {
     if (!is_monthly) return formatDate(first_date, 'medium');

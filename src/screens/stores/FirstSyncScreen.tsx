@@ -1,3 +1,4 @@
+import { useAnnouncement } from '@/components/common/useAnnouncement';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,6 +26,8 @@ function FirstSyncProgress({ store }: { store: StoreResponse }) {
   const { t } = useTranslation('stores');
   const hasMarketplaces = store.marketplace_ids.length > 0;
   const stage = t(hasMarketplaces ? 'firstSync.waitingForOrders' : 'firstSync.findingMarketplaces');
+
+  useAnnouncement(store.status === 'active' ? stage : t('firstSync.stoppedTitle'));
 
   if (store.status !== 'active') {
     return (

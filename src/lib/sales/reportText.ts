@@ -1,0 +1,7 @@
+import { getMarketplaceName } from '@/lib/account/marketplaceName';
+
+import type { SalesReport } from './salesReport';
+
+export function formatMarketplaceNames({ marketplaces }: SalesReport): string {
+  return marketplaces.map((entry) => getMarketplaceName(entry.country_code)).join(', ');
+}
