@@ -12,7 +12,7 @@ from tallyport.billing.binding import save_subscription
 from tallyport.billing.plans import get_plan
 from tallyport.billing.router import get_entitlement
 from tallyport.billing.schemas import Entitlement, PaidTier
-from tallyport.models.billing import AppStore, SubscriptionState
+from tallyport.enums import AppStore, SubscriptionState
 
 router = APIRouter(include_in_schema=False)
 

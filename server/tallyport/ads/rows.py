@@ -2,9 +2,9 @@
 
 from collections.abc import Sequence
 from operator import attrgetter
-from typing import Annotated, Any
+from typing import Any
 
-from pydantic import Field, TypeAdapter
+from pydantic import TypeAdapter
 from sqlalchemy import ColumnElement, Row, Select, Subquery, case, func, literal, select, tuple_
 from sqlalchemy.orm import Session
 
@@ -20,7 +20,7 @@ from tallyport.ads.schemas import (
 from tallyport.ads.scope import METRIC_NAMES, AdScope, sum_metrics
 from tallyport.analytics.schemas import GroupKey
 from tallyport.analytics.scope import DateRange
-from tallyport.api.pagination import decode_cursor, split_page
+from tallyport.api.pagination import CursorInteger, decode_cursor, split_page
 from tallyport.cache import VersionedCache
 from tallyport.enums import AdLevel
 from tallyport.models.ads import AdDailyMetric
@@ -28,7 +28,7 @@ from tallyport.models.sql import sum_integers
 
 _ACOS_SCALE = 100_000
 _NO_SALES_SORT_VALUE = 2**62
-_CURSOR = TypeAdapter(tuple[Annotated[int, Field(gt=-(2**63), lt=2**63)], GroupKey, GroupKey])
+_CURSOR = TypeAdapter(tuple[CursorInteger, GroupKey, GroupKey])
 _SORT_COLUMN_NAMES = {
     AdSortKey.SPEND: "spend_amount",
     AdSortKey.SALES: "sales_amount",

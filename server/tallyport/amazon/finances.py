@@ -36,7 +36,6 @@ _CATEGORY_KEYWORDS = {
 @dataclass(frozen=True)
 class TransactionItem:
     sku: str | None
-    order_item_id: str | None
     quantity: int
     fee_amounts: dict[str, int]
     """Fees by Amazon's fee type. A charge is positive and a credit is negative."""
@@ -52,7 +51,6 @@ class TransactionRecord:
     currency: str
     total_amount: int
     """Positive when the money goes to the seller."""
-    description: str
     amazon_order_id: str | None
     order_transaction_type: OrderTransactionType | None
     """None unless this is a sale or a refund."""
@@ -86,13 +84,7 @@ class _Context(CamelCaseModel):
     quantity_shipped: int | None = None
 
 
-class _ItemIdentifier(CamelCaseModel):
-    item_related_identifier_name: str = ""
-    item_related_identifier_value: str | None = None
-
-
 class _Item(CamelCaseModel):
-    related_identifiers: list[_ItemIdentifier] | None = None
     breakdowns: list[_Breakdown] | None = None
     contexts: list[_Context] | None = None
 
@@ -179,7 +171,6 @@ def _convert_transaction(transaction: _Transaction) -> TransactionRecord:
         marketplace_id=marketplace.marketplace_id if marketplace else None,
         currency=transaction.total_amount.currency_code,
         total_amount=total_amount,
-        description=transaction.description or transaction.transaction_type,
         amazon_order_id=identifiers.get("ORDER_ID") or None,
         order_transaction_type=_ORDER_TRANSACTION_TYPES.get(transaction.transaction_type),
         category=_classify_transaction(transaction),
@@ -222,13 +213,8 @@ def _convert_item(item: _Item) -> TransactionItem:
         elif "Tax" not in node.breakdown_type:
             revenue_amount += node.breakdown_amount.minor_units
     product = next((context for context in item.contexts or [] if context.sku), _Context())
-    identifiers = {
-        entry.item_related_identifier_name: entry.item_related_identifier_value
-        for entry in item.related_identifiers or []
-    }
     return TransactionItem(
         sku=product.sku,
-        order_item_id=identifiers.get("ORDER_ADJUSTMENT_ITEM_ID"),
         quantity=abs(product.quantity_shipped or 0),
         fee_amounts=dict(fee_amounts),
         revenue_amount=revenue_amount,

@@ -2,20 +2,24 @@
 
 import base64
 from collections.abc import Callable, Sequence
-from typing import Annotated, TypeVar
+from typing import Annotated, Any, TypeVar
 
-from pydantic import BaseModel, Field, TypeAdapter
+from pydantic import AwareDatetime, BaseModel, Field, TypeAdapter
 from pydantic_core import to_json
+from sqlalchemy import Select, SQLColumnExpression, asc, desc, tuple_
 
 from tallyport.errors import InvalidFieldError
 
 KeyT = TypeVar("KeyT")
 RowT = TypeVar("RowT")
+SelectT = TypeVar("SelectT", bound=Select[*tuple[Any, ...]])
 
 DEFAULT_PAGE_SIZE = 50
 
 PageSize = Annotated[int, Field(ge=1, le=200)]
 Cursor = Annotated[str, Field(max_length=2000)]
+CursorInteger = Annotated[int, Field(ge=-(2**63), lt=2**63)]
+CursorTime = Annotated[AwareDatetime, Field(gt="1900-01-01T00:00Z", lt="9000-01-01T00:00Z")]
 CursorText = Annotated[str, Field(pattern=r"^[^\x00]*$")]
 """Stored text in a sort key. Any normalization would move the page boundary."""
 
@@ -23,6 +27,26 @@ CursorText = Annotated[str, Field(pattern=r"^[^\x00]*$")]
 class PageQuery(BaseModel):
     cursor: Cursor | None = None
     limit: PageSize = DEFAULT_PAGE_SIZE
+
+
+def build_page_statement(
+    statement: SelectT,
+    sort_columns: Sequence[SQLColumnExpression[Any]],
+    sort_key_type: TypeAdapter[Any],
+    cursor: str | None,
+    limit: int,
+    *,
+    is_descending: bool = False,
+) -> SelectT:
+    """Select the rows after `cursor`, with one row beyond `limit` for `split_page`.
+
+    `sort_columns` must be unique together and never null.
+    """
+    if cursor is not None:
+        sort_key, last_key = tuple_(*sort_columns), decode_cursor(cursor, sort_key_type)
+        statement = statement.where(sort_key < last_key if is_descending else sort_key > last_key)
+    direction = desc if is_descending else asc
+    return statement.order_by(*map(direction, sort_columns)).limit(limit + 1)
 
 
 def split_page(

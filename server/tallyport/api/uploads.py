@@ -19,7 +19,12 @@ from tallyport.errors import InvalidFieldError, PayloadTooLargeError
 FieldsT = TypeVar("FieldsT", bound=BaseModel)
 
 _MAX_FIELD_COUNT = 20
+_MAX_FILE_NAME_LENGTH = 200
 _MAX_FORM_OVERHEAD_BYTE_COUNT = 64 * 1024
+
+
+def sanitize_file_name(file_name: str | None) -> str:
+    return "".join(filter(str.isprintable, file_name or ""))[:_MAX_FILE_NAME_LENGTH]
 
 
 def describe_upload(fields_model: type[BaseModel]) -> dict[str, Any]:

@@ -5,11 +5,11 @@ from datetime import datetime
 from operator import attrgetter
 from uuid import UUID
 
-from pydantic import AwareDatetime, TypeAdapter
+from pydantic import TypeAdapter
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from tallyport.api.pagination import CursorText, decode_cursor, split_page
+from tallyport.api.pagination import CursorText, CursorTime, build_page_statement, split_page
 from tallyport.feedback.eligibility import choose_campaign, find_skip_reason
 from tallyport.feedback.order_queries import load_first_products, load_order_facts
 from tallyport.feedback.queue import has_feedback_tier, list_active_campaigns
@@ -26,7 +26,7 @@ from tallyport.models.orders import Order
 from tallyport.models.stores import Store
 from tallyport.orders.schemas import ReviewRequest
 
-_SORT_KEY_TYPE = TypeAdapter(tuple[AwareDatetime, CursorText])
+_SORT_KEY_TYPE = TypeAdapter(tuple[CursorTime, CursorText])
 
 
 def load_campaigns(
@@ -60,19 +60,15 @@ def load_campaigns(
 def load_send_page(
     session: Session, campaign: FeedbackCampaign, query: FeedbackSendQuery, now: datetime
 ) -> FeedbackSendPage:
-    statement = (
-        select(FeedbackSend)
-        .filter_by(campaign_id=campaign.id, status=query.status)
-        .order_by(FeedbackSend.updated_at.desc(), FeedbackSend.amazon_order_id.desc())
+    statement = build_page_statement(
+        select(FeedbackSend).filter_by(campaign_id=campaign.id, status=query.status),
+        (FeedbackSend.updated_at, FeedbackSend.amazon_order_id),
+        _SORT_KEY_TYPE,
+        query.cursor,
+        query.limit,
+        is_descending=True,
     )
-    if query.cursor is not None:
-        updated_at, amazon_order_id = decode_cursor(query.cursor, _SORT_KEY_TYPE)
-        statement = statement.where(
-            FeedbackSend.updated_at <= updated_at,
-            (FeedbackSend.updated_at < updated_at)
-            | (FeedbackSend.amazon_order_id < amazon_order_id),
-        )
-    rows = session.scalars(statement.limit(query.limit + 1)).all()
+    rows = session.scalars(statement).all()
     sends, next_cursor = split_page(rows, query.limit, attrgetter("updated_at", "amazon_order_id"))
     store_ids = select(Store.id).filter_by(organization_id=campaign.organization_id)
     order_query = select(Order.amazon_order_id, Order.id).where(

@@ -24,7 +24,7 @@ from tallyport.feedback.queue import (
     release_inactive_sends,
 )
 from tallyport.jobs.definitions import JobContext, JobDefinition, JobQueue
-from tallyport.jobs.scheduling import schedule_job
+from tallyport.jobs.scheduling import schedule_organization_job
 from tallyport.mail import MailError
 from tallyport.models.feedback import FeedbackCampaign, FeedbackSend
 from tallyport.models.orders import Order
@@ -48,7 +48,7 @@ _PUBLISH_INTERVAL = timedelta(minutes=5)
 
 
 def schedule_queueing(session: Session, organization_id: int, run_at: datetime) -> None:
-    schedule_job(session, QUEUE_JOB.name, organization_id, run_at, organization_id=organization_id)
+    schedule_organization_job(session, QUEUE_JOB.name, organization_id, run_at)
 
 
 def queue_due_orders(job: JobContext) -> datetime | None:

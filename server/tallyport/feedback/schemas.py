@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import BaseModel, Field, StringConstraints
 
 from tallyport.api.fields import Name, RequestModel
-from tallyport.api.pagination import DEFAULT_PAGE_SIZE, Cursor, PageSize
+from tallyport.api.pagination import PageQuery
 from tallyport.feedback.eligibility import WINDOW_END_DAYS, WINDOW_START_DAYS
 from tallyport.feedback.templates import PlaceholderValues
 from tallyport.models.feedback import FeedbackMethod, FeedbackStatus
@@ -92,10 +92,8 @@ class FeedbackCoverage(BaseModel):
     """An active campaign that takes orders before this one."""
 
 
-class FeedbackSendQuery(RequestModel):
+class FeedbackSendQuery(RequestModel, PageQuery):
     status: FeedbackStatus
-    cursor: Cursor | None = None
-    limit: PageSize = DEFAULT_PAGE_SIZE
 
 
 class FeedbackSendItem(ReviewRequest):

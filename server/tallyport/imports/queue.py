@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import Select, func, select
 
+from tallyport.api.uploads import sanitize_file_name
 from tallyport.auth.access import Caller
 from tallyport.errors import TooManyRequestsError
 from tallyport.imports.schemas import ReportUploadFields
@@ -16,7 +17,6 @@ from tallyport.store_sync.store_purge import reject_during_purge
 IMPORT_JOB_NAME = "import_reports"
 MAX_UNFINISHED_IMPORT_COUNT = 100
 
-_MAX_FILE_NAME_LENGTH = 200
 _MAX_FILE_AGE = timedelta(days=3650)
 _RETRY_AFTER_SECONDS = 60
 
@@ -43,7 +43,7 @@ def enqueue_import(
             id=import_id,
             organization_id=caller.organization_id,
             sequence_number=session.get_one(Organization, caller.organization_id).data_version,
-            file_name="".join(filter(str.isprintable, file_name or ""))[:_MAX_FILE_NAME_LENGTH],
+            file_name=sanitize_file_name(file_name),
             created_at=caller.now,
             downloaded_at=_get_download_time(caller, fields),
             marketplace_id=fields.marketplace_id,

@@ -13,6 +13,7 @@ from sqlalchemy import (
     bindparam,
     delete,
     func,
+    or_,
     select,
 )
 from sqlalchemy.dialects import postgresql, sqlite
@@ -62,6 +63,16 @@ def delete_batch(session: Session, table: Table, condition: ColumnElement[bool],
         has_key = (column == bindparam(column.name) for column in table.primary_key)
         connection.execute(delete(table).where(*has_key), keys)
     return len(keys)
+
+
+def build_search_conditions(
+    search: str | None, *columns: SQLColumnExpression[Any]
+) -> list[ColumnElement[bool]]:
+    """Require each word of `search` in one of `columns`, ignoring case."""
+    return [
+        or_(*(column.icontains(word, autoescape=True) for column in columns))
+        for word in (search or "").split()
+    ]
 
 
 def sum_integers(expression: SQLColumnExpression[Any]) -> ColumnElement[int]:

@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import exists, select
 from sqlalchemy.orm import Session
 
-from tallyport.jobs.scheduling import schedule_job
+from tallyport.jobs.scheduling import schedule_organization_job
 from tallyport.models.accounts import Membership, Organization
 from tallyport.models.auth import AuthSession
 from tallyport.models.notifications import MutedEvent, NotificationEvent, PushDevice, PushMessage
@@ -57,7 +57,7 @@ def enqueue_notifications(
         for notification in notifications
         for session_id in session_ids
     )
-    schedule_job(session, SEND_PUSH_JOB_NAME, organization_id, now, organization_id=organization_id)
+    schedule_organization_job(session, SEND_PUSH_JOB_NAME, organization_id, now)
 
 
 def list_recipient_session_ids(

@@ -20,6 +20,6 @@ def list_orders(caller: Viewer, query: Annotated[OrderPageQuery, Query()]) -> Or
             query,
             query.cursor,
             query.limit,
-            is_ascending=query.direction == "asc",
+            is_descending=query.direction == "desc",
         )
         return OrderPage(items=[*load_order_figures(session, orders)], next_cursor=next_cursor)

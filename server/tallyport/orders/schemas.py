@@ -5,7 +5,7 @@ from typing import Literal
 from pydantic import BaseModel, Field
 
 from tallyport.api.fields import CalendarDate, Currency, MarketplaceId, RecordId, SearchText
-from tallyport.api.pagination import DEFAULT_PAGE_SIZE, Cursor, PageSize
+from tallyport.api.pagination import PageQuery
 from tallyport.enums import Channel, OrderStatus
 from tallyport.models.feedback import FeedbackMethod, FeedbackReason, FeedbackStatus
 
@@ -25,11 +25,9 @@ class OrderFilters(BaseModel):
     search: SearchText | None = None
 
 
-class OrderPageQuery(OrderFilters):
+class OrderPageQuery(OrderFilters, PageQuery):
     sort: Literal["time", "total"] = "time"
     direction: Literal["asc", "desc"] = "desc"
-    cursor: Cursor | None = None
-    limit: PageSize = DEFAULT_PAGE_SIZE
 
 
 class ProfitStatus(StrEnum):

@@ -76,7 +76,7 @@ def leave_organization(caller: Viewer) -> None:
 
 @router.get("/organization/export", response_class=ZipResponse)
 def export_organization(caller: Owner) -> ZipResponse:
-    with caller.services.database.write() as session:
+    with caller.write_unversioned() as session:
         consume_rate_limit(session, caller.organization_id, EXPORT_LIMIT, caller.now)
     file_name = f"tallyport-data-{caller.now.date()}.zip"
     return ZipResponse(

@@ -1,18 +1,20 @@
 """Reads the overview, the listings and the log."""
 
 from datetime import date, datetime
-from typing import Annotated, Any
+from operator import attrgetter
+from typing import Any
 
-from pydantic import StringConstraints, TypeAdapter
-from sqlalchemy import ColumnElement, case, func, or_, select, tuple_
+from pydantic import TypeAdapter
+from sqlalchemy import ColumnElement, case, func, select
 from sqlalchemy.orm import Session
 
 from tallyport.analytics.schemas import ProductLabel
 from tallyport.api.fields import Amount, CalendarDate, MarketplaceId, RecordId
-from tallyport.api.pagination import decode_cursor, encode_cursor
+from tallyport.api.pagination import CursorText, build_page_statement, split_page
 from tallyport.auth.access import Caller
 from tallyport.models.products import Listing, Product
 from tallyport.models.repricer import PriceChange, Strategy
+from tallyport.models.sql import build_search_conditions
 from tallyport.repricer.schemas import (
     ListingPricing,
     PriceChangeEntry,
@@ -35,8 +37,7 @@ from tallyport.repricer.state import (
 _RECENT_CHANGE_COUNT = 20
 _SORT_TEXT_LENGTH = 100
 """Keeps a cursor short, however long the title is."""
-_SortText = Annotated[str, StringConstraints(pattern=r"^[^\x00]*$")]
-_TEXT_KEY_TYPE: TypeAdapter[Any] = TypeAdapter(tuple[_SortText, RecordId, MarketplaceId])
+_TEXT_KEY_TYPE: TypeAdapter[Any] = TypeAdapter(tuple[CursorText, RecordId, MarketplaceId])
 _AMOUNT_KEY_TYPE: TypeAdapter[Any] = TypeAdapter(tuple[Amount, RecordId, MarketplaceId])
 _LISTING_SORTS: dict[str, tuple[ColumnElement[Any], TypeAdapter[Any]]] = {
     "title": (func.lower(func.substr(Product.title, 1, _SORT_TEXT_LENGTH)), _TEXT_KEY_TYPE),
@@ -75,33 +76,29 @@ def load_listing_page(
 ) -> RepricerListingPage:
     sort_value, sort_key_type = _LISTING_SORTS[query.sort]
     sort_columns = (sort_value, Product.id, Listing.marketplace_id)
-    is_ascending = query.direction == "asc"
+    searched_columns = (Product.sku, Product.title, Product.asin, Strategy.name)
     statement = (
-        select(Listing, Product, Strategy, sort_value)
+        select(Listing, Product, Strategy, sort_value.label("sort_value"))
         .join(Product, Product.id == Listing.product_id)
         .outerjoin(Strategy, Strategy.id == Listing.strategy_id)
         .where(Listing.organization_id == organization_id)
-        .order_by(*(column.asc() if is_ascending else column.desc() for column in sort_columns))
-        .limit(query.limit + 1)
+        .where(*build_search_conditions(query.search, *searched_columns))
     )
-    for word in (query.search or "").split():
-        columns = (Product.sku, Product.title, Product.asin, Strategy.name)
-        statement = statement.where(
-            or_(*(column.icontains(word, autoescape=True) for column in columns))
-        )
     if query.marketplace_id is not None:
         statement = statement.where(Listing.marketplace_id == query.marketplace_id)
     if query.status is not None:
         statement = statement.where(_STATUS_CONDITIONS[query.status])
-    if query.cursor is not None:
-        row_key, cursor_key = tuple_(*sort_columns), decode_cursor(query.cursor, sort_key_type)
-        statement = statement.where(row_key > cursor_key if is_ascending else row_key < cursor_key)
-    rows = session.execute(statement).all()
-    items = [_build_listing(*row[:-1]) for row in rows[: query.limit]]
-    if len(rows) <= query.limit:
-        return RepricerListingPage(items=items, next_cursor=None)
-    last = items[-1]
-    next_cursor = encode_cursor((rows[query.limit - 1][-1], last.product.id, last.marketplace_id))
+    statement = build_page_statement(
+        statement,
+        sort_columns,
+        sort_key_type,
+        query.cursor,
+        query.limit,
+        is_descending=query.direction == "desc",
+    )
+    get_sort_key = attrgetter("sort_value", "Product.id", "Listing.marketplace_id")
+    rows, next_cursor = split_page(session.execute(statement).all(), query.limit, get_sort_key)
+    items = [_build_listing(listing, product, strategy) for listing, product, strategy, _ in rows]
     return RepricerListingPage(items=items, next_cursor=next_cursor)
 
 
@@ -123,13 +120,10 @@ def load_listing_pricing(session: Session, listing: Listing, now: datetime) -> L
 
 def load_log_page(session: Session, organization_id: int, query: PriceChangeQuery) -> PriceLogPage:
     sort_columns = (PriceChange.local_date, PriceChange.id)
-    is_ascending = query.is_oldest_first
     statement = (
         select(PriceChange, Product)
         .join(Product, Product.id == PriceChange.product_id)
         .where(PriceChange.organization_id == organization_id)
-        .order_by(*(column.asc() if is_ascending else column.desc() for column in sort_columns))
-        .limit(query.limit + 1)
     )
     if query.marketplace_id is not None:
         statement = statement.where(PriceChange.marketplace_id == query.marketplace_id)
@@ -139,18 +133,22 @@ def load_log_page(session: Session, organization_id: int, query: PriceChangeQuer
         statement = statement.where(PriceChange.local_date < query.end_date)
     if query.result is not None:
         statement = statement.where(PriceChange.result == query.result)
-    if query.cursor is not None:
-        row_key, cursor_key = tuple_(*sort_columns), decode_cursor(query.cursor, _CHANGE_KEY_TYPE)
-        statement = statement.where(row_key > cursor_key if is_ascending else row_key < cursor_key)
-    rows = session.execute(statement).all()
+    statement = build_page_statement(
+        statement,
+        sort_columns,
+        _CHANGE_KEY_TYPE,
+        query.cursor,
+        query.limit,
+        is_descending=not query.is_oldest_first,
+    )
+    get_sort_key = attrgetter("PriceChange.local_date", "PriceChange.id")
+    rows, next_cursor = split_page(session.execute(statement).all(), query.limit, get_sort_key)
     items = [
         PriceLogEntry(
             **dict(PriceChangeEntry.model_validate(change)), product=_build_label(product)
         )
-        for change, product in rows[: query.limit]
+        for change, product in rows
     ]
-    has_next_page = len(rows) > query.limit
-    next_cursor = encode_cursor((items[-1].local_date, items[-1].id)) if has_next_page else None
     return PriceLogPage(items=items, next_cursor=next_cursor)
 
 

@@ -14,7 +14,7 @@ from tallyport.api.fields import (
     RequestModel,
     SearchText,
 )
-from tallyport.api.pagination import DEFAULT_PAGE_SIZE, Cursor, PageSize
+from tallyport.api.pagination import PageQuery
 from tallyport.models.repricer import PriceChangeResult, PriceLimit, RepricingFailure, StrategyType
 from tallyport.products.limits import MAX_UNIT_AMOUNT, UnitAmount
 from tallyport.repricer.decision import HoldReason, PriceTarget
@@ -104,13 +104,11 @@ class ListingPricingUpdate(RequestModel):
     strategy_id: UUID | None = None
 
 
-class _PageQuery(RequestModel):
+class _MarketPageQuery(RequestModel, PageQuery):
     marketplace_id: MarketplaceId | None = None
-    cursor: Cursor | None = None
-    limit: PageSize = DEFAULT_PAGE_SIZE
 
 
-class RepricerListingQuery(_PageQuery):
+class RepricerListingQuery(_MarketPageQuery):
     search: SearchText | None = None
     status: Literal["on", "off", "at_min", "failing"] | None = None
     sort: Literal["title", "price", "min_price", "strategy"] = "title"
@@ -134,7 +132,7 @@ class RepricerListingPage(BaseModel):
     next_cursor: str | None
 
 
-class PriceChangeQuery(_PageQuery):
+class PriceChangeQuery(_MarketPageQuery):
     start_date: CalendarDate | None = None
     end_date: CalendarDate | None = None
     result: PriceChangeResult | None = None

@@ -5,7 +5,8 @@ from uuid import UUID
 from sqlalchemy import case, exists, func, select, update
 from sqlalchemy.orm import Session
 
-from tallyport.errors import ConflictError, InvalidFieldError
+from tallyport.api.idempotency import find_replayed_record
+from tallyport.errors import InvalidFieldError
 from tallyport.models.products import Listing
 from tallyport.models.repricer import Strategy, StrategyType
 from tallyport.repricer.schemas import (
@@ -45,13 +46,10 @@ def load_strategies(
 
 def add_strategy(session: Session, organization_id: int, creation: StrategyCreation) -> None:
     """Add the strategy, unless an earlier request with the same id already did."""
-    existing_strategy = session.get(Strategy, creation.id)
-    if existing_strategy is None:
+    if find_replayed_record(session, Strategy, organization_id, creation.id) is None:
         strategy = Strategy(organization_id=organization_id, **creation.model_dump())
         _normalize_amount(strategy)
         session.add(strategy)
-    elif existing_strategy.organization_id != organization_id:
-        raise ConflictError("id_in_use", f"id {creation.id} is already in use")
 
 
 def edit_strategy(session: Session, strategy: Strategy, changes: StrategyUpdate) -> None:
