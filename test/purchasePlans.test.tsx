@@ -142,6 +142,20 @@ test('the forecast of a SKU in a draft opens that draft', async () => {
   await expectText('Order total');
 });
 
+test('a supplier’s restock lists only its SKUs until the filter is removed', async () => {
+  const account = await createSeller();
+  const { token, product_ids: productIds } = account;
+  await callApi('PUT', `/products/${productIds.CUP}`, { token, body: { supplier_id: null } });
+  const { user } = await renderApp({ account, path: 'suppliers' });
+  await user.press(await screen.findByText('Acme'));
+
+  await user.press(await screen.findByText('Plan restock'));
+  await expectText('1 SKU · 1 plan');
+  await user.press(screen.getByRole('button', { name: 'Remove filter: Acme' }));
+
+  await expectText('2 SKUs · 2 plans');
+});
+
 test('a plan created offline waits in the list, and is saved on reconnection', async () => {
   const app = await launchAppBehindProxy(await createSeller(), 'inventory');
   await app.setAirplaneMode(true);

@@ -12,6 +12,10 @@ test('from the inventory to a received plan', async ({ app, page }) => {
   await app.capture('plans-restock', 'To restock everything');
   await app.expectNoAccessibilityViolations();
 
+  await clickButton(page, 'All suppliers');
+  await app.capture('plans-restock-suppliers', /^\d+ SKUs? · \$/);
+  await clickButton(page, 'Close');
+
   const budgetField = page.getByLabel('Budget (optional)');
   await budgetField.fill('lots');
   await app.capture('plans-restock-invalid', /Enter an amount/);

@@ -5,6 +5,7 @@ from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 
+from tallyport.inventory.paging import SortKey
 from tallyport.inventory.positions import Inventory, StockPosition, get_inventory
 from tallyport.purchase_plans.budget import (
     Allocation,
@@ -69,10 +70,18 @@ def allocate_restock(
     return Restock(inventory, currencies, currency, entries)
 
 
-def get_urgency_key(position: StockPosition) -> tuple[bool, float, str, int, str]:
+def get_urgency_key(position: StockPosition) -> SortKey:
+    """SKUs at risk are first, then those with the fewest days left, then the fastest sellers."""
     advice, product = position.advice, position.product
-    days_left = float(advice.days_left or 0)
-    return (not advice.is_at_risk, days_left, product.sku, product.id, position.pool.id)
+    days_left, daily_units = float(advice.days_left or 0), float(position.daily_units)
+    return (
+        not advice.is_at_risk,
+        days_left,
+        -daily_units,
+        product.sku,
+        product.id,
+        position.pool.id,
+    )
 
 
 def _build_need(position: StockPosition, unit_profits: Mapping[StockKey, int]) -> RestockNeed:

@@ -38,14 +38,16 @@ def load_plan_page(
 
 
 def _get_sort_key(plan: PlanSummary, sort: PlanSort, currencies: list[str]) -> SortKey:
-    """Totals sort within each of `currencies`. Ties sort by date."""
-    first_number, second_number = {
-        PlanSort.STATUS: (list(PurchasePlanStatus).index(plan.status), 0),
-        PlanSort.UNITS: (plan.unit_count, 0),
-        PlanSort.TOTAL: (currencies.index(plan.currency), plan.total_amount),
-    }.get(sort, (0, 0))
-    text = (plan.supplier_name or "").casefold() if sort is PlanSort.SUPPLIER else ""
-    return (first_number, second_number, 0, text, _get_listed_date(plan).toordinal(), str(plan.id))
+    """Totals sort within each of `currencies`. Ties sort by date, then by supplier."""
+    ordinal = _get_listed_date(plan).toordinal()
+    numbers: dict[PlanSort, tuple[int, int, int]] = {
+        PlanSort.DATE: (0, 0, ordinal),
+        PlanSort.SUPPLIER: (0, 0, 0),
+        PlanSort.STATUS: (0, list(PurchasePlanStatus).index(plan.status), ordinal),
+        PlanSort.UNITS: (0, plan.unit_count, ordinal),
+        PlanSort.TOTAL: (currencies.index(plan.currency), plan.total_amount, ordinal),
+    }
+    return (*numbers[sort], (plan.supplier_name or "").casefold(), ordinal, str(plan.id))
 
 
 def _get_listed_date(plan: PlanSummary) -> date:

@@ -9,7 +9,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tallyport.errors import ConflictError
-from tallyport.inventory.paging import select_page
+from tallyport.inventory.paging import SortKey, select_page
 from tallyport.inventory.rows import build_identity
 from tallyport.models.suppliers import PurchasePlan, PurchasePlanStatus
 from tallyport.purchase_plans.allocation import Restock, RestockEntry, get_urgency_key
@@ -32,7 +32,7 @@ def build_suggestions(
     omitted_entries = [entry for entry in restock.entries if entry.allocation.omitted_quantity]
     page, next_cursor = select_page(
         (
-            ((group_index, *get_urgency_key(entry.position)), (entry, group is omitted_entries))
+            (_get_sort_key(group_index, entry), (entry, group is omitted_entries))
             for group_index, group in enumerate([*groups.values(), omitted_entries])
             for entry in group
         ),
@@ -87,6 +87,12 @@ def _group_by_supplier(restock: Restock) -> dict[UUID | None, list[RestockEntry]
         if entry.allocation.quantity:
             groups[entry.position.product.supplier_id].append(entry)
     return dict(sorted(groups.items(), key=lambda group: group[0] is None))
+
+
+def _get_sort_key(group_index: int, entry: RestockEntry) -> SortKey:
+    key = get_urgency_key(entry.position)
+    # `key[0]` is 0 or 1, so it shares one number with `group_index`.
+    return (2 * group_index + key[0], *key[1:])
 
 
 def _build_line_creation(entry: RestockEntry) -> PlanLineCreation:

@@ -103,6 +103,13 @@ def test_store_without_fees_can_restock_within_a_budget(owner: Account) -> None:
     assert suggestions["protected_profit_amount"] is None
 
 
+def test_budget_without_fees_funds_the_fastest_of_the_sold_out_skus(owner: Account) -> None:
+    add_stocked_product(owner, 0, sold_unit_count=30, sku="A-SLOW", unit_cost=100)
+    add_stocked_product(owner, 0, sold_unit_count=90, sku="B-FAST", unit_cost=100)
+
+    assert list_quantities(get_suggestions(owner, budget_amount=500)) == [(None, "B-FAST", 5)]
+
+
 def test_draft_is_flagged_and_does_not_count_as_inbound(owner: Account) -> None:
     create_draft(owner, build_line(add_selling_product(owner, "A")))
 

@@ -19,6 +19,7 @@ export function LostSalesCard({ page, dayCount }: Props) {
   const amount = total ? formatRoundedAmount(total, true) : UNKNOWN_VALUE;
   const counts = [t('stockouts', getCountValues(page.stockout_count))];
   if (page.open_count > 0) counts.push(t('open', getCountValues(page.open_count)));
+  if (total?.amount === 0) counts.push(t('countsFromTomorrow'));
 
   const formatReadout = (index: number) => {
     const bucket = total?.buckets[index];

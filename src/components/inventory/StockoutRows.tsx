@@ -26,6 +26,8 @@ export function formatStockoutDates(
 }
 
 function LostAmount({ row }: Props) {
+  const { t } = useTranslation('inventory');
+  if (row.day_count === 0) return <Badge tone="negative" label={t('lost.firstDay')} />;
   return (
     <AppText variant="label" weight="semibold" color="negative" align="right">
       {formatAmounts(row.lost_amounts, true).replaceAll(' + ', '\n+ ') || UNKNOWN_VALUE}
@@ -47,7 +49,13 @@ export function StockoutListRow({ row, today }: Props & { today: string }) {
   return (
     <StockItem item={row} trailing={<LostAmount row={row} />}>
       <AppText variant="caption" color="secondary">
-        {formatStockoutDates(row, today)} · {formatCount('days', row.day_count)} · {rate}
+        {[
+          formatStockoutDates(row, today),
+          row.day_count > 0 && formatCount('days', row.day_count),
+          rate,
+        ]
+          .filter(Boolean)
+          .join(' · ')}
       </AppText>
       <DiscontinuedBadge row={row} />
     </StockItem>

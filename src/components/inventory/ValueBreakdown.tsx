@@ -44,7 +44,7 @@ export function ValueChart({ value, groups }: Props) {
     { label: t('others'), value: otherAmount, tone: 'neutral' as const },
   ].filter((segment) => segment.value > 0);
   const [largest] = segments;
-  if (!largest) return null;
+  if (!largest || segments.length === 1) return null;
 
   return (
     <DonutChart

@@ -4,6 +4,7 @@ import { BarChart } from '@/components/charts/BarChart';
 import { Badge } from '@/components/common/Badge';
 import { Card } from '@/components/common/Card';
 import { HistoryNotice } from '@/components/dashboard/HistoryNotice';
+import { UploadOnlyNotice } from '@/components/dashboard/UploadOnlyNotice';
 import { Headline } from '@/components/inventory/Headline';
 import { useAccount } from '@/hooks/useAccount';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -15,6 +16,7 @@ import { formatMoney } from '@/lib/money/format';
 import { summarizeSales } from '@/lib/products/salesWindow';
 import { findGap, getHistory } from '@/lib/sales/history';
 
+import { CoverageBanner } from './CoverageBanner';
 import { SalesTiles } from './SalesTiles';
 
 type Props = {
@@ -22,15 +24,20 @@ type Props = {
   dayCount: number;
   bucketLength: number;
   showsCurrency: boolean;
+  isCostMissing: boolean;
 };
 
-export function SalesSummary({ series, dayCount, bucketLength, showsCurrency }: Props) {
+export function SalesSummary(props: Props) {
+  const { series, dayCount, bucketLength, showsCurrency, isCostMissing } = props;
   const { t } = useTranslation('products');
   const today = useServerToday();
   const { currency } = series;
   const isWide = useIsWide();
-  const history = getHistory(
-    useAccount().marketplaces.filter((entry) => entry.currency === currency),
+  const { marketplaces: allMarketplaces, stores } = useAccount();
+  const marketplaces = allMarketplaces.filter((entry) => entry.currency === currency);
+  const history = getHistory(marketplaces);
+  const isUploadOnly = marketplaces.every(({ store_id: storeId }) =>
+    stores.some(({ id, status }) => id === storeId && status === 'uploaded'),
   );
   const { range, buckets, totals } = summarizeSales(series, history, dayCount, bucketLength);
   const units = t('unitCount', { count: totals.unit_count });
@@ -69,8 +76,15 @@ export function SalesSummary({ series, dayCount, bucketLength, showsCurrency }: 
           summary={t('sales.summary', { units, period })}
         />
       </Card>
-      {findGap(history, range) && <HistoryNotice history={history} range={range} canUpload />}
-      <SalesTiles totals={totals} currency={currency} period={period} />
+      {findGap(history, range) && (
+        <HistoryNotice history={history} range={range} canUpload={isUploadOnly} />
+      )}
+      <SalesTiles totals={totals} currency={currency} period={period} isUploadOnly={isUploadOnly} />
+      {isUploadOnly ? (
+        <UploadOnlyNotice />
+      ) : (
+        <CoverageBanner totals={totals} isCostMissing={isCostMissing} />
+      )}
     </>
   );
 }

@@ -70,6 +70,9 @@ export function SalesTab({ product, screenProps }: ProductTabProps) {
                   key={item.currency}
                   series={item}
                   showsCurrency={series.length > 1}
+                  isCostMissing={product.costs.some(
+                    (cost) => cost.currency === item.currency && cost.unit_cost === null,
+                  )}
                   {...WINDOWS[windowName]}
                 />
               ))}

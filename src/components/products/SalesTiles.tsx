@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/common/Banner';
 import { ExplanationSheet } from '@/components/common/ExplanationSheet';
 import { Grid } from '@/components/common/Grid';
 import { StatTile } from '@/components/common/StatTile';
@@ -15,14 +14,13 @@ const TILES = [
   { metric: 'refunds', icon: 'return-down-back-outline', tone: 'negative' },
 ] as const;
 
-type Props = { totals: SalesTotals; currency: string; period: string };
+type Props = { totals: SalesTotals; currency: string; period: string; isUploadOnly: boolean };
 
 /** A SKU's totals for `period`. Each tile opens its arithmetic. */
-export function SalesTiles({ totals, currency, period }: Props) {
-  const { t } = useTranslation(['products', 'dashboard']);
+export function SalesTiles({ totals, currency, period, isUploadOnly }: Props) {
+  const { t } = useTranslation('dashboard');
   const [explainedMetric, setExplainedMetric] = useState<SalesMetric | null>(null);
-  const figures = buildSalesFigures(totals, currency);
-  const coveredRevenue = totals.covered_revenue_amount;
+  const figures = buildSalesFigures(totals, currency, isUploadOnly);
 
   return (
     <>
@@ -32,22 +30,19 @@ export function SalesTiles({ totals, currency, period }: Props) {
             key={metric}
             icon={icon}
             tone={tone}
-            label={t(`dashboard:metrics.${metric}`)}
+            label={t(`metrics.${metric}`)}
             value={figures[metric].value}
             onPress={() => setExplainedMetric(metric)}
           />
         ))}
       </Grid>
-      {coveredRevenue < totals.revenue_amount && (
-        <Banner message={t(coveredRevenue > 0 ? 'sales.partlyCovered' : 'sales.uncovered')} />
-      )}
       {explainedMetric && (
         <ExplanationSheet
           isOpen
           onClose={() => setExplainedMetric(null)}
-          title={t(`dashboard:metrics.${explainedMetric}`)}
+          title={t(`metrics.${explainedMetric}`)}
           subtitle={period}
-          description={t(`dashboard:definitions.${explainedMetric}`)}
+          description={t(`definitions.${explainedMetric}`)}
           {...figures[explainedMetric]}
         />
       )}

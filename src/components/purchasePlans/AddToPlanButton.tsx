@@ -8,7 +8,7 @@ import {
   type PoolForecast,
   useCreatePurchasePlansMutation,
 } from '@/lib/api/generated';
-import { formatInteger } from '@/lib/format/numbers';
+import { getCountValues } from '@/lib/inventory/format';
 import { roundUpToCases } from '@/lib/purchasePlans/format';
 
 import { openCreatedPlans, openPlan } from './openPlan';
@@ -37,7 +37,11 @@ export function AddToPlanButton({ forecast: { stock, currency }, caseSize, plans
   };
   return (
     <Button
-      label={t('add.fromForecast', { value: formatInteger(quantity) })}
+      label={
+        caseSize && caseSize > 1
+          ? t('add.casesFromForecast', getCountValues(quantity / caseSize))
+          : t('add.fromForecast', getCountValues(quantity))
+      }
       isLoading={isLoading}
       disabled={!canEdit}
       onPress={() => void addToPlan()}

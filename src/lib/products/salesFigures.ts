@@ -15,6 +15,7 @@ const t = i18n.getFixedT(null, ['products', 'dashboard']);
 export function buildSalesFigures(
   totals: SalesTotals,
   currency: string,
+  isUploadOnly: boolean,
 ): Record<SalesMetric, SalesFigure> {
   const { revenue_amount: revenue, covered_revenue_amount: coveredRevenue } = totals;
   const { profit_amount: profit, refund_amount: refunds, unit_count: unitCount } = totals;
@@ -54,9 +55,12 @@ export function buildSalesFigures(
     margin: isCovered
       ? { value: formatPercent(profit / coveredRevenue), rows: marginRows }
       : unknownFigure,
-    refunds: {
-      value: formatMoney(refunds, currency),
-      rows: [{ label: t('dashboard:explanation.refundShare'), value: refundShare }],
-    },
+    // Uploaded reports carry no refunds.
+    refunds: isUploadOnly
+      ? unknownFigure
+      : {
+          value: formatMoney(refunds, currency),
+          rows: [{ label: t('dashboard:explanation.refundShare'), value: refundShare }],
+        },
   };
 }

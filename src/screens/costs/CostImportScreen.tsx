@@ -15,15 +15,18 @@ import { RecentImports } from '@/components/costs/RecentImports';
 import { ErrorBanner } from '@/components/shell/ErrorBanner';
 import { ReadOnlyNotice } from '@/components/shell/ReadOnlyNotice';
 import { useCanEdit } from '@/hooks/useAccess';
+import { useSync } from '@/hooks/useAccount';
 import { useCostCurrency } from '@/hooks/useCostCurrency';
 import { useCostImport } from '@/hooks/useCostImport';
 import { useExport } from '@/hooks/useExport';
 import type { CostScope } from '@/lib/api/generated';
+import { replaceScreen } from '@/navigation/navigate';
 
 export default function CostImportScreen() {
   const { t } = useTranslation('costs');
   const canEdit = useCanEdit();
   const { currency, setCurrency, options } = useCostCurrency();
+  const hasMissingCosts = useSync().missing_cost_count > 0;
   const flow = useCostImport(currency);
   const { exportFile, isExporting } = useExport();
   const [appliedCount, setAppliedCount] = useState<number>();
@@ -49,6 +52,11 @@ export default function CostImportScreen() {
           tone="positive"
           icon="checkmark-circle-outline"
           message={t('import.applied', { count: appliedCount })}
+          action={
+            hasMissingCosts
+              ? { label: t('import.addRest'), onPress: () => replaceScreen('MissingCosts') }
+              : undefined
+          }
         />
       )}
       <Card>

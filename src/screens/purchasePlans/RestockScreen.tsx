@@ -7,12 +7,14 @@ import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { IconButton } from '@/components/common/IconButton';
 import { Input } from '@/components/common/Input';
 import { ListScreen } from '@/components/common/ListScreen';
+import { Row } from '@/components/common/Row';
 import { SkeletonCard } from '@/components/common/SkeletonCard';
 import { SkeletonList } from '@/components/common/SkeletonList';
 import { TextLink } from '@/components/common/TextLink';
 import { LineRow, useLineColumns } from '@/components/purchasePlans/LineRow';
 import { RestockSummary } from '@/components/purchasePlans/RestockSummary';
 import { SuggestionNote } from '@/components/purchasePlans/SuggestionNote';
+import { SupplierScopeChip } from '@/components/purchasePlans/SupplierScopeChip';
 import { useRestockSuggestions } from '@/components/purchasePlans/useRestockSuggestions';
 import { useSuggestedPlans } from '@/components/purchasePlans/useSuggestedPlans';
 import { MarketplaceButton } from '@/components/shell/MarketplaceButton';
@@ -67,6 +69,8 @@ function RestockPlanner({ supplierId }: { supplierId?: string }) {
   const linesBySection = group(lines, (line) =>
     line.omission_reason ? OMITTED_SECTION_KEY : line.supplier_id,
   );
+  const hasSupplierChoice = supplierId !== undefined || plans.length > 1;
+  const hasCurrencyChoice = currencies.some((value) => value !== currency);
   const canCreate = canEdit && isCurrent && !isCreating;
 
   const sections = [
@@ -147,12 +151,19 @@ function RestockPlanner({ supplierId }: { supplierId?: string }) {
           />
         }
       >
-        {currencies.some((value) => value !== currency) && (
-          <ChipGroup
-            options={currencies.map((value) => ({ value, label: value }))}
-            value={currency}
-            onChange={restock.changeCurrency}
-          />
+        {(hasSupplierChoice || hasCurrencyChoice) && (
+          <Row wrap justify="between">
+            {hasSupplierChoice && (
+              <SupplierScopeChip supplierId={supplierId} plans={plans} currency={currency} />
+            )}
+            {hasCurrencyChoice && (
+              <ChipGroup
+                options={currencies.map((value) => ({ value, label: value }))}
+                value={currency}
+                onChange={restock.changeCurrency}
+              />
+            )}
+          </Row>
         )}
         {suggestions && lines.length > 0 && (
           <>
