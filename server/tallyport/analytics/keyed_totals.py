@@ -53,8 +53,14 @@ def sum_by_key(measure_names: tuple[str, ...], keys: KeyArray, values: IntArray)
     # A stable sort merges the sorted runs of concatenated totals instead of sorting anew.
     order = np.argsort(keys, kind="stable")
     sorted_keys = keys[order]
-    starts = np.flatnonzero(np.r_[True, sorted_keys[1:] != sorted_keys[:-1]])
-    return KeyedTotals(measure_names, sorted_keys[starts], np.add.reduceat(values[order], starts))
+    is_first = np.r_[True, sorted_keys[1:] != sorted_keys[:-1]]
+    key_indexes = np.empty_like(order)
+    key_indexes[order] = np.cumsum(is_first) - 1
+    # Summing column by column is several times faster than summing rows.
+    sums = np.zeros((len(measure_names), np.count_nonzero(is_first)), dtype=np.int64)
+    for measure_sums, column in zip(sums, values.T, strict=True):
+        np.add.at(measure_sums, key_indexes, column)
+    return KeyedTotals(measure_names, sorted_keys[is_first], sums.T)
 
 
 def convert_rows(

@@ -5,7 +5,7 @@ from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date, timedelta
 from fractions import Fraction
-from typing import NamedTuple
+from typing import Any, NamedTuple
 
 import numpy as np
 from sqlalchemy import select
@@ -76,8 +76,12 @@ class PoolSalesReader:
     ) -> DemandHistory:
         """Return one row per entry of `product_ids`, for the covered days before `end_date`."""
         start_date, end_date = self._clip_window(end_date, day_count)
-        sales = self._query_sales(product_ids, start_date, end_date)
-        return self._build_history(product_ids, start_date, sales.unit_counts)
+        row_indexes = {product_id: index for index, product_id in enumerate(product_ids)}
+        unit_counts = np.zeros((len(product_ids), (end_date - start_date).days), dtype=np.int64)
+        for product_id, day, unit_count in self._query_rows(product_ids, start_date, end_date):
+            if (index := row_indexes.get(product_id)) is not None:
+                unit_counts[index, (day - start_date).days] += unit_count
+        return self._build_history(product_ids, start_date, unit_counts)
 
     def load_baselines(
         self, product_ids: Sequence[int], end_date: date
@@ -131,15 +135,13 @@ class PoolSalesReader:
         start_date = max(end_date - timedelta(days=day_count), self._pool.history_start_date)
         return min(start_date, end_date), end_date
 
-    def _query_sales(self, product_ids: Sequence[int], start_date: date, end_date: date) -> _Sales:
+    def _query_rows(
+        self, product_ids: Sequence[int], start_date: date, end_date: date, *extra_columns: Any
+    ) -> Sequence[Sequence[Any]]:
+        """Return product id, date, demand and `extra_columns`, possibly of other products too."""
         totals = ProductDailyTotal
         statement = select(
-            totals.product_id,
-            totals.date,
-            totals.demand_unit_count,
-            totals.unit_count,
-            totals.currency,
-            totals.revenue_amount,
+            totals.product_id, totals.date, totals.demand_unit_count, *extra_columns
         ).where(
             totals.product_id.in_(product_ids)
             if len(product_ids) <= MAX_PRODUCT_FILTER_SIZE
@@ -149,13 +151,18 @@ class PoolSalesReader:
             totals.marketplace_id.in_(self._pool.marketplace_ids),
             totals.channel == self._pool.channel,
         )
+        return self._session.connection().execute(statement).all()
+
+    def _query_sales(self, product_ids: Sequence[int], start_date: date, end_date: date) -> _Sales:
         row_indexes = {product_id: index for index, product_id in enumerate(product_ids)}
         sales = _Sales(
             unit_counts=np.zeros((len(product_ids), (end_date - start_date).days), dtype=np.int64),
             revenue_amounts=[{} for _ in product_ids],
             priced_unit_counts=[0] * len(product_ids),
         )
-        rows = self._session.connection().execute(statement).all()
+        totals = ProductDailyTotal
+        columns = (totals.unit_count, totals.currency, totals.revenue_amount)
+        rows = self._query_rows(product_ids, start_date, end_date, *columns)
         for product_id, day, demand_unit_count, unit_count, currency, revenue_amount in rows:
             if (index := row_indexes.get(product_id)) is None:
                 continue

@@ -50,7 +50,8 @@ class ProductDailyTotal(BaseMeasures, Base):
     __tablename__ = "product_daily_totals"
     __table_args__ = (
         PrimaryKeyConstraint("organization_id", "date", "product_id", "marketplace_id", "channel"),
-        Index("ix_product_daily_totals_product_id", "product_id", "date"),
+        # On SQLite, the third column makes the index cover the forecast's backtest.
+        Index("ix_product_daily_totals_product_id", "product_id", "date", "demand_unit_count"),
         {"sqlite_with_rowid": False},
     )
 

@@ -2,10 +2,19 @@
 
 import re
 
-from sqlalchemy import ColumnElement, Select, and_, exists, false, func, or_, select
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    and_,
+    exists,
+    false,
+    func,
+    or_,
+    select,
+)
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
-from tallyport.marketplaces import MARKETPLACES, MARKETPLACES_BY_ID
+from tallyport.marketplaces import MARKETPLACES_BY_ID, list_currency_marketplace_ids
 from tallyport.models.orders import Order, OrderLine
 from tallyport.models.products import Product
 from tallyport.models.stores import Store, StoreMarketplace
@@ -42,7 +51,7 @@ def build_order_conditions(
     if filters.marketplace_id is not None:
         conditions.append(Order.marketplace_id == filters.marketplace_id)
     if filters.currency is not None:
-        marketplace_ids = [entry.id for entry in MARKETPLACES if entry.currency == filters.currency]
+        marketplace_ids = list_currency_marketplace_ids(filters.currency)
         conditions.append(Order.marketplace_id.in_(marketplace_ids))
     if filters.channel is not None:
         conditions.append(Order.channel == filters.channel)
@@ -85,14 +94,16 @@ def _find_matches(
 
 
 def _match_search(session: Session, organization_id: int, search: str) -> _Matches:
+    # SQLite's LIKE ignores case by itself, and lowering each value would double the scan's time.
+    is_sqlite = session.get_bind().dialect.name == "sqlite"
+    text_matches = [
+        (column.contains if is_sqlite else column.icontains)(search, autoescape=True)
+        for column in (Product.sku, Product.title)
+    ]
     product_ids = session.scalars(
         select(Product.id).where(
             Product.organization_id == organization_id,
-            or_(
-                Product.sku.icontains(search, autoescape=True),
-                Product.title.icontains(search, autoescape=True),
-                Product.asin == search.upper(),
-            ),
+            or_(*text_matches, Product.asin == search.upper()),
         )
     )
     matches = _match_products(session, list(product_ids))

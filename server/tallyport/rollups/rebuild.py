@@ -45,8 +45,6 @@ _DAILY_TOTALS = get_table(DailyTotal)
 _DAILY_KEY_NAMES = ("organization_id", "date", "marketplace_id", "channel")
 _MAX_FILTERED_PRODUCT_COUNT = 2000
 """With more products than this, a statement covers all of the organization's products."""
-_MAX_DATED_PRODUCT_COUNT = 300
-"""The same with dates, where each statement seeks every pair of a date and a product."""
 _BLOCK_BATCH_DAY_COUNT = 31
 """Bounds the entries that are in memory at once."""
 
@@ -65,8 +63,7 @@ def rebuild_daily_totals(
     """
     if any(scope is not None and not scope for scope in (dates, product_ids)):
         return
-    max_count = _MAX_FILTERED_PRODUCT_COUNT if dates is None else _MAX_DATED_PRODUCT_COUNT
-    if product_ids is not None and len(product_ids) > max_count:
+    if product_ids is not None and len(product_ids) > _MAX_FILTERED_PRODUCT_COUNT:
         product_ids = None
     session.flush()
     statements = _build_statements(

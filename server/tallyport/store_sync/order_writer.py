@@ -190,8 +190,13 @@ def _replace_lines(
         statement = delete(OrderLine).where(OrderLine.order_id.in_(replaced_ids))
         dates.update(session.connection().scalars(statement.returning(OrderLine.purchase_date)))
     insert_rows(session, insert(get_table(OrderLine)), rows)
+    # A large batch holds most of its days' lines, so a filter on products would only add seeks.
+    is_large = len(rows) > MAX_BATCH_LINE_COUNT // 2
     rebuild_daily_totals(
-        session, store.organization_id, dates=dates, product_ids=changed_product_ids
+        session,
+        store.organization_id,
+        dates=dates,
+        product_ids=None if is_large else changed_product_ids,
     )
 
 

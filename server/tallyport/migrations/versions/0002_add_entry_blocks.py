@@ -1,4 +1,4 @@
-"""Add the entry blocks that rankings read, and fill them from the stored orders.
+"""Add the entry blocks that rankings read, filled from the stored orders, and widen an index.
 
 The query and the format repeat those of `rollups` at this revision, which may change later.
 """
@@ -76,6 +76,13 @@ ORDER BY marketplace_id, channel, product_id
 
 
 def upgrade() -> None:
+    index_name = "ix_product_daily_totals_product_id"
+    op.drop_index(index_name, "product_daily_totals")
+    op.create_index(index_name, "product_daily_totals", ["product_id", "date", "demand_unit_count"])
+    _add_entry_blocks()
+
+
+def _add_entry_blocks() -> None:
     integer_type = sa.BigInteger().with_variant(sa.Integer(), "sqlite")
     blocks = op.create_table(
         "entry_blocks",
