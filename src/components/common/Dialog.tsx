@@ -91,6 +91,8 @@ const createStyles = ({ colors, shadows }: Theme) =>
       width: '100%',
       maxHeight: '88%',
       overflow: 'hidden',
+      borderWidth: 1,
+      borderColor: colors.border,
       borderRadius: radius.sheet,
       backgroundColor: colors.card,
       boxShadow: shadows.raised,

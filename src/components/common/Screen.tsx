@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '@/constants/spacing';
 
@@ -13,6 +13,8 @@ export function Screen(props: ScreenProps) {
   return (
     <ScreenFrame {...props}>
       <ScrollView
+        // A keyboard must be able to scroll a screen whose content has no control.
+        tabIndex={Platform.OS === 'web' ? 0 : undefined}
         refreshControl={refreshControl}
         {...KEYBOARD_SCROLL_PROPS}
         contentContainerStyle={styles.content}

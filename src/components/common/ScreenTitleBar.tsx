@@ -1,10 +1,10 @@
 import { NavigationContext, useLinkTo } from '@react-navigation/native';
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MAX_CHROME_FONT_SCALE } from '@/constants/fonts';
-import { MIN_TOUCH_SIZE } from '@/constants/spacing';
+import { MAX_COMPACT_WINDOW_WIDTH, MIN_TOUCH_SIZE } from '@/constants/spacing';
 import { useIsWide } from '@/hooks/useIsWide';
 
 import { AppText } from './AppText';
@@ -40,16 +40,18 @@ export function ScreenTitleBar({
   headerContent,
 }: ScreenProps) {
   const isWide = useIsWide();
+  const isCompact = useWindowDimensions().width <= MAX_COMPACT_WINDOW_WIDTH;
+  const phoneVariant = isCompact ? 'subheading' : 'heading';
   const focusProps = useTitleFocus();
   const hasBackButton = level === 'detail' || (level === 'section' && !isWide);
   return (
-    <Row gap="md" wrap={isWide} style={styles.bar}>
-      {hasBackButton ? <BackButton onBack={onBack} /> : !isWide && <Logo />}
+    <Row gap={isCompact ? 'sm' : 'md'} wrap={isWide} style={styles.bar}>
+      {hasBackButton ? <BackButton onBack={onBack} /> : !isWide && !isCompact && <Logo />}
       <View {...focusProps} style={[styles.title, isWide && styles.wideTitle]}>
         <AppText
           role="heading"
           headingLevel={1}
-          variant={isWide ? 'title' : 'heading'}
+          variant={isWide ? 'title' : phoneVariant}
           weight="semibold"
           color="onHeader"
           numberOfLines={1}
@@ -69,7 +71,7 @@ export function ScreenTitleBar({
         ) : null}
       </View>
       {isWide && headerContent}
-      {actions ? <Row>{actions}</Row> : null}
+      {actions ? <Row gap={isCompact ? 'xs' : 'sm'}>{actions}</Row> : null}
     </Row>
   );
 }

@@ -13,10 +13,11 @@ import type { QueryState } from './RefreshErrorBanner';
 export function AccountLoadingScreen({ query }: { query: QueryState<unknown> }) {
   const { t } = useTranslation(['states', 'navigation']);
   const { requestSignOut, signOutDialog } = useSignOut();
+  const hasFailed = Boolean(query.error) && !query.isFetching;
 
   return (
-    <Screen level="tab" title={t('navigation:appName')}>
-      {query.error && !query.isFetching ? (
+    <Screen level="tab" title={t('navigation:appName')} isNarrow={hasFailed} isCentered={hasFailed}>
+      {hasFailed ? (
         <>
           <ErrorState error={query.error} onRetry={query.refetch} />
           <Button variant="ghost" label={t('signOut')} onPress={requestSignOut} />

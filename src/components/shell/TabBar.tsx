@@ -35,7 +35,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             aria-label={title}
             aria-selected={isActive}
             onPress={() => selectTab(key, name, params)}
-            style={styles.tab}
+            // A longer label gets a slightly wider tab, so that it fits a 320-point screen.
+            style={[styles.tab, { flexBasis: title.length * 3 }]}
           >
             <Icon name={getRouteIcon(routeName, isActive)} size={24} color={color} />
             <AppText
@@ -59,12 +60,13 @@ const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     bar: {
       flexDirection: 'row',
+      paddingHorizontal: spacing.xs,
       backgroundColor: colors.card,
       borderTopWidth: 1,
       borderColor: colors.border,
     },
     tab: {
-      flex: 1,
+      flexGrow: 1,
       alignItems: 'center',
       gap: 2,
       minHeight: MIN_TOUCH_SIZE,
