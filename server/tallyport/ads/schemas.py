@@ -6,8 +6,9 @@ from typing import Annotated, Literal, Self
 
 from pydantic import BaseModel, Field, model_validator
 
-from tallyport.analytics.schemas import ComparisonQuery, PageQuery, RangeQuery
+from tallyport.analytics.schemas import ComparisonQuery, RangeQuery
 from tallyport.api.fields import RecordId, RequestModel
+from tallyport.api.pagination import PageQuery
 from tallyport.enums import AdLevel, Region
 from tallyport.models.ads import AdConnectionStatus, AdMatchType
 from tallyport.stores.schemas import UrlText

@@ -1,21 +1,17 @@
 """Keyset pagination over arrays."""
 
-from typing import Annotated
-
 import numpy as np
-from pydantic import Field, TypeAdapter
+from pydantic import TypeAdapter
 
 from tallyport.analytics.keyed_totals import IntArray, KeyArray
-from tallyport.analytics.schemas import PageQuery
-from tallyport.api.pagination import decode_cursor, encode_cursor
+from tallyport.api.pagination import CursorInteger, PageQuery, decode_cursor, encode_cursor
 
 LAST_SORT_VALUE = 2**62
 
-_Int64 = Annotated[int, Field(ge=-(2**63), lt=2**63)]
 _CURSOR_ADAPTERS: dict[str, TypeAdapter[tuple[int, object]]] = {
-    "i": TypeAdapter(tuple[_Int64, _Int64]),
-    "S": TypeAdapter(tuple[_Int64, bytes]),
-    "U": TypeAdapter(tuple[_Int64, str]),
+    "i": TypeAdapter(tuple[CursorInteger, CursorInteger]),
+    "S": TypeAdapter(tuple[CursorInteger, bytes]),
+    "U": TypeAdapter(tuple[CursorInteger, str]),
 }
 """By the NumPy kind of the keys."""
 

@@ -6,7 +6,7 @@ from pydantic import BaseModel, Field, model_validator
 
 from tallyport.analytics.scope import DateRange
 from tallyport.api.fields import CalendarDate, Currency, MarketplaceId
-from tallyport.api.pagination import DEFAULT_PAGE_SIZE, Cursor, PageSize
+from tallyport.api.pagination import PageQuery
 from tallyport.enums import Channel
 from tallyport.inventory.schemas import StockRow
 from tallyport.marketplaces import MARKETPLACES_BY_ID
@@ -87,11 +87,6 @@ class PeriodQuery(ComparisonQuery):
     is_comparison_partial: bool = Field(
         False, description="End the comparison's last day at the current local time of day."
     )
-
-
-class PageQuery(BaseModel):
-    cursor: Cursor | None = None
-    limit: PageSize = DEFAULT_PAGE_SIZE
 
 
 class RankingQuery(PeriodQuery):

@@ -3,8 +3,9 @@ from typing import Annotated, Literal
 
 from pydantic import BaseModel, Field
 
-from tallyport.analytics.schemas import MarketQuery, PageQuery, ProductLabel
+from tallyport.analytics.schemas import MarketQuery, ProductLabel
 from tallyport.api.fields import RequestModel
+from tallyport.api.pagination import PageQuery
 
 ItemKey = Annotated[str, Field(pattern=r"^[A-Za-z0-9_:-]{1,120}$")]
 

@@ -7,8 +7,7 @@ from typing import TypeVar
 
 from pydantic import TypeAdapter
 
-from tallyport.api.pagination import decode_cursor, encode_cursor
-from tallyport.inventory.schemas import StockPageQuery
+from tallyport.api.pagination import PageQuery, decode_cursor, split_page
 
 Item = TypeVar("Item")
 
@@ -19,7 +18,7 @@ _SORT_KEY_ADAPTER: TypeAdapter[SortKey] = TypeAdapter(SortKey)
 
 
 def select_page(
-    entries: Iterable[tuple[SortKey, Item]], query: StockPageQuery, is_descending: bool = False
+    entries: Iterable[tuple[SortKey, Item]], query: PageQuery, is_descending: bool = False
 ) -> tuple[list[Item], str | None]:
     """Return the `query.limit` items after `query.cursor`, and the cursor of the next page."""
     if query.cursor is not None:
@@ -30,6 +29,6 @@ def select_page(
             if (entry[0] < last_key if is_descending else entry[0] > last_key)
         ]
     select_first = heapq.nlargest if is_descending else heapq.nsmallest
-    page = select_first(query.limit + 1, entries, key=itemgetter(0))
-    next_cursor = encode_cursor(page[query.limit - 1][0]) if len(page) > query.limit else None
-    return [item for _, item in page[: query.limit]], next_cursor
+    first_entries = select_first(query.limit + 1, entries, key=itemgetter(0))
+    page, next_cursor = split_page(first_entries, query.limit, itemgetter(0))
+    return [item for _, item in page], next_cursor

@@ -7,7 +7,7 @@ from uuid import UUID
 from pydantic import BaseModel, Field
 
 from tallyport.api.fields import MarketplaceId, SearchText
-from tallyport.api.pagination import DEFAULT_PAGE_SIZE, Cursor, PageSize
+from tallyport.api.pagination import PageQuery
 from tallyport.enums import Channel
 from tallyport.inventory.restock import Urgency
 
@@ -49,21 +49,16 @@ class StockFilter(StockScope):
     is_lead_time_set: bool | None = None
 
 
-class StockPageQuery(BaseModel):
-    cursor: Cursor | None = None
-    limit: PageSize = DEFAULT_PAGE_SIZE
-
-
-class StockQuery(StockFilter, StockPageQuery):
+class StockQuery(StockFilter, PageQuery):
     sort: StockSort = StockSort.URGENCY
     is_descending: bool = False
 
 
-class RunOutQuery(StockFilter, StockPageQuery, ForecastQuery):
+class RunOutQuery(StockFilter, PageQuery, ForecastQuery):
     pass
 
 
-class LostSalesQuery(StockScope, StockPageQuery):
+class LostSalesQuery(StockScope, PageQuery):
     day_count: LostSalesPeriod = LostSalesPeriod.MONTH
 
 

@@ -1,7 +1,6 @@
 """Scheduling of jobs, inside the caller's transaction."""
 
 from datetime import datetime
-from typing import Any
 
 from sqlalchemy import case
 from sqlalchemy.orm import Session
@@ -18,7 +17,6 @@ def schedule_job(
     *,
     organization_id: int | None = None,
     store_id: int | None = None,
-    state: dict[str, Any] | None = None,
 ) -> None:
     """Ensure that the job `name` with `key` runs no later than `run_at`.
 
@@ -31,7 +29,7 @@ def schedule_job(
         run_at=run_at,
         organization_id=organization_id,
         store_id=store_id,
-        state=state or {},
+        state={},
     )
     earlier_run_at = case((Job.run_at < run_at, Job.run_at), else_=statement.excluded.run_at)
     session.execute(

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import delete
 
+from tallyport.api.uploads import sanitize_file_name
 from tallyport.auth.access import Caller
 from tallyport.marketplaces import MARKETPLACES_BY_ID
 from tallyport.models.product_imports import ProductImport, ProductImportStatus
@@ -25,8 +26,6 @@ from tallyport.tabular.errors import TableError, TableErrorCode
 
 MAX_LISTED_ERROR_COUNT = 1000
 PREVIEW_LIFETIME = timedelta(days=1)
-
-_MAX_FILE_NAME_LENGTH = 200
 
 
 def create_preview(
@@ -78,13 +77,12 @@ def _store_preview(caller: Caller, file_name: str, change_set: ChangeSet) -> UUI
     product_import = ProductImport(
         organization_id=caller.organization_id,
         status=ProductImportStatus.PREVIEWED,
-        file_name="".join(filter(str.isprintable, file_name))[:_MAX_FILE_NAME_LENGTH],
+        file_name=sanitize_file_name(file_name),
         created_at=caller.now,
         changed_product_count=len({change.key.product_id for change in change_set.changes}),
         change_set=change_set.model_dump(mode="json"),
     )
-    # A preview changes no visible data, so it leaves the organization's data_version alone.
-    with caller.services.database.write() as session:
+    with caller.write_unversioned() as session:
         session.execute(
             delete(ProductImport).where(
                 ProductImport.organization_id == caller.organization_id,

@@ -7,7 +7,7 @@ from dataclasses import dataclass
 from pydantic import TypeAdapter, ValidationError
 
 from tallyport.api.fields import MAX_DAY_COUNT, Name
-from tallyport.marketplaces import MARKETPLACES, Marketplace
+from tallyport.marketplaces import CURRENCIES, MARKETPLACES, Marketplace
 from tallyport.product_imports.columns import (
     AMOUNT_FIELDS,
     NUMERIC_FIELDS,
@@ -20,7 +20,6 @@ from tallyport.tabular.csv_writer import unescape_text
 from tallyport.tabular.errors import TableError, TableErrorCode
 from tallyport.tabular.table import Row
 
-_CURRENCIES = frozenset(marketplace.currency for marketplace in MARKETPLACES)
 _NAME_TYPE = TypeAdapter(Name)
 _BLANK_TEXTS = frozenset({"", "-", "--", "–", "—", "n/a"})
 _ACCEPTED_RANGES = {
@@ -77,7 +76,7 @@ def parse_row(row: Row, mapping: ColumnMapping, default_currency: str) -> Parsed
     """Raises `RowError` for the first invalid cell."""
     marketplace = _parse_marketplace(row, mapping)
     currency = _get_text(row, mapping, ImportField.CURRENCY).upper()
-    if currency and currency not in _CURRENCIES:
+    if currency and currency not in CURRENCIES:
         raise RowError(ProblemCode.UNKNOWN_CURRENCY, mapping[ImportField.CURRENCY], currency)
     currency = currency or (marketplace.currency if marketplace else default_currency)
     supplier_name = _parse_supplier_name(row, mapping)

@@ -5,12 +5,13 @@ from collections.abc import Collection
 from typing import Any
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, exists, func, literal, or_, select, tuple_
+from sqlalchemy import ColumnElement, exists, func, literal, select
 from sqlalchemy.orm import Session
 
 from tallyport.api.fields import Amount, RecordId
-from tallyport.api.pagination import CursorText, decode_cursor, split_page
+from tallyport.api.pagination import CursorText, build_page_statement, split_page
 from tallyport.models.products import EARLIEST_COST_DATE, Listing, Product, ProductCost
+from tallyport.models.sql import build_search_conditions
 from tallyport.models.suppliers import Supplier
 from tallyport.products.costs import CostHistory, get_latest_cost, load_cost_histories
 from tallyport.products.schemas import (
@@ -52,27 +53,27 @@ def load_product_page(
     session: Session, organization_id: int, query: ProductListQuery
 ) -> ProductPage:
     sort_columns = _build_sort_columns(query)
+    searched_columns = (Product.sku, Product.title, Product.asin, Product.brand)
     statement = (
         select(Product, Supplier.name, *sort_columns)
         .outerjoin(Supplier, Supplier.id == Product.supplier_id)
         .where(Product.organization_id == organization_id)
-        .order_by(*(column.desc() if query.is_descending else column for column in sort_columns))
-        .limit(query.limit + 1)
+        .where(*build_search_conditions(query.search, *searched_columns))
     )
-    for word in (query.search or "").split():
-        columns = (Product.sku, Product.title, Product.asin, Product.brand)
-        statement = statement.where(
-            or_(*(column.icontains(word, autoescape=True) for column in columns))
-        )
     if query.supplier_id is not None:
         statement = statement.where(Product.supplier_id == query.supplier_id)
     if query.is_cost_missing:
         statement = statement.where(
             exists().where(Listing.product_id == Product.id, build_missing_cost_condition())
         )
-    if query.cursor is not None:
-        key, last_key = tuple_(*sort_columns), decode_cursor(query.cursor, _SORT_KEY_TYPE)
-        statement = statement.where(key < last_key if query.is_descending else key > last_key)
+    statement = build_page_statement(
+        statement,
+        sort_columns,
+        _SORT_KEY_TYPE,
+        query.cursor,
+        query.limit,
+        is_descending=query.is_descending,
+    )
     rows, next_cursor = split_page(
         session.execute(statement).all(), query.limit, lambda row: tuple(row[2:])
     )

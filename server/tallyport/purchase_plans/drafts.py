@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from tallyport.errors import ConflictError
+from tallyport.api.idempotency import find_replayed_record
 from tallyport.models.suppliers import PurchasePlan, PurchasePlanStatus
 from tallyport.purchase_plans.lines import save_lines
 from tallyport.purchase_plans.schemas import CreatedPlans, PlanCreation
@@ -26,11 +26,8 @@ def _save_draft(
     session: Session, organization_id: int, creation: PlanCreation, now: datetime
 ) -> UUID:
     """Write the lines to the supplier's draft, and return its id. A replayed id changes nothing."""
-    replayed_plan = session.get(PurchasePlan, creation.id)
-    if replayed_plan is not None:
-        if replayed_plan.organization_id != organization_id:
-            raise ConflictError("id_in_use", f"id {creation.id} is already in use")
-        return replayed_plan.id
+    if find_replayed_record(session, PurchasePlan, organization_id, creation.id) is not None:
+        return creation.id
     check_supplier_exists(session, organization_id, creation.supplier_id)
     draft_fields = {
         "organization_id": organization_id,

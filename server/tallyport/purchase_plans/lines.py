@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 
 from tallyport.enums import Channel
 from tallyport.errors import ConflictError, InvalidFieldError, NotFoundError
-from tallyport.marketplaces import MARKETPLACES, get_inventory_pool
+from tallyport.marketplaces import get_inventory_pool, list_currency_marketplace_ids
 from tallyport.models.inventory import StockLevel
 from tallyport.models.products import Product
 from tallyport.models.stores import StoreMarketplace
@@ -94,7 +94,7 @@ def _load_case_sizes(
     session: Session, plan: PurchasePlan, product_ids: set[int]
 ) -> dict[StockKey, int | None]:
     """Return an entry for each stock of `product_ids` that sells in the plan's currency."""
-    marketplace_ids = [entry.id for entry in MARKETPLACES if entry.currency == plan.currency]
+    marketplace_ids = list_currency_marketplace_ids(plan.currency)
     rows = session.execute(
         select(Product.id, StockLevel.pool, Product.case_size, StoreMarketplace.marketplace_id)
         .join(StockLevel, StockLevel.product_id == Product.id)

@@ -15,7 +15,8 @@ from tallyport.api.fields import (
     RecordId,
     RequestModel,
 )
-from tallyport.inventory.schemas import StockIdentity, StockPageQuery
+from tallyport.api.pagination import PageQuery
+from tallyport.inventory.schemas import StockIdentity
 from tallyport.models.suppliers import PurchasePlanStatus
 from tallyport.products.limits import CaseSize, UnitAmount
 from tallyport.purchase_plans.budget import OmissionReason
@@ -36,7 +37,7 @@ class RestockCriteria(BaseModel):
     budget_amount: Amount | None = None
 
 
-class RestockQuery(RestockCriteria, StockPageQuery):
+class RestockQuery(RestockCriteria, PageQuery):
     pass
 
 
@@ -136,7 +137,7 @@ class PlanSort(StrEnum):
     TOTAL = "total"
 
 
-class PlanListQuery(StockPageQuery):
+class PlanListQuery(PageQuery):
     is_open: bool = True
     supplier_id: UUID | None = None
     product_id: RecordId | None = None

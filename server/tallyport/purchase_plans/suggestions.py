@@ -73,7 +73,7 @@ def list_plan_creations(restock: Restock, targets: Sequence[PlanTarget]) -> list
             lines=[_build_line_creation(entry) for entry in groups[target.supplier_id]],
         )
         for target in targets
-        if target.supplier_id in groups
+        if restock.currency is not None and target.supplier_id in groups
     ]
     if not creations:
         raise ConflictError("nothing_to_restock", "no supplier in plans has a suggested line")

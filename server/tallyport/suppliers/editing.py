@@ -5,7 +5,8 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from tallyport.errors import ConflictError, InvalidFieldError
+from tallyport.api.idempotency import find_replayed_record
+from tallyport.errors import InvalidFieldError
 from tallyport.models.suppliers import Supplier
 from tallyport.suppliers.names import normalize_supplier_name
 from tallyport.suppliers.schemas import SupplierCreation, SupplierUpdate
@@ -13,12 +14,9 @@ from tallyport.suppliers.schemas import SupplierCreation, SupplierUpdate
 
 def add_supplier(session: Session, organization_id: int, creation: SupplierCreation) -> None:
     """Add the supplier, unless an earlier request with the same id already did."""
-    existing_supplier = session.get(Supplier, creation.id)
-    if existing_supplier is None:
+    if find_replayed_record(session, Supplier, organization_id, creation.id) is None:
         _check_name_is_unused(session, organization_id, creation.id, creation.name)
         session.add(Supplier(organization_id=organization_id, **creation.model_dump()))
-    elif existing_supplier.organization_id != organization_id:
-        raise ConflictError("id_in_use", f"id {creation.id} is already in use")
 
 
 def edit_supplier(session: Session, supplier: Supplier, update: SupplierUpdate) -> None:

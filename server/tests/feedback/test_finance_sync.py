@@ -3,8 +3,10 @@
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import update
 
 from tallyport.jobs.scheduling import schedule_job
+from tallyport.models.jobs import Job
 from tallyport.store_sync.store_jobs import SyncJobName
 
 
@@ -20,8 +22,8 @@ def schedule_finance_sync(scenario, order, ages_in_days):
             now + timedelta(minutes=10),
             organization_id=order.organization_id,
             store_id=order.store_id,
-            state=state,
         )
+        session.execute(update(Job).filter_by(name=SyncJobName.FINANCES).values(state=state))
 
 
 @pytest.mark.parametrize(

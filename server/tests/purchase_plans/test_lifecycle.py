@@ -1,5 +1,5 @@
+import itertools
 from datetime import timedelta
-from itertools import product as combine
 from typing import Any
 
 import pytest
@@ -41,7 +41,7 @@ def place_order(account: Account, product: Product, **fields: Any) -> str:
 
 def test_only_valid_transitions_change_the_status(owner: Account) -> None:
     line = build_line(add_stocked_product(owner, 30))
-    for source, target in combine(STATUS_PATHS, repeat=2):
+    for source, target in itertools.product(STATUS_PATHS, repeat=2):
         path = create_draft(owner, line)
         for status in STATUS_PATHS[source]:
             set_status(owner, path, status)
