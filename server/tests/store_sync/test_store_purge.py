@@ -1,7 +1,7 @@
 import pytest
 
 from tallyport.store_sync import store_purge
-from tests.factories import Line
+from tests.factories import UK, Line
 
 
 @pytest.fixture
@@ -34,6 +34,14 @@ def test_the_job_keeps_the_orders_of_another_organization(other_owner, deleted_s
     worker.run_due_jobs()
 
     assert len(other_owner.client.get("/orders").json()["items"]) == 1
+
+
+def test_the_job_keeps_the_orders_of_the_organizations_other_store(owner, deleted_store, worker):
+    order = owner.add_order(Line(owner.add_product(marketplace=UK)), marketplace=UK)
+
+    worker.run_due_jobs()
+
+    assert [item["id"] for item in owner.client.get("/orders").json()["items"]] == [order.id]
 
 
 def test_an_upload_is_refused_until_the_job_has_finished(owner, deleted_store, worker):
