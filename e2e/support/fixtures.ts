@@ -6,13 +6,14 @@ import { AppPage } from './AppPage';
 /** Chromium logs every failed request, including those that a test forces. */
 const NETWORK_ERROR_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
 
-/** Adds the `app` fixture, which fails its test on an uncaught exception or a console error. */
+/** Adds the `app` fixture, which fails its test on an uncaught exception or a console error or warning. */
 export const test = baseTest.extend<{ app: AppPage }>({
   app: async ({ page, context }, runTest, testInfo) => {
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
     page.on('console', (message) => {
-      if (message.type() === 'error' && !NETWORK_ERROR_PATTERN.test(message.text())) {
+      const isProblem = ['error', 'warning'].includes(message.type());
+      if (isProblem && !NETWORK_ERROR_PATTERN.test(message.text())) {
         errors.push(message.text());
       }
     });
