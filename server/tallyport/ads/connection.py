@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 
 from cryptography.fernet import InvalidToken
-from sqlalchemy import delete, select, update
+from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
 from tallyport.amazon.ads.client import AdsClient
@@ -56,11 +56,6 @@ def activate_connection(
         .values(next_attempt_at=now, failure_count=0)
     )
     schedule_store_job(session, store, PROFILES_JOB_NAME, now)
-
-
-def delete_connection(session: Session, store_id: int) -> None:
-    """Delete the token and, by cascade, every imported figure."""
-    session.execute(delete(AdConnection).filter_by(store_id=store_id))
 
 
 def load_advertiser(services: Services, store_id: int) -> Advertiser | None:
