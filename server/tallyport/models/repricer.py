@@ -60,6 +60,7 @@ class PriceChange(Base):
     __table_args__ = (
         UniqueConstraint("product_id", "marketplace_id", "tick_at"),
         Index("ix_price_changes_log", "organization_id", "local_date", "id"),
+        Index("ix_price_changes_result", "organization_id", "result", "local_date", "id"),
         Index("ix_price_changes_pending", "product_id", "marketplace_id", "is_pending"),
         {"sqlite_autoincrement": True},
     )
