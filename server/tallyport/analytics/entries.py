@@ -79,7 +79,7 @@ def sum_entries(
     entry_counts = [block.entry_count for block in blocks]
     date_ordinals = np.repeat([block.date.toordinal() for block in blocks], entry_counts)
     columns["unit_cost"], has_cost = costs.find_costs(columns["product_id"], date_ordinals)
-    values = np.array([compute_measure(columns, has_cost, name) for name in measure_names]).T
+    measures = (compute_measure(columns, has_cost, name) for name in measure_names)
     keys = columns["product_id"]
     if is_by_buyer:
         keys = np.concatenate(
@@ -88,5 +88,7 @@ def sum_entries(
     if last_minutes is not None:
         limits = np.repeat([last_minutes[block.marketplace_id] for block in blocks], entry_counts)
         is_included = columns["minute"] <= limits
-        keys, values = keys[is_included], values[is_included]
-    return sum_by_key(measure_names, keys, values)
+        return sum_by_key(
+            measure_names, keys[is_included], (measure[is_included] for measure in measures)
+        )
+    return sum_by_key(measure_names, keys, measures)

@@ -1,6 +1,6 @@
 """Measures summed by a key, such as a product or a buyer, held in arrays."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from typing import Any
 
@@ -47,9 +47,12 @@ class KeyedTotals:
         return KeyedTotals(self.measure_names, keys, values)
 
 
-def sum_by_key(measure_names: tuple[str, ...], keys: KeyArray, values: IntArray) -> KeyedTotals:
+def sum_by_key(
+    measure_names: tuple[str, ...], keys: KeyArray, columns: Iterable[IntArray]
+) -> KeyedTotals:
+    """`columns` has one array for each of `measure_names`, with a value for each of `keys`."""
     if not len(keys):
-        return KeyedTotals(measure_names, keys, values)
+        return KeyedTotals(measure_names, keys, np.zeros((0, len(measure_names)), dtype=np.int64))
     # A stable sort merges the sorted runs of concatenated totals instead of sorting anew.
     order = np.argsort(keys, kind="stable")
     sorted_keys = keys[order]
@@ -58,7 +61,7 @@ def sum_by_key(measure_names: tuple[str, ...], keys: KeyArray, values: IntArray)
     key_indexes[order] = np.cumsum(is_first) - 1
     # Summing column by column is several times faster than summing rows.
     sums = np.zeros((len(measure_names), np.count_nonzero(is_first)), dtype=np.int64)
-    for measure_sums, column in zip(sums, values.T, strict=True):
+    for measure_sums, column in zip(sums, columns, strict=True):
         np.add.at(measure_sums, key_indexes, column)
     return KeyedTotals(measure_names, sorted_keys[is_first], sums.T)
 
@@ -69,14 +72,14 @@ def convert_rows(
     """Convert `rows`, each a key followed by the measures."""
     keys: KeyArray = np.array([row[0] for row in rows], dtype=key_type)
     values = np.array([row[1:] for row in rows], dtype=np.int64).reshape(-1, len(measure_names))
-    return sum_by_key(measure_names, keys, values)
+    return sum_by_key(measure_names, keys, values.T)
 
 
 def merge_totals(parts: Sequence[KeyedTotals]) -> KeyedTotals:
     return sum_by_key(
         parts[0].measure_names,
         np.concatenate([part.keys for part in parts]),
-        np.concatenate([part.values for part in parts]),
+        (np.concatenate([part[name] for part in parts]) for name in parts[0].measure_names),
     )
 
 

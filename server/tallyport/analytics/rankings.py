@@ -140,7 +140,7 @@ def _sum_by_group(
     if query.dimension == RankingDimension.PRODUCT:
         return totals
     group_keys = get_product_groups(reader, query.dimension).get_keys(totals.keys)
-    return sum_by_key(totals.measure_names, group_keys, totals.values)
+    return sum_by_key(totals.measure_names, group_keys, totals.values.T)
 
 
 def _summarize_customers(totals: KeyedTotals) -> CustomerSummary:

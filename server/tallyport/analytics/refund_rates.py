@@ -97,7 +97,9 @@ def _load_refund_rates(
             ),
             reasons=[
                 RefundReasonCount(reason=reason, unit_count=unit_count)
-                for reason, unit_count in current.units_by_reason.most_common()
+                for reason, unit_count in sorted(
+                    current.units_by_reason.items(), key=_get_reason_rank
+                )
                 if unit_count
             ],
         )
@@ -106,6 +108,12 @@ def _load_refund_rates(
     return RefundRates(
         build_figures(None), {product_id: build_figures(product_id) for product_id in product_ids}
     )
+
+
+def _get_reason_rank(entry: tuple[str | None, int]) -> tuple[int, bool, str]:
+    """Sort the most frequent reason first, and ties alike on both databases."""
+    reason, unit_count = entry
+    return -unit_count, reason is None, reason or ""
 
 
 def _load_sold_units(reader: SalesReader, date_range: DateRange) -> dict[int | None, int]:
@@ -138,7 +146,7 @@ def _load_refunds(
     """Return the refunds by product id, and their total under None."""
     parameters = reader.scope.get_parameters(date_range) | {"last_posted_date": last_posted_date}
     refunds: dict[int | None, _Refunds] = defaultdict(_Refunds)
-    rows = reader.session.connection().execute(_REFUNDED_LINES, parameters)
+    rows = reader.session.connection().execute(_REFUNDS_BY_REASON, parameters).all()
     for product_id, reason, unit_count, amount in rows:
         # Merchant-fulfilled returns prefix the same codes.
         reason_code = reason and reason.removeprefix("CR-")
@@ -148,7 +156,7 @@ def _load_refunds(
     return dict(refunds)
 
 
-def _select_refunded_lines() -> Select[*tuple[Any, ...]]:
+def _select_refunds_by_reason() -> Select[*tuple[Any, ...]]:
     refund = OrderTransaction
     lines = get_table(OrderLine)
     reason = (
@@ -162,9 +170,12 @@ def _select_refunded_lines() -> Select[*tuple[Any, ...]]:
         .scalar_subquery()
     )
     unit_count = cap_refunded_units(sum_integers(refund.quantity))
-    return (
+    refunded_lines = (
         select_refunded_lines(
-            refund.product_id, reason, unit_count, sum_integers(refund.refund_amount)
+            refund.product_id,
+            reason.label("reason"),
+            unit_count.label("unit_count"),
+            sum_integers(refund.refund_amount).label("amount"),
         )
         .where(
             refund.organization_id == bindparam("organization_id"),
@@ -174,10 +185,14 @@ def _select_refunded_lines() -> Select[*tuple[Any, ...]]:
             build_market_condition(lines),
         )
         .group_by(refund.amazon_order_id, refund.product_id, OrderLine.quantity)
+        .subquery()
     )
+    key = refunded_lines.c["product_id", "reason"]
+    sums = map(sum_integers, refunded_lines.c["unit_count", "amount"])
+    return select(*key, *sums).group_by(*key)
 
 
-_REFUNDED_LINES = _select_refunded_lines()
+_REFUNDS_BY_REASON = _select_refunds_by_reason()
 _DAILY_REFUND_SUMS = (
     select(
         DailyTotal.date,

@@ -11,6 +11,8 @@ from contextlib import contextmanager, nullcontext
 from multiprocessing.process import BaseProcess
 
 import uvicorn
+from fastapi.routing import iter_route_contexts
+from sqlalchemy.orm import configure_mappers
 
 from tallyport.jobs.runner import JobRunner
 from tallyport.jobs.worker import Worker
@@ -44,6 +46,9 @@ def serve_api(settings: Settings, create_adapters: AdapterFactory, host: str, po
     """
     configure_logging()
     app = create_app(settings.model_copy(update={"run_worker": False}), create_adapters(settings))
+    # Both libraries would otherwise do this work during the first requests.
+    list(iter_route_contexts(app.routes))
+    configure_mappers()
     configure_garbage_collector()
     # Uvicorn raises the signal again after its shutdown. The default handler would skip cleanup.
     signal.signal(signal.SIGTERM, lambda *_: sys.exit())

@@ -2,7 +2,7 @@
 
 from datetime import date, datetime, timedelta
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from tallyport.marketplaces import MARKETPLACES_BY_ID
@@ -19,6 +19,18 @@ HISTORY_DAY_COUNT = 365
 
 _TOTALS = get_table(ProductDailyTotal)
 _MEASURE_NAMES = [name for name in ProductSalesDay.model_fields if name != "date"]
+_DAY_NAMES = ("date", *_MEASURE_NAMES)
+_SALES_DAYS = (
+    select(_TOTALS.c.date, *sum_measures(_TOTALS, _MEASURE_NAMES))
+    .where(
+        _TOTALS.c.product_id == bindparam("product_id"),
+        _TOTALS.c.currency == bindparam("currency"),
+        _TOTALS.c.date >= bindparam("start_date"),
+        _TOTALS.c.date < bindparam("end_date"),
+    )
+    .group_by(_TOTALS.c.date)
+    .order_by(_TOTALS.c.date)
+)
 
 
 def load_sales_history(session: Session, product: Product, now: datetime) -> ProductSalesHistory:
@@ -35,18 +47,16 @@ def load_sales_history(session: Session, product: Product, now: datetime) -> Pro
             currency,
             now,
         )
-        rows = session.execute(
-            select(_TOTALS.c.date, *sum_measures(_TOTALS, _MEASURE_NAMES))
-            .where(
-                _TOTALS.c.product_id == product.id,
-                _TOTALS.c.currency == currency,
-                _TOTALS.c.date >= start_date,
-                _TOTALS.c.date < end_date,
-            )
-            .group_by(_TOTALS.c.date)
-            .order_by(_TOTALS.c.date)
-        )
-        days = [ProductSalesDay.model_validate(row) for row in rows.mappings()]
+        parameters = {
+            "product_id": product.id,
+            "currency": currency,
+            "start_date": start_date,
+            "end_date": end_date,
+        }
+        days = [
+            ProductSalesDay.model_validate(dict(zip(_DAY_NAMES, row, strict=True)))
+            for row in session.connection().execute(_SALES_DAYS, parameters).all()
+        ]
         series.append(
             ProductSalesSeries(
                 currency=currency, start_date=start_date, end_date=end_date, days=days
