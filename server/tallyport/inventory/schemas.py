@@ -2,6 +2,7 @@
 
 import datetime
 from enum import IntEnum, StrEnum
+from typing import Literal
 from uuid import UUID
 
 from pydantic import BaseModel, Field
@@ -51,7 +52,7 @@ class StockFilter(StockScope):
 
 class StockQuery(StockFilter, PageQuery):
     sort: StockSort = StockSort.URGENCY
-    is_descending: bool = False
+    direction: Literal["asc", "desc"] = "asc"
 
 
 class RunOutQuery(StockFilter, PageQuery, ForecastQuery):

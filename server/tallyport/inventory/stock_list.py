@@ -80,7 +80,7 @@ def _get_search_text(position: StockPosition) -> str:
 def build_stock_page(inventory: Inventory, query: StockQuery) -> StockPage:
     positions = filter_positions(inventory, query)
     entries = ((get_sort_key(position, query.sort), position) for position in positions)
-    page, next_cursor = select_page(entries, query, query.is_descending)
+    page, next_cursor = select_page(entries, query, query.direction == "desc")
     counts = Counter(position.advice.urgency for position in positions)
     return StockPage(
         items=[build_stock_row(inventory, position) for position in page],

@@ -72,7 +72,7 @@ def load_product_page(
         _SORT_KEY_TYPE,
         query.cursor,
         query.limit,
-        is_descending=query.is_descending,
+        is_descending=query.direction == "desc",
     )
     rows, next_cursor = split_page(
         session.execute(statement).all(), query.limit, lambda row: tuple(row[2:])

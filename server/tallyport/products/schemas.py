@@ -1,6 +1,6 @@
 import datetime
 from enum import StrEnum
-from typing import Annotated
+from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import BaseModel, Field
@@ -23,7 +23,7 @@ class ProductListQuery(PageQuery):
     supplier_id: UUID | None = None
     is_cost_missing: bool = False
     sort: ProductSort = ProductSort.SKU
-    is_descending: bool = False
+    direction: Literal["asc", "desc"] = "asc"
     currency: Currency | None = Field(None, description="Of the cost that `unit_cost` sorts by.")
 
 

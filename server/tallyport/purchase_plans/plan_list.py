@@ -33,7 +33,7 @@ def load_plan_page(
     plans = summarize_plans(session, session.scalars(statement).all(), now)
     currencies = sorted({plan.currency for plan in plans})
     entries = ((_get_sort_key(plan, query.sort, currencies), plan) for plan in plans)
-    items, next_cursor = select_page(entries, query, query.is_descending)
+    items, next_cursor = select_page(entries, query, query.direction == "desc")
     return PlanPage(items=items, next_cursor=next_cursor)
 
 

@@ -143,7 +143,7 @@ class PlanListQuery(PageQuery):
     product_id: RecordId | None = None
     pool: PoolId | None = Field(None, description="Narrows `product_id` to one pool.")
     sort: PlanSort = PlanSort.DATE
-    is_descending: bool = False
+    direction: Literal["asc", "desc"] = "asc"
 
 
 class PlanSummary(BaseModel):

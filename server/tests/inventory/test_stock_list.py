@@ -55,15 +55,13 @@ def test_filter_selects_the_matching_rows(
 
 
 def test_sort_by_available_descending(stocked_owner: Account) -> None:
-    assert list_skus(stocked_owner, sort="available", is_descending=True)[:2] == ["OVER", "ENOUGH"]
+    assert list_skus(stocked_owner, sort="available", direction="desc")[:2] == ["OVER", "ENOUGH"]
 
 
-@pytest.mark.parametrize("is_descending", [False, True])
-def test_pages_add_up_to_the_list_in_every_order(
-    stocked_owner: Account, is_descending: bool
-) -> None:
+@pytest.mark.parametrize("direction", ["asc", "desc"])
+def test_pages_add_up_to_the_list_in_every_order(stocked_owner: Account, direction: str) -> None:
     for sort in StockSort:
-        params = {"sort": sort.value, "is_descending": is_descending}
+        params = {"sort": sort.value, "direction": direction}
         first = get_json(stocked_owner, "/inventory", limit=3, **params)
         second = get_json(
             stocked_owner, "/inventory", limit=3, cursor=first["next_cursor"], **params

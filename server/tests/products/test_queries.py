@@ -12,27 +12,27 @@ def list_skus(account: Account, **params: str | int | bool) -> list[str]:
     return [item["sku"] for item in account.client.get("/products", params=params).json()["items"]]
 
 
-@pytest.mark.parametrize("is_descending", [False, True])
+@pytest.mark.parametrize("direction", ["asc", "desc"])
 @pytest.mark.parametrize(
     ("sort", "expected"),
     [("sku", "ABC"), ("title", "CAB"), ("supplier", "BCA"), ("unit_cost", "CBA")],
 )
 def test_sorted_pages_continue_at_the_cursor(
-    owner: Account, sort: str, expected: str, is_descending: bool
+    owner: Account, sort: str, expected: str, direction: str
 ) -> None:
     owner.add_product("C", title="apron " * 400, supplier_id=add_supplier(owner, "acme"))
     owner.add_product("A", title="Bowl", supplier_id=add_supplier(owner, "Bolt"), unit_cost=900)
     owner.add_product("B", title="Cup", unit_cost=0)
-    params: dict[str, str | bool] = {
+    params: dict[str, str] = {
         "sort": sort,
-        "is_descending": is_descending,
+        "direction": direction,
         "currency": "USD",
     }
 
     cursor = owner.client.get("/products", params={**params, "limit": 1}).json()["next_cursor"]
     skus = list_skus(owner, limit=1, **params) + list_skus(owner, cursor=cursor, **params)
 
-    assert "".join(reversed(skus) if is_descending else skus) == expected
+    assert "".join(reversed(skus) if direction == "desc" else skus) == expected
 
 
 def test_search_matches_every_word_literally(owner: Account) -> None:

@@ -13,13 +13,13 @@ def list_supplier_names(account: Account, **params: Any) -> list[str]:
     return [plan["supplier_name"] for plan in page["items"]]
 
 
-@pytest.mark.parametrize("is_descending", [False, True])
+@pytest.mark.parametrize("direction", ["asc", "desc"])
 @pytest.mark.parametrize(
     ("sort", "expected"),
     [("date", "CbA"), ("supplier", "AbC"), ("status", "CbA"), ("units", "bCA"), ("total", "ACb")],
 )
 def test_sorted_pages_continue_at_the_cursor(
-    owner: Account, sort: str, expected: str, is_descending: bool
+    owner: Account, sort: str, expected: str, direction: str
 ) -> None:
     for name, quantity, unit_cost, arrival_date in (
         ("A", 30, 1, "2026-09-01"),
@@ -31,13 +31,13 @@ def test_sorted_pages_continue_at_the_cursor(
         if arrival_date:
             order = {"status": "ordered", "expected_arrival_date": arrival_date}
             owner.client.put(path, json=order)
-    params: dict[str, Any] = {"sort": sort, "is_descending": is_descending}
+    params: dict[str, Any] = {"sort": sort, "direction": direction}
 
     cursor = get_json(owner, "/purchase-plans", limit=2, **params)["next_cursor"]
     names = list_supplier_names(owner, limit=2, **params)
     names += list_supplier_names(owner, cursor=cursor, **params)
 
-    assert "".join(reversed(names) if is_descending else names) == expected
+    assert "".join(reversed(names) if direction == "desc" else names) == expected
 
 
 def test_product_filter_keeps_the_plans_with_a_line_in_that_pool(owner: Account) -> None:

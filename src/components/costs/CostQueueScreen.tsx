@@ -88,11 +88,7 @@ export function CostQueueScreen({ missingCosts, screenProps, onRestart }: Props)
         ))}
       <Fill>
         {item ? (
-          <Button
-            label={t(hasLargeText ? 'common:actions.save' : 'keypad.save')}
-            disabled={!canEdit}
-            onPress={submitCost}
-          />
+          <Button label={t('keypad.save')} disabled={!canEdit} onPress={submitCost} />
         ) : (
           <Button label={t('common:actions.done')} onPress={goBack} />
         )}

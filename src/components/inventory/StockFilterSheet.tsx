@@ -80,7 +80,10 @@ export function StockFilterSheet(props: Props) {
           }))}
           value={order.sort}
           onChange={(sort) =>
-            onOrderChange({ sort, isDescending: DESCENDING_SORTS.some((key) => key === sort) })
+            onOrderChange({
+              sort,
+              direction: DESCENDING_SORTS.some((key) => key === sort) ? 'desc' : 'asc',
+            })
           }
         />
       )}

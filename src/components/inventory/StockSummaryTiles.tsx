@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Grid } from '@/components/common/Grid';
@@ -12,6 +13,8 @@ import { navigate } from '@/navigation/navigate';
 
 // The tile is too narrow for more digits than this amount has.
 const MIN_COMPACT_AMOUNT = 1_000_000_000;
+// A narrower window fits two tiles in a row only without their icons.
+const MIN_ICON_WINDOW_WIDTH = 360;
 
 function formatTileAmount(entry: CurrencyAmount, isEstimate = false): string {
   return entry.amount < MIN_COMPACT_AMOUNT
@@ -31,10 +34,11 @@ function OtherCurrencies({ amounts }: { amounts: CurrencyAmount[] }) {
 export function StockSummaryTiles({ summary }: { summary: InventorySummary }) {
   const { t } = useTranslation('inventory', { keyPrefix: 'stock' });
   const isWide = useIsWide();
+  const hasIcons = useWindowDimensions().width >= MIN_ICON_WINDOW_WIDTH;
   const [value, ...otherValues] = summary.value_amounts;
   const [loss, ...otherLosses] = summary.lost_amounts;
   return (
-    <Grid minItemWidth={150} maxColumns={isWide ? 3 : 2} gap="sm">
+    <Grid minItemWidth={hasIcons ? 150 : 130} maxColumns={isWide ? 3 : 2} gap="sm">
       {isWide && (
         <StatTile
           layout="inline"
@@ -47,7 +51,7 @@ export function StockSummaryTiles({ summary }: { summary: InventorySummary }) {
       )}
       <StatTile
         layout="inline"
-        icon="wallet-outline"
+        icon={hasIcons ? 'wallet-outline' : undefined}
         label={t(value ? 'value' : 'valueUnknown')}
         value={value ? formatTileAmount(value) : UNKNOWN_VALUE}
         footer={<OtherCurrencies amounts={otherValues} />}
@@ -55,7 +59,7 @@ export function StockSummaryTiles({ summary }: { summary: InventorySummary }) {
       />
       <StatTile
         layout="inline"
-        icon="trending-down"
+        icon={hasIcons ? 'trending-down' : undefined}
         tone="negative"
         label={t('lost')}
         value={loss ? formatTileAmount(loss, true) : t('nothingLost')}

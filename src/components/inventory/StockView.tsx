@@ -54,7 +54,7 @@ export function StockView(props: Props) {
   };
   const changeSort = ({ key, direction }: TableSort) => {
     const column = columns.find((candidate) => candidate.key === key);
-    if (column) onOrderChange({ sort: column.key, isDescending: direction === 'desc' });
+    if (column) onOrderChange({ sort: column.key, direction });
   };
 
   return (
@@ -66,7 +66,7 @@ export function StockView(props: Props) {
       renderRow={(row) => <StockListRow row={row} />}
       onPressRow={openForecast}
       columns={columns}
-      sort={{ key: order.sort, direction: order.isDescending ? 'desc' : 'asc' }}
+      sort={{ key: order.sort, direction: order.direction }}
       onSortChange={changeSort}
       onRefresh={() => Promise.all([list.refetch(), summaryQuery.refetch()])}
       listFooter={

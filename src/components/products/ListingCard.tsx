@@ -14,7 +14,7 @@ export function ListingCard({ product }: { product: ProductDetail }) {
   const { title, category } = product;
   return (
     <Card>
-      <Row gap="md">
+      <Row gap="md" align="start">
         <ProductTile imageUrl={product.image_url} category={category} title={title} />
         <Fill>
           <AppText weight="semibold" selectable>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { Grid } from '@/components/common/Grid';
-import { showUndoToast } from '@/components/common/toast';
+import { showToast, showUndoToast } from '@/components/common/toast';
 import { useCanEdit, useIsDemo } from '@/hooks/useAccess';
 import { useExport } from '@/hooks/useExport';
 import {
@@ -36,6 +36,8 @@ export function PlanActions({ plan }: { plan: PlanDetail }) {
     closeDialog();
     if (showFailure(await updatePlan({ planId: plan.id, planUpdate: { status } }))) return;
     if (status === 'ordered') showUndoToast(t('ordered'), () => void setStatus('draft'));
+    // This toast also replaces an Undo, which a shipped plan would refuse.
+    if (status === 'shipped') showToast({ message: t('shipped'), tone: 'positive' });
   };
   const requestShipment = () => {
     if (plan.lines.some(({ channel }) => channel === 'FBA')) setOpenDialog('shipment');

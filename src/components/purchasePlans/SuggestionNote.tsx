@@ -11,10 +11,11 @@ type Props = { line: SuggestedLine; currency: string };
 export function SuggestionNote({ line, currency }: Props) {
   const { t } = useTranslation(['purchasePlans', 'inventory']);
   const reason = line.omission_reason;
-  const stockText =
-    line.available === 0
-      ? t('inventory:outOfStock')
+  const coverageText =
+    line.days_left === 0
+      ? t('restock.runsOutToday')
       : t('restock.stockLasts', { days: formatCount('days', line.days_left) });
+  const stockText = line.available === 0 ? t('inventory:outOfStock') : coverageText;
   const profitText =
     line.unit_profit !== null &&
     t('restock.unitProfit', {

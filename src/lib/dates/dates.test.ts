@@ -54,6 +54,7 @@ test.each([
   ['2026-12-28', '2027-01-04', 'Dec 28 – Jan 3'],
   ['2026-01-04', '2026-01-11', 'Jan 4 – 10, 2026'],
   ['2027-01-09', '2027-01-10', 'Jan 9'],
+  ['2026-01-12', '2027-01-11', 'Jan 12, 2026 – Jan 10, 2027'],
 ])('the range from %s to %s reads %s', (start, end, expected) => {
   expect(formatDateRange({ start, end }, '2027-01-10')).toBe(expected);
 });

@@ -1,6 +1,13 @@
 import { format } from 'date-fns/format';
 
-import { getZonedDate, getZonedTime, type Instant, type IsoDate, toLocalDate } from './calendar';
+import {
+  countDays,
+  getZonedDate,
+  getZonedTime,
+  type Instant,
+  type IsoDate,
+  toLocalDate,
+} from './calendar';
 import { type DateRange, getLastDate } from './periods';
 
 const DATE_PATTERNS = {
@@ -17,11 +24,17 @@ export function formatDate(date: IsoDate, style: keyof typeof DATE_PATTERNS = 's
   return format(toLocalDate(date), DATE_PATTERNS[style]);
 }
 
-/** Shows the last included day. The year is shown when the range ends outside the year of `today`. */
+// Without years, a longer range across New Year reads as a short or a reversed one.
+const MAX_YEARLESS_DAY_COUNT = 300;
+
+/** Shows the last included day, and years if the range is long or ends outside the year of `today`. */
 export function formatDateRange(range: DateRange, today?: IsoDate): string {
   const lastDate = getLastDate(range);
   const year = lastDate.slice(0, 4);
-  const yearSuffix = today !== undefined && !today.startsWith(year) ? `, ${year}` : '';
+  const isAmbiguous =
+    !range.start.startsWith(year) && countDays(range.start, range.end) > MAX_YEARLESS_DAY_COUNT;
+  const yearSuffix =
+    isAmbiguous || (today !== undefined && !today.startsWith(year)) ? `, ${year}` : '';
   if (range.start === lastDate) return formatDate(lastDate) + yearSuffix;
 
   const startStyle = yearSuffix && !range.start.startsWith(year) ? 'medium' : 'short';

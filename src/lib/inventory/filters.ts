@@ -21,10 +21,10 @@ export interface StockFilters {
 
 export interface StockOrder {
   sort: StockSort;
-  isDescending: boolean;
+  direction: 'asc' | 'desc';
 }
 
-export const DEFAULT_STOCK_ORDER: StockOrder = { sort: 'urgency', isDescending: false };
+export const DEFAULT_STOCK_ORDER: StockOrder = { sort: 'urgency', direction: 'asc' };
 
 export const NO_STOCK_FILTERS: StockFilters = {
   status: undefined,

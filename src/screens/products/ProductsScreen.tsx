@@ -66,7 +66,7 @@ export default function ProductsScreen() {
   // The default order sends no arguments, so that it matches the page that is stored for offline use.
   const order = sort !== DEFAULT_SORT && {
     sort: columns.find(({ key }) => key === sort.key)?.key,
-    isDescending: sort.direction === 'desc',
+    direction: sort.direction,
     currency,
   };
   const list = usePagedList(api.endpoints.listProducts, { search, isCostMissing, ...order });

@@ -32,7 +32,7 @@ export default function PurchasePlansScreen() {
   const list = usePagedList(api.endpoints.listPurchasePlans, {
     isOpen: stage === 'open',
     sort: columns.find(({ key }) => key === selectedSort?.key)?.key,
-    isDescending: sort.direction === 'desc' || undefined,
+    direction: sort === DEFAULT_SORTS.open ? undefined : sort.direction,
   });
   const additions = useQueuedAdditions();
   const hasAdditions = stage === 'open' && additions.edits.length > 0;
