@@ -37,7 +37,25 @@ test('acceptance check 4: a SKU without a max price cannot be switched on', asyn
   await user.press(await findSwitch());
 
   expect(await screen.findByText('Set min and max first')).toBeOnTheScreen();
+  await user.press(await findButton('Save and switch on'));
+  await user.press(await findButton('Close'));
   expect(await findSwitch()).not.toBeChecked();
+});
+
+test('a SKU without limits is set up and switched on from the list', async () => {
+  const { account } = await createRepricerAccount();
+  const { user } = await renderApp({ account, path: 'repricer' });
+  await user.press(await findSwitch());
+
+  await user.paste(await screen.findByLabelText('Min price'), '12');
+  await user.paste(screen.getByLabelText('Max price'), '15');
+  await user.press(await screen.findByRole('radio', { name: /Undercut/ }));
+  await user.press(await findButton('Save and switch on'));
+
+  expect(
+    await screen.findByRole('switch', { name: 'Reprice MUG', checked: true }),
+  ).toBeOnTheScreen();
+  expect(await findButton(/Mug.*At min/)).toBeOnTheScreen();
 });
 
 test('acceptance check 5: a price below the minimum is previewed, clamped and logged', async () => {

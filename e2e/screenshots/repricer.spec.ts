@@ -1,3 +1,4 @@
+import { clickButton } from '../support/actions';
 import { createAccount, expect, test } from '../support/fixtures';
 
 test('repricer with a price war and a failure', async ({ app, page }) => {
@@ -67,6 +68,10 @@ test('repricer before any setup, and offline', async ({ app, page }) => {
   await page.getByText('SKUs', { exact: true }).click();
   await page.getByRole('switch', { name: 'Reprice MUG' }).click();
   await app.capture('repricer-blocked', 'Set min and max first');
+  await clickButton(page, 'Close');
+  await page.getByPlaceholder('Title, SKU or strategy').fill('kettle');
+  await app.capture('repricer-no-results', 'Clear filters');
+  await clickButton(page, 'Clear filters');
 
   await app.disconnectApi();
   await page.getByRole('switch', { name: 'Pause all' }).click();
@@ -101,4 +106,12 @@ test('repricer for a viewer', async ({ app, page }) => {
   await app.open('repricer');
   await app.capture('repricer-viewer', 'Pause all');
   await expect(page.getByRole('switch', { name: 'Pause all' })).toBeDisabled();
+});
+
+test('repricer with extreme content', async ({ app, page }) => {
+  await app.signIn(await createAccount({ scenario: 'extreme' }));
+  await app.open('repricer');
+  await app.capture('repricer-extreme', '$1,234,567.89');
+  await clickButton(page, /1,234,567\.89|^.{150,}/);
+  await app.capture('repricer-pricing-extreme', 'Current offers');
 });

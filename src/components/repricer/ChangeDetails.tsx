@@ -1,8 +1,7 @@
+import { SplitRow } from '@/components/common/SplitRow';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
-import { Fill } from '@/components/common/Fill';
-import { Row } from '@/components/common/Row';
 import { Stack } from '@/components/common/Stack';
 import { useAccount } from '@/hooks/useAccount';
 import type { PriceChangeEntry } from '@/lib/api/generated';
@@ -33,14 +32,11 @@ export function ChangeDetails({
 }) {
   return (
     <Stack gap="xs">
-      <Row align="start">
-        <Fill>
-          <AppText weight="semibold" numberOfLines={2}>
-            {productTitle ?? formatPriceChange(change)}
-          </AppText>
-        </Fill>
-        <ResultBadge change={change} />
-      </Row>
+      <SplitRow align="start" trailing={<ResultBadge change={change} />}>
+        <AppText weight="semibold" numberOfLines={2}>
+          {productTitle ?? formatPriceChange(change)}
+        </AppText>
+      </SplitRow>
       {productTitle !== undefined && (
         <AppText variant="label" weight="semibold">
           {formatPriceChange(change)}

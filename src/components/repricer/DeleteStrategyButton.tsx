@@ -25,7 +25,7 @@ export function DeleteStrategyButton({ strategy, onDeleted }: Props) {
   return (
     <>
       <Button
-        variant="ghost"
+        variant="dangerGhost"
         icon="trash-outline"
         label={t('strategy.delete')}
         disabled={!canToggle}

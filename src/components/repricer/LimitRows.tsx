@@ -6,16 +6,9 @@ import { PendingMark } from '@/components/offline/PendingMark';
 import type { PricePreview, RepricerListing } from '@/lib/api/generated';
 import { formatMoney } from '@/lib/money/format';
 import { getListingId } from '@/lib/repricer/listingKey';
-import { describeStrategy } from '@/lib/repricer/text';
-import { i18n } from '@/locales';
+import { describeProfit, describeStrategy } from '@/lib/repricer/text';
 
 type Props = { listing: RepricerListing; preview?: PricePreview };
-
-export function describeProfit(profit: number | null | undefined, currency: string) {
-  if (profit === null || profit === undefined) return undefined;
-  const amount = formatMoney(profit, currency, { isEstimate: true });
-  return i18n.t('repricer:panel.profit', { amount });
-}
 
 export function LimitRows({ listing, preview }: Props) {
   const { t } = useTranslation('repricer');

@@ -1,3 +1,4 @@
+import { isAtMinimum } from '@/lib/repricer/readiness';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
@@ -13,10 +14,10 @@ import type { RepricerListing } from '@/lib/api/generated';
 import { getListingId } from '@/lib/repricer/listingKey';
 import { findCountryCode, formatLimits, formatPrice } from '@/lib/repricer/text';
 
-import { openPricing } from './openPricing';
+type Props = { listing: RepricerListing; onPress: () => void };
 
-/** The product, which opens its Pricing tab. A wide table has columns for the other figures. */
-export function ListingRow({ listing }: { listing: RepricerListing }) {
+/** The product. A wide table has columns for the other figures. */
+export function ListingRow({ listing, onPress }: Props) {
   const { t } = useTranslation('repricer');
   const isWide = useIsWide();
   const { marketplaces } = useMarketplaceScope();
@@ -27,7 +28,7 @@ export function ListingRow({ listing }: { listing: RepricerListing }) {
     !isWide && (strategy?.name ?? t('listings.noStrategy')),
   ];
   return (
-    <Touchable onPress={() => openPricing(listing)}>
+    <Touchable onPress={onPress}>
       <Row gap="md">
         <ProductTile
           imageUrl={product.image_url}
@@ -40,6 +41,7 @@ export function ListingRow({ listing }: { listing: RepricerListing }) {
               {product.title}
             </AppText>
             {listing.failure && <Badge label={t('listings.filters.failing')} tone="negative" />}
+            {isAtMinimum(listing) && <Badge label={t('listings.filters.at_min')} tone="warning" />}
             <PendingMark recordKey={`listing:${getListingId(listing)}`} />
           </Row>
           {!isWide && (

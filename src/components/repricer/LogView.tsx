@@ -10,7 +10,7 @@ import { PeriodPicker } from '@/components/common/PeriodPicker';
 import { ProductTile } from '@/components/common/ProductTile';
 import { Row } from '@/components/common/Row';
 import type { ScreenProps } from '@/components/common/screenTypes';
-import type { TableColumn } from '@/components/common/tableTypes';
+import type { TableColumn, TableSort } from '@/components/common/tableTypes';
 import { ProductRow } from '@/components/products/ProductRow';
 import { RefreshErrorBanner } from '@/components/shell/RefreshErrorBanner';
 import { ScreenState } from '@/components/shell/ScreenState';
@@ -39,12 +39,14 @@ export function LogView({ screenProps }: { screenProps: ScreenProps }) {
   const result = RESULT_FILTERS.find((name) => name === parameters?.result) ?? 'all';
   const setResult = (name: string) => navigationRef.setParams({ result: name });
   const [period, setPeriod] = useState<PeriodSelection>({ preset: '30d' });
+  const [sort, setSort] = useState<TableSort>({ key: 'time', direction: 'desc' });
   const range = resolvePeriod(period, today);
   const list = usePagedList(api.endpoints.listPriceChanges, {
     marketplaceId,
     startDate: range.start,
     endDate: range.end,
     result: result === 'all' ? undefined : result,
+    isOldestFirst: sort.direction === 'asc' || undefined,
   });
 
   const columns: TableColumn<PriceLogEntry>[] = [
@@ -61,7 +63,13 @@ export function LogView({ screenProps }: { screenProps: ScreenProps }) {
       flex: 4,
       render: (change) => <AppText variant="label">{describeReason(change)}</AppText>,
     },
-    { key: 'time', title: t('log.time'), flex: 2, render: (row) => <ChangeTime change={row} /> },
+    {
+      key: 'time',
+      title: t('log.time'),
+      flex: 2,
+      isSortable: true,
+      render: (row) => <ChangeTime change={row} />,
+    },
     {
       key: 'result',
       title: t('log.result'),
@@ -84,6 +92,8 @@ export function LogView({ screenProps }: { screenProps: ScreenProps }) {
       {...screenProps}
       {...list.listProps}
       columns={columns}
+      sort={sort}
+      onSortChange={setSort}
       getKey={({ id }) => String(id)}
       renderRow={renderRow}
       onPressRow={openPricing}

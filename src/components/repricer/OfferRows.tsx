@@ -1,3 +1,4 @@
+import { SplitRow } from '@/components/common/SplitRow';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
@@ -22,22 +23,27 @@ export function OfferRows({ offers, currency }: Props) {
         tone={offer.is_own ? 'accent' : 'neutral'}
       />
       <Fill>
-        <AppText weight="semibold">{t(offer.is_own ? 'offers.own' : 'offers.competitor')}</AppText>
-        <AppText variant="caption" color="secondary">
-          {t(offer.is_fba ? 'common:channels.FBA' : 'common:channels.FBM')}
-          {offer.shipping_amount > 0 &&
-            ` · ${t('offers.shipping', {
-              price: formatMoney(offer.price_amount, currency),
-              shipping: formatMoney(offer.shipping_amount, currency),
-            })}`}
-        </AppText>
+        <SplitRow
+          trailing={
+            <Row wrap>
+              {offer.is_buy_box_winner && <Badge label={t('offers.buyBox')} tone="positive" />}
+              <AppText weight="semibold">{formatMoney(offer.landed_amount, currency)}</AppText>
+            </Row>
+          }
+        >
+          <AppText weight="semibold">
+            {t(offer.is_own ? 'offers.own' : 'offers.competitor')}
+          </AppText>
+          <AppText variant="caption" color="secondary">
+            {t(offer.is_fba ? 'common:channels.FBA' : 'common:channels.FBM')}
+            {offer.shipping_amount > 0 &&
+              ` · ${t('offers.shipping', {
+                price: formatMoney(offer.price_amount, currency),
+                shipping: formatMoney(offer.shipping_amount, currency),
+              })}`}
+          </AppText>
+        </SplitRow>
       </Fill>
-      {offer.is_buy_box_winner && (
-        <Row>
-          <Badge label={t('offers.buyBox')} tone="positive" />
-        </Row>
-      )}
-      <AppText weight="semibold">{formatMoney(offer.landed_amount, currency)}</AppText>
     </Row>
   ));
 }

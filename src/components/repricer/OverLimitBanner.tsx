@@ -1,3 +1,4 @@
+import { Row } from '@/components/common/Row';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -25,12 +26,15 @@ export function OverLimitBanner({ count, limit }: { count: number; limit: number
         title={t('title', { limit })}
         message={t('message', { limit, excess: count - limit })}
       />
-      <Button
-        variant="secondary"
-        label={t('keep')}
-        disabled={!canSwitchOn}
-        onPress={() => setIsConfirming(true)}
-      />
+      <Row justify="end">
+        <Button
+          size="small"
+
+          label={t('keep')}
+          disabled={!canSwitchOn}
+          onPress={() => setIsConfirming(true)}
+        />
+      </Row>
       <ConfirmDialog
         isOpen={isConfirming}
         isLoading={isLoading}

@@ -47,6 +47,10 @@ export function PriceChart({ pricing }: { pricing: ListingPricing }) {
     return formatDate(getZonedDate(instant, timeZone), 'short');
   };
 
+  // Two ticks on one day would have the same label.
+  const tickTimes = [startTime, (startTime + endTime) / 2, endTime];
+  const hasDistinctLabels = new Set(tickTimes.map(formatAxisTime)).size === tickTimes.length;
+
   return (
     <>
       <LineChart
@@ -65,7 +69,7 @@ export function PriceChart({ pricing }: { pricing: ListingPricing }) {
           const y = pricing[`${limit}_price`];
           return y === null ? [] : [{ key: limit, y, tone: 'neutral' }];
         })}
-        xTicks={[startTime, (startTime + endTime) / 2, endTime]}
+        xTicks={hasDistinctLabels ? tickTimes : [startTime, endTime]}
         formatX={formatAxisTime}
         formatY={(amount) => formatMoney(amount, pricing.currency)}
         formatReadout={(time) => {

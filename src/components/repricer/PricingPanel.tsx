@@ -1,3 +1,5 @@
+import { SwitchOnFlow } from './SwitchOnFlow';
+import { isAtMinimum } from '@/lib/repricer/readiness';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -30,11 +32,12 @@ import { usePricePreview } from './usePricePreview';
 export function PricingPanel({ pricing }: { pricing: ListingPricing }) {
   const { t } = useTranslation(['repricer', 'common']);
   const canEdit = useCanEdit();
-  const [isEditing, setIsEditing] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'settings' | 'switchOn'>();
   const { currentData: preview, error, refetch } = usePricePreview(pricing);
   const { currency, changes, is_on: isOn } = pricing;
   const failedChange = pricing.failure && changes.find(({ result }) => result === 'failed');
-  const openEditor = () => setIsEditing(true);
+  const onStatusKey = isAtMinimum(pricing) ? 'panel.atMin' : 'panel.on';
+  const closeSheet = () => setOpenSheet(undefined);
 
   return (
     <>
@@ -54,10 +57,13 @@ export function PricingPanel({ pricing }: { pricing: ListingPricing }) {
                 <Headline
                   label={t('panel.price')}
                   value={formatPrice(pricing.price, currency)}
-                  detail={t(isOn ? 'panel.on' : 'panel.off')}
+                  detail={t(isOn ? onStatusKey : 'panel.off')}
                 />
               </Fill>
-              <RepricingSwitch listing={pricing} onSetUp={openEditor} />
+              <RepricingSwitch
+                listing={pricing}
+                onRequestSwitchOn={() => setOpenSheet('switchOn')}
+              />
             </Row>
             <PriceChart pricing={pricing} />
           </Card>
@@ -68,7 +74,7 @@ export function PricingPanel({ pricing }: { pricing: ListingPricing }) {
                 label={t('common:actions.edit')}
                 accessibilityLabel={t('panel.edit')}
                 disabled={!canEdit}
-                onPress={openEditor}
+                onPress={() => setOpenSheet('settings')}
               />
             }
           >
@@ -102,7 +108,8 @@ export function PricingPanel({ pricing }: { pricing: ListingPricing }) {
           </Card>
         </Stack>
       </Columns>
-      {isEditing && <PricingSheet listing={pricing} onClose={() => setIsEditing(false)} />}
+      {openSheet === 'settings' && <PricingSheet listing={pricing} onClose={closeSheet} />}
+      {openSheet === 'switchOn' && <SwitchOnFlow listing={pricing} onClose={closeSheet} />}
     </>
   );
 }

@@ -1,3 +1,7 @@
+import { KeyValueRow } from '@/components/common/KeyValueRow';
+import { Banner } from '@/components/common/Banner';
+import { describeProfit, formatPrice } from '@/lib/repricer/text';
+import { useCanSwitchOn } from './useCanToggle';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -8,24 +12,34 @@ import { Sheet } from '@/components/common/Sheet';
 import { ErrorBanner } from '@/components/shell/ErrorBanner';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useZodForm } from '@/hooks/useZodForm';
-import { type RepricerListing, useUpdateListingPricingMutation } from '@/lib/api/generated';
+import {
+  type RepricerListing,
+  useToggleRepricingMutation,
+  useUpdateListingPricingMutation,
+} from '@/lib/api/generated';
 import { pickDirtyValues } from '@/lib/forms/dirtyValues';
 import { formatMoneyInput } from '@/lib/money/format';
 import { createPricingSchema } from '@/lib/repricer/forms';
-import { getListingArguments } from '@/lib/repricer/listingKey';
+import { getListingArguments, getListingKey } from '@/lib/repricer/listingKey';
 
-import { describeProfit } from './LimitRows';
 import { PreviewNotices } from './PreviewNotices';
 import { StrategyChoices } from './StrategyChoices';
 import { usePricePreview } from './usePricePreview';
 
-type Props = { listing: RepricerListing; onClose: () => void };
+type Props = {
+  listing: RepricerListing;
+  /** Requires both limits and a strategy, and switches `listing` on after saving them. */
+  isSwitchingOn?: boolean;
+  onClose: () => void;
+};
 
-export function PricingSheet({ listing, onClose }: Props) {
+export function PricingSheet({ listing, isSwitchingOn = false, onClose }: Props) {
   const { t } = useTranslation(['repricer', 'common']);
   const { currency } = listing;
-  const [updatePricing, { error, isLoading }] = useUpdateListingPricingMutation();
-  const schema = createPricingSchema(listing);
+  const canSwitchOn = useCanSwitchOn();
+  const [updatePricing, update] = useUpdateListingPricingMutation();
+  const [toggleRepricing, toggle] = useToggleRepricingMutation();
+  const schema = createPricingSchema(currency, listing.is_on || isSwitchingOn);
   const { control, handleSubmit, setValue, formState } = useZodForm(schema, {
     min_price: formatMoneyInput(listing.min_price, currency),
     max_price: formatMoneyInput(listing.max_price, currency),
@@ -44,7 +58,10 @@ export function PricingSheet({ listing, onClose }: Props) {
   const submitForm = handleSubmit(async (values) => {
     const listingPricingUpdate = pickDirtyValues(values, dirtyFields);
     const result = await updatePricing({ ...getListingArguments(listing), listingPricingUpdate });
-    if (!result.error) onClose();
+    if (result.error) return;
+    const repricingToggle = { listings: [getListingKey(listing)], is_on: true };
+    if (isSwitchingOn && (await toggleRepricing({ repricingToggle })).error) return;
+    onClose();
   });
 
   return (
@@ -55,9 +72,22 @@ export function PricingSheet({ listing, onClose }: Props) {
       subtitle={listing.product.title}
       hasUnsavedChanges={isDirty}
       footer={
-        <Button label={t('common:actions.save')} isLoading={isLoading} onPress={submitForm} />
+        <Button
+          label={t(isSwitchingOn ? 'toggle.saveAndSwitchOn' : 'common:actions.save')}
+          disabled={isSwitchingOn && !canSwitchOn}
+          isLoading={formState.isSubmitting}
+          onPress={submitForm}
+        />
       }
     >
+      {isSwitchingOn && !settings?.strategy_id && (
+        <Banner
+          message={t(
+            settings ? 'errorCodes.strategy_required' : 'errorCodes.price_limits_required',
+          )}
+        />
+      )}
+      <KeyValueRow label={t('panel.price')} value={formatPrice(listing.price, currency)} />
       <Grid minItemWidth={140} maxColumns={2}>
         {(['min', 'max'] as const).map((limit) => (
           <MoneyField
@@ -76,7 +106,7 @@ export function PricingSheet({ listing, onClose }: Props) {
         onChange={(strategyId) => setValue('strategy_id', strategyId, { shouldDirty: true })}
       />
       {preview && <PreviewNotices preview={preview} limits={settings} currency={currency} />}
-      <ErrorBanner error={error} />
+      <ErrorBanner error={update.error ?? toggle.error} />
     </Sheet>
   );
 }

@@ -1,9 +1,9 @@
+import { Stack } from '@/components/common/Stack';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
-import { Columns } from '@/components/common/Columns';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { Fill } from '@/components/common/Fill';
 import { Row } from '@/components/common/Row';
@@ -55,7 +55,7 @@ export function SelectionActions({ listings, onDone }: Props) {
 
   return (
     <>
-      <Columns>
+      <Stack gap="sm">
         <Row>
           <Fill>
             <Button
@@ -79,7 +79,7 @@ export function SelectionActions({ listings, onDone }: Props) {
           disabled={count === 0}
           onPress={() => setOpenDialog('assign')}
         />
-      </Columns>
+      </Stack>
       {openDialog === 'assign' && (
         <AssignSheet listings={listings} onAssigned={onDone} onClose={closeDialog} />
       )}

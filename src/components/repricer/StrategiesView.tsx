@@ -1,19 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/common/Button';
+import { IconButton } from '@/components/common/IconButton';
 import { IconTile } from '@/components/common/IconTile';
-import { ListRow } from '@/components/common/ListRow';
-import { Row } from '@/components/common/Row';
-import { RowGroup } from '@/components/common/RowGroup';
-import { Screen } from '@/components/common/Screen';
+import { ListRow, type ListRowProps } from '@/components/common/ListRow';
+import { ListScreen } from '@/components/common/ListScreen';
 import type { ScreenProps } from '@/components/common/screenTypes';
+import type { TableColumn } from '@/components/common/tableTypes';
 import { PendingMark } from '@/components/offline/PendingMark';
+import { ReadOnlyNotice } from '@/components/shell/ReadOnlyNotice';
+import { RefreshErrorBanner } from '@/components/shell/RefreshErrorBanner';
 import { ScreenState } from '@/components/shell/ScreenState';
 import { useCanEdit } from '@/hooks/useAccess';
-import { useIsWide } from '@/hooks/useIsWide';
+import { type SortValues, useLocalSort } from '@/hooks/useLocalSort';
 import { type StrategyDetail, useListStrategiesQuery } from '@/lib/api/generated';
-import { describeStrategy } from '@/lib/repricer/text';
+import { formatInteger } from '@/lib/format/numbers';
+import { describeRule, describeStrategy } from '@/lib/repricer/text';
 
 import { StrategySheet } from './StrategySheet';
 
@@ -23,56 +25,102 @@ const TILES = {
   match_buybox: { icon: 'trophy-outline', tone: 'violet' },
 } as const;
 
+const SORT_VALUES: SortValues<StrategyDetail> = {
+  name: ({ name }) => name.toLowerCase(),
+  assigned: (strategy) => strategy.product_count,
+  switchedOn: (strategy) => strategy.repriced_product_count,
+};
+
+function StrategyRow({
+  strategy,
+  ...rowProps
+}: Partial<ListRowProps> & { strategy: StrategyDetail }) {
+  return (
+    <ListRow
+      leading={<IconTile {...TILES[strategy.type]} />}
+      title={strategy.name}
+      footer={<PendingMark recordKey={`strategy:${strategy.id}`} />}
+      {...rowProps}
+    />
+  );
+}
+
 export function StrategiesView({ screenProps }: { screenProps: ScreenProps }) {
   const { t } = useTranslation('repricer', { keyPrefix: 'strategy' });
   const canEdit = useCanEdit();
-  const isWide = useIsWide();
   const query = useListStrategiesQuery();
+  const sortProps = useLocalSort(query.currentData?.items ?? [], SORT_VALUES);
   const [form, setForm] = useState<{ strategy?: StrategyDetail }>();
   const openCreation = () => setForm({});
-  const addButton = (
-    <Button
-      variant="secondary"
-      icon="add"
-      label={t('add')}
-      disabled={!canEdit}
-      onPress={openCreation}
-    />
-  );
+
+  const columns: TableColumn<StrategyDetail>[] = [
+    {
+      key: 'name',
+      title: t('name'),
+      flex: 3,
+      isSortable: true,
+      render: (strategy) => <StrategyRow strategy={strategy} />,
+    },
+    { key: 'rule', title: t('rule'), flex: 2, render: describeRule },
+    {
+      key: 'competitors',
+      title: t('competitors'),
+      render: (strategy) => t(strategy.excludes_fbm ? 'fbaOnly' : 'allOffers'),
+    },
+    ...(['assigned', 'switchedOn'] as const).map((key) => ({
+      key,
+      title: t(key),
+      align: 'right' as const,
+      isSortable: true,
+      render: (strategy: StrategyDetail) =>
+        formatInteger(
+          key === 'assigned' ? strategy.product_count : strategy.repriced_product_count,
+        ),
+    })),
+  ];
 
   return (
-    <Screen {...screenProps} onRefresh={query.refetch}>
-      <ScreenState
-        query={query}
-        isEditable
-        isEmpty={({ items }) => items.length === 0}
-        empty={{
-          icon: 'pricetags-outline',
-          title: t('emptyTitle'),
-          message: t('emptyMessage'),
-          action: canEdit ? { label: t('emptyAction'), onPress: openCreation } : undefined,
-        }}
-      >
-        {({ items }) => (
-          <>
-            <RowGroup>
-              {items.map((strategy) => (
-                <ListRow
-                  key={strategy.id}
-                  leading={<IconTile {...TILES[strategy.type]} />}
-                  title={strategy.name}
-                  footer={<PendingMark recordKey={`strategy:${strategy.id}`} />}
-                  subtitle={describeStrategy(strategy)}
-                  value={t('productCount', { count: strategy.product_count })}
-                  onPress={canEdit ? () => setForm({ strategy }) : undefined}
-                />
-              ))}
-            </RowGroup>
-            {isWide ? <Row justify="end">{addButton}</Row> : addButton}
-          </>
+    <>
+      <ListScreen
+        {...screenProps}
+        {...sortProps}
+        actions={
+          <IconButton
+            variant="header"
+            icon="add"
+            label={t('add')}
+            disabled={!canEdit}
+            onPress={openCreation}
+          />
+        }
+        columns={columns}
+        getKey={({ id }) => id}
+        renderRow={(strategy) => (
+          <StrategyRow
+            strategy={strategy}
+            subtitle={describeStrategy(strategy)}
+            value={t('productCount', { count: strategy.product_count })}
+            hasChevron={canEdit}
+          />
         )}
-      </ScreenState>
+        onPressRow={canEdit ? (strategy) => setForm({ strategy }) : undefined}
+        onRefresh={query.refetch}
+        listFooter={<RefreshErrorBanner query={query} />}
+        placeholder={
+          <ScreenState
+            query={query}
+            empty={{
+              icon: 'pricetags-outline',
+              title: t('emptyTitle'),
+              message: t('emptyMessage'),
+              action: canEdit ? { label: t('emptyAction'), onPress: openCreation } : undefined,
+            }}
+          />
+        }
+      >
+        <ReadOnlyNotice />
+      </ListScreen>
       {form && <StrategySheet strategy={form.strategy} onClose={() => setForm(undefined)} />}
-    </Screen>
+    </>
   );
 }

@@ -31,6 +31,11 @@ export function StrategyChoices({ value, onChange, currencies }: Props) {
         <TextLink label={t('strategy.add')} onPress={() => setIsCreating(true)} />
       </Row>
       {isLoading && <Skeleton height={44} />}
+      {data?.items.length === 0 && (
+        <AppText variant="caption" color="secondary">
+          {t('strategy.emptyMessage')}
+        </AppText>
+      )}
       <ErrorBanner error={error} />
       {data?.items.map((strategy) => (
         <ChoiceRow

@@ -3,6 +3,8 @@ import { useState } from 'react';
 import type { RepricerListing } from '@/lib/api/generated';
 import { getListingId } from '@/lib/repricer/listingKey';
 
+export type ListingSelection = ReturnType<typeof useListingSelection>;
+
 /** A selection that persists while the search and the filter change. */
 export function useListingSelection() {
   const [listingsById, setListingsById] = useState<Map<string, RepricerListing>>();

@@ -1,6 +1,5 @@
 import { z } from 'zod/v3';
 
-import type { RepricerListing } from '@/lib/api/generated';
 import {
   createMoneySchema,
   createOptionalMoneySchema,
@@ -28,8 +27,9 @@ export const strategySchema = z
     return z.NEVER;
   });
 
-export function createPricingSchema({ currency, is_on: isOn }: RepricerListing) {
-  const limitSchema = (isOn ? createMoneySchema : createOptionalMoneySchema)(currency, { min: 1 });
+export function createPricingSchema(currency: string, areLimitsRequired: boolean) {
+  const createLimitSchema = areLimitsRequired ? createMoneySchema : createOptionalMoneySchema;
+  const limitSchema = createLimitSchema(currency, { min: 1 });
   return z
     .object({ min_price: limitSchema, max_price: limitSchema, strategy_id: z.string().nullable() })
     .refine(

@@ -38,12 +38,15 @@ export function formatPriceChange({ old_price, new_price, currency }: PriceChang
   return t('log.change', { from, to: formatMoney(new_price, currency) });
 }
 
-export function describeStrategy(strategy: StrategySummary): string {
-  const { type, beat_by, currency, excludes_fbm } = strategy;
-  const rule = currency
+export function describeRule({ type, beat_by, currency }: StrategySummary): string {
+  return currency
     ? t('strategy.beatSummary', { amount: formatMoney(beat_by, currency) })
     : t(`strategy.types.${type}`);
-  return excludes_fbm ? `${rule} · ${t('strategy.fbaOnly')}` : rule;
+}
+
+export function describeStrategy(strategy: StrategySummary): string {
+  const rule = describeRule(strategy);
+  return strategy.excludes_fbm ? `${rule} · ${t('strategy.fbaOnly')}` : rule;
 }
 
 export function appendClamp(text: string, limit: PriceLimit | null): string {
@@ -68,4 +71,10 @@ export function describeReason(change: PriceChangeEntry): string {
   }
   const text = describeTarget({ ...change, strategy_type, competitor_amount }, change.currency);
   return appendClamp(text, change.clamped_to);
+}
+
+export function describeProfit(profit: number | null | undefined, currency: string) {
+  if (profit === null || profit === undefined) return undefined;
+  const amount = formatMoney(Math.abs(profit), currency, { isEstimate: true });
+  return t(profit < 0 ? 'panel.loss' : 'panel.profit', { amount });
 }
