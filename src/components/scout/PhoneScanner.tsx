@@ -1,14 +1,7 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { use, useCallback, useState } from 'react';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  BackHandler,
-  KeyboardAvoidingView,
-  Platform,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/common/Button';
@@ -55,16 +48,7 @@ export function PhoneScanner({ lookup, camera, subtitle }: Props) {
     reset();
   }
 
-  useFocusEffect(
-    useCallback(() => {
-      if (isIdle || Platform.OS !== 'android') return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        reset();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isIdle, reset]),
-  );
+  useAndroidBack(isIdle ? undefined : reset);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { KeyValueRow } from '@/components/common/KeyValueRow';
-import { Sheet } from '@/components/common/Sheet';
 import { Stack } from '@/components/common/Stack';
 import { TextLink } from '@/components/common/TextLink';
 import { useCanEdit } from '@/hooks/useAccess';
@@ -11,7 +10,7 @@ import { formatMoney } from '@/lib/money/format';
 import { formatPrice } from '@/lib/scout/format';
 import { calculateIncludedTax, type EstimateInputs } from '@/lib/scout/profitEstimate';
 
-import { AssumptionsForm } from './AssumptionsForm';
+import { AssumptionsSheet } from './AssumptionsSheet';
 
 type Props = { detail: ScoutProductDetail; inputs: EstimateInputs; channel: Channel };
 
@@ -51,13 +50,13 @@ export function PriceBreakdown({ detail: { product, assumptions }, inputs, chann
         value={`${assumptions.target_return_percent}%`}
         action={renderEditLink(t('changeTarget'))}
       />
-      <Sheet isOpen={isEditing} onClose={() => setIsEditing(false)} title={t('sheetTitle')}>
-        <AssumptionsForm
+      {isEditing && (
+        <AssumptionsSheet
           marketplaceId={product.marketplace_id}
           assumptions={assumptions}
-          onSaved={() => setIsEditing(false)}
+          onClose={() => setIsEditing(false)}
         />
-      </Sheet>
+      )}
     </Stack>
   );
 }

@@ -51,11 +51,7 @@ export function ProductResult({ detail, onCheckAgain }: Props) {
     <Stack>
       <ResultHeader detail={detail} />
       {estimate.missingInput === null ? (
-        <VerdictCard
-          estimate={estimate}
-          currency={product.currency}
-          targetReturnPercent={inputs.targetReturnPercent}
-        />
+        <VerdictCard estimate={estimate} currency={product.currency} inputs={inputs} />
       ) : (
         <Banner
           tone={estimate.missingInput === 'shippingCost' ? 'info' : 'warning'}

@@ -1,3 +1,4 @@
+import { useIsWide } from '@/hooks/useIsWide';
 import { useTranslation } from 'react-i18next';
 
 import { Icon } from '@/components/common/Icon';
@@ -12,6 +13,7 @@ import { navigate } from '@/navigation/navigate';
 
 export function RecentScans() {
   const { t } = useTranslation('scout', { keyPrefix: 'recent' });
+  const isWide = useIsWide();
   const query = useListScoutItemsQuery({ isFavourite: false });
   return (
     <ScreenState
@@ -21,7 +23,7 @@ export function RecentScans() {
         icon: 'time-outline',
         title: t('emptyTitle'),
         message: t('emptyMessage'),
-        isPlain: true,
+        isPlain: !isWide,
       }}
     >
       {({ items }) => (
@@ -41,7 +43,7 @@ export function RecentScans() {
               subtitle={formatDateTime(item.scanned_at)}
               value={formatPrice(product)}
               hasChevron={false}
-              trailing={
+              control={
                 <Icon
                   name={item.is_favourite ? 'star' : 'chevron-forward'}
                   color={item.is_favourite ? 'accent' : 'secondary'}

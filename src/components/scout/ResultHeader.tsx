@@ -41,7 +41,7 @@ export function ResultHeader({ detail }: { detail: ScoutProductDetail }) {
       titleLines={3}
       subtitle={`${product.asin} · ${formatOfferCount(product.offer_count)}`}
       footer={<PendingMark recordKey={`scoutProduct:${product.id}`} />}
-      trailing={
+      control={
         <IconButton
           variant="tinted"
           tone={isFavourite ? 'accent' : 'neutral'}

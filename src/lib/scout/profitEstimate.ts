@@ -17,16 +17,16 @@ export interface Outcome {
   verdict: 'meetsTarget' | 'belowTarget' | 'loss';
 }
 
-export type ProfitEstimate =
-  | { missingInput: MissingInput }
-  | {
-      missingInput: null;
-      /** What remains of the price before the unit cost. */
-      proceeds: number;
-      /** The highest cost that meets the target return, or null when every cost makes a loss. */
-      maxCost: number | null;
-      outcome: Outcome | null;
-    };
+export interface CompleteEstimate {
+  missingInput: null;
+  /** What remains of the price before the unit cost. */
+  proceeds: number;
+  /** The highest cost that meets the target return, or null when every cost makes a loss. */
+  maxCost: number | null;
+  outcome: Outcome | null;
+}
+
+export type ProfitEstimate = CompleteEstimate | { missingInput: MissingInput };
 
 const BASIS_POINT_SCALE = 10_000;
 

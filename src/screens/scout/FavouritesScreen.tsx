@@ -1,3 +1,6 @@
+import { createFavouriteColumns, FAVOURITE_SORT_VALUES } from '@/components/scout/favouriteColumns';
+import { useIsWide } from '@/hooks/useIsWide';
+import { useLocalSort } from '@/hooks/useLocalSort';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,6 +18,7 @@ import { navigate } from '@/navigation/navigate';
 export default function FavouritesScreen() {
   const { t } = useTranslation('scout', { keyPrefix: 'favourites' });
   const query = useListScoutItemsQuery({ isFavourite: true });
+  const isWide = useIsWide();
   const saveItem = useSaveItem();
   const canEdit = useCanEdit('viewer');
   // A star that was removed offline stays in the stored list until the edit is sent.
@@ -26,6 +30,8 @@ export default function FavouritesScreen() {
   );
   if (listedHiddenIds.length < hiddenIds.length) setHiddenIds(listedHiddenIds);
   const entries = storedEntries.filter(({ item }) => !hiddenIds.includes(item.id));
+
+  const sortProps = useLocalSort(entries, FAVOURITE_SORT_VALUES);
 
   async function removeFavourite(entry: ScoutListEntry) {
     const showEntry = () => setHiddenIds((ids) => ids.filter((id) => id !== entry.item.id));
@@ -43,7 +49,8 @@ export default function FavouritesScreen() {
       title={t('title')}
       subtitle={entries.length > 0 ? t('productCount', { count: entries.length }) : undefined}
       onRefresh={query.refetch}
-      items={entries}
+      {...sortProps}
+      columns={createFavouriteColumns(canEdit, removeFavourite)}
       getKey={({ item }) => item.id}
       renderRow={(entry) => (
         <FavouriteRow entry={entry} canRemove={canEdit} onRemove={() => removeFavourite(entry)} />
@@ -64,7 +71,7 @@ export default function FavouritesScreen() {
           <RefreshErrorBanner query={query} />
           {entries.length > 0 && (
             <AppText variant="caption" color="secondary" align="center">
-              {t('note')}
+              {t(canEdit && !isWide ? 'swipeNote' : 'note')}
             </AppText>
           )}
         </>

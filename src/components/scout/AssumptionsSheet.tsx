@@ -1,9 +1,9 @@
+import { Sheet } from '@/components/common/Sheet';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 
 import { Button } from '@/components/common/Button';
 import { IntegerField } from '@/components/common/IntegerField';
-import { Stack } from '@/components/common/Stack';
 import { TextField } from '@/components/common/TextField';
 import { ErrorBanner } from '@/components/shell/ErrorBanner';
 import { useZodForm } from '@/hooks/useZodForm';
@@ -17,13 +17,13 @@ function parseBasisPoints(text: string): number | null {
   return text === '' ? null : Math.round(Number(text.replace(',', '.')) * 100);
 }
 
-type Props = { marketplaceId: string; assumptions: ScoutAssumptions; onSaved: () => void };
+type Props = { marketplaceId: string; assumptions: ScoutAssumptions; onClose: () => void };
 
-export function AssumptionsForm({ marketplaceId, assumptions, onSaved }: Props) {
+export function AssumptionsSheet({ marketplaceId, assumptions, onClose }: Props) {
   const { t } = useTranslation('scout', { keyPrefix: 'assumptions' });
   const [saveAssumptions, { error, isLoading }] = useSaveScoutAssumptionsMutation();
   const { tax_basis_points: taxBasisPoints } = assumptions;
-  const { control, handleSubmit } = useZodForm(
+  const { control, handleSubmit, formState } = useZodForm(
     z.object({
       target_return_percent: createIntegerSchema({ max: MAX_TARGET_RETURN_PERCENT }),
       tax_basis_points: z
@@ -39,11 +39,17 @@ export function AssumptionsForm({ marketplaceId, assumptions, onSaved }: Props) 
   );
   const submitForm = handleSubmit(async (scoutAssumptionsUpdate) => {
     const result = await saveAssumptions({ marketplaceId, scoutAssumptionsUpdate });
-    if (!result.error) onSaved();
+    if (!result.error) onClose();
   });
 
   return (
-    <Stack gap="lg">
+    <Sheet
+      isOpen
+      onClose={onClose}
+      title={t('title')}
+      hasUnsavedChanges={formState.isDirty}
+      footer={<Button label={t('save')} onPress={submitForm} isLoading={isLoading} />}
+    >
       <IntegerField
         control={control}
         name="target_return_percent"
@@ -62,7 +68,6 @@ export function AssumptionsForm({ marketplaceId, assumptions, onSaved }: Props) 
         />
       )}
       <ErrorBanner error={error} />
-      <Button label={t('save')} onPress={submitForm} isLoading={isLoading} />
-    </Stack>
+    </Sheet>
   );
 }
