@@ -1,3 +1,4 @@
+import { setStringAsync } from 'expo-clipboard';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { StoreListResponse } from '@/lib/api/generated';
@@ -7,6 +8,8 @@ import { callApi, createAccount, type TestAccount } from './support/devApi';
 import { renderApp } from './support/renderApp';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
 const SELLER = { products: [{ sku: 'MUG' }] };
 
@@ -81,6 +84,25 @@ describe('with imported campaigns', () => {
 
     expect(await screen.findByText('gooseneck kettle')).toBeOnTheScreen();
     expect(await screen.findByText('Automatic campaign')).toBeOnTheScreen();
+  });
+
+  test('a tile explains its figure', async () => {
+    const { user } = await openAds();
+
+    await user.press(await screen.findByText('Of all sales'));
+
+    expect(await screen.findByText(/^Spend ÷ all your store’s sales/)).toBeOnTheScreen();
+  });
+
+  test('a search term without sales is copied for its campaign', async () => {
+    const { user } = await openAds();
+    await user.press(await screen.findByText('Spent with no sales'));
+
+    await user.press(await screen.findByText('thick yoga mat'));
+    await user.press(await screen.findByRole('button', { name: 'Copy search term' }));
+
+    expect(setStringAsync).toHaveBeenCalledWith('thick yoga mat');
+    expect(await screen.findByText(/Add it to Cork yoga mat launch/)).toBeOnTheScreen();
   });
 
   test('search terms without sales are listed and exported', async () => {

@@ -1,3 +1,4 @@
+import { clickButton } from '../support/actions';
 import type { Page } from '@playwright/test';
 
 import type { AdConnectionList, AdConnectionState } from '@/lib/api/generated';
@@ -30,6 +31,9 @@ test('campaigns, keywords and search terms', async ({ app, page }) => {
   await selectTab(page, '30 days');
   await app.capture('ads-overview', 'Steel bottles');
   await app.expectNoAccessibilityViolations();
+  await clickButton(page, /Of all sales/);
+  await app.capture('ads-explanation', 'Also called TACoS');
+  await clickButton(page, 'Close');
   await scrollToList(page);
   await app.capture('ads-campaigns', 'Discovery');
   await findText(page, 'Steel bottles').click();
@@ -48,6 +52,8 @@ test('campaigns, keywords and search terms', async ({ app, page }) => {
   await page.goBack();
   await findText(page, 'Spent with no sales').click();
   await app.capture('ads-no-sales', 'thick yoga mat');
+  await findText(page, 'thick yoga mat').click();
+  await app.capture('ads-no-sales-term', 'Copy search term');
 });
 
 test('an ended authorization and disconnecting', async ({ app, page }) => {

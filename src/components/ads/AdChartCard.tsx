@@ -1,3 +1,4 @@
+import { SplitRow } from '@/components/common/SplitRow';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,7 +7,6 @@ import { ChartLegend } from '@/components/charts/ChartLegend';
 import { LineChart } from '@/components/charts/LineChart';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
-import { Fill } from '@/components/common/Fill';
 import { Row } from '@/components/common/Row';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { Switch } from '@/components/common/Switch';
@@ -85,32 +85,33 @@ export function AdChartCard({ summary, period, currency }: Props) {
           value: formatAdMetric(metric, period.totals, currency),
         })}
       />
-      <Row>
-        <Fill>
-          <ChartLegend
-            items={[
-              { label: rangeLabel, tone: 'brand' },
-              ...(previous ? [previous] : []).map((entry) => ({
-                label: formatDateRange(getPeriodRange(entry), period.start_date),
-                tone: 'accent' as const,
-              })),
-              ...(hasBreakEvenLine
-                ? [{ label: t('breakEven.label'), tone: 'neutral' as const }]
-                : []),
-            ]}
-          />
-        </Fill>
-        <Row>
-          <AppText aria-hidden variant="caption" color="secondary">
-            {t('dashboard:comparison.toggle')}
-          </AppText>
-          <Switch
-            label={t('dashboard:comparison.toggle')}
-            value={isComparing}
-            onChange={(value) => updateFilters({ isComparing: value })}
-          />
-        </Row>
-      </Row>
+      <SplitRow
+        trailing={
+          <Row>
+            <AppText aria-hidden variant="caption" color="secondary">
+              {t('dashboard:comparison.toggle')}
+            </AppText>
+            <Switch
+              label={t('dashboard:comparison.toggle')}
+              value={isComparing}
+              onChange={(value) => updateFilters({ isComparing: value })}
+            />
+          </Row>
+        }
+      >
+        <ChartLegend
+          items={[
+            { label: rangeLabel, tone: 'brand' },
+            ...(previous ? [previous] : []).map((entry) => ({
+              label: formatDateRange(getPeriodRange(entry), period.start_date),
+              tone: 'accent' as const,
+            })),
+            ...(hasBreakEvenLine
+              ? [{ label: t('breakEven.label'), tone: 'neutral' as const }]
+              : []),
+          ]}
+        />
+      </SplitRow>
     </Card>
   );
 }

@@ -75,7 +75,7 @@ export function AdConnectionButton({ connection, authorization }: Props) {
           onPress={reconnect}
         />
         <Button
-          variant="ghost"
+          variant="dangerGhost"
           label={t('stores:actions.disconnect')}
           disabled={!authorization.isAllowed}
           onPress={() => setIsConfirming(true)}

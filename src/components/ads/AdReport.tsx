@@ -1,3 +1,4 @@
+import { useSalesFilters } from '@/hooks/useSalesFilters';
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -46,6 +47,7 @@ export function AdReport({ campaignId, keywordId, getScreenProps, notice, ...pro
   const isWide = useIsWide();
   const { currency, rangeArguments, comparisonArguments } = useAdFilters(props.currency);
   const { sort, sortArguments, selectKey, onSortChange } = useListSort(MAIN_AD_METRICS);
+  const { period: selectedPeriod, updateFilters } = useSalesFilters();
   const filters = { ...rangeArguments, campaignId, keywordId };
   const summaryQuery = useGetAdSummaryQuery({ ...filters, ...comparisonArguments });
   const summary = summaryQuery.currentData;
@@ -121,6 +123,7 @@ export function AdReport({ campaignId, keywordId, getScreenProps, notice, ...pro
               summary={loaded}
               period={period}
               currency={currency}
+              hasOverlap={!notice}
               aside={
                 !campaignId &&
                 loaded.wasted_spend && (
@@ -133,6 +136,14 @@ export function AdReport({ campaignId, keywordId, getScreenProps, notice, ...pro
               icon="calendar-outline"
               title={t(loaded.period ? 'empty.title' : 'period.unreportedTitle')}
               message={t(loaded.period ? 'empty.message' : 'period.unreportedMessage')}
+              action={
+                selectedPeriod.preset === '30d'
+                  ? undefined
+                  : {
+                      label: t('empty.action'),
+                      onPress: () => updateFilters({ period: { preset: '30d' } }),
+                    }
+              }
             />
           )
         }

@@ -1,3 +1,5 @@
+import { KeyValueRow } from '@/components/common/KeyValueRow';
+import { explainAdMetric } from '@/lib/ads/explainAdMetric';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -16,9 +18,15 @@ import { AdChange } from './AdChange';
 
 const SCALE_MARGIN = 1.25;
 
-type Props = { summary: AdSummary; period: AdPeriod; currency: string };
+type Props = {
+  summary: AdSummary;
+  period: AdPeriod;
+  currency: string;
+  /** Lists the spend and sales, where the card has room for them. */
+  hasOperands?: boolean;
+};
 
-export function BreakEvenCard({ summary, period: { totals }, currency }: Props) {
+export function BreakEvenCard({ summary, period: { totals }, currency, hasOperands }: Props) {
   const { t } = useTranslation('ads');
   const { break_even_acos: breakEvenAcos } = summary;
   const acos = getAdMetricValue('acos', totals);
@@ -56,8 +64,12 @@ export function BreakEvenCard({ summary, period: { totals }, currency }: Props) 
           markerFraction={threshold / scale}
         />
       )}
+      {hasOperands &&
+        explainAdMetric('acos', totals, currency).map((row) => (
+          <KeyValueRow key={row.label} {...row} />
+        ))}
       <AppText variant="caption" color="secondary">
-        {t(breakEvenAcos === null ? 'breakEven.unknown' : 'breakEven.explanation')}
+        {t(breakEvenAcos === null ? 'breakEven.unknown' : 'explanations.acos')}
       </AppText>
       {breakEvenAcos === null && (
         <TextLink

@@ -20,16 +20,9 @@ const LEVEL_ICONS: Record<AdLevel, { icon: IconName; tone: Tone }> = {
 const AUTOMATIC_ICON = { icon: 'sparkles-outline', tone: 'violet' } as const;
 const COLUMN_METRICS = ['spend', 'sales', 'clicks', 'clickCost'] as const;
 
-type Options = {
-  level: AdLevel;
-  currency: string;
-  breakEvenAcos: number | null;
-  /** Every row has no sales, so it names its campaign instead. */
-  isWasted?: boolean;
-};
+type Options = { level: AdLevel; currency: string; breakEvenAcos: number | null };
 
-function describeRow(row: AdRow, { level, isWasted }: Options): string | undefined {
-  if (isWasted) return row.campaign_name;
+function describeRow(row: AdRow, level: AdLevel): string | undefined {
   if (row.match_type) return t(`matchTypes.${row.match_type}`);
   return level === 'campaign' && row.is_automatic ? t('matchTypes.automatic') : undefined;
 }
@@ -40,9 +33,8 @@ function openRow({ campaign_id: campaignId, keyword_id: keywordId }: AdRow, curr
 }
 
 /** The ListScreen props that render campaigns, keywords or search terms. */
-export function getAdListProps(options: Options) {
-  const { level, currency, breakEvenAcos, isWasted } = options;
-  const isPressable = level !== 'search_term' || isWasted;
+export function getAdListProps({ level, currency, breakEvenAcos }: Options) {
+  const isPressable = level !== 'search_term';
   const getName = (row: AdRow) => row.name || t('unnamed');
   const renderIcon = (row: AdRow) => (
     <IconTile
@@ -61,8 +53,8 @@ export function getAdListProps(options: Options) {
       count: row.click_count ?? 0,
       value: formatAdMetric('clicks', row, currency),
     });
-    const lines = [describeRow(row, options), row.sales_amount ? `${sales} · ${clicks}` : clicks];
-    return lines.filter(Boolean).join(isWasted ? ' · ' : '\n');
+    const lines = [describeRow(row, level), row.sales_amount ? `${sales} · ${clicks}` : clicks];
+    return lines.filter(Boolean).join('\n');
   };
 
   const columns: TableColumn<AdRow>[] = [
@@ -74,7 +66,7 @@ export function getAdListProps(options: Options) {
         <ListRow
           leading={renderIcon(row)}
           title={getName(row)}
-          subtitle={describeRow(row, options)}
+          subtitle={describeRow(row, level)}
         />
       ),
     },
@@ -82,14 +74,14 @@ export function getAdListProps(options: Options) {
       key: metric,
       title: t(`metrics.${metric}`),
       align: 'right' as const,
-      isSortable: !isWasted && metric !== 'clickCost',
+      isSortable: metric !== 'clickCost',
       render: (row: AdRow) => formatAdMetric(metric, row, currency),
     })),
     {
       key: 'acos',
       title: t('metrics.acos'),
       align: 'right',
-      isSortable: !isWasted,
+      isSortable: true,
       render: (row) => renderAcos(row, false),
     },
   ];
@@ -105,7 +97,7 @@ export function getAdListProps(options: Options) {
         subtitle={buildSubtitle(row)}
         trailing={
           <TrailingFigure value={formatAdMetric('spend', row, currency)}>
-            {!isWasted && renderAcos(row, true)}
+            {renderAcos(row, true)}
           </TrailingFigure>
         }
       />

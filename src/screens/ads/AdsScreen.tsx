@@ -1,3 +1,4 @@
+import { navigate } from '@/navigation/navigate';
 import { useTranslation } from 'react-i18next';
 
 import { AdConnectionBanner } from '@/components/ads/AdConnectionBanner';
@@ -97,6 +98,7 @@ export default function AdsScreen() {
                 icon="storefront-outline"
                 title={t('noStore.title')}
                 message={t('noStore.message')}
+                action={{ label: t('noStore.action'), onPress: () => navigate('Stores') }}
               />
             );
           }

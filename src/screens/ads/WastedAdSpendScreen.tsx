@@ -1,7 +1,9 @@
-import { useEffect } from 'react';
+import { WastedTermSheet } from '@/components/ads/WastedTermSheet';
+import { getWastedTermListProps } from '@/components/ads/wastedTermListProps';
+import { useListSort } from '@/components/analytics/useListSort';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getAdListProps } from '@/components/ads/adListProps';
 import { AdPeriodPicker } from '@/components/ads/AdPeriodPicker';
 import { AdRowsFooter, AdRowsPlaceholder } from '@/components/ads/AdRowsState';
 import { AdSpendHero } from '@/components/ads/AdSpendHero';
@@ -13,7 +15,7 @@ import { useAdFilters } from '@/hooks/useAdFilters';
 import { useMarketplaceScope } from '@/hooks/useMarketplaceScope';
 import { usePagedList } from '@/hooks/usePagedList';
 import { convertToQueryParameters } from '@/lib/analytics/periodArguments';
-import { api, useGetAdSummaryQuery } from '@/lib/api/generated';
+import { type AdRow, api, useGetAdSummaryQuery } from '@/lib/api/generated';
 import { formatInteger } from '@/lib/format/numbers';
 import { formatMoney } from '@/lib/money/format';
 import { useRouteParams } from '@/navigation/useRouteParams';
@@ -25,7 +27,14 @@ export default function WastedAdSpendScreen() {
   const params = useRouteParams('WastedAdSpend');
   const { label } = useMarketplaceScope();
   const { currency, rangeArguments, comparisonArguments } = useAdFilters(params?.currency);
-  const filters = { ...rangeArguments, level: 'search_term', isWasted: true } as const;
+  const { sort, sortArguments, onSortChange } = useListSort(['spend', 'clicks'] as const);
+  const [openRow, setOpenRow] = useState<AdRow>();
+  const filters = {
+    ...rangeArguments,
+    ...sortArguments,
+    level: 'search_term',
+    isWasted: true,
+  } as const;
   const list = usePagedList(api.endpoints.listAdRows, filters);
   const summary = useGetAdSummaryQuery({ ...rangeArguments, ...comparisonArguments }).currentData;
   const wasted = summary?.wasted_spend;
@@ -41,7 +50,10 @@ export default function WastedAdSpendScreen() {
   return (
     <ListScreen
       {...list.listProps}
-      {...getAdListProps({ level: 'search_term', currency, breakEvenAcos: null, isWasted: true })}
+      {...getWastedTermListProps(currency)}
+      sort={sort}
+      onSortChange={onSortChange}
+      onPressRow={setOpenRow}
       items={items}
       title={t('wasted.title')}
       subtitle={label}
@@ -80,6 +92,9 @@ export default function WastedAdSpendScreen() {
     >
       <CurrencyChips value={currency} />
       {items.length > 0 && <Banner tone="info" icon="bulb-outline" message={t('wasted.advice')} />}
+      {openRow && (
+        <WastedTermSheet row={openRow} currency={currency} onClose={() => setOpenRow(undefined)} />
+      )}
     </ListScreen>
   );
 }
