@@ -77,7 +77,7 @@ test('feedback for a viewer, loading and failing', async ({ app }) => {
   await app.signIn(await createAccount({ scenario: 'small', role: 'viewer' }));
   await app.stallRequests('/feedback-campaigns');
   await app.open('feedback');
-  await app.capture('feedback-loading', 'Ask each buyer for a review, once');
+  await app.capture('feedback-loading', 'Ask each buyer once');
 
   await app.restoreRequests();
   await app.failRequests('/feedback-campaigns');

@@ -1,3 +1,4 @@
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -22,6 +23,7 @@ import { METHOD_STYLES, STATUSES } from './statusStyles';
 
 export function CampaignCard({ campaign }: { campaign: FeedbackCampaignDetail }) {
   const { t } = useTranslation('feedback');
+  const hasLargeText = useHasLargeText();
   const openCampaign = (status: FeedbackStatus) =>
     navigate('FeedbackCampaign', { campaignId: campaign.id, status });
 
@@ -50,7 +52,7 @@ export function CampaignCard({ campaign }: { campaign: FeedbackCampaignDetail })
             <Touchable
               key={status}
               aria-label={`${formatInteger(count)} ${label}`}
-              style={styles.count}
+              style={[styles.count, hasLargeText && styles.halfWidth]}
               onPress={() => openCampaign(status)}
             >
               <AppText
@@ -72,6 +74,7 @@ export function CampaignCard({ campaign }: { campaign: FeedbackCampaignDetail })
 }
 
 const styles = StyleSheet.create({
+  halfWidth: { flexBasis: '40%' },
   card: { flexGrow: 1 },
   count: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, alignItems: 'center' },
 });

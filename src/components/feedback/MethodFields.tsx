@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -21,7 +22,7 @@ export function MethodFields({ form: { control, clearErrors }, senderAddress }: 
   const approvalError = fieldState.error?.message;
 
   return (
-    <Card title={t('editor.method')}>
+    <Card style={styles.card} title={t('editor.method')}>
       {FEEDBACK_METHODS.map((option) => (
         <ChoiceRow
           key={option}
@@ -54,3 +55,5 @@ export function MethodFields({ form: { control, clearErrors }, senderAddress }: 
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { flexGrow: 1 } });

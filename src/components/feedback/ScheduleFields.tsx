@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -13,7 +14,7 @@ export function ScheduleFields({ control }: Pick<CampaignForm, 'control'>) {
   const disabled = !useCanEdit();
   const { field: skipsRefunded } = useController({ control, name: 'skips_refunded' });
   return (
-    <Card>
+    <Card style={styles.card}>
       <TextField control={control} name="name" label={t('editor.name')} disabled={disabled} />
       <IntegerField
         control={control}
@@ -32,3 +33,5 @@ export function ScheduleFields({ control }: Pick<CampaignForm, 'control'>) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { flexGrow: 1 } });

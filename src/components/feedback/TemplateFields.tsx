@@ -1,3 +1,4 @@
+import { useIsWide } from '@/hooks/useIsWide';
 import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -29,6 +30,7 @@ type FieldName = (typeof FIELD_NAMES)[number];
 
 export function TemplateFields({ form: { control, setValue } }: { form: CampaignForm }) {
   const { t } = useTranslation('feedback');
+  const isWide = useIsWide();
   const disabled = !useCanEdit();
   const [method, subject, body] = useWatch({ control, name: ['method', 'subject', 'body'] });
   const texts = { subject, body };
@@ -59,7 +61,7 @@ export function TemplateFields({ form: { control, setValue } }: { form: Campaign
               name={name}
               label={t(`editor.${name}`)}
               multiline={name === 'body'}
-              style={name === 'body' && styles.body}
+              style={name === 'body' && (isWide ? styles.wideBody : styles.body)}
               disabled={disabled}
               onFocus={() => {
                 focusedName.current = name;
@@ -102,4 +104,4 @@ export function TemplateFields({ form: { control, setValue } }: { form: Campaign
   );
 }
 
-const styles = StyleSheet.create({ body: { minHeight: 260 } });
+const styles = StyleSheet.create({ body: { minHeight: 180 }, wideBody: { minHeight: 260 } });

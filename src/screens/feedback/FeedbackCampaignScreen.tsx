@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
@@ -22,7 +21,7 @@ import { usePagedList } from '@/hooks/usePagedList';
 import { api, type FeedbackCampaignDetail, type FeedbackStatus } from '@/lib/api/generated';
 import { describeCampaign } from '@/lib/feedback/feedbackText';
 import { formatInteger } from '@/lib/format/numbers';
-import { navigate } from '@/navigation/navigate';
+import { navigate, navigationRef } from '@/navigation/navigate';
 import { useRouteParams } from '@/navigation/useRouteParams';
 
 export default function FeedbackCampaignScreen() {
@@ -33,9 +32,8 @@ export default function FeedbackCampaignScreen() {
       {(_, campaign) =>
         campaign && (
           <CampaignSends
-            key={`${campaignId}/${status}`}
             campaign={campaign}
-            initialStatus={requestedStatus ?? (campaign.counts.failed > 0 ? 'failed' : 'sent')}
+            status={requestedStatus ?? (campaign.counts.failed > 0 ? 'failed' : 'sent')}
           />
         )
       }
@@ -43,12 +41,11 @@ export default function FeedbackCampaignScreen() {
   );
 }
 
-type Props = { campaign: FeedbackCampaignDetail; initialStatus: FeedbackStatus };
+type Props = { campaign: FeedbackCampaignDetail; status: FeedbackStatus };
 
-function CampaignSends({ campaign, initialStatus }: Props) {
+function CampaignSends({ campaign, status }: Props) {
   const { t } = useTranslation('feedback');
   const canEdit = useCanEdit();
-  const [status, setStatus] = useState(initialStatus);
   const campaignId = campaign.id;
   const list = usePagedList(api.endpoints.listFeedbackSends, { campaignId, status });
   const sendListProps = useSendListProps();
@@ -58,8 +55,8 @@ function CampaignSends({ campaign, initialStatus }: Props) {
 
   return (
     <ListScreen
-      title={t('campaign.title')}
-      subtitle={campaign.name}
+      title={campaign.name}
+      subtitle={t('campaign.title')}
       actions={
         <>
           <IconButton
@@ -91,7 +88,7 @@ function CampaignSends({ campaign, initialStatus }: Props) {
           leading={<IconTile {...METHOD_STYLES[campaign.method]} size={44} />}
           title={t(campaign.is_active ? 'campaign.isOn' : 'campaign.isOff')}
           subtitle={`${describeCampaign(campaign)}\n${refundRule}`}
-          trailing={<CampaignSwitch campaign={campaign} />}
+          control={<CampaignSwitch campaign={campaign} />}
         />
         <OfflineSwitchNote />
       </Card>
@@ -104,7 +101,7 @@ function CampaignSends({ campaign, initialStatus }: Props) {
             label={t(`statuses.${tileStatus}`)}
             value={formatInteger(campaign.counts[tileStatus])}
             isSelected={tileStatus === status}
-            onPress={() => setStatus(tileStatus)}
+            onPress={() => navigationRef.setParams({ status: tileStatus })}
           />
         ))}
       </Grid>

@@ -67,7 +67,7 @@ function CampaignEditor({ list, campaign }: Props) {
 
   return (
     <Screen
-      title={t(campaign ? 'campaign.edit' : 'list.add')}
+      title={t(campaign ? 'campaign.settings' : 'list.add')}
       subtitle={campaign?.name}
       footer={
         <>

@@ -1,3 +1,5 @@
+import { greatest } from 'd3-array';
+import { LatestSends } from '@/components/feedback/LatestSends';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
@@ -39,6 +41,10 @@ export default function FeedbackScreen() {
   const canEdit = useCanEdit();
   const query = useListFeedbackCampaignsQuery();
   const campaigns = query.data?.items ?? [];
+  const mainCampaign = greatest(
+    campaigns.filter((campaign) => campaign.is_active),
+    ({ counts }) => counts.sent,
+  );
 
   return (
     <Screen
@@ -83,6 +89,7 @@ export default function FeedbackScreen() {
           </Grid>
         )}
       </ScreenState>
+      {mainCampaign && <LatestSends campaignId={mainCampaign.id} />}
     </Screen>
   );
 }
