@@ -38,6 +38,7 @@ const SCREENS: [name: string, path: string, ...pressedTexts: (string | RegExp)[]
   ['feedback', 'feedback'],
   ['feedback-campaign', 'feedback', 'One week after delivery'],
   ['scout', 'scout'],
+  ['scout-product', 'scout', 'Marble run, 80 pieces'],
   ['favourites', 'favourites'],
   ['notifications', 'notifications'],
   ['account', 'account'],
@@ -55,7 +56,7 @@ async function openDemo(app: AppPage, page: Page) {
   await app.capture('demo-dashboard', 'Top products');
 }
 
-/** A page load would close the demo, so this navigates through the browser's history. */
+/** Navigates through the browser's history, which is much quicker than a page load. */
 async function openPath(page: Page, path: string) {
   await page.evaluate((url) => {
     history.pushState(null, '', url);

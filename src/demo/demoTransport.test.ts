@@ -39,14 +39,14 @@ test('orders are filtered by channel and found by SKU', async () => {
 });
 
 test('orders can be listed oldest first', async () => {
-  const { items } = await fetchPage<OrderPage>('/orders', { is_oldest_first: true });
+  const { items } = await fetchPage<OrderPage>('/orders', { sort: 'time', direction: 'asc' });
   const times = items.map((order) => Date.parse(order.purchased_at));
 
   expect(times).toEqual([...times].sort((first, second) => first - second));
 });
 
 test('stock is sorted, then limited', async () => {
-  const params = { sort: 'daily_units', is_descending: true, limit: 1 };
+  const params = { sort: 'daily_units', direction: 'desc', limit: 1 };
   const { items } = await fetchPage<StockPage>('/inventory', params);
 
   expect(items.map(({ sku }) => sku)).toEqual(['BTL-750']);
