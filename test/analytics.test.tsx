@@ -84,6 +84,13 @@ test('the Unknown customer opens the orders without a known buyer', async () => 
 
   expect(await screen.findAllByText(/^\d{3}-\d{7}-\d{7}$/)).toHaveLength(1);
   expect(screen.queryByText('111-0000000-0000001')).toBeNull();
+  expect(await screen.findByText('Revenue')).toBeOnTheScreen();
+});
+
+test('a supplier ranking without any supplier says how to fill it', async () => {
+  await renderApp({ account, path: 'analytics?tab=supplier' });
+
+  expect(await screen.findByText(/^Give your products a supplier/)).toBeOnTheScreen();
 });
 
 test('the Refunds tab gives the reason in plain words', async () => {

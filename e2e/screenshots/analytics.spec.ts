@@ -16,6 +16,7 @@ test('the rankings and their details', async ({ app, page }) => {
   await app.capture('analytics-customers-explanation', 'Ordered more than once');
   await page.getByRole('button', { name: 'Close' }).last().click();
   await findText(page, 'Unknown').click();
+  await findText(page, /^Units$/).waitFor();
   await app.capture('analytics-unknown-customer', /^\d{3}-\d{7}/);
   await page.getByRole('button', { name: 'Back', exact: true }).last().click();
   await openTab(page, 'Refunds');
@@ -89,6 +90,7 @@ test('all marketplaces, an explained total and a snoozed item', async ({ app, pa
   await page.getByRole('radio', { name: 'All marketplaces' }).click();
   await app.capture('analytics-all-marketplaces', 'Canada · CAD');
   await openTab(page, 'Refunds');
+  await openTab(page, '30 days');
   await app.capture('analytics-all-refunds', 'Canada · CAD');
   await app.expectNoAccessibilityViolations();
 

@@ -22,6 +22,10 @@ from tallyport.errors import NotFoundError
 
 def load_ranking_detail(reader: SalesReader, query: RankingDetailQuery) -> RankingDetail:
     ranking_query = RankingQuery.model_validate(query.model_dump())
+    if query.dimension == RankingDimension.CUSTOMER and query.key == UNKNOWN_KEY:
+        # No index finds the orders without a buyer key, so their days are not summed.
+        ranking = _select_row(load_ranking(reader, ranking_query), query.key)
+        return RankingDetail(row=build_rows(reader, ranking_query, ranking, [0])[0], days=[])
     parameters = reader.scope.get_parameters(query.date_range)
     if query.dimension == RankingDimension.CUSTOMER:
         ranking = _load_customer(reader, query)
@@ -40,7 +44,7 @@ def load_ranking_detail(reader: SalesReader, query: RankingDetailQuery) -> Ranki
 
 
 def _load_customer(reader: SalesReader, query: RankingDetailQuery) -> Ranking:
-    if query.key == UNKNOWN_KEY or not query.key.isascii():
+    if not query.key.isascii():
         raise NotFoundError("record", query.key)
     totals = reader.sum_buyers([query.key], query.date_range, is_partial=False)
     return Ranking(totals.align_rows(np.array([query.key.encode()])), None)

@@ -1,3 +1,4 @@
+import { CoverageNote } from '@/components/dashboard/CoverageNote';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +7,7 @@ import { Card } from '@/components/common/Card';
 import { DataTable } from '@/components/common/DataTable';
 import { Screen } from '@/components/common/Screen';
 import type { ScreenProps } from '@/components/common/screenTypes';
-import { ReportNotices } from '@/components/dashboard/ReportNotices';
+import { ReportHistoryNotice } from '@/components/dashboard/ReportNotices';
 import { MarketplaceButton } from '@/components/shell/MarketplaceButton';
 import { useRefreshAccount } from '@/hooks/useAccount';
 import { usePagedList } from '@/hooks/usePagedList';
@@ -48,7 +49,9 @@ function TopRanking({ report, dimension }: { report: SalesReport; dimension: Ran
     <>
       {dimension !== 'customer' && <RankingSummary report={report} />}
       {customers && <CustomerSummaryTiles summary={customers} />}
-      <ReportNotices report={report} />
+      <CoverageNote report={report} />
+      <ReportHistoryNotice report={report} />
+
       <Card>
         <CardState query={list}>
           {({ items }) =>

@@ -5,14 +5,18 @@ import { ExplanationSheet } from '@/components/common/ExplanationSheet';
 import { Grid } from '@/components/common/Grid';
 import { StatTile } from '@/components/common/StatTile';
 import type { CustomerSummary } from '@/lib/api/generated';
-import { divideOrNull, formatInteger, formatPercent } from '@/lib/format/numbers';
+import { divideOrNull, formatInteger, formatPercent, UNKNOWN_VALUE } from '@/lib/format/numbers';
 
 export function CustomerSummaryTiles({ summary }: { summary: CustomerSummary }) {
   const { t } = useTranslation('analytics', { keyPrefix: 'customers' });
   const [isExplained, setIsExplained] = useState(false);
   const repeatRate = divideOrNull(summary.repeat_customer_count, summary.customer_count);
   const coverage = divideOrNull(summary.identified_order_count, summary.order_count);
-  const count = { label: t('count'), value: formatInteger(summary.customer_count) };
+  // Orders without any known buyer came from an unknown number of customers.
+  const count = {
+    label: t('count'),
+    value: coverage === 0 ? UNKNOWN_VALUE : formatInteger(summary.customer_count),
+  };
   const repeat = { label: t('repeatRate'), value: formatPercent(repeatRate) };
   const identified = { label: t('coverage'), value: formatPercent(coverage, 0) };
   return (

@@ -19,7 +19,9 @@ export function InsightCards({ report }: { report: SalesReport }) {
   return (
     <Columns weights={[2, 1]}>
       <TopProductsCard report={report} />
-      {(isWide || report.comparison) && <ProfitChangeCard report={report} />}
+      {!report.isUploadOnly && (isWide || report.comparison) && (
+        <ProfitChangeCard report={report} />
+      )}
     </Columns>
   );
 }

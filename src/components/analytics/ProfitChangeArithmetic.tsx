@@ -6,9 +6,9 @@ import { formatUnitCount } from '@/lib/analytics/rankingText';
 import type { ProfitChangeFigures } from '@/lib/api/generated';
 import { formatMoney } from '@/lib/money/format';
 
-type Props = { figures: ProfitChangeFigures; currency: string };
+type Props = { figures: ProfitChangeFigures; currency: string; isEstimate?: boolean };
 
-export function ProfitChangeArithmetic({ figures, currency }: Props) {
+export function ProfitChangeArithmetic({ figures, currency, isEstimate }: Props) {
   const { t } = useTranslation('analytics', { keyPrefix: 'change' });
   const difference = getProfitDifference(figures);
   return (
@@ -16,7 +16,7 @@ export function ProfitChangeArithmetic({ figures, currency }: Props) {
       <KeyValueRow
         label={t('current')}
         detail={formatUnitCount(figures.unit_count)}
-        value={formatMoney(figures.profit_amount, currency)}
+        value={formatMoney(figures.profit_amount, currency, { isEstimate })}
       />
       <KeyValueRow
         label={t('previous')}

@@ -1,9 +1,9 @@
+import { FigureGrid } from '@/components/sales/FigureGrid';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ExplanationSheet } from '@/components/common/ExplanationSheet';
-import { Grid } from '@/components/common/Grid';
 import { StatTile } from '@/components/common/StatTile';
 import { MetricChange } from '@/components/dashboard/MetricChange';
 import { listRankingMetrics } from '@/lib/analytics/rankingText';
@@ -17,10 +17,11 @@ export function RankingSummary({ report }: { report: SalesReport }) {
   const [explainedMetric, setExplainedMetric] = useState<Metric | null>(null);
   const isWide = useIsWide();
   const metrics: Metric[] = [...listRankingMetrics(report)];
-  if (isWide && !report.isUploadOnly) metrics.push('margin');
+  if (report.isUploadOnly) metrics.push('orders');
+  else if (isWide) metrics.push('margin');
   return (
     <>
-      <Grid minItemWidth={104} gap="sm">
+      <FigureGrid figures={metrics.map((metric) => formatMetricFigure(metric, report, 'rounded'))}>
         {metrics.map((metric) => (
           <StatTile
             key={metric}
@@ -30,7 +31,7 @@ export function RankingSummary({ report }: { report: SalesReport }) {
             onPress={() => setExplainedMetric(metric)}
           />
         ))}
-      </Grid>
+      </FigureGrid>
       {explainedMetric && (
         <ExplanationSheet
           isOpen

@@ -1,10 +1,11 @@
+import { UnknownRankingNotice } from './UnknownRankingNotice';
 import { CurrencyChips } from './CurrencyChips';
 import { useTranslation } from 'react-i18next';
 
 import { ListScreen } from '@/components/common/ListScreen';
 import type { ScreenProps } from '@/components/common/screenTypes';
 import { CoverageNote } from '@/components/dashboard/CoverageNote';
-import { ReportNotices } from '@/components/dashboard/ReportNotices';
+import { ReportHistoryNotice } from '@/components/dashboard/ReportNotices';
 import { ExportButton } from '@/components/exports/ExportButton';
 import { MarketplaceButton } from '@/components/shell/MarketplaceButton';
 import { RefreshErrorBanner } from '@/components/shell/RefreshErrorBanner';
@@ -79,7 +80,12 @@ export function RankingView({ dimension, report, screenProps }: Props) {
       {dimension !== 'customer' && <RankingSummary report={report} />}
       {customers && <CustomerSummaryTiles summary={customers} />}
       <CoverageNote report={report} />
-      <ReportNotices report={report} />
+      <ReportHistoryNotice report={report} />
+      <UnknownRankingNotice
+        dimension={dimension}
+        rows={list.currentData?.items ?? []}
+        report={report}
+      />
     </ListScreen>
   );
 }

@@ -1,3 +1,4 @@
+import { FigureGrid } from '@/components/sales/FigureGrid';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,7 +6,6 @@ import { LineChart } from '@/components/charts/LineChart';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { ChangeIndicator } from '@/components/common/ChangeIndicator';
-import { Grid } from '@/components/common/Grid';
 import { StatTile } from '@/components/common/StatTile';
 import {
   formatFigure,
@@ -37,19 +37,21 @@ export function RowOverview({ detail: { row, days }, report }: Props) {
     const isKnown = isDateKnown(history, date);
     return { x, y: isKnown && getFigure(row.current, metric) !== null ? 0 : null };
   });
+  const metrics = listRankingMetrics(report);
+  const hasChart = points.length > 1 && days.length > 0;
   const formatDay = (index: number) => formatDate(addDays(current.range.start, index));
   const metricName = t(`dashboard:metrics.${metric}`);
 
   return (
     <>
-      <Grid minItemWidth={104} gap="sm">
-        {listRankingMetrics(report).map((tileMetric) => (
+      <FigureGrid figures={metrics.map((entry) => formatFigure(row.current, entry, currency))}>
+        {metrics.map((tileMetric) => (
           <StatTile
             key={tileMetric}
             label={t(`dashboard:metrics.${tileMetric}`)}
             value={formatFigure(row.current, tileMetric, currency)}
-            isSelected={tileMetric === metric}
-            onPress={() => setMetric(tileMetric)}
+            isSelected={hasChart && tileMetric === metric}
+            onPress={hasChart ? () => setMetric(tileMetric) : undefined}
             footer={
               <ChangeIndicator
                 change={getRowChange(row, tileMetric)}
@@ -58,13 +60,13 @@ export function RowOverview({ detail: { row, days }, report }: Props) {
             }
           />
         ))}
-      </Grid>
+      </FigureGrid>
       {!report.isUploadOnly && row.current.covered_revenue_amount < row.current.revenue_amount && (
         <AppText variant="caption" color="secondary">
           {t('detail.partlyCovered')}
         </AppText>
       )}
-      {points.length > 1 && days.length > 0 && (
+      {hasChart && (
         <Card
           title={t('detail.byDay', { metric: metricName })}
           detail={

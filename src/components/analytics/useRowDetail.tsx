@@ -1,4 +1,4 @@
-import { ReportNotices } from '@/components/dashboard/ReportNotices';
+import { ReportHistoryNotice } from '@/components/dashboard/ReportNotices';
 import { useTranslation } from 'react-i18next';
 
 import { SkeletonCard } from '@/components/common/SkeletonCard';
@@ -37,7 +37,7 @@ export function useRowDetail(report: SalesReport, dimension: RankingDimension, k
         <ScreenState query={query} skeleton={<SkeletonCard height={300} />}>
           {(detail) => <RowOverview detail={detail} report={report} />}
         </ScreenState>
-        <ReportNotices report={report} />
+        <ReportHistoryNotice report={report} />
       </>
     ),
   };

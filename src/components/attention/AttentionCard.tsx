@@ -31,7 +31,7 @@ export function AttentionCard({ currency }: { currency: string }) {
       style={{ flexGrow: 1 }}
       title={t('title')}
       action={
-        openCount + snoozedCount > 0 && (
+        (openCount > SHOWN_ITEM_COUNT || snoozedCount > 0) && (
           <TextLink
             label={openCount > 0 ? t('seeAll', { value: formatInteger(openCount) }) : t('snoozed')}
             onPress={() => navigate('Attention', { currency, tab: openCount ? 'open' : 'snoozed' })}

@@ -15,6 +15,7 @@ import { formatMetricFigure, getMetricValue, type Metric, METRICS } from '@/lib/
 import type { SalesReport } from '@/lib/sales/salesReport';
 
 import { ComparisonLegend } from './ComparisonLegend';
+import { EmptyChart } from './EmptyChart';
 import { MetricChart } from './MetricChart';
 
 type Props = { report: SalesReport; metric: Metric; onMetricChange: (metric: Metric) => void };
@@ -54,9 +55,7 @@ export function ChartCard({ report, metric, onMetricChange }: Props) {
       {isKnown && (hasPoints || report.current.sums?.order_count !== 0) ? (
         <MetricChart metric={metric} report={report} />
       ) : (
-        <AppText variant="label" color="secondary" align="center" style={styles.empty}>
-          {t(report.current.sums?.order_count === 0 ? 'chart.noOrders' : 'chart.unknown')}
-        </AppText>
+        <EmptyChart report={report} />
       )}
       <ComparisonLegend report={report} />
       <OptionSheet
@@ -84,5 +83,4 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     marginVertical: -spacing.md,
   },
-  empty: { paddingVertical: 56 },
 });

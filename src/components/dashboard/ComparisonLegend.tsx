@@ -45,7 +45,7 @@ export function ComparisonLegend({ report }: { report: SalesReport }) {
           />
         )}
       </Row>
-      {isComparing && !comparison && (
+      {isComparing && !comparison && current.sums !== null && (
         <AppText variant="caption" color="secondary">
           {t('comparison.notCovered', {
             range: formatDateRange(getComparisonRange(current.range, comparisonKind), today),

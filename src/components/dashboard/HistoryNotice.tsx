@@ -1,3 +1,4 @@
+import { useServerToday } from '@/hooks/useServerToday';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common/Banner';
@@ -13,10 +14,11 @@ type Props = { history: readonly MarketplaceHistory[]; range: DateRange; canUplo
 export function HistoryNotice({ history, range, canUpload }: Props) {
   const { t } = useTranslation('dashboard');
   const isOwner = useCanEdit('owner');
+  const today = useServerToday();
   const gap = findGap(history, range);
   const partialHistory = history.find(({ start, end }) => range.start < start || end < range.end);
   const message = gap
-    ? t('history.gap', { range: formatDateRange(gap, range.end) })
+    ? t('history.gap', { range: formatDateRange(gap, today) })
     : partialHistory &&
       t('history.partial', {
         start: formatDate(partialHistory.start, 'medium'),

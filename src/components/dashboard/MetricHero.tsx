@@ -24,8 +24,8 @@ import { MetricChange } from './MetricChange';
 
 const LONG_FIGURE_LENGTH = 13;
 const DIGIT_WIDTH = 20;
-/** The screen's margins and the link beside the figure. */
-const RESERVED_WIDTH = 164;
+/** The screen's margins, plus what stands beside the figure. */
+const RESERVED_WIDTHS = { link: 164, badge: 112 };
 
 type Props = {
   report: SalesReport;
@@ -36,11 +36,11 @@ export function MetricHero({ report, onExplain }: Props) {
   const { t } = useTranslation('dashboard');
   const metric = getHeroMetric(report);
   const figure = formatMetricFigure(metric, report);
-  const { width } = useWindowDimensions();
-  const isStacked = useHasLargeText() || figure.length * DIGIT_WIDTH + RESERVED_WIDTH > width;
   const action = getMetricChange('profit', report) && (
     <ProfitChangeLink currency={report.currency} />
   );
+  const figureWidth = useWindowDimensions().width - RESERVED_WIDTHS[action ? 'link' : 'badge'];
+  const isStacked = useHasLargeText() || figure.length * DIGIT_WIDTH > figureWidth;
   return (
     <Stack gap="sm">
       <Row wrap justify="between" align="end">

@@ -1,7 +1,7 @@
+import { FigureGrid } from '@/components/sales/FigureGrid';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
-import { Grid } from '@/components/common/Grid';
 import type { IconName } from '@/components/common/Icon';
 import { StatTile } from '@/components/common/StatTile';
 import { PendingMark } from '@/components/offline/PendingMark';
@@ -44,7 +44,7 @@ export function MetricTiles({ metrics, report, onExplain }: Props) {
   const { t } = useTranslation('dashboard');
   const isWide = useIsWide();
   return (
-    <Grid minItemWidth={isWide ? 128 : 104} gap={isWide ? 'md' : 'sm'}>
+    <FigureGrid figures={metrics.map((metric) => formatMetricFigure(metric, report, 'rounded'))}>
       {metrics.map((metric) => (
         <StatTile
           key={metric}
@@ -68,6 +68,6 @@ export function MetricTiles({ metrics, report, onExplain }: Props) {
           }
         />
       ))}
-    </Grid>
+    </FigureGrid>
   );
 }

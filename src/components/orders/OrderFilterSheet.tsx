@@ -1,3 +1,4 @@
+import { useMarketplaceScope } from '@/hooks/useMarketplaceScope';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -23,6 +24,7 @@ type Props = SheetControlProps & {
 
 export function OrderFilterSheet({ filters, today, onChange, onExport, ...sheetProps }: Props) {
   const { t } = useTranslation(['orders', 'common']);
+  const { currencies } = useMarketplaceScope();
   const isDemo = useIsDemo();
   const [isChoosingDates, setIsChoosingDates] = useState(false);
   const { period } = filters;
@@ -61,6 +63,17 @@ export function OrderFilterSheet({ filters, today, onChange, onExport, ...sheetP
             : onChange({ period: preset && { preset } })
         }
       />
+      {currencies.length > 1 && (
+        <ChipGroup<string | null>
+          label={t('filters.currency')}
+          options={[
+            { value: null, label: t('filters.anyCurrency') },
+            ...currencies.map((currency) => ({ value: currency, label: currency })),
+          ]}
+          value={filters.currency ?? null}
+          onChange={(currency) => onChange({ currency: currency ?? undefined })}
+        />
+      )}
       <Divider />
       <SettingsRow icon="share-outline" title={t('export')} onPress={onExport} />
       <DateRangeSheet

@@ -13,6 +13,7 @@ import { formatKnownMoney, formatMoney } from '@/lib/money/format';
 import {
   describeLineProfit,
   describeRefundReason,
+  formatItemCount,
   formatLineCost,
   formatLineFees,
   isLineCounted,
@@ -30,7 +31,7 @@ function SalesRows({ line, currency }: Omit<Props, 'onEditCost'>) {
       <KeyValueRow
         label={
           sales === null
-            ? t('itemCount', { count: quantity })
+            ? formatItemCount(quantity)
             : t('line.items', {
                 quantity,
                 price: formatMoney(Math.round(sales / quantity), currency),

@@ -1,3 +1,5 @@
+import { AppText } from '@/components/common/AppText';
+import { Stack } from '@/components/common/Stack';
 import { useTranslation } from 'react-i18next';
 
 import { ShareBar } from '@/components/charts/ShareBar';
@@ -27,5 +29,12 @@ export function RevenueUseBar({ statement }: { statement: ProfitStatement }) {
   }));
   if (segments.length === 0) return null;
   const shares = segments.map(({ label }) => label).join(', ');
-  return <ShareBar segments={segments} summary={t('summary', { shares })} />;
+  return (
+    <Stack gap="sm">
+      <AppText aria-hidden variant="caption" color="secondary">
+        {t('title')}
+      </AppText>
+      <ShareBar segments={segments} summary={t('summary', { shares })} />
+    </Stack>
+  );
 }

@@ -18,11 +18,11 @@ export function DisconnectStoreDialog({ store, name, onClose }: Props) {
   const { t } = useTranslation('stores');
   const [disconnectStore, { error, isLoading }] = useDisconnectStoreMutation();
   const isConnected = store.source === 'amazon';
-  const [deleteData, setDeleteData] = useState(!isConnected);
-  const choice = deleteData ? 'delete' : 'keep';
+  const [shouldDeleteData, setShouldDeleteData] = useState(!isConnected);
+  const choice = shouldDeleteData ? 'delete' : 'keep';
 
-  async function confirm() {
-    const result = await disconnectStore({ storeId: store.id, deleteData });
+  async function confirmDisconnection() {
+    const result = await disconnectStore({ storeId: store.id, deleteData: shouldDeleteData });
     if (result.error) return;
     onClose();
     showToast({ message: t(`disconnect.${choice}.done`) });
@@ -36,7 +36,7 @@ export function DisconnectStoreDialog({ store, name, onClose }: Props) {
       message={t(isConnected ? 'disconnect.message' : 'disconnect.delete.description')}
       confirmLabel={t(`disconnect.${choice}.confirm`)}
       isLoading={isLoading}
-      onConfirm={() => void confirm()}
+      onConfirm={() => void confirmDisconnection()}
       onCancel={onClose}
     >
       {isConnected && (
@@ -48,7 +48,7 @@ export function DisconnectStoreDialog({ store, name, onClose }: Props) {
               title={t(`disconnect.${option}.title`)}
               subtitle={t(`disconnect.${option}.description`)}
               isSelected={option === choice}
-              onPress={() => setDeleteData(option === 'delete')}
+              onPress={() => setShouldDeleteData(option === 'delete')}
             />
           ))}
         </Stack>

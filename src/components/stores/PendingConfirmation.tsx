@@ -22,11 +22,11 @@ interface Props {
 /** Confirms an authorization, and shows its progress or its failure. */
 export function PendingConfirmation({ icon, title, code, mutation, onRestart }: Props) {
   const { t } = useTranslation(['stores', 'common']);
-  const [confirm, { error, isUninitialized }] = mutation;
+  const [confirmCode, { error, isUninitialized }] = mutation;
 
   useEffect(() => {
-    if (isUninitialized) void confirm({ confirmStoreRequest: { code } });
-  }, [isUninitialized, confirm, code]);
+    if (isUninitialized) void confirmCode({ confirmStoreRequest: { code } });
+  }, [isUninitialized, confirmCode, code]);
 
   if (!error) {
     return (
@@ -43,7 +43,7 @@ export function PendingConfirmation({ icon, title, code, mutation, onRestart }: 
         isConnectionError(error)
           ? {
               label: t('common:actions.retry'),
-              onPress: () => void confirm({ confirmStoreRequest: { code } }),
+              onPress: () => void confirmCode({ confirmStoreRequest: { code } }),
             }
           : { label: t('confirmation.restart'), onPress: onRestart }
       }

@@ -49,7 +49,11 @@ export function StoreCard({ store, canConnect }: { store: StoreResponse; canConn
   const historyStart = min(history, ({ start }) => start);
   const historyEnd = max(history, ({ end }) => end);
   const gaps = [
-    ...new Set(history.flatMap((entry) => entry.gaps.map((gap) => formatDateRange(gap)))),
+    ...new Set(
+      history.flatMap((entry) =>
+        entry.gaps.map((gap) => formatDateRange(gap, getZonedDate(sync.server_time))),
+      ),
+    ),
   ];
   const { backfill, last_sync_at: lastSyncAt, reauthorization_due_at: dueAt } = store;
   const dueDate = dueAt && formatDate(getZonedDate(dueAt), 'medium');

@@ -1,5 +1,6 @@
 import type { OrderLineDetail, OrderSummary } from '@/lib/api/generated';
 import { formatDate, formatMinuteOfDay } from '@/lib/dates/format';
+import { formatInteger } from '@/lib/format/numbers';
 import { formatKnownMoney, formatMoney } from '@/lib/money/format';
 import { i18n } from '@/locales';
 
@@ -20,10 +21,14 @@ export function formatOrderTitle({ title, line_count: lineCount }: OrderSummary)
   return lineCount > 1 ? `${knownTitle} ${formatOtherLines(lineCount)}` : knownTitle;
 }
 
+export function formatItemCount(count: number): string {
+  return i18n.t('orders:itemCount', { count, formattedCount: formatInteger(count) });
+}
+
 export function formatOrderFacts(order: OrderSummary): string {
   return [
     formatMinuteOfDay(order.purchase_minute),
-    order.unit_count > 0 && i18n.t('orders:itemCount', { count: order.unit_count }),
+    order.unit_count > 0 && formatItemCount(order.unit_count),
     order.channel,
   ]
     .filter(Boolean)

@@ -34,6 +34,7 @@ import {
   getProfitDifference,
 } from '@/lib/analytics/profitChangeText';
 import type { ProductProfitChange, ProfitChangePart } from '@/lib/api/generated';
+import { isMetricEstimated } from '@/lib/sales/metrics';
 import type { SalesReport } from '@/lib/sales/salesReport';
 import { navigate, navigationRef } from '@/navigation/navigate';
 import { useRouteParams } from '@/navigation/useRouteParams';
@@ -116,7 +117,11 @@ function ProfitChangeList({ report, part }: { report: SalesReport; part?: Profit
             </Card>
             {(isWide || !part) && (
               <Card style={{ flexGrow: 1, justifyContent: 'center' }}>
-                <ProfitChangeArithmetic figures={page.totals} currency={currency} />
+                <ProfitChangeArithmetic
+                  figures={page.totals}
+                  currency={currency}
+                  isEstimate={isMetricEstimated('profit', report.current.sums)}
+                />
               </Card>
             )}
           </Columns>

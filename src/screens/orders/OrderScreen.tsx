@@ -19,6 +19,8 @@ import { type OrderLineDetail, useGetOrderQuery } from '@/lib/api/generated';
 import { useRouteParams } from '@/navigation/useRouteParams';
 
 const SKELETON_HEIGHTS = [48, 64, 160];
+/** Below more lines than this, the order's facts would be hard to reach on a phone. */
+const MAX_LINES_ABOVE_FACTS = 3;
 
 function CopyOrderIdButton({ amazonOrderId }: { amazonOrderId: string }) {
   const { t } = useTranslation('orders', { keyPrefix: 'detail' });
@@ -45,6 +47,7 @@ export default function OrderScreen() {
   const order = query.currentData;
   const { lines = [], currency = '' } = order ?? {};
   const facts = order && <OrderFactsCard order={order} />;
+  const areFactsFirst = isWide || lines.length > MAX_LINES_ABOVE_FACTS;
 
   return (
     <ListScreen
@@ -64,7 +67,7 @@ export default function OrderScreen() {
       renderRow={(line) => (
         <OrderLineDetails line={line} currency={currency} onEditCost={() => setEditedLine(line)} />
       )}
-      listFooter={!isWide && facts}
+      listFooter={!areFactsFirst && facts}
     >
       <ScreenState
         query={query}
@@ -75,10 +78,10 @@ export default function OrderScreen() {
         {(loadedOrder) => (
           <>
             <OrderProgressCard order={loadedOrder} />
-            {(isWide || loadedOrder.status !== 'canceled') && (
+            {(areFactsFirst || loadedOrder.status !== 'canceled') && (
               <Columns weights={[3, 2]}>
                 {loadedOrder.status !== 'canceled' && <OrderProfitCard order={loadedOrder} />}
-                {isWide && facts}
+                {areFactsFirst && facts}
               </Columns>
             )}
           </>

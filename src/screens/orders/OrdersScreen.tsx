@@ -59,7 +59,8 @@ export default function OrdersScreen() {
   const subtitleParts = [
     marketplaces.length > 1 && scopeLabel,
     currency,
-    (marketplaces.length < 2 || filters.channel !== 'all') && t(`subtitle.${filters.channel}`),
+    ((marketplaces.length < 2 && !range) || filters.channel !== 'all') &&
+      t(`subtitle.${filters.channel}`),
     range && formatDateRange(range, today),
   ];
 

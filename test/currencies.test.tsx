@@ -1,0 +1,50 @@
+import { screen, waitFor, within } from '@testing-library/react-native';
+
+import { createAccount } from './support/devApi';
+import { renderApp } from './support/renderApp';
+
+let account: Awaited<ReturnType<typeof createAccount>>;
+
+beforeAll(async () => {
+  account = await createAccount({ tier: 'starter', scenario: 'small' });
+});
+
+async function openAllMarketplaces(path: string) {
+  const { user } = await renderApp({ account, path });
+  await user.press(await screen.findByRole('button', { name: 'Choose a marketplace' }));
+  await user.press(await screen.findByRole('radio', { name: /^All marketplaces/ }));
+  await screen.findByText('Canada · CAD');
+  return user;
+}
+
+test('the Dashboard leads with the profit of every currency', async () => {
+  await openAllMarketplaces('dashboard');
+
+  expect(within(screen.getByTestId('hero-USD')).getByText(/^[≈ −]*\$\d/)).toBeOnTheScreen();
+  expect(within(screen.getByTestId('hero-CAD')).getByText(/^[≈ −]*CA\$\d/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['analytics', 'See all, CAD'],
+  ['profit-and-loss', 'Statement, CAD'],
+])('%s shows a group for each currency, and one group opens alone', async (path, linkName) => {
+  const user = await openAllMarketplaces(path);
+  expect(screen.getByText('United States · USD')).toBeOnTheScreen();
+
+  await user.press(screen.getByRole('button', { name: linkName }));
+
+  expect(await screen.findAllByText(/CA\$\d/)).not.toEqual([]);
+  expect(screen.queryAllByText(/^[≈ −]*\$\d/)).toEqual([]);
+});
+
+test('the order list can be limited to one currency', async () => {
+  const user = await openAllMarketplaces('dashboard');
+  await user.press(screen.getByRole('tab', { name: 'Orders' }));
+
+  await user.press(await screen.findByRole('button', { name: 'Filters' }));
+  await user.press(screen.getByRole('button', { name: 'CAD' }));
+  await user.press(screen.getByRole('button', { name: 'Done' }));
+
+  await waitFor(() => expect(screen.queryAllByText(/^[≈ ]*\$\d/)).toEqual([]));
+  expect(await screen.findAllByText(/^[≈ ]*CA\$\d/)).not.toEqual([]);
+});
