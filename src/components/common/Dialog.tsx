@@ -25,7 +25,13 @@ function OverlayContent({ onRequestClose, children }: Omit<OverlayProps, 'label'
   }, []);
 
   return (
-    <View ref={ref} tabIndex={-1} onAccessibilityEscape={onRequestClose} style={styles.content}>
+    <View
+      ref={ref}
+      collapsable={false}
+      tabIndex={-1}
+      onAccessibilityEscape={onRequestClose}
+      style={styles.content}
+    >
       {children}
     </View>
   );
