@@ -139,7 +139,7 @@ def load_log_page(session: Session, organization_id: int, query: PriceChangeQuer
         _CHANGE_KEY_TYPE,
         query.cursor,
         query.limit,
-        is_descending=not query.is_oldest_first,
+        is_descending=query.direction == "desc",
     )
     get_sort_key = attrgetter("PriceChange.local_date", "PriceChange.id")
     rows, next_cursor = split_page(session.execute(statement).all(), query.limit, get_sort_key)

@@ -136,7 +136,7 @@ class PriceChangeQuery(_MarketPageQuery):
     start_date: CalendarDate | None = None
     end_date: CalendarDate | None = None
     result: PriceChangeResult | None = None
-    is_oldest_first: bool = False
+    direction: Literal["asc", "desc"] = "desc"
 
 
 class PriceChangeEntry(_RecordModel):

@@ -46,4 +46,4 @@ def test_log_is_listed_in_either_direction(store):
     store.run_cycles()
 
     assert list_skus(store, "/repricer/changes") == "BA"
-    assert list_skus(store, "/repricer/changes", is_oldest_first=True) == "AB"
+    assert list_skus(store, "/repricer/changes", direction="asc") == "AB"

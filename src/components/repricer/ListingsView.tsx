@@ -136,7 +136,7 @@ export function ListingsView({ screenProps }: { screenProps: ScreenProps }) {
 
         {!isWide && filterChips}
         {selectedListings && (
-          <Row justify="between">
+          <Row justify="between" wrap>
             <AppText weight="semibold" aria-live="polite">
               {t('selection.count', { count: selectedListings.length })}
             </AppText>

@@ -46,7 +46,7 @@ export function LogView({ screenProps }: { screenProps: ScreenProps }) {
     startDate: range.start,
     endDate: range.end,
     result: result === 'all' ? undefined : result,
-    isOldestFirst: sort.direction === 'asc' || undefined,
+    direction: sort.direction,
   });
 
   const columns: TableColumn<PriceLogEntry>[] = [
