@@ -11,6 +11,14 @@ function getExportDirectory(): Directory {
   return new Directory(Paths.cache, 'exports');
 }
 
+function createExportFile(name: string): File {
+  const directory = getExportDirectory();
+  directory.create({ idempotent: true });
+  const file = new File(directory, name.replace(/[/\\]/g, '-'));
+  file.create({ overwrite: true });
+  return file;
+}
+
 function describeFile(file: File): PickedFile {
   return {
     name: file.name,
@@ -32,11 +40,14 @@ export const fileService: FileService = {
   },
 
   async saveFile({ name, mimeType, content }) {
-    const directory = getExportDirectory();
-    directory.create({ idempotent: true });
-    const file = new File(directory, name.replace(/[/\\]/g, '-'));
-    file.create({ overwrite: true });
+    const file = createExportFile(name);
     await file.write(content);
+    await shareAsync(file.uri, { mimeType, dialogTitle: name });
+  },
+
+  async saveStream({ name, mimeType, content }) {
+    const file = createExportFile(name);
+    await content.pipeTo(file.writableStream());
     await shareAsync(file.uri, { mimeType, dialogTitle: name });
   },
 

@@ -20,15 +20,27 @@ function openPicker(options: { multiple: boolean }): Promise<PickedFile[]> {
   });
 }
 
+function downloadBlob(name: string, blob: Blob): void {
+  const url = URL.createObjectURL(blob);
+  Object.assign(document.createElement('a'), { href: url, download: name }).click();
+  URL.revokeObjectURL(url);
+}
+
 export const fileService: FileService = {
   pickFile: async () => (await openPicker({ multiple: false }))[0] ?? null,
 
   pickFiles: () => openPicker({ multiple: true }),
 
   async saveFile({ name, mimeType, content }) {
-    const url = URL.createObjectURL(new Blob([content], { type: mimeType }));
-    Object.assign(document.createElement('a'), { href: url, download: name }).click();
-    URL.revokeObjectURL(url);
+    downloadBlob(name, new Blob([content], { type: mimeType }));
+  },
+
+  // A browser can keep a large Blob on disk.
+  async saveStream({ name, mimeType, content }) {
+    downloadBlob(
+      name,
+      await new Response(content, { headers: { 'Content-Type': mimeType } }).blob(),
+    );
   },
 
   // A download leaves no copy in the app's storage.

@@ -21,10 +21,10 @@ export interface PickedFile {
   formPart: Blob | { uri: string; name: string; type: string };
 }
 
-export interface SavedFile {
+export interface SavedFile<Content = Uint8Array<ArrayBuffer>> {
   name: string;
   mimeType: string;
-  content: Uint8Array<ArrayBuffer>;
+  content: Content;
 }
 
 export interface FileService {
@@ -34,6 +34,8 @@ export interface FileService {
   pickFiles(): Promise<PickedFile[]>;
   /** Opens the share sheet on a phone, and downloads the file in a browser. */
   saveFile(file: SavedFile): Promise<void>;
+  /** Like saveFile, without holding the content in the app's memory. */
+  saveStream(file: SavedFile<ReadableStream<Uint8Array>>): Promise<void>;
   /** Deletes the copies that saveFile left in the app's own storage. */
   deleteSavedFiles(): void;
 }

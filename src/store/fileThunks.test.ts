@@ -5,7 +5,7 @@ import { createTestServices, stubPickedFile } from '@test/support/createTestServ
 import { startLoopbackServer } from '@test/support/loopbackServer';
 
 import { createStore } from './createStore';
-import { fetchFile, uploadFile } from './fileThunks';
+import { fetchFile, fetchFileStream, uploadFile } from './fileThunks';
 
 let server: Awaited<ReturnType<typeof startLoopbackServer>>;
 
@@ -39,4 +39,24 @@ test('a download resolves to the response’s bytes', async () => {
   const content = await createServerStore().dispatch(fetchFile('/'));
 
   expect(Buffer.from(content).toString()).toBe('SKU,Größe');
+});
+
+test('a stream delivers its first chunk before the response ends', async () => {
+  server = await startLoopbackServer((_, response) => response.write('PK'));
+
+  const reader = (await createServerStore().dispatch(fetchFileStream('/'))).getReader();
+
+  expect(Buffer.from((await reader.read()).value!).toString()).toBe('PK');
+  await reader.cancel();
+});
+
+test('a refused stream rejects with the server’s error code', async () => {
+  server = await startLoopbackServer((_, response) =>
+    response.writeHead(429).end(JSON.stringify({ code: 'too_many_exports' })),
+  );
+
+  await expect(createServerStore().dispatch(fetchFileStream('/'))).rejects.toMatchObject({
+    status: 429,
+    code: 'too_many_exports',
+  });
 });

@@ -56,3 +56,11 @@ export function fetchFile(
     return new Uint8Array(content as ArrayBuffer);
   };
 }
+
+/** Resolves to the response's body before it has arrived, or rejects with an ApiError. */
+export function fetchFileStream(path: string): AppThunk<Promise<ReadableStream<Uint8Array>>> {
+  return async (dispatch) =>
+    (await dispatch(
+      transferFile({ url: path, responseType: 'stream' }),
+    )) as ReadableStream<Uint8Array>;
+}

@@ -22,6 +22,7 @@ export function createTestServices(token: string | null): Services {
     pickFile: jest.fn(async () => null),
     pickFiles: jest.fn(async () => []),
     saveFile: jest.fn(async () => {}),
+    saveStream: jest.fn(async () => {}),
     deleteSavedFiles: jest.fn(),
   };
   return {

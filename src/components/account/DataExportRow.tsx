@@ -13,14 +13,14 @@ import { getErrorMessage } from '@/lib/api/errorMessage';
 export function DataExportRow() {
   const { t } = useTranslation('account');
   const { colors } = useTheme();
-  const { downloadFile } = useFiles();
+  const { streamFile } = useFiles();
   const today = useServerToday();
   const canExport = useCanEdit('owner');
   const [isExporting, setIsExporting] = useState(false);
 
   async function exportData() {
     setIsExporting(true);
-    await downloadFile({
+    await streamFile({
       path: '/organization/export',
       fileName: `tallyport-data-${today}.zip`,
       mimeType: 'application/zip',
@@ -33,7 +33,7 @@ export function DataExportRow() {
       icon="download-outline"
       title={t('export.title')}
       subtitle={t(isExporting ? 'export.running' : 'export.subtitle')}
-      trailing={
+      control={
         isExporting && (
           <ActivityIndicator color={colors.selection} aria-label={t('export.running')} />
         )

@@ -1,8 +1,9 @@
 import { create, isAxiosError } from 'axios';
+import { fetch, type FetchRequestInit } from 'expo/fetch';
 
 import type { ApiError } from './apiError';
 import type { ErrorResponse } from './generated';
-import type { Transport } from './transport';
+import type { ApiResult, Transport } from './transport';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -20,16 +21,27 @@ function decodeErrorBody(body: unknown, responseType: string | undefined): unkno
   }
 }
 
+function createResponseError(status: number, body: unknown): ApiError {
+  return isErrorResponse(body)
+    ? { status, code: body.code, body }
+    : { status, code: 'unknown_error' };
+}
+
 function convertToApiError(error: unknown): ApiError {
   if (!isAxiosError(error)) return { status: null, code: 'unknown_error' };
   if (!error.response) {
     return { status: null, code: error.code === 'ETIMEDOUT' ? 'timeout' : 'network_error' };
   }
   const { status, data, config } = error.response;
-  const body = decodeErrorBody(data, config.responseType);
-  return isErrorResponse(body)
-    ? { status, code: body.code, body }
-    : { status, code: 'unknown_error' };
+  return createResponseError(status, decodeErrorBody(data, config.responseType));
+}
+
+/** XMLHttpRequest, which axios uses, buffers a whole response in memory. */
+async function fetchStream(url: string, options: FetchRequestInit): Promise<ApiResult> {
+  const response = await fetch(url, options).catch(() => null);
+  if (!response) return { error: { status: null, code: 'network_error' } };
+  if (response.ok) return { data: response.body };
+  return { error: createResponseError(response.status, await response.json().catch(() => null)) };
 }
 
 export function createHttpTransport(apiUrl: string, timeoutMs = REQUEST_TIMEOUT_MS): Transport {
@@ -42,6 +54,16 @@ export function createHttpTransport(apiUrl: string, timeoutMs = REQUEST_TIMEOUT_
 
   return async (request, { token, organizationId, signal }) => {
     const { onUploadProgress } = request;
+    const credentialHeaders: Record<string, string> = {
+      ...(token && { Authorization: `Bearer ${token}` }),
+      ...(organizationId && { 'X-Organization-Id': String(organizationId) }),
+    };
+    if (request.responseType === 'stream') {
+      return fetchStream(client.getUri({ url: request.url }), {
+        headers: credentialHeaders,
+        signal,
+      });
+    }
     try {
       const response = await client.request({
         url: request.url,
@@ -50,8 +72,7 @@ export function createHttpTransport(apiUrl: string, timeoutMs = REQUEST_TIMEOUT_
         data: request.body,
         headers: {
           ...request.headers,
-          ...(token && { Authorization: `Bearer ${token}` }),
-          ...(organizationId && { 'X-Organization-Id': organizationId }),
+          ...credentialHeaders,
         },
         responseType: request.responseType,
         timeout: request.isLongRunning ? 0 : timeoutMs,
