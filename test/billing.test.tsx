@@ -120,6 +120,19 @@ test('restoring finds a subscription that the app has not seen', async () => {
   await waitFor(() => expect(screen.queryByLabelText('Order number')).toBeNull());
 });
 
+test('a receipt’s order number links its subscription', async () => {
+  const receipt = await callApi<{ order_number: string }>('POST', '/dev/billing/receipts', {
+    body: { tier: 'starter' },
+  });
+  const user = await openRestoreSheet(await createAccount({ tier: 'none' }));
+
+  await user.paste(await screen.findByLabelText('Order number'), receipt.order_number);
+  await user.press(await findButton('Restore'));
+
+  expect(await screen.findByText('You’re on Starter')).toBeOnTheScreen();
+  expect(await screen.findByText(/^Renews on .+ through the App Store/)).toBeOnTheScreen();
+});
+
 test('the production adapter opens the page that the server names', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
   const requestServer = jest.fn(async () => ({ url: 'https://store.test/offer' }));

@@ -62,3 +62,14 @@ test('a custom period works on the Dashboard, and other screens show 30 days', a
   expect(screen.getByRole('tab', { name: 'Custom' })).toBeDisabled();
   expect(failedRequests).toEqual([]);
 });
+
+test('the plans and their prices are reachable, and cannot be bought', async () => {
+  const { user } = await renderDemo();
+
+  await user.press(screen.getByRole('tab', { name: 'More' }));
+  await user.press(await screen.findByText('Northpeak Goods'));
+  await user.press(await screen.findByText('Subscription'));
+
+  expect(await screen.findByText('$19.00')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Get / })).toBeNull();
+});

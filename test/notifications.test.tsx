@@ -144,3 +144,10 @@ test('the system prompt appears only after the invitation on Orders is accepted'
   await waitFor(() => expect(getToken).toHaveBeenCalled());
   await waitFor(() => expect(screen.queryByText('Know the moment you sell')).toBeNull());
 });
+
+test('an event that the plan cannot produce names the plan that it needs', async () => {
+  await renderApp({ account: await createAccount({ tier: 'starter' }), path: 'notifications' });
+
+  expect(await screen.findByText('Needs the All-inclusive plan')).toBeOnTheScreen();
+  expect(screen.queryByText('Needs the Starter plan')).toBeNull();
+});

@@ -88,3 +88,9 @@ test('a revoked session returns to Welcome and removes the token', async () => {
   ).toBeOnTheScreen();
   expect(await services.tokenStorage.getToken()).toBeNull();
 });
+
+test('the code step’s URL without an address asks for the email', async () => {
+  await renderApp({ path: 'sign-in/code' });
+
+  expect(await screen.findByText('What’s your email?')).toBeOnTheScreen();
+});

@@ -1,10 +1,10 @@
+import { CODE_LENGTH, CodeInput } from '@/components/auth/CodeInput';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ResendCodeButton } from '@/components/auth/ResendCodeButton';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
-import { Input } from '@/components/common/Input';
 import { Sheet } from '@/components/common/Sheet';
 import { showToast } from '@/components/common/toast';
 import { getErrorMessage } from '@/lib/api/errorMessage';
@@ -12,16 +12,14 @@ import { useDeleteAccountMutation } from '@/lib/api/generated';
 import { useAppDispatch } from '@/store/hooks';
 import { signedOut } from '@/store/sessionSlice';
 
-const CODE_LENGTH = 6;
-
 export function DeletionCodeSheet({ email, onClose }: { email: string; onClose: () => void }) {
   const { t } = useTranslation(['account', 'auth']);
   const dispatch = useAppDispatch();
   const [code, setCode] = useState('');
   const [deleteAccount, { error, isLoading, reset: resetError }] = useDeleteAccountMutation();
 
-  function changeCode(text: string) {
-    setCode(text.replace(/\D/g, '').slice(0, CODE_LENGTH));
+  function changeCode(digits: string) {
+    setCode(digits);
     if (error) resetError();
   }
 
@@ -51,15 +49,7 @@ export function DeletionCodeSheet({ email, onClose }: { email: string; onClose: 
       }
     >
       <AppText color="secondary">{t('auth:code.description', { email })}</AppText>
-      <Input
-        label={t('auth:code.label')}
-        value={code}
-        onChangeText={changeCode}
-        error={error && getErrorMessage(error)}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        autoFocus
-      />
+      <CodeInput value={code} onChange={changeCode} error={error && getErrorMessage(error)} />
     </Sheet>
   );
 }

@@ -1,3 +1,4 @@
+import { navigate } from '@/navigation/navigate';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common/Banner';
@@ -42,6 +43,11 @@ export function DeletionSummary({ profile: { email, organizations } }: { profile
         icon="card-outline"
         title={t(hasRenewingSubscription ? 'deletion.renewingTitle' : 'deletion.billingTitle')}
         message={t('deletion.billingMessage')}
+        action={
+          isOwner && hasRenewingSubscription
+            ? { label: t('deletion.manageSubscription'), onPress: () => navigate('Subscription') }
+            : undefined
+        }
       />
       {isOwner && (
         <RowGroup>

@@ -1,3 +1,4 @@
+import { LeaveDialog } from './LeaveDialog';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,7 +19,7 @@ export function OrganizationSection({ organizations }: { organizations: Organiza
   const isOwner = useHasAccess({ role: 'owner' });
   const canManage = useCanEdit('owner');
   const [updateOrganization] = useUpdateOrganizationMutation();
-  const [openSheet, setOpenSheet] = useState<'name' | 'switcher' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'name' | 'switcher' | 'leave' | null>(null);
   const summary = organizations.find(({ id }) => id === organization.id);
 
   return (
@@ -62,8 +63,16 @@ export function OrganizationSection({ organizations }: { organizations: Organiza
           subtitle={t(isOwner ? 'organization.plan' : 'organization.staffPlan', {
             tier: t(`navigation:tiers.${tier}`),
           })}
-          onPress={canManage ? () => navigate('Subscription') : undefined}
+          onPress={isOwner ? () => navigate('Subscription') : undefined}
         />
+        {!isOwner && (
+          <SettingsRow
+            icon="exit-outline"
+            title={t('leave.action')}
+            isDestructive
+            onPress={() => setOpenSheet('leave')}
+          />
+        )}
       </RowGroup>
       {openSheet === 'name' && (
         <NameSheet
@@ -74,6 +83,7 @@ export function OrganizationSection({ organizations }: { organizations: Organiza
           onClose={() => setOpenSheet(null)}
         />
       )}
+      {openSheet === 'leave' && <LeaveDialog onClose={() => setOpenSheet(null)} />}
       {openSheet === 'switcher' && (
         <OrganizationSwitcher organizations={organizations} onClose={() => setOpenSheet(null)} />
       )}

@@ -46,7 +46,7 @@ export function SignInSection({ webUrl }: { webUrl: string | undefined }) {
           tone="info"
           title={t('web.title')}
           subtitle={webUrl}
-          trailing={
+          control={
             webUrl && (
               <IconButton
                 icon="copy-outline"

@@ -1,3 +1,4 @@
+import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
@@ -18,6 +19,8 @@ const CURVE =
 export function WelcomeIllustration() {
   const { t } = useTranslation('auth', { keyPrefix: 'welcome.illustration' });
   const { colors } = useTheme();
+  // On the web, the hidden Welcome screen below a sign-in step has its own copy of the gradient.
+  const gradientId = useId();
 
   return (
     <View aria-hidden>
@@ -33,7 +36,7 @@ export function WelcomeIllustration() {
         </Row>
         <Svg width="100%" height={80} viewBox="0 0 260 80" preserveAspectRatio="none">
           <Defs>
-            <LinearGradient id="welcomeFill" x1="0" y1="0" x2="0" y2="1">
+            <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
               <Stop offset="0" stopColor={colors.selection} stopOpacity={0.2} />
               <Stop offset="1" stopColor={colors.selection} stopOpacity={0} />
             </LinearGradient>
@@ -49,7 +52,7 @@ export function WelcomeIllustration() {
               strokeDasharray="3 4"
             />
           ))}
-          <Path d={`${CURVE}V80H2Z`} fill="url(#welcomeFill)" />
+          <Path d={`${CURVE}V80H2Z`} fill={`url(#${gradientId})`} />
           <Path
             d={CURVE}
             fill="none"

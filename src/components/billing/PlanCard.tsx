@@ -69,7 +69,7 @@ export function PlanCard({
         <AppText variant="hero">{formatMoney(plan.price_amount, plan.currency)}</AppText>
         <AppText color="secondary">{t('plan.period', { count: plan.period_months })}</AppText>
       </Row>
-      <Stack gap="sm" style={styles.growing}>
+      <Stack gap="sm">
         {plan.benefits.map((benefit) => (
           <Row key={benefit} align="start">
             <Icon name="checkmark-circle" color="positive" size={20} />

@@ -1,6 +1,7 @@
+import { useIsWide } from '@/hooks/useIsWide';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
+import { Linking } from 'react-native';
 
 import { Columns } from '@/components/common/Columns';
 import { RowGroup } from '@/components/common/RowGroup';
@@ -30,6 +31,7 @@ const PLAN_SKELETON_HEIGHT = 280;
 export default function SubscriptionPanel({ requiredTier }: { requiredTier?: Tier }) {
   const { t } = useTranslation('billing');
   const { tier } = useAccount();
+  const isWide = useIsWide();
   const plansQuery = useListBillingPlansQuery();
   const { currentData: entitlement } = useGetEntitlementQuery();
   const { purchase, startPurchase, stopWaiting } = usePurchase();
@@ -37,13 +39,13 @@ export default function SubscriptionPanel({ requiredTier }: { requiredTier?: Tie
   const subscription = entitlement?.subscription ?? null;
   const isBusy = purchase?.status === 'opening' || purchase?.status === 'waiting';
 
-  // The plan that the owner most likely wants comes first, so a phone shows it without scrolling.
+  // On a phone the suggested plan comes first, so that it is visible without scrolling.
   const suggestedTier = requiredTier ?? (tier === 'none' ? 'starter' : 'all_inclusive');
   const orderPlans = (plans: BillingPlan[]) =>
-    suggestedTier === 'all_inclusive' ? [...plans].reverse() : plans;
+    suggestedTier === 'all_inclusive' && !isWide ? [...plans].reverse() : plans;
 
   return (
-    <Stack style={styles.panel}>
+    <Stack>
       <CurrentPlanCard entitlement={entitlement} requiredTier={requiredTier} />
       <ScreenState
         query={plansQuery}
@@ -103,5 +105,3 @@ export default function SubscriptionPanel({ requiredTier }: { requiredTier?: Tie
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({ panel: { width: '100%', maxWidth: 880, alignSelf: 'center' } });

@@ -13,6 +13,7 @@ export type BillingParamList = {
 export const billingRoutes: RouteDefinitions<BillingParamList> = {
   Subscription: {
     path: 'subscription',
+    menuPath: 'account',
     parse: { requiredTier: (text) => PAID_TIERS.find((tier) => tier === text) },
     getTitle: () => i18n.t('billing:title'),
     load: () => import('@/screens/billing/SubscriptionScreen'),

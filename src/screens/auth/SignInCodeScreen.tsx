@@ -1,15 +1,13 @@
+import SignInEmailScreen from './SignInEmailScreen';
+import { CODE_LENGTH, CodeInput } from '@/components/auth/CodeInput';
 import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { ResendCodeButton } from '@/components/auth/ResendCodeButton';
 import { SignInStep } from '@/components/auth/SignInStep';
 import { Button } from '@/components/common/Button';
-import { Input } from '@/components/common/Input';
 import { Stack } from '@/components/common/Stack';
-import { typography } from '@/constants/fonts';
-import { spacing } from '@/constants/spacing';
 import { isConnectionError } from '@/lib/api/apiError';
 import { getErrorMessage } from '@/lib/api/errorMessage';
 import { useVerifyCodeMutation } from '@/lib/api/generated';
@@ -17,10 +15,13 @@ import type { RootStackParamList } from '@/navigation/paramLists';
 import { useAppDispatch } from '@/store/hooks';
 import { signedIn } from '@/store/sessionSlice';
 
-const CODE_LENGTH = 6;
-
 export default function SignInCodeScreen() {
-  const { email } = useRoute<RouteProp<RootStackParamList, 'SignInCode'>>().params;
+  // A typed or shortened URL can lack the address.
+  const email = useRoute<RouteProp<RootStackParamList, 'SignInCode'>>().params?.email;
+  return email ? <CodeStep email={email} /> : <SignInEmailScreen />;
+}
+
+function CodeStep({ email }: { email: string }) {
   const { t } = useTranslation('auth');
   const dispatch = useAppDispatch();
   const [code, setCode] = useState('');
@@ -35,9 +36,7 @@ export default function SignInCodeScreen() {
     if (data) dispatch(signedIn(data.token));
   }
 
-  function changeCode(text: string) {
-    // A pasted code may contain spaces or a dash.
-    const digits = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+  function changeCode(digits: string) {
     if (digits === code || isLoading) return;
     setCode(digits);
     setIsIncomplete(false);
@@ -52,16 +51,11 @@ export default function SignInCodeScreen() {
       heading={t('code.heading')}
       description={t('code.description', { email })}
     >
-      <Input
-        label={t('code.label')}
+      <CodeInput
         value={code}
-        onChangeText={changeCode}
+        onChange={changeCode}
         error={isIncomplete ? t('code.incomplete') : requestError}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        autoFocus
-        style={styles.code}
-        onSubmitEditing={() => void submitCode(code)}
+        onSubmit={() => void submitCode(code)}
       />
       <Stack gap="xs">
         <Button
@@ -74,7 +68,3 @@ export default function SignInCodeScreen() {
     </SignInStep>
   );
 }
-
-const styles = StyleSheet.create({
-  code: { ...typography.title, letterSpacing: spacing.md, textAlign: 'center' },
-});

@@ -1,3 +1,4 @@
+import { useIsWide } from '@/hooks/useIsWide';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/common/Badge';
@@ -24,15 +25,17 @@ const GROUP_TONES: Record<MenuGroup, Tone> = {
 export default function MoreScreen() {
   const { t } = useTranslation('navigation');
   const { user, organization, role, tier } = useAccount();
+  const isWide = useIsWide();
   const sections = useMenuSections((name) => !isTabRoute(name));
 
   return (
-    <Screen level="tab" title={t('more')} subtitle={user.email} hasOverlap isNarrow>
+    <Screen level="tab" title={t('more')} subtitle={user.email} hasOverlap={!isWide} isNarrow>
       <Card>
         <ListRow
           leading={<IconTile icon="storefront-outline" tone="brand" />}
           title={organization.name}
           subtitle={t(`roles.${role}`)}
+          onPress={() => navigate('Account')}
           trailing={
             <Badge label={t(`tiers.${tier}`)} tone={tier === 'none' ? 'neutral' : 'positive'} />
           }

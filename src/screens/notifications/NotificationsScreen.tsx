@@ -15,9 +15,10 @@ import { PendingMark } from '@/components/offline/PendingMark';
 import { ReadOnlyNotice } from '@/components/shell/ReadOnlyNotice';
 import { ScreenState } from '@/components/shell/ScreenState';
 import type { Tone } from '@/constants/colors';
-import { useIsDemo } from '@/hooks/useAccess';
+import { useHasAccess, useIsDemo } from '@/hooks/useAccess';
 import { getErrorMessage } from '@/lib/api/errorMessage';
 import {
+  type Tier,
   useGetNotificationSettingsQuery,
   useUpdateNotificationSettingsMutation,
 } from '@/lib/api/generated';
@@ -31,6 +32,24 @@ const EVENT_ICONS: Record<NotificationEvent, { icon: IconName; tone: Tone }> = {
   repricer_error: { icon: 'pricetags-outline', tone: 'violet' },
   feedback_failure: { icon: 'chatbubbles-outline', tone: 'info' },
 };
+
+const EVENT_TIERS: Record<NotificationEvent, Tier> = {
+  new_order: 'none',
+  stock_risk: 'starter',
+  repricer_error: 'starter',
+  feedback_failure: 'all_inclusive',
+};
+
+/** The switch stays usable, because it also applies to the user's other organizations. */
+function MissingTierNote({ tier }: { tier: Tier }) {
+  const { t } = useTranslation(['notifications', 'navigation']);
+  if (useHasAccess({ tier })) return null;
+  return (
+    <AppText variant="caption" weight="medium" color="warning">
+      {t('missingTier', { tier: t(`navigation:tiers.${tier}`) })}
+    </AppText>
+  );
+}
 
 type EventRowProps = { event: NotificationEvent; isEnabled: boolean; disabled: boolean };
 
@@ -54,8 +73,13 @@ function EventRow({ event, isEnabled, disabled }: EventRowProps) {
       leading={<IconTile {...EVENT_ICONS[event]} />}
       title={t(`${event}.title`)}
       subtitle={t(`${event}.subtitle`)}
-      footer={<PendingMark recordKey={`notification:${event}`} />}
-      trailing={
+      footer={
+        <>
+          <MissingTierNote tier={EVENT_TIERS[event]} />
+          <PendingMark recordKey={`notification:${event}`} />
+        </>
+      }
+      control={
         <Switch
           label={t(`${event}.title`)}
           value={choice.value}
