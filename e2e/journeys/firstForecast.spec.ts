@@ -17,7 +17,7 @@ test('a new seller signs in, connects a store and reads a forecast', async ({ ap
 
   await page.getByRole('tab', { name: 'Inventory' }).click();
   await page
-    .getByText(/ available · /)
+    .getByText(/available · /)
     .first()
     .click();
 

@@ -6,7 +6,7 @@ import { Card } from '@/components/common/Card';
 import { HistoryNotice } from '@/components/dashboard/HistoryNotice';
 import { UploadOnlyNotice } from '@/components/dashboard/UploadOnlyNotice';
 import { Headline } from '@/components/inventory/Headline';
-import { useAccount } from '@/hooks/useAccount';
+import { useSync } from '@/hooks/useAccount';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useServerToday } from '@/hooks/useServerToday';
 import type { ProductSalesSeries } from '@/lib/api/generated';
@@ -15,6 +15,7 @@ import { formatCompactNumber } from '@/lib/format/numbers';
 import { formatMoney } from '@/lib/money/format';
 import { summarizeSales } from '@/lib/products/salesWindow';
 import { findGap, getHistory } from '@/lib/sales/history';
+import { isFedOnlyByUploads } from '@/lib/sales/salesReport';
 
 import { CoverageBanner } from './CoverageBanner';
 import { SalesTiles } from './SalesTiles';
@@ -33,12 +34,10 @@ export function SalesSummary(props: Props) {
   const today = useServerToday();
   const { currency } = series;
   const isWide = useIsWide();
-  const { marketplaces: allMarketplaces, stores } = useAccount();
-  const marketplaces = allMarketplaces.filter((entry) => entry.currency === currency);
+  const sync = useSync();
+  const marketplaces = sync.marketplaces.filter((entry) => entry.currency === currency);
   const history = getHistory(marketplaces);
-  const isUploadOnly = marketplaces.every(({ store_id: storeId }) =>
-    stores.some(({ id, status }) => id === storeId && status === 'uploaded'),
-  );
+  const isUploadOnly = marketplaces.every((entry) => isFedOnlyByUploads(sync, entry));
   const { range, buckets, totals } = summarizeSales(series, history, dayCount, bucketLength);
   const units = t('unitCount', { count: totals.unit_count });
   const period = formatDateRange(range, today);

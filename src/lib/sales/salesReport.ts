@@ -100,7 +100,7 @@ function isSingleDay(range: DateRange, date: IsoDate): boolean {
 }
 
 /** A disconnected store also has the status `uploaded`, but keeps the fees that it synced. */
-function isFedOnlyByUploads(data: SalesData, marketplace: MarketplaceState): boolean {
+export function isFedOnlyByUploads(data: SalesData, marketplace: MarketplaceState): boolean {
   return (
     data.stores.some(({ id, status }) => id === marketplace.store_id && status === 'uploaded') &&
     !getMarketplaceTotals(data.daily_totals, marketplace.id).hasFees
