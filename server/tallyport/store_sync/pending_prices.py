@@ -12,7 +12,7 @@ from tallyport.models.orders import LineKind, Order, OrderLine
 from tallyport.models.products import Listing
 from tallyport.models.sql import get_table
 from tallyport.models.stores import Store
-from tallyport.rollups.rebuild import rebuild_daily_totals
+from tallyport.rollups.rebuild import find_order_dates, rebuild_daily_totals
 
 _TAX_SAMPLE_LINE_COUNT = 20
 
@@ -21,9 +21,9 @@ def estimate_pending_prices(session: Session, store: Store, marketplace: Marketp
     """Give the listing price to the pending lines in `marketplace` that have no price yet."""
     lines = session.execute(
         select(
+            Order.amazon_order_id,
             OrderLine.order_id,
             OrderLine.product_id,
-            OrderLine.purchase_date,
             (Listing.price * OrderLine.quantity).label("sales_amount"),
         )
         .select_from(Order)
@@ -64,7 +64,7 @@ def estimate_pending_prices(session: Session, store: Store, marketplace: Marketp
         OrderLine.kind == LineKind.SALE,
     )
     session.execute(statement, rows)
-    dates = {line.purchase_date for line in lines}
+    dates = find_order_dates(session, store.id, {line.amazon_order_id for line in lines})
     rebuild_daily_totals(session, store.organization_id, dates=dates, product_ids=product_ids)
 
 
