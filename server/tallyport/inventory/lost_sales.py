@@ -2,12 +2,12 @@
 
 from bisect import bisect_right
 from collections import Counter, defaultdict
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date, timedelta
 
 from tallyport.inventory.demand import DAYS_PER_WEEK
-from tallyport.inventory.paging import SortKey, select_page
+from tallyport.inventory.paging import SortKey, get_title_key, select_page
 from tallyport.inventory.positions import Inventory, StockPosition
 from tallyport.inventory.rows import build_identity, list_amounts
 from tallyport.inventory.sales_history import PoolSalesReader, SalesBaseline
@@ -18,7 +18,9 @@ from tallyport.inventory.schemas import (
     LostSalesQuery,
     LostSalesTotal,
     StockoutRow,
+    StockoutSort,
 )
+from tallyport.inventory.stock_history import load_stock_history_start
 from tallyport.services import Services
 
 
@@ -61,8 +63,11 @@ def build_lost_sales_page(
     services: Services, inventory: Inventory, query: LostSalesQuery
 ) -> LostSalesPage:
     lost_sales = get_lost_sales(services, inventory, query.day_count)
-    entries = ((_get_sort_key(stockout), stockout) for stockout in lost_sales.stockouts)
-    page, next_cursor = select_page(entries, query)
+    entries = (
+        (_get_sort_key(stockout, lost_sales, query.sort), stockout)
+        for stockout in lost_sales.stockouts
+    )
+    page, next_cursor = select_page(entries, query, query.direction == "desc")
     return LostSalesPage(
         items=[_build_row(inventory, stockout, lost_sales.start_date) for stockout in page],
         next_cursor=next_cursor,
@@ -78,8 +83,14 @@ def _load_lost_sales(
     end_date = max(pool.today for pool in inventory.pools)
     start_date = end_date - timedelta(days=period)
     stockouts = []
+    first_known_dates: dict[str, date] = {}
     with services.database.read() as session:
         for pool in inventory.pools:
+            known_date = max(load_stock_history_start(session, pool), pool.history_start_date)
+            for currency in {marketplace.currency for marketplace in pool.marketplaces}:
+                first_known_dates[currency] = min(
+                    known_date, first_known_dates.get(currency, date.max)
+                )
             positions = {
                 position.product.id: position
                 for position in inventory.positions
@@ -99,7 +110,7 @@ def _load_lost_sales(
                 if _is_listed(stockout, start_date):
                     stockouts.append(stockout)
     bucket_dates = _list_bucket_dates(start_date, end_date, period)
-    return LostSales(start_date, stockouts, _sum_losses(stockouts, bucket_dates))
+    return LostSales(start_date, stockouts, _sum_losses(stockouts, bucket_dates, first_known_dates))
 
 
 def _is_listed(stockout: Stockout, start_date: date) -> bool:
@@ -120,7 +131,10 @@ def _list_bucket_dates(start_date: date, end_date: date, period: LostSalesPeriod
     return [start_date, *days]
 
 
-def _sum_losses(stockouts: Sequence[Stockout], bucket_dates: list[date]) -> list[LostSalesTotal]:
+def _sum_losses(
+    stockouts: Sequence[Stockout], bucket_dates: list[date], first_known_dates: Mapping[str, date]
+) -> list[LostSalesTotal]:
+    """A bucket that ends by its currency's date in `first_known_dates` has no amount."""
     amounts: dict[str, list[int]] = defaultdict(lambda: [0] * len(bucket_dates))
     end_dates = [*bucket_dates[1:], date.max]
     for stockout in stockouts:
@@ -138,8 +152,13 @@ def _sum_losses(stockouts: Sequence[Stockout], bucket_dates: list[date]) -> list
             currency=currency,
             amount=sum(bucket_amounts),
             buckets=[
-                LostSalesBucket(start_date=start_date, amount=amount)
-                for start_date, amount in zip(bucket_dates, bucket_amounts, strict=True)
+                LostSalesBucket(
+                    start_date=start_date,
+                    amount=amount if amount or end_date > first_known_dates[currency] else None,
+                )
+                for start_date, end_date, amount in zip(
+                    bucket_dates, end_dates, bucket_amounts, strict=True
+                )
             ],
         )
         for currency, bucket_amounts in amounts.items()
@@ -147,12 +166,35 @@ def _sum_losses(stockouts: Sequence[Stockout], bucket_dates: list[date]) -> list
     return sorted(totals, key=lambda total: -total.amount)
 
 
-def _get_sort_key(stockout: Stockout) -> SortKey:
-    """Open stock-outs first, fastest seller on top. Then the most recently ended."""
-    position = stockout.position
-    end_ordinal = (stockout.end_date or date.max).toordinal()
-    unit_count, start_ordinal = stockout.sales.rate.unit_count, stockout.start_date.toordinal()
-    return (-end_ordinal, -unit_count, -start_ordinal, "", position.product.id, position.pool.id)
+def _get_sort_key(stockout: Stockout, lost_sales: LostSales, sort: StockoutSort) -> SortKey:
+    """An open stock-out has the latest date. Ties go by the units sold, then by the start date."""
+    position, rate = stockout.position, stockout.sales.rate
+    product_id, pool_id = position.product.id, position.pool.id
+    start_ordinal = stockout.start_date.toordinal()
+    values: tuple[float, float]
+    match sort:
+        case StockoutSort.TITLE:
+            # The start date separates the stock-outs of one position.
+            title = get_title_key(position.product.title)
+            return (0, 0, 0, title, product_id, f"{pool_id}:{start_ordinal}")
+        case StockoutSort.DATE:
+            values = ((stockout.end_date or date.max).toordinal(), rate.unit_count)
+        case StockoutSort.DAY_COUNT:
+            values = (stockout.count_days(lost_sales.start_date, date.max), rate.unit_count)
+        case StockoutSort.DAILY_UNITS:
+            values = (float(rate.daily_units), rate.unit_count)
+        case StockoutSort.AMOUNT:
+            values = _get_loss_key(stockout, lost_sales)
+    return (*values, start_ordinal, "", product_id, pool_id)
+
+
+def _get_loss_key(stockout: Stockout, lost_sales: LostSales) -> tuple[int, int]:
+    """Currencies are not comparable, so losses rank by the order of `totals`, then by amount."""
+    losses = stockout.estimate_loss(lost_sales.start_date)
+    for index, total in enumerate(lost_sales.totals):
+        if total.currency in losses:
+            return (-index, losses[total.currency])
+    return (-len(lost_sales.totals), 0)
 
 
 def _build_row(inventory: Inventory, stockout: Stockout, start_date: date) -> StockoutRow:

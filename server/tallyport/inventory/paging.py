@@ -15,6 +15,12 @@ SortKey = tuple[float, float, float, str, int, str]
 """Three numbers and a text to sort by, then the product id and pool id that make it unique."""
 
 _SORT_KEY_ADAPTER: TypeAdapter[SortKey] = TypeAdapter(SortKey)
+_MAX_TITLE_KEY_LENGTH = 100
+
+
+def get_title_key(title: str) -> str:
+    """Truncate `title`, because sort keys travel in cursors."""
+    return title[:_MAX_TITLE_KEY_LENGTH].casefold()
 
 
 def select_page(

@@ -1,7 +1,7 @@
 """The stock position of every SKU in every pool. All stock figures start from these."""
 
 from collections import defaultdict
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from fractions import Fraction
@@ -84,6 +84,11 @@ class Inventory:
         for position in self.positions:
             positions[position.product.id].append(position)
         return dict(positions)
+
+
+def count_skus(positions: Iterable[StockPosition]) -> int:
+    """Count a SKU once, however many pools stock it."""
+    return len({position.product.id for position in positions})
 
 
 def get_inventory(

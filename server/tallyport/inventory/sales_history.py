@@ -1,5 +1,6 @@
 """Reads a pool's sales and stock-outs into the arrays that the demand rules take."""
 
+import functools
 from collections import defaultdict
 from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
@@ -8,7 +9,7 @@ from fractions import Fraction
 from typing import Any, NamedTuple
 
 import numpy as np
-from sqlalchemy import select
+from sqlalchemy import Executable, bindparam, select
 from sqlalchemy.orm import Session
 
 from tallyport.cache import VersionedCache
@@ -22,6 +23,7 @@ from tallyport.inventory.demand import (
     compute_sales_rates,
 )
 from tallyport.inventory.pools import Pool
+from tallyport.models.sql import get_table
 from tallyport.models.totals import ProductDailyTotal
 
 MAX_PRODUCT_FILTER_SIZE = 500
@@ -136,22 +138,19 @@ class PoolSalesReader:
         return min(start_date, end_date), end_date
 
     def _query_rows(
-        self, product_ids: Sequence[int], start_date: date, end_date: date, *extra_columns: Any
+        self, product_ids: Sequence[int], start_date: date, end_date: date, *extra_names: str
     ) -> Sequence[Sequence[Any]]:
-        """Return product id, date, demand and `extra_columns`, possibly of other products too."""
-        totals = ProductDailyTotal
-        statement = select(
-            totals.product_id, totals.date, totals.demand_unit_count, *extra_columns
-        ).where(
-            totals.product_id.in_(product_ids)
-            if len(product_ids) <= MAX_PRODUCT_FILTER_SIZE
-            else totals.organization_id == self._pool.organization_id,
-            totals.date >= start_date,
-            totals.date < end_date,
-            totals.marketplace_id.in_(self._pool.marketplace_ids),
-            totals.channel == self._pool.channel,
-        )
-        return self._session.connection().execute(statement).all()
+        """Return product id, date, demand and `extra_names`, possibly of other products too."""
+        statement = _select_rows(len(product_ids) <= MAX_PRODUCT_FILTER_SIZE, extra_names)
+        parameters = {
+            "organization_id": self._pool.organization_id,
+            "product_ids": product_ids,
+            "start_date": start_date,
+            "end_date": end_date,
+            "marketplace_ids": self._pool.marketplace_ids,
+            "channel": self._pool.channel,
+        }
+        return self._session.connection().execute(statement, parameters).all()
 
     def _query_sales(self, product_ids: Sequence[int], start_date: date, end_date: date) -> _Sales:
         row_indexes = {product_id: index for index, product_id in enumerate(product_ids)}
@@ -160,9 +159,8 @@ class PoolSalesReader:
             revenue_amounts=[{} for _ in product_ids],
             priced_unit_counts=[0] * len(product_ids),
         )
-        totals = ProductDailyTotal
-        columns = (totals.unit_count, totals.currency, totals.revenue_amount)
-        rows = self._query_rows(product_ids, start_date, end_date, *columns)
+        extra_names = ("unit_count", "currency", "revenue_amount")
+        rows = self._query_rows(product_ids, start_date, end_date, *extra_names)
         for product_id, day, demand_unit_count, unit_count, currency, revenue_amount in rows:
             if (index := row_indexes.get(product_id)) is None:
                 continue
@@ -172,3 +170,18 @@ class PoolSalesReader:
                 amounts[currency] = amounts.get(currency, 0) + revenue_amount
                 sales.priced_unit_counts[index] += unit_count
         return sales
+
+
+@functools.cache
+def _select_rows(is_by_product: bool, extra_names: tuple[str, ...]) -> Executable:
+    """Built once, because a year of stock-outs executes it for every day and pool."""
+    totals = get_table(ProductDailyTotal).c
+    return select(*totals["product_id", "date", "demand_unit_count", *extra_names]).where(
+        totals.product_id.in_(bindparam("product_ids", expanding=True))
+        if is_by_product
+        else totals.organization_id == bindparam("organization_id"),
+        totals.date >= bindparam("start_date"),
+        totals.date < bindparam("end_date"),
+        totals.marketplace_id.in_(bindparam("marketplace_ids", expanding=True)),
+        totals.channel == bindparam("channel"),
+    )

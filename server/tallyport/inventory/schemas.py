@@ -24,6 +24,20 @@ class StockSort(StrEnum):
     ORDER_BY_DATE = "order_by_date"
 
 
+class RunOutSort(StrEnum):
+    RUN_OUT_DATE = "run_out_date"
+    TITLE = "title"
+    RESTOCK_QUANTITY = "restock_quantity"
+
+
+class StockoutSort(StrEnum):
+    DATE = "date"
+    TITLE = "title"
+    DAY_COUNT = "day_count"
+    DAILY_UNITS = "daily_units"
+    AMOUNT = "amount"
+
+
 class LostSalesPeriod(IntEnum):
     MONTH = 30
     QUARTER = 90
@@ -56,11 +70,14 @@ class StockQuery(StockFilter, PageQuery):
 
 
 class RunOutQuery(StockFilter, PageQuery, ForecastQuery):
-    pass
+    sort: RunOutSort = RunOutSort.RUN_OUT_DATE
+    direction: Literal["asc", "desc"] = "asc"
 
 
 class LostSalesQuery(StockScope, PageQuery):
     day_count: LostSalesPeriod = LostSalesPeriod.MONTH
+    sort: StockoutSort = StockoutSort.DATE
+    direction: Literal["asc", "desc"] = "desc"
 
 
 class CurrencyAmount(BaseModel):
@@ -110,7 +127,8 @@ class UrgencyCount(BaseModel):
 class StockPage(BaseModel):
     items: list[StockRow]
     next_cursor: str | None
-    urgency_counts: list[UrgencyCount]
+    sku_count: int
+    urgency_counts: list[UrgencyCount] = Field(description="SKUs, not rows, of each urgency.")
 
 
 class StockSupplier(BaseModel):
@@ -226,7 +244,7 @@ class StockoutRow(StockIdentity):
 
 class LostSalesBucket(BaseModel):
     start_date: datetime.date
-    amount: int
+    amount: int | None = Field(description="Null before the stock history or the order history.")
 
 
 class LostSalesTotal(CurrencyAmount):

@@ -4,8 +4,8 @@ from collections import Counter
 from collections.abc import Callable, Sequence
 from operator import attrgetter
 
-from tallyport.inventory.paging import SortKey, select_page
-from tallyport.inventory.positions import Inventory, StockPosition
+from tallyport.inventory.paging import SortKey, get_title_key, select_page
+from tallyport.inventory.positions import Inventory, StockPosition, count_skus
 from tallyport.inventory.restock import Urgency
 from tallyport.inventory.rows import build_stock_row
 from tallyport.inventory.schemas import (
@@ -19,7 +19,6 @@ from tallyport.inventory.schemas import (
 _URGENCY_RANKS = {urgency: rank for rank, urgency in enumerate(Urgency)}
 # Infinity has no JSON form, and sort keys travel in cursors.
 _UNBOUNDED = 1e18
-_MAX_TITLE_KEY_LENGTH = 100
 
 _FILTER_ATTRIBUTES = {
     "channel": attrgetter("pool.channel"),
@@ -55,8 +54,7 @@ def get_sort_key(position: StockPosition, sort: StockSort) -> SortKey:
     """Break ties by the fewest days left, then by the largest restock quantity."""
     product_id, pool_id = position.product.id, position.pool.id
     if sort == StockSort.TITLE:
-        title = position.product.title[:_MAX_TITLE_KEY_LENGTH].casefold()
-        return (0, 0, 0, title, product_id, pool_id)
+        return (0, 0, 0, get_title_key(position.product.title), product_id, pool_id)
     days_left, quantity = _get_days_left(position), position.advice.restock_quantity
     return (_SORT_VALUES[sort](position), days_left, -quantity, "", product_id, pool_id)
 
@@ -81,9 +79,11 @@ def build_stock_page(inventory: Inventory, query: StockQuery) -> StockPage:
     positions = filter_positions(inventory, query)
     entries = ((get_sort_key(position, query.sort), position) for position in positions)
     page, next_cursor = select_page(entries, query, query.direction == "desc")
-    counts = Counter(position.advice.urgency for position in positions)
+    sku_urgencies = {(position.product.id, position.advice.urgency) for position in positions}
+    counts = Counter(urgency for _, urgency in sku_urgencies)
     return StockPage(
         items=[build_stock_row(inventory, position) for position in page],
         next_cursor=next_cursor,
+        sku_count=count_skus(positions),
         urgency_counts=[UrgencyCount(urgency=key, count=counts[key]) for key in Urgency],
     )

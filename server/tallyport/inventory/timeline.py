@@ -1,19 +1,26 @@
 """The store-wide forecast: which SKUs run out when."""
 
 from collections import Counter
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from datetime import timedelta
+from operator import itemgetter
 
 import numpy as np
 
 from tallyport.inventory.demand import DAYS_PER_WEEK, FORECAST_HORIZON_DAYS, forecast_daily_units
 from tallyport.inventory.forecast import build_shortage, compute_scaled_advice
-from tallyport.inventory.paging import SortKey, select_page
+from tallyport.inventory.paging import SortKey, get_title_key, select_page
 from tallyport.inventory.pools import Pool
-from tallyport.inventory.positions import Inventory, StockPosition
+from tallyport.inventory.positions import Inventory, StockPosition, count_skus
 from tallyport.inventory.projection import find_run_out_indexes, spread_arrivals
 from tallyport.inventory.rows import build_identity
-from tallyport.inventory.schemas import RunOutQuery, RunOutRow, RunOutTimeline, RunOutWeek
+from tallyport.inventory.schemas import (
+    RunOutQuery,
+    RunOutRow,
+    RunOutSort,
+    RunOutTimeline,
+    RunOutWeek,
+)
 from tallyport.inventory.stock_list import filter_positions
 
 
@@ -24,15 +31,20 @@ def build_timeline(inventory: Inventory, query: RunOutQuery) -> RunOutTimeline:
         for pool in inventory.pools
         for run_out in _find_run_outs(pool, positions, query.sales_percent)
     ]
-    entries = ((_get_sort_key(*run_out), run_out) for run_out in run_outs)
-    page, next_cursor = select_page(entries, query)
+    entries = ((_get_sort_key(*run_out, query), run_out) for run_out in run_outs)
+    page, next_cursor = select_page(entries, query, query.direction == "desc")
+    first_indexes: dict[int, int] = {}
+    for position, index in sorted(run_outs, key=itemgetter(1)):
+        first_indexes.setdefault(position.product.id, index)
     return RunOutTimeline(
         items=[_build_row(inventory, *run_out, query.sales_percent) for run_out in page],
         next_cursor=next_cursor,
         horizon_days=FORECAST_HORIZON_DAYS,
-        run_out_count=len(run_outs),
-        late_count=sum(index < position.lead_time.total_days for position, index in run_outs),
-        weeks=_count_by_week(inventory, [index for _, index in run_outs]),
+        run_out_count=len(first_indexes),
+        late_count=count_skus(
+            position for position, index in run_outs if index < position.lead_time.total_days
+        ),
+        weeks=_count_by_week(inventory, first_indexes.values()),
     )
 
 
@@ -59,9 +71,15 @@ def _find_run_outs(
     return [run_out for run_out in zip(positions, indexes, strict=True) if run_out[1] >= 0]
 
 
-def _get_sort_key(position: StockPosition, run_out_index: int) -> SortKey:
-    unit_count = position.sales.rate.unit_count
-    return (run_out_index, -unit_count, 0, "", position.product.id, position.pool.id)
+def _get_sort_key(position: StockPosition, run_out_index: int, query: RunOutQuery) -> SortKey:
+    """Break ties by the earliest run-out, then by the most units sold."""
+    product_id, pool_id = position.product.id, position.pool.id
+    if query.sort == RunOutSort.TITLE:
+        return (0, 0, 0, get_title_key(position.product.title), product_id, pool_id)
+    value = run_out_index
+    if query.sort == RunOutSort.RESTOCK_QUANTITY:
+        value = compute_scaled_advice(position, query.sales_percent).restock_quantity
+    return (value, run_out_index, -position.sales.rate.unit_count, "", product_id, pool_id)
 
 
 def _build_row(
@@ -81,7 +99,7 @@ def _build_row(
     )
 
 
-def _count_by_week(inventory: Inventory, run_out_indexes: Sequence[int]) -> list[RunOutWeek]:
+def _count_by_week(inventory: Inventory, run_out_indexes: Iterable[int]) -> list[RunOutWeek]:
     if not inventory.pools:
         return []
     today = min(pool.today for pool in inventory.pools)

@@ -8,7 +8,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tallyport.enums import Channel
-from tallyport.inventory.positions import Inventory, StockPosition
+from tallyport.inventory.positions import Inventory, StockPosition, count_skus
 from tallyport.inventory.schemas import AssetValue, InventoryValue, ValueGroup
 from tallyport.models.inventory import LocationStock
 from tallyport.services import Services
@@ -103,7 +103,7 @@ def _value_positions(
         currency=currency,
         amount=total.amount,
         unit_count=total.unit_count,
-        sku_count=len({position.product.id for position in positions}),
+        sku_count=count_skus(positions),
         missing_cost_count=len(total.missing_cost_product_ids),
         categories=_list_groups(categories),
         locations=_list_groups(locations),

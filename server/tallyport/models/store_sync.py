@@ -1,6 +1,6 @@
 """The state of store authorizations and of the sync with Amazon."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
@@ -9,6 +9,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from tallyport.enums import Region
 from tallyport.models.base import Base, OrganizationId, StoreId
+
+LEDGER_HISTORY = timedelta(days=180)
+"""How far before its authorization a store's inventory ledger is imported."""
 
 
 class AuthorizationKind(StrEnum):

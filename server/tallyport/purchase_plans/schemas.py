@@ -37,8 +37,18 @@ class RestockCriteria(BaseModel):
     budget_amount: Amount | None = None
 
 
+class RestockSort(StrEnum):
+    URGENCY = "urgency"
+    TITLE = "title"
+    QUANTITY = "quantity"
+    CASES = "cases"
+    UNIT_COST = "unit_cost"
+    TOTAL = "total"
+
+
 class RestockQuery(RestockCriteria, PageQuery):
-    pass
+    sort: RestockSort = Field(RestockSort.URGENCY, description="The order within each plan.")
+    direction: Literal["asc", "desc"] = "asc"
 
 
 class SuggestedLine(StockIdentity):

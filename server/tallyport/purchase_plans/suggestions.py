@@ -9,7 +9,8 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tallyport.errors import ConflictError
-from tallyport.inventory.paging import SortKey, select_page
+from tallyport.inventory.paging import SortKey, get_title_key, select_page
+from tallyport.inventory.positions import count_skus
 from tallyport.inventory.rows import build_identity
 from tallyport.models.suppliers import PurchasePlan, PurchasePlanStatus
 from tallyport.purchase_plans.allocation import Restock, RestockEntry, get_urgency_key
@@ -19,6 +20,7 @@ from tallyport.purchase_plans.schemas import (
     PlanLineCreation,
     PlanTarget,
     RestockQuery,
+    RestockSort,
     RestockSuggestions,
     SuggestedLine,
     SuggestedPlan,
@@ -30,14 +32,17 @@ def build_suggestions(
 ) -> RestockSuggestions:
     groups = _group_by_supplier(restock)
     omitted_entries = [entry for entry in restock.entries if entry.allocation.omitted_quantity]
-    page, next_cursor = select_page(
-        (
-            (_get_sort_key(group_index, entry), (entry, group is omitted_entries))
-            for group_index, group in enumerate([*groups.values(), omitted_entries])
+    is_descending = query.direction == "desc"
+    keyed_lines = []
+    for group_index, group in enumerate([*groups.values(), omitted_entries]):
+        # The groups keep their order in both directions.
+        group_rank = -group_index if is_descending else group_index
+        is_omitted = group is omitted_entries
+        keyed_lines += [
+            (_get_sort_key(group_rank, entry, is_omitted, query.sort), (entry, is_omitted))
             for entry in group
-        ),
-        query,
-    )
+        ]
+    page, next_cursor = select_page(keyed_lines, query, is_descending)
     draft_supplier_ids = _load_draft_supplier_ids(session, organization_id, restock.currency)
     plans = [
         _build_plan(restock, supplier_id, entries, supplier_id in draft_supplier_ids)
@@ -58,7 +63,7 @@ def build_suggestions(
             entry.allocation.quantity and entry.unit_profit is None for entry in restock.entries
         ),
         plans=plans,
-        omitted_count=len(omitted_entries),
+        omitted_count=count_skus(entry.position for entry in omitted_entries),
     )
 
 
@@ -89,10 +94,29 @@ def _group_by_supplier(restock: Restock) -> dict[UUID | None, list[RestockEntry]
     return dict(sorted(groups.items(), key=lambda group: group[0] is None))
 
 
-def _get_sort_key(group_index: int, entry: RestockEntry) -> SortKey:
-    key = get_urgency_key(entry.position)
-    # `key[0]` is 0 or 1, so it shares one number with `group_index`.
-    return (2 * group_index + key[0], *key[1:])
+def _get_sort_key(
+    group_rank: int, entry: RestockEntry, is_omitted: bool, sort: RestockSort
+) -> SortKey:
+    position = entry.position
+    product = position.product
+    if sort == RestockSort.URGENCY:
+        key = get_urgency_key(position)
+        # `key[0]` is 0 or 1, so it shares one number with `group_rank`.
+        return (2 * group_rank + key[0], *key[1:])
+    quantity = _get_quantity(entry, is_omitted)
+    unit_cost = -1 if position.unit_cost is None else position.unit_cost
+    values: dict[RestockSort, float] = {
+        RestockSort.TITLE: 0,
+        RestockSort.QUANTITY: quantity,
+        RestockSort.CASES: quantity / product.case_size if product.case_size else 0,
+        RestockSort.UNIT_COST: unit_cost,
+        RestockSort.TOTAL: unit_cost * quantity,
+    }
+    return (group_rank, values[sort], 0, get_title_key(product.title), product.id, position.pool.id)
+
+
+def _get_quantity(entry: RestockEntry, is_omitted: bool) -> int:
+    return entry.allocation.omitted_quantity if is_omitted else entry.allocation.quantity
 
 
 def _build_line_creation(entry: RestockEntry) -> PlanLineCreation:
@@ -110,7 +134,7 @@ def _build_line(restock: Restock, entry: RestockEntry, is_omitted: bool) -> Sugg
     return SuggestedLine(
         **dict(build_identity(restock.inventory, position)),
         supplier_id=position.product.supplier_id,
-        quantity=allocation.omitted_quantity if is_omitted else allocation.quantity,
+        quantity=_get_quantity(entry, is_omitted),
         case_size=position.product.case_size,
         unit_cost=position.unit_cost,
         unit_profit=entry.unit_profit,

@@ -9,11 +9,11 @@ from sqlalchemy.orm import Session
 
 from tallyport.enums import Channel
 from tallyport.marketplaces import get_inventory_pool
-from tallyport.models.store_sync import ReportRequest, SyncReportKind
+from tallyport.models.store_sync import LEDGER_HISTORY, ReportRequest, SyncReportKind
 from tallyport.models.stores import Store
 
 _HISTORIES = {
-    SyncReportKind.LEDGER: timedelta(days=180),
+    SyncReportKind.LEDGER: LEDGER_HISTORY,
     SyncReportKind.FBA_RETURNS: timedelta(days=540),
     SyncReportKind.FBM_RETURNS: timedelta(days=540),
     SyncReportKind.SHIPMENTS: timedelta(days=540),

@@ -106,6 +106,16 @@ def add_stocked_product(
     return product
 
 
+def list_paged_items(account: Account, path: str, **params: Any) -> list[Any]:
+    """Return every item of `path`, requested one item per page."""
+    page = get_json(account, path, limit=1, **params)
+    items = list(page["items"])
+    while page["next_cursor"]:
+        page = get_json(account, path, limit=1, cursor=page["next_cursor"], **params)
+        items += page["items"]
+    return items
+
+
 def get_json(account: Account, path: str, **params: Any) -> Any:
     response = account.client.get(path, params=params)
     assert response.status_code == 200, response.text

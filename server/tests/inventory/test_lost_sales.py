@@ -1,8 +1,10 @@
 from typing import Any
 
 import pytest
+from sqlalchemy import update
 
 from tallyport.models.products import Product
+from tallyport.models.stores import Store
 from tests.factories import Account
 from tests.inventory.stock_factories import (
     add_sales,
@@ -10,6 +12,7 @@ from tests.inventory.stock_factories import (
     add_stockout,
     get_date,
     get_json,
+    list_paged_items,
 )
 
 
@@ -82,3 +85,42 @@ def test_sku_that_was_not_selling_lost_nothing(owner: Account) -> None:
     add_stockout(owner, add_stocked_product(owner, available=0, sold_unit_count=0), -10)
 
     assert get_json(owner, "/inventory/lost-sales")["items"] == []
+
+
+@pytest.mark.parametrize(
+    ("is_authorized", "expected"),
+    [(True, [None] * 6 + [0] * 6 + [30_000]), (False, [None] * 12 + [30_000])],
+)
+def test_months_before_the_stock_history_are_unknown(
+    owner: Account, is_authorized: bool, expected: list[int | None]
+) -> None:
+    add_sold_out_product(owner, -10, -5)
+    authorized_at = owner.services.clock.get_time() if is_authorized else None
+    with owner.write() as session:
+        session.execute(update(Store).values(authorized_at=authorized_at))
+
+    (total,) = get_json(owner, "/inventory/lost-sales", day_count=365)["totals"]
+
+    assert [bucket["amount"] for bucket in total["buckets"]] == expected
+
+
+@pytest.mark.parametrize(
+    ("sort", "direction", "expected_day_counts"),
+    [
+        ("date", "desc", [2, 5, 9]),
+        ("date", "asc", [9, 5, 2]),
+        ("title", "asc", [9, 2, 5]),
+        ("day_count", "asc", [2, 5, 9]),
+        ("daily_units", "desc", [5, 2, 9]),
+        ("amount", "desc", [5, 9, 2]),
+    ],
+)
+def test_pages_follow_the_sort_order(
+    owner: Account, sort: str, direction: str, expected_day_counts: list[int]
+) -> None:
+    add_stockout(owner, add_sold_out_product(owner, -20, -11, title="Bottle"), -2)
+    add_sales(owner, add_sold_out_product(owner, -10, -5, title="mug"), [-11], quantity=900)
+
+    rows = list_paged_items(owner, "/inventory/lost-sales", sort=sort, direction=direction)
+
+    assert [row["day_count"] for row in rows] == expected_day_counts

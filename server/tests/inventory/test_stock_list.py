@@ -7,7 +7,14 @@ import pytest
 from tallyport.enums import Channel
 from tallyport.inventory.schemas import StockSort
 from tests.factories import CANADA, Account
-from tests.inventory.stock_factories import TODAY, add_stocked_product, get_json, set_stock
+from tests.inventory.stock_factories import (
+    TODAY,
+    add_sales,
+    add_stocked_product,
+    get_json,
+    list_paged_items,
+    set_stock,
+)
 
 
 @pytest.fixture
@@ -33,6 +40,39 @@ def test_urgency_counts_cover_all_pages_of_the_filter(stocked_owner: Account) ->
     counts = get_json(stocked_owner, "/inventory", brand="Forge", limit=1)["urgency_counts"]
 
     assert [entry["count"] for entry in counts] == [1, 1, 0, 0, 0]
+
+
+def test_sku_in_two_pools_is_counted_once(owner: Account) -> None:
+    product = add_stocked_product(owner, 3)
+    set_stock(owner, product, 30, channel=Channel.FBM)
+    add_sales(owner, product, [-1], quantity=90, channel=Channel.FBM)
+
+    page = get_json(owner, "/inventory")
+    timeline = get_json(owner, "/inventory/timeline")
+
+    assert (len(page["items"]), len(timeline["items"])) == (2, 2)
+    assert (page["sku_count"], page["urgency_counts"][0]["count"]) == (1, 1)
+    assert (timeline["run_out_count"], timeline["late_count"]) == (1, 1)
+    assert sum(week["count"] for week in timeline["weeks"]) == 1
+
+
+@pytest.mark.parametrize(
+    ("sort", "direction", "expected"),
+    [
+        ("run_out_date", "desc", ["SOON", "NOW"]),
+        ("title", "desc", ["SOON", "NOW"]),
+        ("restock_quantity", "asc", ["SOON", "NOW"]),
+        ("restock_quantity", "desc", ["NOW", "SOON"]),
+    ],
+)
+def test_timeline_pages_follow_the_sort_order(
+    stocked_owner: Account, sort: str, direction: str, expected: list[str]
+) -> None:
+    params = {"brand": "Forge", "sort": sort, "direction": direction}
+
+    rows = list_paged_items(stocked_owner, "/inventory/timeline", **params)
+
+    assert [row["sku"] for row in rows] == expected
 
 
 @pytest.mark.parametrize(

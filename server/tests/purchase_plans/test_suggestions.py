@@ -2,12 +2,15 @@ from datetime import UTC, datetime
 from typing import Any
 from uuid import UUID, uuid4
 
+import pytest
+
 from tallyport.models.products import Product
 from tests.factories import CANADA, Account, Line
 from tests.inventory.stock_factories import (
     add_sales,
     add_stocked_product,
     get_json,
+    list_paged_items,
     set_stock,
 )
 from tests.purchase_plans.plan_factories import (
@@ -168,3 +171,26 @@ def test_account_without_stock_has_no_suggestions(owner: Account) -> None:
 
 def test_negative_budget_is_refused(owner: Account) -> None:
     assert owner.client.get("/restock-suggestions?budget_amount=-1").status_code == 422
+
+
+@pytest.mark.parametrize(
+    ("sort", "direction", "expected"),
+    [
+        ("title", "asc", ["A", "B", "C"]),
+        ("quantity", "desc", ["A", "B", "C"]),
+        ("cases", "desc", ["B", "A", "C"]),
+        ("unit_cost", "asc", ["A", "B", "C"]),
+        ("total", "desc", ["B", "A", "C"]),
+    ],
+)
+def test_lines_are_sorted_within_their_plan(
+    owner: Account, sort: str, direction: str, expected: list[str]
+) -> None:
+    supplier = {"supplier_id": add_supplier(owner, "Forge")}
+    add_stocked_product(owner, 0, sku="A", title="Apron", unit_cost=100, **supplier)
+    add_stocked_product(owner, 30, sku="B", title="Bowl", unit_cost=900, case_size=6, **supplier)
+    add_stocked_product(owner, 30, sku="C", title="Cup", unit_cost=5000)
+
+    lines = list_paged_items(owner, "/restock-suggestions", sort=sort, direction=direction)
+
+    assert [line["sku"] for line in lines] == expected
