@@ -48,6 +48,11 @@ test('the order list with filters and search', async ({ app, page }, { project }
   if (project.name === 'desktop') {
     await page.getByRole('button', { name: 'Sort by Total' }).first().click();
     await app.capture('orders-by-total', /, \d{4}, \d+:\d\d/);
+    await app.failRequests('/orders', 422, 'too_many_orders_to_sort');
+    await page.getByRole('button', { name: 'Sort by Total' }).click();
+    await app.capture('orders-sort-limit', 'Too many orders to sort by total');
+    await app.restoreRequests();
+    await page.getByRole('button', { name: 'Sort by time', exact: true }).click();
   }
 
   if (project.name !== 'desktop') await page.getByRole('button', { name: 'Search' }).click();
