@@ -65,9 +65,15 @@ test('the first campaign', async ({ app, page }) => {
   await app.capture('feedback-activation', 'Due now');
   await pressButton('Cancel');
 
-  await app.disconnectApi();
+  await app.failRequests(/\/coverage$/);
   await page.getByRole('switch', { name: 'Run Review request' }).click();
   await app.capture('feedback-activation-error', 'Try again');
+  await app.disconnectApi();
+  await pressButton('Try again');
+  await page
+    .getByText(/^You’re offline/)
+    .filter({ visible: true })
+    .waitFor();
   await pressButton('Cancel');
   await app.capture('feedback-offline', /^Connect to the internet to switch/);
   await expect(page.getByRole('switch', { name: 'Run Review request' })).toBeDisabled();

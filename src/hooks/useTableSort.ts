@@ -1,21 +1,27 @@
-import { ascending, descending, sort as sortBy } from 'd3-array';
+import { ascending, descending, sort as sortItems } from 'd3-array';
 import { useState } from 'react';
 
 import type { TableSort } from '@/components/common/tableTypes';
 
-/** Sorts a fully loaded table on the device. `valueGetters` is keyed by column. */
+/** By column key. An undefined value sorts last in both directions. */
+export type SortValues<Item> = Record<string, (item: Item) => number | string | undefined>;
+
+/** The list props that sort a fully loaded list. Without `initialSort` it starts in the given order. */
 export function useTableSort<Item>(
   items: readonly Item[],
-  valueGetters: Record<string, (item: Item) => number | string>,
-  initialSort: TableSort,
+  sortValues: SortValues<Item>,
+  initialSort?: TableSort,
 ) {
   const [sort, onSortChange] = useState(initialSort);
-  const getValue = valueGetters[sort.key];
+  const getValue = sort && sortValues[sort.key];
+  if (!getValue) return { items, sort, onSortChange };
   const compare = sort.direction === 'asc' ? ascending : descending;
+  const knownItems = items.filter((item) => getValue(item) !== undefined);
   return {
-    items: getValue
-      ? sortBy(items, (left, right) => compare(getValue(left), getValue(right)))
-      : items,
+    items: [
+      ...sortItems(knownItems, (first, second) => compare(getValue(first), getValue(second))),
+      ...items.filter((item) => getValue(item) === undefined),
+    ],
     sort,
     onSortChange,
   };

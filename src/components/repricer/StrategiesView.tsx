@@ -12,7 +12,7 @@ import { ReadOnlyNotice } from '@/components/shell/ReadOnlyNotice';
 import { RefreshErrorBanner } from '@/components/shell/RefreshErrorBanner';
 import { ScreenState } from '@/components/shell/ScreenState';
 import { useCanEdit } from '@/hooks/useAccess';
-import { type SortValues, useLocalSort } from '@/hooks/useLocalSort';
+import { type SortValues, useTableSort } from '@/hooks/useTableSort';
 import { type StrategyDetail, useListStrategiesQuery } from '@/lib/api/generated';
 import { formatInteger } from '@/lib/format/numbers';
 import { describeRule, describeStrategy } from '@/lib/repricer/text';
@@ -49,7 +49,7 @@ export function StrategiesView({ screenProps }: { screenProps: ScreenProps }) {
   const { t } = useTranslation('repricer', { keyPrefix: 'strategy' });
   const canEdit = useCanEdit();
   const query = useListStrategiesQuery();
-  const sortProps = useLocalSort(query.currentData?.items ?? [], SORT_VALUES);
+  const sortProps = useTableSort(query.currentData?.items ?? [], SORT_VALUES);
   const [form, setForm] = useState<{ strategy?: StrategyDetail }>();
   const openCreation = () => setForm({});
 

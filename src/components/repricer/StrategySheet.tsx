@@ -84,12 +84,7 @@ export function StrategySheet({ strategy, defaultCurrency, onCreated, onClose }:
       onClose={onClose}
       title={t(strategy ? 'edit' : 'add')}
       hasUnsavedChanges={isDirty}
-      footer={
-        <>
-          <Button label={t('save')} isLoading={isLoading} onPress={submitForm} />
-          {strategy && <DeleteStrategyButton strategy={strategy} onDeleted={onClose} />}
-        </>
-      }
+      footer={<Button label={t('save')} isLoading={isLoading} onPress={submitForm} />}
     >
       <TextField control={control} name="name" label={t('name')} />
       <Stack gap="sm">
@@ -126,6 +121,7 @@ export function StrategySheet({ strategy, defaultCurrency, onCreated, onClose }:
         <Banner tone="info" message={t('liveNote', { count: liveCount })} />
       )}
       <ErrorBanner error={error} />
+      {strategy && <DeleteStrategyButton strategy={strategy} onDeleted={onClose} />}
     </Sheet>
   );
 }

@@ -1,3 +1,4 @@
+import { ScoutProductRow } from './ScoutProductRow';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,11 +11,7 @@ import { ChangeIndicator } from '@/components/common/ChangeIndicator';
 import { Fill } from '@/components/common/Fill';
 import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
-import { ListRow } from '@/components/common/ListRow';
-import { ProductTile } from '@/components/common/ProductTile';
 import { Row } from '@/components/common/Row';
-import { Stack } from '@/components/common/Stack';
-import { PendingMark } from '@/components/offline/PendingMark';
 import { radius, spacing } from '@/constants/spacing';
 import type { Theme } from '@/constants/theme';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
@@ -72,34 +69,24 @@ export function FavouriteRow({ entry: { product, item }, canRemove, onRemove }: 
     >
       <Row gap="xs" style={styles.row}>
         <Fill>
-          <ListRow
-            leading={
-              <ProductTile
-                imageUrl={product.image_url}
-                category={product.category}
-                title={product.title}
-              />
-            }
-            title={product.title}
+          <ScoutProductRow
+            product={product}
             subtitle={
               item.starred_price === null
                 ? product.asin
                 : t('starredPrice', { price: formatMoney(item.starred_price, currency) })
             }
-            trailing={
-              <Stack gap="xs" style={styles.figures}>
-                <AppText weight="semibold">{formatPrice(product)}</AppText>
-                <ChangeIndicator
-                  variant="badge"
-                  change={computeChange(product.price, item.starred_price)}
-                  currency={currency}
-                />
-              </Stack>
-            }
-            hasChevron={false}
-            footer={<PendingMark recordKey={`scoutProduct:${product.id}`} />}
             onPress={openProduct}
-          />
+          >
+            <Row wrap>
+              <AppText weight="semibold">{formatPrice(product)}</AppText>
+              <ChangeIndicator
+                variant="badge"
+                change={computeChange(product.price, item.starred_price)}
+                currency={currency}
+              />
+            </Row>
+          </ScoutProductRow>
         </Fill>
         <IconButton
           icon="star"
@@ -116,7 +103,6 @@ export function FavouriteRow({ entry: { product, item }, canRemove, onRemove }: 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     row: { backgroundColor: colors.card },
-    figures: { alignItems: 'flex-end' },
     swipeAction: {
       width: SWIPE_ACTION_WIDTH,
       flexDirection: 'row',

@@ -1,14 +1,11 @@
+import { ScoutProductRow } from './ScoutProductRow';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { playSelectionHaptic } from '@/components/common/haptics';
 import { IconButton } from '@/components/common/IconButton';
-import { ListRow } from '@/components/common/ListRow';
-import { ProductTile } from '@/components/common/ProductTile';
-import { PendingMark } from '@/components/offline/PendingMark';
 import { useCanEdit } from '@/hooks/useAccess';
 import type { ScoutProductDetail } from '@/lib/api/generated';
-import { formatOfferCount } from '@/lib/scout/format';
 
 import { useSaveItem } from './useSaveItem';
 
@@ -29,18 +26,9 @@ export function ResultHeader({ detail }: { detail: ScoutProductDetail }) {
   }
 
   return (
-    <ListRow
-      leading={
-        <ProductTile
-          imageUrl={product.image_url}
-          category={product.category}
-          title={product.title}
-        />
-      }
-      title={product.title}
+    <ScoutProductRow
+      product={product}
       titleLines={3}
-      subtitle={`${product.asin} · ${formatOfferCount(product.offer_count)}`}
-      footer={<PendingMark recordKey={`scoutProduct:${product.id}`} />}
       control={
         <IconButton
           variant="tinted"

@@ -1,16 +1,13 @@
+import { ScoutProductRow } from './ScoutProductRow';
 import { ChangeIndicator } from '@/components/common/ChangeIndicator';
 import { IconButton } from '@/components/common/IconButton';
-import { ListRow } from '@/components/common/ListRow';
-import { ProductTile } from '@/components/common/ProductTile';
 import type { TableColumn } from '@/components/common/tableTypes';
-import { PendingMark } from '@/components/offline/PendingMark';
 import { MIN_TOUCH_SIZE } from '@/constants/spacing';
-import type { SortValues } from '@/hooks/useLocalSort';
+import type { SortValues } from '@/hooks/useTableSort';
 import type { ScoutListEntry } from '@/lib/api/generated';
 import { computeChange } from '@/lib/format/change';
 import { UNKNOWN_VALUE } from '@/lib/format/numbers';
 import { formatMoney } from '@/lib/money/format';
-import { formatOfferCount } from '@/lib/scout/format';
 import { i18n } from '@/locales';
 import { navigate } from '@/navigation/navigate';
 
@@ -31,18 +28,8 @@ export const FAVOURITE_SORT_VALUES = {
 
 function renderProduct({ product }: ScoutListEntry) {
   return (
-    <ListRow
-      leading={
-        <ProductTile
-          imageUrl={product.image_url}
-          category={product.category}
-          title={product.title}
-        />
-      }
-      title={product.title}
-      subtitle={`${product.asin} · ${formatOfferCount(product.offer_count)}`}
-      footer={<PendingMark recordKey={`scoutProduct:${product.id}`} />}
-      hasChevron={false}
+    <ScoutProductRow
+      product={product}
       onPress={() => navigate('ScoutProduct', { scoutProductId: product.id })}
     />
   );

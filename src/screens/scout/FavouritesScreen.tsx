@@ -1,6 +1,6 @@
 import { createFavouriteColumns, FAVOURITE_SORT_VALUES } from '@/components/scout/favouriteColumns';
 import { useIsWide } from '@/hooks/useIsWide';
-import { useLocalSort } from '@/hooks/useLocalSort';
+import { useTableSort } from '@/hooks/useTableSort';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -31,7 +31,7 @@ export default function FavouritesScreen() {
   if (listedHiddenIds.length < hiddenIds.length) setHiddenIds(listedHiddenIds);
   const entries = storedEntries.filter(({ item }) => !hiddenIds.includes(item.id));
 
-  const sortProps = useLocalSort(entries, FAVOURITE_SORT_VALUES);
+  const sortProps = useTableSort(entries, FAVOURITE_SORT_VALUES);
 
   async function removeFavourite(entry: ScoutListEntry) {
     const showEntry = () => setHiddenIds((ids) => ids.filter((id) => id !== entry.item.id));
