@@ -45,13 +45,13 @@ class ServerProcess:
 
     def find_worker_process_id(self) -> int | None:
         """Return the child that runs jobs. The other one is multiprocessing's resource tracker."""
-        worker_ids = (
-            int(child_id)
-            for path in Path(f"/proc/{self.process_id}/task").glob("*/children")
-            for child_id in path.read_text().split()
-            if "spawn_main" in Path(f"/proc/{child_id}/cmdline").read_text()
-        )
-        return next(worker_ids, None)
+        for path in Path(f"/proc/{self.process_id}/task").glob("*"):
+            # A thread or a child can exit between the listing and the read.
+            with suppress(FileNotFoundError, ProcessLookupError):
+                for child_id in (path / "children").read_text().split():
+                    if "spawn_main" in Path(f"/proc/{child_id}/cmdline").read_text():
+                        return int(child_id)
+        return None
 
     def import_report(self, file: bytes | IO[bytes], **fields: str) -> dict[str, Any]:
         response = self.client.post("/imports/reports", files={"file": file}, data=fields)
@@ -81,7 +81,12 @@ def run_server_process(
     with (
         subprocess.Popen([*command, "serve", "--port", str(port)], env=environment) as process,
         httpx.Client(
-            base_url=settings.public_url, headers=headers, timeout=TIMEOUT_SECONDS, trust_env=False
+            base_url=settings.public_url,
+            headers=headers,
+            # A reused connection would race with the server's keep-alive timeout.
+            limits=httpx.Limits(max_keepalive_connections=0),
+            timeout=TIMEOUT_SECONDS,
+            trust_env=False,
         ) as client,
     ):
         try:
@@ -89,7 +94,16 @@ def run_server_process(
             wait_until(server.is_healthy)
             yield server
         finally:
-            process.terminate()
+            _stop_process(process)
+
+
+def _stop_process(process: subprocess.Popen[bytes]) -> None:
+    """Kill a server that outlasts SIGTERM, and raise `TimeoutExpired`. Its worker exits with it."""
+    process.terminate()
+    try:
+        process.wait(TIMEOUT_SECONDS)
+    finally:
+        process.kill()
 
 
 def _create_owner_token(settings: Settings) -> str:
