@@ -12,6 +12,7 @@ from tallyport.analytics.schemas import ProductLabel, RankingDimension
 from tallyport.analytics.statements import UNKNOWN_KEY
 from tallyport.catalog_version import read_catalog_version
 from tallyport.models.products import Product
+from tallyport.models.sql import build_search_conditions
 from tallyport.models.suppliers import Supplier
 
 _MAX_FILTERED_PRODUCT_COUNT = 1000
@@ -50,6 +51,22 @@ def get_product_groups(reader: SalesReader, dimension: str) -> ProductGroups:
         read_catalog_version(reader.session, organization_id),
         load_groups,
     )
+
+
+def search_group_keys(reader: SalesReader, dimension: str, search: str) -> list[str]:
+    """Return the keys of the products, brands or suppliers that have every word of `search`."""
+    key_column, searched_columns = {
+        "product": (Product.id, [Product.sku, Product.title, Product.asin]),
+        "brand": (Product.brand, [Product.brand]),
+        "supplier": (Supplier.id, [Supplier.name]),
+    }[dimension]
+    statement = (
+        select(key_column)
+        .filter_by(organization_id=reader.scope.organization_id)
+        .where(*build_search_conditions(search, *searched_columns))
+        .distinct()
+    )
+    return [str(key) for key in reader.session.scalars(statement)]
 
 
 def load_product_labels(

@@ -5,7 +5,12 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from tallyport.analytics.catalog import get_product_groups, load_group_names, load_product_labels
+from tallyport.analytics.catalog import (
+    get_product_groups,
+    load_group_names,
+    load_product_labels,
+    search_group_keys,
+)
 from tallyport.analytics.keyed_totals import IntArray, KeyedTotals, align_periods, sum_by_key
 from tallyport.analytics.paging import LAST_SORT_VALUE, select_page
 from tallyport.analytics.reader import SalesReader
@@ -35,6 +40,11 @@ class Ranking:
     current: KeyedTotals
     previous: KeyedTotals | None
 
+    def filter_keys(self, keys: list[str]) -> "Ranking":
+        mask = np.isin(self.current.keys.astype(np.str_), np.array(keys, dtype=np.str_))
+        previous = None if self.previous is None else self.previous.filter_rows(mask)
+        return Ranking(self.current.filter_rows(mask), previous)
+
 
 def load_ranking_page(reader: SalesReader, query: RankingPageQuery) -> RankingPage:
     ranking = load_ranking(reader, query)
@@ -52,6 +62,13 @@ def load_ranking_page(reader: SalesReader, query: RankingPageQuery) -> RankingPa
 def load_ranking(reader: SalesReader, query: RankingQuery) -> Ranking:
     if query.dimension == RankingDimension.CUSTOMER:
         return Ranking(reader.sum_by_buyer(query.date_range), None)
+    ranking = _load_group_ranking(reader, query)
+    if query.search:
+        return ranking.filter_keys(search_group_keys(reader, query.dimension, query.search))
+    return ranking
+
+
+def _load_group_ranking(reader: SalesReader, query: RankingQuery) -> Ranking:
     current = _sum_by_group(reader, query, query.date_range, is_partial=False)
     if query.comparison_range is None:
         return Ranking(current.remove_zero_rows(), None)

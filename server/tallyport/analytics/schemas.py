@@ -5,7 +5,7 @@ from typing import Annotated, Literal, Self
 from pydantic import BaseModel, Field, model_validator
 
 from tallyport.analytics.scope import DateRange
-from tallyport.api.fields import CalendarDate, Currency, MarketplaceId
+from tallyport.api.fields import CalendarDate, Currency, MarketplaceId, SearchText
 from tallyport.api.pagination import PageQuery
 from tallyport.enums import Channel
 from tallyport.inventory.schemas import StockRow
@@ -97,11 +97,14 @@ class RankingQuery(PeriodQuery):
         None, description="Count only the products whose brand or supplier is `parent_key`."
     )
     parent_key: GroupKey = ""
+    search: SearchText | None = Field(
+        None, description="Words of a product's SKU, title or ASIN, or of a group's name."
+    )
 
     @model_validator(mode="after")
-    def validate_parent(self) -> Self:
-        if self.parent_dimension and self.dimension == RankingDimension.CUSTOMER:
-            raise ValueError("parent_dimension does not apply to the dimension customer")
+    def validate_filters(self) -> Self:
+        if self.dimension == RankingDimension.CUSTOMER and (self.parent_dimension or self.search):
+            raise ValueError("parent_dimension and search do not apply to the dimension customer")
         return self
 
 

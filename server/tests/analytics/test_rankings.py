@@ -53,6 +53,45 @@ def test_assigning_a_supplier_moves_past_sales_to_it(owner):
     assert list_revenues(fetch_ranking(owner, "supplier")) == [("Porto", 2000)]
 
 
+@pytest.mark.parametrize(
+    ("dimension", "search", "expected_revenues"),
+    [
+        ("product", "bottle STEEL", [1000]),
+        ("product", "bottle", [2000, 1000]),
+        ("product", "tr-1", [4000]),
+        ("product", "%", []),
+        ("brand", "oak", [3000]),
+        ("brand", " ", [4000, 3000]),
+        ("supplier", "port", [2000]),
+    ],
+)
+def test_a_search_keeps_the_matching_rows(owner, dimension, search, expected_revenues):
+    with owner.write() as session:
+        supplier = Supplier(
+            organization_id=owner.organization_id,
+            name="Porto",
+            default_production_days=1,
+            default_lead_days=1,
+        )
+        session.add(supplier)
+    for amount, fields in (
+        (1000, {"title": "Steel bottle", "brand": "Oak"}),
+        (2000, {"title": "Glass bottle", "brand": "Oak", "supplier_id": supplier.id}),
+        (4000, {"title": "Tray", "sku": "TR-1"}),
+    ):
+        owner.add_order(Line(owner.add_product(**fields), amount=amount))
+
+    page = fetch_ranking(owner, dimension, search=search)
+
+    assert [row["current"]["revenue_amount"] for row in page["items"]] == expected_revenues
+
+
+def test_a_search_of_customers_is_refused(owner):
+    parameters = PERIOD | {"dimension": "customer", "search": "a"}
+
+    assert owner.client.get("/analytics/rankings", params=parameters).status_code == 422
+
+
 def test_currency_channel_and_organization_limit_the_ranking(owner, other_owner):
     product = owner.add_product()
     owner.add_order(Line(product, amount=100))
