@@ -1,3 +1,6 @@
+import { text } from 'node:stream/consumers';
+import { Readable } from 'node:stream';
+
 import { createTokenStorage } from '@/services/createTokenStorage';
 import type { FileService, Services, TokenStorage } from '@/services/types';
 
@@ -43,4 +46,10 @@ export function stubPickedFile(services: Services, name: string, content: string
   jest
     .mocked(services.files.pickFile)
     .mockResolvedValueOnce({ name, byteCount: file.size, formPart: file });
+}
+
+/** Resolves to the text of the last file that the app saved. */
+export function readSavedText(services: Services): Promise<string> {
+  const [file] = jest.mocked(services.files.saveFile).mock.lastCall!;
+  return text(Readable.from([file.content]));
 }
