@@ -110,6 +110,15 @@ test('a stock-out explains its estimate, and its SKU can be discontinued there',
   expect(await screen.findByText('Discontinued')).toBeOnTheScreen();
 });
 
+test('months before the stock history are marked as unknown', async () => {
+  const sampleAccount = await createAccount({ scenario: 'small' });
+  const { user } = await renderApp({ account: sampleAccount, path: 'inventory?tab=lost' });
+
+  await user.press(await screen.findByText('12 months'));
+
+  expect(await screen.findByText(/before your history starts/)).toBeOnTheScreen();
+});
+
 test('the SKUs without a lead time lead to the import', async () => {
   const seller = { products: [{ sku: 'MUG', available_quantity: 5, daily_unit_count: 1 }] };
   const { user } = await renderApp({ account: await createAccount({ seller }), path: 'inventory' });

@@ -36,6 +36,7 @@ test.each([
       [colors.textSecondary, tint],
     ]),
     [colors.textSecondary, colors.track],
+    [colors.selection, colors.thumb],
     [colors.onAccent, colors.accentText],
     [colors.onAccent, colors.tones.negative.text],
     [colors.onSelection, colors.selection],

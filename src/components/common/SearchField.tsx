@@ -37,6 +37,7 @@ export function SearchField(props: Props) {
       <Icon name="search" size={18} />
       <BareInput
         {...props}
+        style={styles.input}
         role="searchbox"
         aria-label={props.placeholder}
         autoCapitalize="none"
@@ -60,5 +61,7 @@ export function SearchField(props: Props) {
 
 const styles = StyleSheet.create({
   field: { minHeight: MIN_TOUCH_SIZE + 2, paddingRight: 0 },
+  // A browser input's intrinsic width would widen the field when the clear button appears.
+  input: { width: 0 },
   wideField: { minWidth: 320 },
 });

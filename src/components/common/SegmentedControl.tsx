@@ -89,7 +89,7 @@ const createStyles = ({ colors, shadows }: Theme) =>
       borderRadius: radius.control - 3,
     },
     wideThumb: { paddingHorizontal: spacing.md },
-    selection: { backgroundColor: colors.card, boxShadow: shadows.card },
+    selection: { backgroundColor: colors.thumb, boxShadow: shadows.card },
     headerSelection: { backgroundColor: colors.onHeader },
     selectionText: { color: colors.selection },
     headerSelectionText: { color: colors.headerStart },

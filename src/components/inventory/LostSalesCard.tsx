@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { BarChart } from '@/components/charts/BarChart';
+import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import type { LostSalesPage, LostSalesPeriod } from '@/lib/api/generated';
 import { formatDate } from '@/lib/dates/format';
@@ -27,7 +28,10 @@ export function LostSalesCard({ page, dayCount }: Props) {
     const date = formatDate(bucket.start_date, dayCount === 365 ? 'month' : 'short');
     return t('readout', {
       date: dayCount === 90 ? t('weekOf', { date }) : date,
-      amount: formatRoundedAmount({ amount: bucket.amount, currency: total.currency }, true),
+      amount:
+        bucket.amount === null
+          ? t('unknown')
+          : formatRoundedAmount({ amount: bucket.amount, currency: total.currency }, true),
     });
   };
 
@@ -36,18 +40,25 @@ export function LostSalesCard({ page, dayCount }: Props) {
       {chips}
       <Headline label={t('lead')} value={amount} detail={counts.join(' · ')} />
       {total && total.amount > 0 && (
-        <BarChart
-          height={150}
-          bars={total.buckets.map((bucket) => ({
-            key: bucket.start_date,
-            label: formatDate(bucket.start_date, dayCount === 365 ? 'monthOnly' : 'short'),
-            value: bucket.amount,
-            tone: 'negative',
-          }))}
-          formatY={(value) => formatCompactMoney(value, total.currency)}
-          formatReadout={formatReadout}
-          summary={t('summary', { amount })}
-        />
+        <>
+          <BarChart
+            height={150}
+            bars={total.buckets.map((bucket) => ({
+              key: bucket.start_date,
+              label: formatDate(bucket.start_date, dayCount === 365 ? 'monthOnly' : 'short'),
+              value: bucket.amount,
+              tone: 'negative',
+            }))}
+            formatY={(value) => formatCompactMoney(value, total.currency)}
+            formatReadout={formatReadout}
+            summary={t('summary', { amount })}
+          />
+          {total.buckets.some((bucket) => bucket.amount === null) && (
+            <AppText variant="caption" color="secondary">
+              {t('unknownNote')}
+            </AppText>
+          )}
+        </>
       )}
     </Card>
   );

@@ -8,12 +8,13 @@ import { SkeletonCard } from '@/components/common/SkeletonCard';
 import { RefreshErrorBanner } from '@/components/shell/RefreshErrorBanner';
 import { ScreenState } from '@/components/shell/ScreenState';
 import { usePagedList } from '@/hooks/usePagedList';
+import { useServerSort } from '@/hooks/useServerSort';
 import { useServerToday } from '@/hooks/useServerToday';
 import { api, type LostSalesPeriod, type StockoutRow } from '@/lib/api/generated';
-import { getStockKey } from '@/lib/inventory/format';
+import { getCountValues, getStockKey } from '@/lib/inventory/format';
 
 import { LostSalesCard } from './LostSalesCard';
-import { StockoutListRow, useStockoutColumns } from './StockoutRows';
+import { STOCKOUT_SORTS, StockoutListRow, useStockoutColumns } from './StockoutRows';
 import { StockoutSheet } from './StockoutSheet';
 import type { InventoryViewProps } from './viewTypes';
 
@@ -25,19 +26,41 @@ export function LostSalesView({ frame, marketplaceId }: InventoryViewProps) {
   const columns = useStockoutColumns(today);
   const [dayCount, setDayCount] = useState<LostSalesPeriod>(30);
   const [explainedRow, setExplainedRow] = useState<StockoutRow | null>(null);
-  const list = usePagedList(api.endpoints.listLostSales, { marketplaceId, dayCount });
-  // Another period's rows would contradict the selected chip while this one loads.
-  const rows = list.currentData?.items ?? [];
+  const { sortArguments, sortProps } = useServerSort(STOCKOUT_SORTS, {
+    sort: 'date',
+    direction: 'desc',
+  });
+  const list = usePagedList(api.endpoints.listLostSales, {
+    marketplaceId,
+    dayCount,
+    ...sortArguments,
+  });
+  // Another period's rows would contradict the selected chip while this one loads, but rows in
+  // another order stay, so that sorting keeps the scroll position.
+  const scope = `${marketplaceId}:${dayCount}`;
+  const [loadedScope, setLoadedScope] = useState<string>();
+  if (list.currentData && loadedScope !== scope) setLoadedScope(scope);
+  const page = loadedScope === scope ? list.data : undefined;
+  const rows = page?.items ?? [];
+
+  const isGrouped = sortArguments?.sort === 'date' && sortArguments.direction === 'desc';
+  const groups = [
+    { key: 'open', title: t('groups.open'), items: rows.filter((row) => !row.last_date) },
+    { key: 'past', title: t('groups.past'), items: rows.filter((row) => row.last_date) },
+  ];
+  const ungroupedSection = {
+    key: 'all',
+    title: t('stockouts', getCountValues(page?.stockout_count ?? 0)),
+    items: rows,
+  };
 
   return (
     <>
       <ListScreen
         {...frame}
         {...list.listProps}
-        sections={[
-          { key: 'open', title: t('groups.open'), items: rows.filter((row) => !row.last_date) },
-          { key: 'past', title: t('groups.past'), items: rows.filter((row) => row.last_date) },
-        ]}
+        {...sortProps}
+        sections={isGrouped ? groups : [ungroupedSection]}
         getKey={(row) => `${getStockKey(row)}:${row.start_date}`}
         renderRow={(row) => <StockoutListRow row={row} today={today} />}
         onPressRow={setExplainedRow}
@@ -70,9 +93,7 @@ export function LostSalesView({ frame, marketplaceId }: InventoryViewProps) {
           value={dayCount}
           onChange={setDayCount}
         />
-        {list.currentData && rows.length > 0 && (
-          <LostSalesCard page={list.currentData} dayCount={dayCount} />
-        )}
+        {page && rows.length > 0 && <LostSalesCard page={page} dayCount={dayCount} />}
       </ListScreen>
       {explainedRow && (
         <StockoutSheet row={explainedRow} today={today} onClose={() => setExplainedRow(null)} />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/common/Badge';
 import type { TableColumn } from '@/components/common/tableTypes';
 import type { Tone } from '@/constants/colors';
-import type { RunOutRow } from '@/lib/api/generated';
+import type { RunOutRow, RunOutSort } from '@/lib/api/generated';
 import { formatDate } from '@/lib/dates/format';
 import { formatAmounts, formatCount } from '@/lib/inventory/format';
 
@@ -55,14 +55,23 @@ export function RunOutListRow({ row, horizonDays }: TimelineProps) {
   );
 }
 
+export const RUN_OUT_SORTS: RunOutSort[] = ['title', 'run_out_date', 'restock_quantity'];
+
 export function useRunOutColumns(horizonDays: number): TableColumn<RunOutRow>[] {
   const { t } = useTranslation('inventory');
   return [
-    { key: 'product', title: t('product'), flex: 3, render: (row) => <StockItem item={row} /> },
     {
-      key: 'date',
+      key: 'title',
+      title: t('product'),
+      flex: 3,
+      isSortable: true,
+      render: (row) => <StockItem item={row} />,
+    },
+    {
+      key: 'run_out_date',
       title: t('timeline.runsOut'),
       width: 110,
+      isSortable: true,
       render: (row) => <RunOutBadge row={row} />,
     },
     {
@@ -72,9 +81,10 @@ export function useRunOutColumns(horizonDays: number): TableColumn<RunOutRow>[] 
       render: (row) => <RunOutBar row={row} horizonDays={horizonDays} />,
     },
     {
-      key: 'outcome',
+      key: 'restock_quantity',
       title: t('timeline.outcome'),
       flex: 3,
+      isSortable: true,
       render: (row) => <OrderOutcome row={row} />,
     },
   ];

@@ -14,6 +14,7 @@ import {
   formatDailyUnits,
   formatDaysLeft,
   getStockTone,
+  isRelyingOnInbound,
 } from '@/lib/inventory/format';
 
 import { OrderNote } from './OrderNote';
@@ -46,7 +47,7 @@ function useStockNote(row: StockRow): string {
     return t('losing', { amount: formatAmounts(row.daily_lost_amounts) });
   }
   if (row.days_left === null) return t(row.has_short_history ? 'noSalesData' : 'noSales');
-  if (row.is_at_risk && row.restock_quantity === 0 && row.inbound > 0) return t('reliesOnInbound');
+  if (isRelyingOnInbound(row)) return t('reliesOnInbound');
   if (row.order_by_date === null) return '';
   if (!row.is_order_due) {
     const style = row.urgency === 'overstock' ? 'medium' : 'short';

@@ -1,4 +1,3 @@
-import { sum } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
@@ -45,10 +44,7 @@ export function StockView(props: Props) {
   }));
   const ungroupedSection = {
     key: 'all',
-    title: formatCount(
-      'skus',
-      sum(list.data?.urgency_counts ?? [], ({ count }) => count),
-    ),
+    title: formatCount('skus', list.data?.sku_count ?? 0),
     action: restockUrgency && <RestockLink />,
     items: list.listProps.items,
   };

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
 import type { TableColumn } from '@/components/common/tableTypes';
-import type { StockoutRow } from '@/lib/api/generated';
+import type { StockoutRow, StockoutSort } from '@/lib/api/generated';
 import { addDays } from '@/lib/dates/calendar';
 import { formatDate, formatDateRange } from '@/lib/dates/format';
 import { formatInteger, UNKNOWN_VALUE } from '@/lib/format/numbers';
@@ -62,11 +62,20 @@ export function StockoutListRow({ row, today }: Props & { today: string }) {
   );
 }
 
+export const STOCKOUT_SORTS: StockoutSort[] = [
+  'title',
+  'date',
+  'day_count',
+  'daily_units',
+  'amount',
+];
+
 export function useStockoutColumns(today: string): TableColumn<StockoutRow>[] {
   const { t } = useTranslation('inventory');
   return [
     {
-      key: 'product',
+      key: 'title',
+      isSortable: true,
       title: t('product'),
       flex: 3,
       render: (row) => (
@@ -76,25 +85,29 @@ export function useStockoutColumns(today: string): TableColumn<StockoutRow>[] {
       ),
     },
     {
-      key: 'dates',
+      key: 'date',
+      isSortable: true,
       title: t('lost.columns.dates'),
       flex: 2,
       render: (row) => formatStockoutDates(row, today),
     },
     {
-      key: 'days',
+      key: 'day_count',
+      isSortable: true,
       title: t('lost.columns.days'),
       align: 'right',
       render: (row) => formatInteger(row.day_count),
     },
     {
-      key: 'rate',
+      key: 'daily_units',
+      isSortable: true,
       title: t('lost.columns.rate'),
       align: 'right',
       render: ({ daily_units: rate }) => (rate === null ? UNKNOWN_VALUE : formatDailyUnits(rate)),
     },
     {
       key: 'amount',
+      isSortable: true,
       title: t('lost.columns.amount'),
       align: 'right',
       render: (row) => <LostAmount row={row} />,

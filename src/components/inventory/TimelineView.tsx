@@ -10,6 +10,7 @@ import { SkeletonCard } from '@/components/common/SkeletonCard';
 import { RefreshErrorBanner } from '@/components/shell/RefreshErrorBanner';
 import { ScreenState } from '@/components/shell/ScreenState';
 import { usePagedList } from '@/hooks/usePagedList';
+import { useServerSort } from '@/hooks/useServerSort';
 import { api, type RunOutRow, type RunOutTimeline } from '@/lib/api/generated';
 import { formatDate } from '@/lib/dates/format';
 import { formatCompactNumber } from '@/lib/format/numbers';
@@ -19,7 +20,7 @@ import { Headline } from './Headline';
 import { openForecast } from './openForecast';
 import { RestockLink } from './RestockLink';
 import { RunOutLegend } from './RunOutBar';
-import { RunOutListRow, useRunOutColumns } from './RunOutRows';
+import { RUN_OUT_SORTS, RunOutListRow, useRunOutColumns } from './RunOutRows';
 import type { FilteredViewProps } from './viewTypes';
 import { REAL_SALES_PERCENT, WhatIfControl } from './WhatIfControl';
 
@@ -65,22 +66,40 @@ function RunOutSummary({ timeline }: { timeline: RunOutTimeline }) {
 export function TimelineView({ frame, criteria, filterBar, onClearFilters }: FilteredViewProps) {
   const { t } = useTranslation('inventory', { keyPrefix: 'timeline' });
   const [salesPercent, setSalesPercent] = useState(REAL_SALES_PERCENT);
-  const list = usePagedList(api.endpoints.listRunOuts, { ...criteria, salesPercent });
+  const { sortArguments, sortProps } = useServerSort(RUN_OUT_SORTS, {
+    sort: 'run_out_date',
+    direction: 'asc',
+  });
+  const list = usePagedList(api.endpoints.listRunOuts, {
+    ...criteria,
+    ...sortArguments,
+    salesPercent,
+  });
   const horizonDays = list.data?.horizon_days ?? 1;
   const columns = useRunOutColumns(horizonDays);
   const [firstRow] = list.listProps.items;
   const hasRows = firstRow !== undefined;
 
+  const isGrouped = sortArguments?.sort === 'run_out_date' && sortArguments.direction === 'asc';
+  const groups = GROUPS.map((group) => ({
+    key: group,
+    title: t(`groups.${group}`),
+    action: hasRows && group === getGroup(firstRow) && <RestockLink />,
+    items: list.listProps.items.filter((row) => getGroup(row) === group),
+  }));
+  const ungroupedSection = {
+    key: 'all',
+    title: formatCount('skus', list.data?.run_out_count ?? 0),
+    action: <RestockLink />,
+    items: list.listProps.items,
+  };
+
   return (
     <ListScreen
       {...frame}
       {...list.listProps}
-      sections={GROUPS.map((group) => ({
-        key: group,
-        title: t(`groups.${group}`),
-        action: hasRows && group === getGroup(firstRow) && <RestockLink />,
-        items: list.listProps.items.filter((row) => getGroup(row) === group),
-      }))}
+      {...sortProps}
+      sections={isGrouped ? groups : [ungroupedSection]}
       getKey={getStockKey}
       renderRow={(row) => <RunOutListRow row={row} horizonDays={horizonDays} />}
       onPressRow={openForecast}

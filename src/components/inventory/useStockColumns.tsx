@@ -6,7 +6,12 @@ import type { TableColumn } from '@/components/common/tableTypes';
 import type { StockRow, StockSort } from '@/lib/api/generated';
 import { formatDate } from '@/lib/dates/format';
 import { formatInteger, UNKNOWN_VALUE } from '@/lib/format/numbers';
-import { formatDailyUnits, formatDaysLeft, getStockTone } from '@/lib/inventory/format';
+import {
+  formatDailyUnits,
+  formatDaysLeft,
+  getStockTone,
+  isRelyingOnInbound,
+} from '@/lib/inventory/format';
 
 import { StockFlags } from './StockFlags';
 import { StockItem } from './StockItem';
@@ -34,6 +39,11 @@ export function useStockColumns(): StockColumn[] {
       isSortable: true,
       render: (row) => (
         <StockItem item={row}>
+          {isRelyingOnInbound(row) && (
+            <AppText variant="caption" color="warning">
+              {t('stock.reliesOnInbound')}
+            </AppText>
+          )}
           <StockFlags row={row} />
         </StockItem>
       ),

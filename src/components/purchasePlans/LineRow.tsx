@@ -35,6 +35,7 @@ export function LineRow({ line, currency, note }: Props) {
           variant="caption"
           weight="medium"
           color={unitCost === null ? 'warning' : 'primary'}
+          style={styles.total}
         >
           {formatCost(unitCost, quantity, currency)}
         </AppText>
@@ -44,26 +45,18 @@ export function LineRow({ line, currency, note }: Props) {
   );
 }
 
-export const LINE_SORT_VALUE_GETTERS = {
-  product: (line: Line) => line.title.toLowerCase(),
-  quantity: (line: Line) => line.quantity,
-  cases: (line: Line) => (line.case_size ? line.quantity / line.case_size : 0),
-  unitCost: (line: Line) => line.unit_cost ?? -1,
-  total: (line: Line) => (line.unit_cost ?? -1) * line.quantity,
-};
-
 export function useLineColumns<Item extends Line>(
   currency: string,
   renderNote?: (line: Item) => ReactNode,
 ): TableColumn<Item>[] {
   const { t } = useTranslation('purchasePlans', { keyPrefix: 'columns' });
   const createFigureColumn = (
-    key: 'quantity' | 'cases' | 'unitCost' | 'total',
+    key: 'quantity' | 'cases' | 'unit_cost' | 'total',
     render: (line: Item) => string,
   ): TableColumn<Item> => ({ key, title: t(key), align: 'right', isSortable: true, render });
   return [
     {
-      key: 'product',
+      key: 'title',
       title: t('product'),
       flex: 3,
       isSortable: true,
@@ -71,11 +64,11 @@ export function useLineColumns<Item extends Line>(
     },
     createFigureColumn('quantity', (line) => formatInteger(line.quantity)),
     createFigureColumn('cases', (line) => formatCases(line) ?? UNKNOWN_VALUE),
-    createFigureColumn('unitCost', ({ unit_cost: unitCost }) =>
+    createFigureColumn('unit_cost', ({ unit_cost: unitCost }) =>
       unitCost === null ? UNKNOWN_VALUE : formatMoney(unitCost, currency),
     ),
     createFigureColumn('total', (line) => formatCost(line.unit_cost, line.quantity, currency)),
   ];
 }
 
-const styles = StyleSheet.create({ packaging: { flexShrink: 1 } });
+const styles = StyleSheet.create({ packaging: { flexShrink: 1 }, total: { marginLeft: 'auto' } });

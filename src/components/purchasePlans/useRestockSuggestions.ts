@@ -2,19 +2,23 @@ import { useState } from 'react';
 
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { usePagedList } from '@/hooks/usePagedList';
-import { api, type RestockSuggestions } from '@/lib/api/generated';
+import { useServerSort } from '@/hooks/useServerSort';
+import { api, type RestockSort, type RestockSuggestions } from '@/lib/api/generated';
 import { createOptionalMoneySchema } from '@/lib/forms/schemas';
 
 type Budget = { text: string; amount?: number; error?: string };
 
 const NO_BUDGET: Budget = { text: '' };
+const SORTS: RestockSort[] = ['title', 'quantity', 'cases', 'unit_cost', 'total'];
 
 export function useRestockSuggestions(scope: { marketplaceId?: string; supplierId?: string }) {
   const [selectedCurrency, setSelectedCurrency] = useState<string>();
   const [budget, setBudget] = useState(NO_BUDGET);
   const budgetAmount = useDebouncedValue(budget.amount);
+  const { sortArguments, sortProps } = useServerSort(SORTS);
   const list = usePagedList(api.endpoints.getRestockSuggestions, {
     ...scope,
+    ...sortArguments,
     currency: selectedCurrency,
     budgetAmount,
   });
@@ -36,6 +40,7 @@ export function useRestockSuggestions(scope: { marketplaceId?: string; supplierI
 
   return {
     list,
+    sortProps,
     suggestions,
     currency,
     changeCurrency,

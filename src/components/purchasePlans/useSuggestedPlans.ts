@@ -41,6 +41,7 @@ export function useSuggestedPlans(criteria: Omit<SuggestedPlansCreation, 'plans'
       title: t('replaceTitle', getCountValues(replacedPlans.length)),
       message: t('replaceMessage', { suppliers: replacedPlans.map(formatSupplierName).join(', ') }),
       confirmLabel: t('replace'),
+      isDestructive: true,
       onConfirm: () => void savePlans(unconfirmedPlans),
       onCancel: () => setUnconfirmedPlans([]),
     },

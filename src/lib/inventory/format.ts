@@ -76,3 +76,8 @@ export function getStockTone(row: StockRow): Tone {
 export function getStockKey({ product_id, pool }: StockIdentity): string {
   return `${product_id}:${pool}`;
 }
+
+/** Whether the row is at risk, yet has nothing to order because of its inbound units. */
+export function isRelyingOnInbound(row: StockRow): boolean {
+  return row.is_at_risk && row.restock_quantity === 0 && row.inbound > 0;
+}

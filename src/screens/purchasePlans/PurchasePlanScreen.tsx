@@ -13,11 +13,7 @@ import { openForecast } from '@/components/inventory/openForecast';
 import { AddLineSheet } from '@/components/purchasePlans/AddLineSheet';
 import { DiscardPlanButton } from '@/components/purchasePlans/DiscardPlanButton';
 import { LineEditSheet } from '@/components/purchasePlans/LineEditSheet';
-import {
-  LINE_SORT_VALUE_GETTERS,
-  LineRow,
-  useLineColumns,
-} from '@/components/purchasePlans/LineRow';
+import { LineRow, useLineColumns } from '@/components/purchasePlans/LineRow';
 import { getPlanExportRequest, PlanActions } from '@/components/purchasePlans/PlanActions';
 import { PlanEditSheet } from '@/components/purchasePlans/PlanEditSheet';
 import { PlanSummaryCard } from '@/components/purchasePlans/PlanSummaryCard';
@@ -31,6 +27,7 @@ import { isApiError } from '@/lib/api/apiError';
 import { type PlanDetail, type PlanLine, useGetPurchasePlanQuery } from '@/lib/api/generated';
 import { getStockKey } from '@/lib/inventory/format';
 import { formatSupplierName, isPlanOpen } from '@/lib/purchasePlans/format';
+import { LINE_SORT_VALUE_GETTERS } from '@/lib/purchasePlans/lineSort';
 import { useRouteParams } from '@/navigation/useRouteParams';
 
 export default function PurchasePlanScreen() {
@@ -61,7 +58,7 @@ function PlanView({ plan, query }: { plan: PlanDetail; query: QueryState<PlanDet
   const canEdit = useCanEdit() && isOpen;
   const columns = useLineColumns<PlanLine>(plan.currency);
   const { items: lines, ...sortProps } = useTableSort(plan.lines, LINE_SORT_VALUE_GETTERS, {
-    key: 'product',
+    key: 'title',
     direction: 'asc',
   });
   const additions = useQueuedAdditions(plan.id);

@@ -114,6 +114,7 @@ function RestockPlanner({ supplierId }: { supplierId?: string }) {
           </>
         }
         {...list.listProps}
+        {...restock.sortProps}
         sections={sections}
         getKey={getStockKey}
         columns={columns}
