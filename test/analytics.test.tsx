@@ -53,6 +53,27 @@ test('a brand opens its chart and products, and a product opens its orders', asy
   expect(await screen.findByText('111-0000000-0000001')).toBeOnTheScreen();
 });
 
+test('a search narrows its own ranking only', async () => {
+  const { user } = await renderApp({ account, path: 'analytics' });
+  await screen.findByText('Steel bottle');
+
+  await user.paste(screen.getByLabelText('Search title, SKU or ASIN'), 'tray');
+  await waitFor(() => expect(screen.queryByText('Steel bottle')).toBeNull());
+  expect(await screen.findByText('Desk tray')).toBeOnTheScreen();
+
+  await user.press(screen.getByRole('tab', { name: 'Brands' }));
+  expect(await screen.findByText('Northpeak')).toBeOnTheScreen();
+});
+
+test('a search without a match can be cleared', async () => {
+  const { user } = await renderApp({ account, path: 'analytics?tab=brand' });
+  await user.paste(await screen.findByLabelText('Search brands'), 'no such brand');
+
+  await user.press(await screen.findByRole('button', { name: 'Clear filters' }));
+
+  expect(await screen.findByText('Northpeak')).toBeOnTheScreen();
+});
+
 test('a ranking’s total explains itself', async () => {
   const { user } = await renderApp({ account, path: 'analytics' });
 

@@ -37,6 +37,17 @@ test.each([
   expect(screen.queryAllByText(/^[≈ −]*\$\d/)).toEqual([]);
 });
 
+test('Needs attention shows a group for each currency, and one group opens alone', async () => {
+  const user = await openAllMarketplaces('dashboard/attention');
+  expect(screen.getByText('United States · USD')).toBeOnTheScreen();
+  expect(await screen.findAllByText(/^[≈ ]*\$\d/)).not.toEqual([]);
+
+  await user.press(screen.getByRole('button', { name: 'See all, CAD' }));
+
+  expect(await screen.findByText('Ranked by the money at stake.')).toBeOnTheScreen();
+  expect(screen.queryAllByText(/^[≈ ]*\$\d/)).toEqual([]);
+});
+
 test('the order list can be limited to one currency', async () => {
   const user = await openAllMarketplaces('dashboard');
   await user.press(screen.getByRole('tab', { name: 'Orders' }));

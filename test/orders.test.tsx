@@ -1,5 +1,7 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
+import { readSavedText } from './support/createTestServices';
 import { createAccount } from './support/devApi';
 import { renderApp } from './support/renderApp';
 
@@ -81,6 +83,17 @@ test('search finds orders by product title', async () => {
   await expectOnlyTrayOrder();
 });
 
+const testOnAndroid = Platform.OS === 'android' ? test : test.skip;
+
+testOnAndroid('the back button closes the search and stays on Orders', async () => {
+  const user = await openOrders();
+  await user.press(screen.getByRole('button', { name: 'Search' }));
+
+  await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+
+  expect(screen.getByRole('button', { name: 'Search' })).toBeOnTheScreen();
+});
+
 test('a custom range that ends before it starts is refused', async () => {
   const user = await openOrders();
   await user.press(screen.getByRole('button', { name: 'Filters' }));
@@ -112,10 +125,7 @@ test('the export has only the orders that the filters list', async () => {
   await user.press(screen.getByText('Export these orders as CSV'));
 
   await waitFor(() => expect(services.files.saveFile).toHaveBeenCalled());
-  const [file] = jest.mocked(services.files.saveFile).mock.lastCall ?? [];
-  expect(new TextDecoder().decode(file?.content).match(/111-\d{7}-\d{7}/g)).toEqual([
-    TRAY_ORDER_ID,
-  ]);
+  expect((await readSavedText(services)).match(/111-\d{7}-\d{7}/g)).toEqual([TRAY_ORDER_ID]);
 });
 
 test('a link restores the filters', async () => {

@@ -8,6 +8,9 @@ test('the rankings and their details', async ({ app, page }) => {
   await openTab(page, '30 days');
   await app.capture('analytics-products', /bottle/i);
   await app.expectNoAccessibilityViolations();
+  await page.getByRole('searchbox').fill('bottle');
+  await findText(page, /^Costs cover/).waitFor({ state: 'hidden' });
+  await app.capture('analytics-search', /bottle/i);
   await openTab(page, 'Suppliers');
   await app.capture('analytics-suppliers', 'Vermont Homeworks');
   await openTab(page, 'Customers');
@@ -98,6 +101,7 @@ test('all marketplaces, an explained total and a snoozed item', async ({ app, pa
   await app.capture('profit-and-loss-all-marketplaces', /^Net profit \d+%/);
 
   await app.open('dashboard/attention');
+  await app.capture('insights-attention-all-marketplaces', /· order \d/);
   await findText(page, /· order \d/).click();
   await clickButton(page, '7 days');
   await openTab(page, 'Snoozed');

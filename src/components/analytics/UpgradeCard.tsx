@@ -15,7 +15,7 @@ const FEATURES = [
 ] as const;
 
 /** Takes the place of the Dashboard's cards that need the Starter tier. */
-export function UpgradeCard() {
+export function UpgradeCard({ isUploadOnly }: { isUploadOnly: boolean }) {
   const { t } = useTranslation('analytics', { keyPrefix: 'upgrade' });
   const isOwner = useHasAccess({ role: 'owner' });
   return (
@@ -28,6 +28,11 @@ export function UpgradeCard() {
           subtitle={t(`${name}.detail`)}
         />
       ))}
+      {isUploadOnly && (
+        <AppText variant="caption" color="secondary">
+          {t('uploadOnly')}
+        </AppText>
+      )}
       {isOwner ? (
         <Button
           variant="secondary"

@@ -6,7 +6,9 @@ type Sort<Key> = { key: Key; direction: TableSort['direction'] };
 
 /** The sort of a list that the server orders by one of `keys`, descending by the first at the start. */
 export function useListSort<Key extends string>(keys: readonly [Key, ...Key[]]) {
-  const [sort, setSort] = useState<Sort<Key>>({ key: keys[0], direction: 'desc' });
+  const defaultSort: Sort<Key> = { key: keys[0], direction: 'desc' };
+  const [selectedSort, setSort] = useState(defaultSort);
+  const sort = keys.includes(selectedSort.key) ? selectedSort : defaultSort;
   return {
     sort,
     sortArguments: { sort: sort.key, direction: sort.direction },

@@ -8,6 +8,7 @@ import { Row } from '@/components/common/Row';
 import { showUndoToast } from '@/components/common/toast';
 import { ErrorBanner } from '@/components/shell/ErrorBanner';
 import { useCanEdit } from '@/hooks/useAccess';
+import { useIsUploadOnly } from '@/hooks/useIsUploadOnly';
 import {
   type AttentionItem,
   useRestoreAttentionItemMutation,
@@ -23,10 +24,11 @@ type Props = { item: AttentionItem; onClose: () => void };
 export function AttentionSheet({ item, onClose }: Props) {
   const { t } = useTranslation('analytics', { keyPrefix: 'attention' });
   const canEdit = useCanEdit();
+  const isUploadOnly = useIsUploadOnly(item.currency);
   const [snoozeItem, snooze] = useSnoozeAttentionItemMutation();
   const [restoreItem, restoration] = useRestoreAttentionItemMutation();
   const { title, subtitle, description, rows, isEstimate, actionLabel, openFix } =
-    describeAttentionItem(item);
+    describeAttentionItem(item, { isUploadOnly });
   const itemKey = item.key;
   const isDisabled = !canEdit || snooze.isLoading || restoration.isLoading;
 

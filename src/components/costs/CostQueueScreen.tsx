@@ -15,12 +15,14 @@ import { Screen } from '@/components/common/Screen';
 import type { ScreenProps } from '@/components/common/screenTypes';
 import { UnsavedChangesGuard } from '@/components/common/UnsavedChangesGuard';
 import { useAnnouncement } from '@/components/common/useAnnouncement';
+import { UploadOnlyNotice } from '@/components/dashboard/UploadOnlyNotice';
 import { ProductRow } from '@/components/products/ProductRow';
 import { ReadOnlyNotice } from '@/components/shell/ReadOnlyNotice';
 import { typography } from '@/constants/fonts';
 import { useCanEdit } from '@/hooks/useAccess';
 import { useCostQueue } from '@/hooks/useCostQueue';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { useIsUploadOnly } from '@/hooks/useIsUploadOnly';
 import { useIsWide } from '@/hooks/useIsWide';
 import { getErrorMessage } from '@/lib/api/errorMessage';
 import type { MissingCostItem, MissingCosts } from '@/lib/api/generated';
@@ -44,6 +46,7 @@ export function CostQueueScreen({ missingCosts, screenProps, onRestart }: Props)
   const queue = useCostQueue(missingCosts);
   const { item, index, remainingCount } = queue;
   const { currency, day_count: dayCount } = missingCosts;
+  const isUploadOnly = useIsUploadOnly(currency);
   const [lastDraft, setDraft] = useState<Draft | null>(null);
   const draft = lastDraft?.index === index ? lastDraft : null;
   const text = draft?.text ?? formatMoneyInput(queue.enteredAmount, currency);
@@ -165,6 +168,7 @@ export function CostQueueScreen({ missingCosts, screenProps, onRestart }: Props)
           }
         />
       )}
+      {!item && isUploadOnly && <UploadOnlyNotice />}
       {queue.coverage !== null && <CoverageCard coverage={queue.coverage} dayCount={dayCount} />}
       {queue.nextItems.length > 0 && (
         <RowGroup title={t('keypad.upNext')}>

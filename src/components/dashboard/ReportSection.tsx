@@ -37,7 +37,11 @@ export function ReportSection({
 }: Props) {
   const isWide = useIsWide();
   const hasInsights = useHasAccess({ tier: 'starter' });
-  const aside = hasInsights ? <AttentionCard currency={report.currency} /> : <UpgradeCard />;
+  const aside = hasInsights ? (
+    <AttentionCard currency={report.currency} />
+  ) : (
+    <UpgradeCard isUploadOnly={report.isUploadOnly} />
+  );
   const insights = hasInsights && <InsightCards report={report} />;
   const filterRow = isOnlyReport && <FilterRow />;
   // A phone shows the leading figure in the header, and with one currency the net profit too.

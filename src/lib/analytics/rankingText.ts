@@ -16,8 +16,10 @@ export const RANKING_METRICS = ['revenue', 'units', 'profit'] as const;
 export type RankingMetric = (typeof RANKING_METRICS)[number];
 
 /** Uploads have no fees, so profit is unknown in every row. */
-export function listRankingMetrics({ isUploadOnly }: SalesReport): readonly RankingMetric[] {
-  return RANKING_METRICS.filter((metric) => metric !== 'profit' || !isUploadOnly);
+export function listRankingMetrics({
+  isUploadOnly,
+}: SalesReport): readonly [RankingMetric, ...RankingMetric[]] {
+  return isUploadOnly ? ['revenue', 'units'] : RANKING_METRICS;
 }
 
 /** The key of the row for sales without a brand, supplier or buyer key. */

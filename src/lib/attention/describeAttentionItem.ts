@@ -111,7 +111,11 @@ function describeRefundSpike(item: AttentionItem, facts: RefundSpikeFacts): Atte
   };
 }
 
-function describeMissingCosts(item: AttentionItem, facts: MissingCostFacts): AttentionDescription {
+function describeMissingCosts(
+  item: AttentionItem,
+  facts: MissingCostFacts,
+  isUploadOnly: boolean,
+): AttentionDescription {
   const { amount, currency } = item;
   return {
     icon: 'pricetag-outline',
@@ -121,7 +125,7 @@ function describeMissingCosts(item: AttentionItem, facts: MissingCostFacts): Att
       value: formatInteger(facts.product_count),
     }),
     subtitle: t('costs.subtitle'),
-    description: t('costs.description'),
+    description: t(isUploadOnly ? 'costs.uploadOnly' : 'costs.description'),
     rows: [
       { label: t('costs.revenue'), value: formatMoney(facts.revenue_amount, currency) },
       { label: t('costs.costed'), value: formatMoney(amount - facts.revenue_amount, currency) },
@@ -132,7 +136,10 @@ function describeMissingCosts(item: AttentionItem, facts: MissingCostFacts): Att
 }
 
 /** The texts, arithmetic and fixing screen for each kind of item. */
-export function describeAttentionItem(item: AttentionItem): AttentionDescription {
+export function describeAttentionItem(
+  item: AttentionItem,
+  { isUploadOnly = false } = {},
+): AttentionDescription {
   const { facts } = item;
   switch (facts.kind) {
     case 'stock_shortage':
@@ -146,6 +153,6 @@ export function describeAttentionItem(item: AttentionItem): AttentionDescription
     case 'wasted_ad_spend':
       return describeWastedAdSpend(item, facts);
     case 'missing_costs':
-      return describeMissingCosts(item, facts);
+      return describeMissingCosts(item, facts, isUploadOnly);
   }
 }

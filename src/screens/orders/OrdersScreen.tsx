@@ -1,6 +1,3 @@
-import { SortLimitState } from '@/components/orders/SortLimitState';
-import { useOrderList } from '@/hooks/useOrderList';
-import { getErrorCode } from '@/lib/api/apiError';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,16 +10,20 @@ import { ExportButton } from '@/components/exports/ExportButton';
 import { PermissionInvitation } from '@/components/notifications/PermissionInvitation';
 import { OrderFilterSheet } from '@/components/orders/OrderFilterSheet';
 import { getOrderListProps } from '@/components/orders/orderListProps';
+import { SortLimitState } from '@/components/orders/SortLimitState';
 import { MarketplaceButton } from '@/components/shell/MarketplaceButton';
 import { RefreshErrorBanner } from '@/components/shell/RefreshErrorBanner';
 import { ScreenState } from '@/components/shell/ScreenState';
 import { useAccount } from '@/hooks/useAccount';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useExport } from '@/hooks/useExport';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useMarketplaceScope } from '@/hooks/useMarketplaceScope';
+import { useOrderList } from '@/hooks/useOrderList';
 import { useServerToday } from '@/hooks/useServerToday';
 import { convertToQueryParameters } from '@/lib/analytics/periodArguments';
+import { getErrorCode } from '@/lib/api/apiError';
 import { formatDateRange } from '@/lib/dates/format';
 import { resolvePeriod } from '@/lib/dates/periods';
 import {
@@ -74,6 +75,7 @@ export default function OrdersScreen() {
     navigationRef.setParams(formatOrderParams({}));
     setSearchText('');
   };
+  useAndroidBack(isSearching ? toggleSearch : undefined);
 
   return (
     <>
