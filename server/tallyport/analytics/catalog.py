@@ -2,9 +2,11 @@
 
 from collections.abc import Collection
 from dataclasses import dataclass
+from typing import Any
 
 import numpy as np
 from sqlalchemy import select
+from sqlalchemy.orm import QueryableAttribute
 
 from tallyport.analytics.keyed_totals import IntArray, KeyArray
 from tallyport.analytics.reader import SalesReader
@@ -16,6 +18,13 @@ from tallyport.models.sql import build_search_conditions
 from tallyport.models.suppliers import Supplier
 
 _MAX_FILTERED_PRODUCT_COUNT = 1000
+
+_SEARCH_COLUMNS: dict[str, tuple[QueryableAttribute[Any], list[QueryableAttribute[Any]]]] = {
+    "product": (Product.id, [Product.sku, Product.title, Product.asin]),
+    "brand": (Product.brand, [Product.brand]),
+    "supplier": (Supplier.id, [Supplier.name]),
+}
+"""The key column and the searched columns of each dimension."""
 
 
 @dataclass(frozen=True)
@@ -55,11 +64,7 @@ def get_product_groups(reader: SalesReader, dimension: str) -> ProductGroups:
 
 def search_group_keys(reader: SalesReader, dimension: str, search: str) -> list[str]:
     """Return the keys of the products, brands or suppliers that have every word of `search`."""
-    key_column, searched_columns = {
-        "product": (Product.id, [Product.sku, Product.title, Product.asin]),
-        "brand": (Product.brand, [Product.brand]),
-        "supplier": (Supplier.id, [Supplier.name]),
-    }[dimension]
+    key_column, searched_columns = _SEARCH_COLUMNS[dimension]
     statement = (
         select(key_column)
         .filter_by(organization_id=reader.scope.organization_id)

@@ -24,6 +24,18 @@ def list_revenues(page):
     return [(row["name"], row["current"]["revenue_amount"]) for row in page["items"]]
 
 
+def add_supplier(owner):
+    with owner.write() as session:
+        supplier = Supplier(
+            organization_id=owner.organization_id,
+            name="Porto",
+            default_production_days=1,
+            default_lead_days=1,
+        )
+        session.add(supplier)
+    return supplier
+
+
 def test_brands_are_ranked_by_revenue_with_an_unknown_row(owner):
     for brand, amount in (("Oak", 1000), ("Oak", 1500), ("Pine", 3000), (None, 500)):
         owner.add_order(Line(owner.add_product(brand=brand), amount=amount))
@@ -39,15 +51,8 @@ def test_assigning_a_supplier_moves_past_sales_to_it(owner):
     owner.add_order(Line(product))
     assert list_revenues(fetch_ranking(owner, "supplier")) == [(None, 2000)]
 
+    supplier = add_supplier(owner)
     with owner.write() as session:
-        supplier = Supplier(
-            organization_id=owner.organization_id,
-            name="Porto",
-            default_production_days=1,
-            default_lead_days=1,
-        )
-        session.add(supplier)
-        session.flush()
         session.get_one(Product, product.id).supplier_id = supplier.id
 
     assert list_revenues(fetch_ranking(owner, "supplier")) == [("Porto", 2000)]
@@ -66,14 +71,7 @@ def test_assigning_a_supplier_moves_past_sales_to_it(owner):
     ],
 )
 def test_a_search_keeps_the_matching_rows(owner, dimension, search, expected_revenues):
-    with owner.write() as session:
-        supplier = Supplier(
-            organization_id=owner.organization_id,
-            name="Porto",
-            default_production_days=1,
-            default_lead_days=1,
-        )
-        session.add(supplier)
+    supplier = add_supplier(owner)
     for amount, fields in (
         (1000, {"title": "Steel bottle", "brand": "Oak"}),
         (2000, {"title": "Glass bottle", "brand": "Oak", "supplier_id": supplier.id}),
