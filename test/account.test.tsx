@@ -1,8 +1,10 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
 import type { Profile, SyncResponse, Team } from '@/lib/api/generated';
 import { navigationRef } from '@/navigation/navigate';
+import { getCacheScope } from '@/store/persistence/cacheScope';
 
 import { callApi, createAccount, createSession, type TestAccount } from './support/devApi';
 import { renderApp } from './support/renderApp';
@@ -136,8 +138,8 @@ test('the export streams a ZIP archive', async () => {
 
   await user.press(await screen.findByText('Export all data'));
 
-  await waitFor(() => expect(services.files.saveStream).toHaveBeenCalled());
-  const [file] = jest.mocked(services.files.saveStream).mock.lastCall!;
+  await waitFor(() => expect(services.files.saveFile).toHaveBeenCalled());
+  const [file] = jest.mocked(services.files.saveFile).mock.lastCall!;
   const { value: firstChunk } = await file.content.getReader().read();
   expect(file.name).toMatch(/^tallyport-data-[\d-]{10}\.zip$/);
   expect(Buffer.from(firstChunk!).toString('latin1', 0, 2)).toBe('PK');
@@ -151,6 +153,22 @@ test('a member leaves an organization and keeps their login', async () => {
   await user.press(await findButton('Leave'));
 
   expect(await screen.findByText('You’re the owner')).toBeOnTheScreen();
+});
+
+test('leaving an organization erases its data from the device', async () => {
+  const account = await createAccount({ role: 'operator' });
+  const scope = getCacheScope({ token: account.token, organizationId: account.organization_id });
+  const { user, services } = await renderApp({ account, path: 'account' });
+  const readStorage = async () =>
+    JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  await waitFor(async () => expect(await readStorage()).toContain(`${scope} `));
+
+  await user.press(await screen.findByText('Leave organization'));
+  await user.press(await findButton('Leave'));
+
+  await screen.findByText('You’re the owner');
+  await waitFor(async () => expect(await readStorage()).not.toContain(`${scope} `));
+  expect(services.files.deleteSavedFiles).toHaveBeenCalled();
 });
 
 test('deletion warns about billing and needs the right code', async () => {

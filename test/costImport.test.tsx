@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import type { ProductPage } from '@/lib/api/generated';
 
-import { stubPickedFile } from './support/createTestServices';
+import { readSavedText, stubPickedFile } from './support/createTestServices';
 import { callApi, createAccount } from './support/devApi';
 import { renderApp } from './support/renderApp';
 
@@ -61,6 +61,5 @@ test('the product export reaches the share sheet', async () => {
   await pressButton(/Start from your products/);
 
   await waitFor(() => expect(services.files.saveFile).toHaveBeenCalled());
-  const [file] = jest.mocked(services.files.saveFile).mock.calls[0] ?? [];
-  expect(new TextDecoder().decode(file?.content)).toContain('"USD",5.00');
+  expect(await readSavedText(services)).toContain('"USD",5.00');
 });

@@ -1,8 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
+import * as demoMarker from '@/demo/demoMarker';
+
 import { renderDemo, waitUntilLoaded } from './support/demoApp';
 import { startLoopbackServer } from './support/loopbackServer';
+import { renderApp } from './support/renderApp';
 
 test('check 11: a cost cannot be edited, and the server receives nothing', async () => {
   const handleRequest = jest.fn();
@@ -36,6 +39,28 @@ test('"Sign up" returns to Welcome, and nothing of the demo stays on the device'
   expect(await screen.findByRole('button', { name: 'Sign in / Create account' })).toBeEnabled();
   expect(await services.tokenStorage.getToken()).toBeNull();
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
+
+test('a reloaded demo neither uses nor erases the session of another browser tab', async () => {
+  const handleRequest = jest.fn();
+  const server = await startLoopbackServer(handleRequest);
+  await AsyncStorage.setItem('cache/sync', 'account data');
+  const markerSpy = jest.spyOn(demoMarker, 'hasDemoMarker').mockReturnValue(true);
+
+  const { services } = await renderApp({
+    account: { token: 'secret' },
+    services: { apiUrl: server.url },
+  });
+  markerSpy.mockRestore();
+  await screen.findByText('Top products');
+  await server.close();
+
+  expect(screen.getByText('Demo')).toBeOnTheScreen();
+  expect(handleRequest).not.toHaveBeenCalled();
+  expect(await services.tokenStorage.getToken()).toBe('secret');
+  expect(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).toEqual([
+    ['cache/sync', 'account data'],
+  ]);
 });
 
 test('the comparison with last year works on the Dashboard', async () => {

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createAccount } from './support/devApi';
+import { readSavedText } from './support/createTestServices';
 import { renderApp } from './support/renderApp';
 
 const LEAD_TIME = { production_days: 10, lead_days: 6 };
@@ -38,8 +39,7 @@ test('the export holds the stock list', async () => {
   await user.press(await screen.findByRole('button', { name: 'Export as CSV' }));
 
   await waitFor(() => expect(services.files.saveFile).toHaveBeenCalledTimes(1));
-  const [file] = jest.mocked(services.files.saveFile).mock.calls[0] ?? [];
-  expect(new TextDecoder().decode(file?.content)).toContain('"BTL","Steel bottle"');
+  expect(await readSavedText(services)).toContain('"BTL","Steel bottle"');
 });
 
 test('a forecast loss is marked as an estimate', async () => {

@@ -1,6 +1,6 @@
 import type { ApiRequest } from '@/lib/api/transport';
 import { useServices } from '@/services/ServicesContext';
-import { fetchFile, fetchFileStream, uploadFile, type UploadOptions } from '@/store/fileThunks';
+import { fetchFile, uploadFile, type UploadOptions } from '@/store/fileThunks';
 import { useAppDispatch } from '@/store/hooks';
 
 interface DownloadOptions {
@@ -23,11 +23,6 @@ export function useFiles() {
     downloadFile: async ({ path, params, fileName, mimeType }: DownloadOptions) => {
       const content = await dispatch(fetchFile(path, params));
       await files.saveFile({ name: fileName, mimeType: mimeType ?? 'text/csv', content });
-    },
-    /** Like downloadFile, for a file that may not fit in memory. */
-    streamFile: async ({ path, fileName, mimeType }: Required<Omit<DownloadOptions, 'params'>>) => {
-      const content = await dispatch(fetchFileStream(path));
-      await files.saveStream({ name: fileName, mimeType, content });
     },
   };
 }

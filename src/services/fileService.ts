@@ -41,13 +41,12 @@ export const fileService: FileService = {
 
   async saveFile({ name, mimeType, content }) {
     const file = createExportFile(name);
-    await file.write(content);
-    await shareAsync(file.uri, { mimeType, dialogTitle: name });
-  },
-
-  async saveStream({ name, mimeType, content }) {
-    const file = createExportFile(name);
-    await content.pipeTo(file.writableStream());
+    try {
+      await content.pipeTo(file.writableStream());
+    } catch (error) {
+      if (file.exists) file.delete();
+      throw error;
+    }
     await shareAsync(file.uri, { mimeType, dialogTitle: name });
   },
 

@@ -31,12 +31,8 @@ export const fileService: FileService = {
 
   pickFiles: () => openPicker({ multiple: true }),
 
-  async saveFile({ name, mimeType, content }) {
-    downloadBlob(name, new Blob([content], { type: mimeType }));
-  },
-
   // A browser can keep a large Blob on disk.
-  async saveStream({ name, mimeType, content }) {
+  async saveFile({ name, mimeType, content }) {
     downloadBlob(
       name,
       await new Response(content, { headers: { 'Content-Type': mimeType } }).blob(),

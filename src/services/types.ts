@@ -21,10 +21,10 @@ export interface PickedFile {
   formPart: Blob | { uri: string; name: string; type: string };
 }
 
-export interface SavedFile<Content = Uint8Array<ArrayBuffer>> {
+export interface SavedFile {
   name: string;
   mimeType: string;
-  content: Content;
+  content: ReadableStream<Uint8Array>;
 }
 
 export interface FileService {
@@ -34,8 +34,6 @@ export interface FileService {
   pickFiles(): Promise<PickedFile[]>;
   /** Opens the share sheet on a phone, and downloads the file in a browser. */
   saveFile(file: SavedFile): Promise<void>;
-  /** Like saveFile, without holding the content in the app's memory. */
-  saveStream(file: SavedFile<ReadableStream<Uint8Array>>): Promise<void>;
   /** Deletes the copies that saveFile left in the app's own storage. */
   deleteSavedFiles(): void;
 }

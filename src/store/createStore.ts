@@ -5,7 +5,7 @@ import { baseApi } from '@/lib/api/baseApi';
 import { cacheMiddleware } from './cacheMiddleware';
 import type { StoreDependencies } from './dependencies';
 import { rootReducer, type RootState } from './rootReducer';
-import { sessionExpired, signedIn, signedOut } from './sessionSlice';
+import { organizationSelected, sessionExpired, signedIn, signedOut } from './sessionSlice';
 
 function createSessionListener({ tokenStorage, files }: StoreDependencies) {
   const listener = createListenerMiddleware<RootState>();
@@ -26,7 +26,7 @@ function createSessionListener({ tokenStorage, files }: StoreDependencies) {
     },
   });
   listener.startListening({
-    matcher: isAnyOf(signedOut, sessionExpired),
+    matcher: isAnyOf(signedOut, sessionExpired, organizationSelected),
     effect: () => files?.deleteSavedFiles(),
   });
   return listener;

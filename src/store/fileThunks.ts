@@ -44,23 +44,13 @@ export function uploadFile<Response>(options: UploadOptions): AppThunk<Promise<R
   };
 }
 
-/** Resolves to the response's bytes, or rejects with an ApiError. */
+/** Resolves to the response's body before it has arrived, or rejects with an ApiError. */
 export function fetchFile(
   path: string,
   params?: ApiRequest['params'],
-): AppThunk<Promise<Uint8Array<ArrayBuffer>>> {
-  return async (dispatch) => {
-    const content = await dispatch(
-      transferFile({ url: path, params, responseType: 'arraybuffer' }),
-    );
-    return new Uint8Array(content as ArrayBuffer);
-  };
-}
-
-/** Resolves to the response's body before it has arrived, or rejects with an ApiError. */
-export function fetchFileStream(path: string): AppThunk<Promise<ReadableStream<Uint8Array>>> {
+): AppThunk<Promise<ReadableStream<Uint8Array>>> {
   return async (dispatch) =>
     (await dispatch(
-      transferFile({ url: path, responseType: 'stream' }),
+      transferFile({ url: path, params, responseType: 'stream' }),
     )) as ReadableStream<Uint8Array>;
 }

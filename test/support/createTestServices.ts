@@ -1,5 +1,5 @@
 import { text } from 'node:stream/consumers';
-import { Readable } from 'node:stream';
+import type { ReadableStream as NodeReadableStream } from 'node:stream/web';
 
 import { createTokenStorage } from '@/services/createTokenStorage';
 import type { FileService, Services, TokenStorage } from '@/services/types';
@@ -25,7 +25,6 @@ export function createTestServices(token: string | null): Services {
     pickFile: jest.fn(async () => null),
     pickFiles: jest.fn(async () => []),
     saveFile: jest.fn(async () => {}),
-    saveStream: jest.fn(async () => {}),
     deleteSavedFiles: jest.fn(),
   };
   return {
@@ -51,5 +50,5 @@ export function stubPickedFile(services: Services, name: string, content: string
 /** Resolves to the text of the last file that the app saved. */
 export function readSavedText(services: Services): Promise<string> {
   const [file] = jest.mocked(services.files.saveFile).mock.lastCall!;
-  return text(Readable.from([file.content]));
+  return text(file.content as NodeReadableStream);
 }

@@ -13,14 +13,14 @@ import { getErrorMessage } from '@/lib/api/errorMessage';
 export function DataExportRow() {
   const { t } = useTranslation('account');
   const { colors } = useTheme();
-  const { streamFile } = useFiles();
+  const { downloadFile } = useFiles();
   const today = useServerToday();
   const canExport = useCanEdit('owner');
   const [isExporting, setIsExporting] = useState(false);
 
   async function exportData() {
     setIsExporting(true);
-    await streamFile({
+    await downloadFile({
       path: '/organization/export',
       fileName: `tallyport-data-${today}.zip`,
       mimeType: 'application/zip',

@@ -42,7 +42,7 @@ test('a list parameter repeats its key, and an absent one is omitted', async () 
   expect(data).toMatchObject({ url: '/orders?status=pending&status=shipped' });
 });
 
-test.each([undefined, 'arraybuffer'] as const)(
+test.each([undefined, 'stream'] as const)(
   'an error with responseType %s has the server’s code',
   async (responseType) => {
     const { error } = await sendToServer(

@@ -11,16 +11,6 @@ function isErrorResponse(body: unknown): body is ErrorResponse {
   return typeof body === 'object' && body !== null && 'code' in body;
 }
 
-/** A failed download carries its JSON error body as bytes. */
-function decodeErrorBody(body: unknown, responseType: string | undefined): unknown {
-  if (responseType !== 'arraybuffer') return body;
-  try {
-    return JSON.parse(new TextDecoder().decode(new Uint8Array(body as ArrayBuffer)));
-  } catch {
-    return undefined;
-  }
-}
-
 function createResponseError(status: number, body: unknown): ApiError {
   return isErrorResponse(body)
     ? { status, code: body.code, body }
@@ -32,8 +22,7 @@ function convertToApiError(error: unknown): ApiError {
   if (!error.response) {
     return { status: null, code: error.code === 'ETIMEDOUT' ? 'timeout' : 'network_error' };
   }
-  const { status, data, config } = error.response;
-  return createResponseError(status, decodeErrorBody(data, config.responseType));
+  return createResponseError(error.response.status, error.response.data);
 }
 
 /** XMLHttpRequest, which axios uses, buffers a whole response in memory. */
@@ -59,7 +48,7 @@ export function createHttpTransport(apiUrl: string, timeoutMs = REQUEST_TIMEOUT_
       ...(organizationId && { 'X-Organization-Id': String(organizationId) }),
     };
     if (request.responseType === 'stream') {
-      return fetchStream(client.getUri({ url: request.url }), {
+      return fetchStream(client.getUri({ url: request.url, params: request.params }), {
         headers: credentialHeaders,
         signal,
       });
@@ -74,7 +63,6 @@ export function createHttpTransport(apiUrl: string, timeoutMs = REQUEST_TIMEOUT_
           ...request.headers,
           ...credentialHeaders,
         },
-        responseType: request.responseType,
         timeout: request.isLongRunning ? 0 : timeoutMs,
         onUploadProgress: onUploadProgress && ((event) => onUploadProgress(event.progress ?? 0)),
         signal,

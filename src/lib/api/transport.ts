@@ -8,8 +8,8 @@ export interface ApiRequest {
   headers?: Record<string, string | null | undefined>;
   /** Marks a file transfer or a bulk write, which is exempt from the request timeout. */
   isLongRunning?: boolean;
-  /** `stream` resolves to a ReadableStream, and sends no `params` or `body`. */
-  responseType?: 'arraybuffer' | 'stream';
+  /** `stream` resolves to a ReadableStream, and sends no `body`. */
+  responseType?: 'stream';
   onUploadProgress?: (fraction: number) => void;
   /** The arguments of a queueable mutation's hook. They are not sent. */
   editArguments?: unknown;
