@@ -89,7 +89,7 @@ describe('with imported campaigns', () => {
   test('a tile explains its figure', async () => {
     const { user } = await openAds();
 
-    await user.press(await screen.findByText('Of all sales'));
+    await user.press(await screen.findByText('Spend ÷ all sales'));
 
     expect(await screen.findByText(/^Spend ÷ all your store’s sales/)).toBeOnTheScreen();
   });

@@ -86,6 +86,23 @@ test('acceptance check 5: a price below the minimum is previewed, clamped and lo
   ).toBeOnTheScreen();
 });
 
+test('a tap on a limit explains its profit', async () => {
+  const account = await createAccount({
+    seller: { products: [{ ...PRODUCTS[0]!, unit_cost: 400 }] },
+  });
+  const productId = account.product_ids.MUG;
+  await callApi('PUT', `/repricer/listings/${productId}/${US}`, {
+    token: account.token,
+    body: { min_price: 1000, max_price: 1500 },
+  });
+  const { user } = await renderApp({ account, path: `products/${productId}?tab=pricing` });
+
+  await user.press(await screen.findByText(/\$0\.50 profit a unit/));
+
+  expect(await screen.findByText('Profit at your min price')).toBeOnTheScreen();
+  expect(screen.getByText(/−\$9\.50/)).toBeOnTheScreen();
+});
+
 test('a strategy is created, edited and deleted', async () => {
   const account = await createAccount({ seller: { products: PRODUCTS } });
   const { user } = await renderApp({ account, path: 'repricer?tab=strategies' });

@@ -31,7 +31,7 @@ test('campaigns, keywords and search terms', async ({ app, page }) => {
   await selectTab(page, '30 days');
   await app.capture('ads-overview', 'Steel bottles');
   await app.expectNoAccessibilityViolations();
-  await clickButton(page, /Of all sales/);
+  await clickButton(page, /Spend ÷ all sales/);
   await app.capture('ads-explanation', 'Also called TACoS');
   await clickButton(page, 'Close');
   await scrollToList(page);

@@ -45,11 +45,14 @@ test('pricing of a SKU in a price war', async ({ app, page }) => {
   await app.signIn(account);
   await app.open(`products/${account.product_ids['CDL-CEDAR']}?tab=pricing`);
   await app.capture('repricer-pricing', /profit a unit/);
+  await clickButton(page, /^Min price/);
+  await app.capture('repricer-profit-explanation', 'Profit at your min price');
+  await clickButton(page, 'Close');
   await page.getByText(/^With these offers/).scrollIntoViewIfNeeded();
   await app.capture('repricer-pricing-offers', /^With these offers/);
 
   await page.getByLabel('Edit limits and strategy').click();
-  await page.getByLabel('Min price').fill('7');
+  await page.getByRole('textbox', { name: 'Min price' }).fill('7');
   await app.capture('repricer-pricing-form', /At your minimum you lose/);
   await page.getByRole('button', { name: 'Save' }).click();
   await page.getByRole('switch').click();

@@ -7,6 +7,7 @@ import { SortChip } from '@/components/analytics/SortChip';
 import { useListSort } from '@/components/analytics/useListSort';
 import { EmptyState } from '@/components/common/EmptyState';
 import { ListScreen } from '@/components/common/ListScreen';
+import { Row } from '@/components/common/Row';
 import type { ScreenProps } from '@/components/common/screenTypes';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { SkeletonCard } from '@/components/common/SkeletonCard';
@@ -61,6 +62,15 @@ export function AdReport({ campaignId, keywordId, getScreenProps, notice, ...pro
     campaignId && !subject ? skipToken : rowFilters,
   );
   const screenProps = getScreenProps(subject);
+  // A phone's header has no room for a third action beside the marketplace's name.
+  const exportButton = (
+    <ExportButton
+      path="/exports/ads"
+      params={convertToQueryParameters(rowFilters)}
+      fileName={`ads-${level}.csv`}
+      isInHeader={isWide}
+    />
+  );
 
   return (
     <ListScreen
@@ -74,13 +84,7 @@ export function AdReport({ campaignId, keywordId, getScreenProps, notice, ...pro
       headerContent={<AdPeriodPicker />}
       actions={
         <>
-          {period && (
-            <ExportButton
-              path="/exports/ads"
-              params={convertToQueryParameters(rowFilters)}
-              fileName={`ads-${level}.csv`}
-            />
-          )}
+          {period && isWide && exportButton}
           {screenProps.actions}
         </>
       }
@@ -153,11 +157,17 @@ export function AdReport({ campaignId, keywordId, getScreenProps, notice, ...pro
           title={t(`levels.${level}.title`)}
           action={
             !isWide && (
-              <SortChip
-                options={MAIN_AD_METRICS.map((value) => ({ value, label: t(`metrics.${value}`) }))}
-                value={sort.key}
-                onChange={selectKey}
-              />
+              <Row>
+                <SortChip
+                  options={MAIN_AD_METRICS.map((value) => ({
+                    value,
+                    label: t(`metrics.${value}`),
+                  }))}
+                  value={sort.key}
+                  onChange={selectKey}
+                />
+                {exportButton}
+              </Row>
             )
           }
         />

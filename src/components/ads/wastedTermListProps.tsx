@@ -1,5 +1,7 @@
+import { AppText } from '@/components/common/AppText';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow, type ListRowProps } from '@/components/common/ListRow';
+import { Row } from '@/components/common/Row';
 import type { TableColumn } from '@/components/common/tableTypes';
 import { formatAdMetric } from '@/lib/ads/adMetrics';
 import type { AdRow } from '@/lib/api/generated';
@@ -50,8 +52,21 @@ export function getWastedTermListProps(currency: string) {
         value: formatAdMetric('clicks', row, currency),
       });
       return renderTerm(row, {
-        subtitle: `${row.campaign_name} · ${clicks}`,
-        value: formatAdMetric('spend', row, currency),
+        footer: (
+          <>
+            <AppText variant="caption" color="secondary" numberOfLines={1}>
+              {row.campaign_name}
+            </AppText>
+            <Row wrap>
+              <AppText variant="label" weight="semibold">
+                {formatAdMetric('spend', row, currency)}
+              </AppText>
+              <AppText variant="caption" color="secondary">
+                {clicks}
+              </AppText>
+            </Row>
+          </>
+        ),
         hasChevron: true,
       });
     },

@@ -4,9 +4,10 @@ import { AppText } from '@/components/common/AppText';
 import { KeyValueRow } from '@/components/common/KeyValueRow';
 import { PendingMark } from '@/components/offline/PendingMark';
 import type { PricePreview, RepricerListing } from '@/lib/api/generated';
-import { formatMoney } from '@/lib/money/format';
 import { getListingId } from '@/lib/repricer/listingKey';
-import { describeProfit, describeStrategy } from '@/lib/repricer/text';
+import { describeStrategy } from '@/lib/repricer/text';
+
+import { LimitRow } from './LimitRow';
 
 type Props = { listing: RepricerListing; preview?: PricePreview };
 
@@ -16,17 +17,15 @@ export function LimitRows({ listing, preview }: Props) {
   const isProfitUnknown = listing.min_price !== null && preview?.profit_at_min === null;
   return (
     <>
-      {(['min', 'max'] as const).map((limit) => {
-        const price = listing[`${limit}_price`];
-        return (
-          <KeyValueRow
-            key={limit}
-            label={t(`panel.${limit}`)}
-            detail={describeProfit(preview?.[`profit_at_${limit}`], currency)}
-            value={price === null ? t('panel.notSet') : formatMoney(price, currency)}
-          />
-        );
-      })}
+      {(['min', 'max'] as const).map((limit) => (
+        <LimitRow
+          key={limit}
+          limit={limit}
+          price={listing[`${limit}_price`]}
+          profit={preview?.[`profit_at_${limit}`] ?? null}
+          currency={currency}
+        />
+      ))}
       <KeyValueRow
         label={t('listings.strategy')}
         detail={strategy ? describeStrategy(strategy) : undefined}

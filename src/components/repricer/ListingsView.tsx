@@ -10,6 +10,7 @@ import { ListScreen } from '@/components/common/ListScreen';
 import { Row } from '@/components/common/Row';
 import type { ScreenProps } from '@/components/common/screenTypes';
 import { SearchField } from '@/components/common/SearchField';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { SkeletonCard } from '@/components/common/SkeletonCard';
 import type { TableSort } from '@/components/common/tableTypes';
 import { TextLink } from '@/components/common/TextLink';
@@ -61,8 +62,10 @@ export function ListingsView({ screenProps }: { screenProps: ScreenProps }) {
     setFilter('all');
   };
 
-  const filterChips = (
-    <ChipGroup
+  // Five chips need two lines on a small phone.
+  const FilterControl = isWide ? ChipGroup : SegmentedControl;
+  const statusFilter = (
+    <FilterControl
       options={STATUS_FILTERS.map((value) => ({
         value,
         label: t(`listings.filters.${value}`),
@@ -126,7 +129,7 @@ export function ListingsView({ screenProps }: { screenProps: ScreenProps }) {
               placeholder={t('listings.search')}
             />
           </Fill>
-          {isWide && filterChips}
+          {isWide && statusFilter}
           <TextLink
             label={t(selectedListings ? 'common:actions.cancel' : 'selection.start')}
             disabled={!canEdit}
@@ -134,7 +137,7 @@ export function ListingsView({ screenProps }: { screenProps: ScreenProps }) {
           />
         </Row>
 
-        {!isWide && filterChips}
+        {!isWide && statusFilter}
         {selectedListings && (
           <Row justify="between" wrap>
             <AppText weight="semibold" aria-live="polite">

@@ -24,6 +24,9 @@ import { formatInteger } from '@/lib/format/numbers';
 import { navigate, navigationRef } from '@/navigation/navigate';
 import { useRouteParams } from '@/navigation/useRouteParams';
 
+/** A larger count does not fit beside its icon on a 320-point screen. */
+const MAX_INLINE_COUNT = 9_999;
+
 export default function FeedbackCampaignScreen() {
   const { campaignId, status } = useRouteParams('FeedbackCampaign');
   const requestedStatus = STATUSES.find((candidate) => candidate === status);
@@ -49,6 +52,7 @@ function CampaignSends({ campaign, status }: Props) {
   const campaignId = campaign.id;
   const list = usePagedList(api.endpoints.listFeedbackSends, { campaignId, status });
   const sendListProps = useSendListProps();
+  const hasLargeCount = Object.values(campaign.counts).some((count) => count > MAX_INLINE_COUNT);
   const refundRule = t(
     `campaign.${campaign.skips_refunded ? 'skipsRefunded' : 'includesRefunded'}`,
   );
@@ -96,7 +100,7 @@ function CampaignSends({ campaign, status }: Props) {
         {STATUSES.map((tileStatus) => (
           <StatTile
             key={tileStatus}
-            layout="inline"
+            layout={hasLargeCount ? 'stacked' : 'inline'}
             {...STATUS_STYLES[tileStatus]}
             label={t(`statuses.${tileStatus}`)}
             value={formatInteger(campaign.counts[tileStatus])}
