@@ -55,7 +55,7 @@ def create_api() -> FastAPI:
     """Create the routes alone, which is enough to generate the OpenAPI document."""
     app = FastAPI(
         title="Tallyport",
-        version="1.0.0",
+        version="1.1.0",
         lifespan=_run_background_work,
         generate_unique_id_function=lambda route: route.name,
         responses=_ERROR_RESPONSES,
