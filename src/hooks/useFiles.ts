@@ -1,6 +1,11 @@
 import type { ApiRequest } from '@/lib/api/transport';
 import { useServices } from '@/services/ServicesContext';
-import { fetchFile, uploadFile, type UploadOptions } from '@/store/fileThunks';
+import {
+  diagnoseDownloadError,
+  fetchFile,
+  uploadFile,
+  type UploadOptions,
+} from '@/store/fileThunks';
 import { useAppDispatch } from '@/store/hooks';
 
 interface DownloadOptions {
@@ -22,7 +27,11 @@ export function useFiles() {
     uploadFile: <Response>(options: UploadOptions) => dispatch(uploadFile<Response>(options)),
     downloadFile: async ({ path, params, fileName, mimeType }: DownloadOptions) => {
       const content = await dispatch(fetchFile(path, params));
-      await files.saveFile({ name: fileName, mimeType: mimeType ?? 'text/csv', content });
+      await files
+        .saveFile({ name: fileName, mimeType: mimeType ?? 'text/csv', content })
+        .catch(async (error: unknown) =>
+          Promise.reject(await dispatch(diagnoseDownloadError(error))),
+        );
     },
   };
 }

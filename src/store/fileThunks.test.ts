@@ -6,7 +6,7 @@ import { createTestServices, stubPickedFile } from '@test/support/createTestServ
 import { startLoopbackServer } from '@test/support/loopbackServer';
 
 import { createStore } from './createStore';
-import { fetchFile, uploadFile } from './fileThunks';
+import { diagnoseDownloadError, fetchFile, uploadFile } from './fileThunks';
 
 let server: Awaited<ReturnType<typeof startLoopbackServer>>;
 
@@ -51,6 +51,21 @@ test('a stream delivers its first chunk before the response ends', async () => {
 
   expect(Buffer.from((await reader.read()).value!).toString()).toBe('PK');
   await reader.cancel();
+});
+
+test('a failed download is a network error when the server is unreachable', async () => {
+  server = await startLoopbackServer((request) => request.socket.destroy());
+
+  const error = await createServerStore().dispatch(diagnoseDownloadError(new TypeError('aborted')));
+
+  expect(error).toEqual({ status: null, code: 'network_error' });
+});
+
+test('a failed download keeps its error when the server is reachable', async () => {
+  server = await startLoopbackServer((_, response) => response.end());
+  const writeError = new Error('disk full');
+
+  expect(await createServerStore().dispatch(diagnoseDownloadError(writeError))).toBe(writeError);
 });
 
 test('a refused stream rejects with the server’s error code', async () => {

@@ -1,3 +1,4 @@
+import { isConnectionError } from '@/lib/api/apiError';
 import { invalidateServerData, sendRequest } from '@/lib/api/baseApi';
 import type { ApiRequest } from '@/lib/api/transport';
 import type { PickedFile } from '@/services/types';
@@ -41,6 +42,17 @@ export function uploadFile<Response>(options: UploadOptions): AppThunk<Promise<R
     const response = await dispatch(transferFile(request, options.signal));
     dispatch(invalidateServerData());
     return response as Response;
+  };
+}
+
+/**
+ * Resolves to a connection ApiError if the server is unreachable, otherwise to `streamError`, which
+ * does not distinguish a lost connection from a failed write.
+ */
+export function diagnoseDownloadError(streamError: unknown): AppThunk<Promise<unknown>> {
+  return async (dispatch, getState, extra) => {
+    const { error } = await sendRequest({ url: '/health' }, { dispatch, getState, extra });
+    return isConnectionError(error) ? error : streamError;
   };
 }
 
