@@ -14,15 +14,8 @@ import { LegendDot } from './ChartLegend';
 
 const SIZE = 168;
 const RADIUS = SIZE / 2;
-const DEFAULT_TONES: Tone[] = [
-  'brand',
-  'accent',
-  'positive',
-  'info',
-  'violet',
-  'warning',
-  'negative',
-];
+// Excludes violet, which is close to both brand and info in the dark theme.
+const DEFAULT_TONES: Tone[] = ['brand', 'accent', 'positive', 'warning', 'info', 'negative'];
 
 type Segment = { key: string; label: string; value: number; valueLabel: string; tone?: Tone };
 

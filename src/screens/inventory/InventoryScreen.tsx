@@ -75,6 +75,15 @@ export default function InventoryScreen() {
       autoFocus={hasHeaderSearch && search === ''}
     />
   );
+  const filterButton = (
+    <IconButton
+      variant="header"
+      icon="options-outline"
+      label={t('common:actions.filters')}
+      hasDot={hasFilters || order.sort !== DEFAULT_STOCK_ORDER.sort}
+      onPress={() => setIsSheetOpen(true)}
+    />
+  );
   const toggleSearch = () => {
     setSearch('');
     setIsSearchOpen(!isSearchOpen);
@@ -95,20 +104,14 @@ export default function InventoryScreen() {
             onPress={toggleSearch}
           />
         )}
-        {isFilterable && (
-          <IconButton
-            variant="header"
-            icon="options-outline"
-            label={t('common:actions.filters')}
-            hasDot={hasFilters || order.sort !== DEFAULT_STOCK_ORDER.sort}
-            onPress={() => setIsSheetOpen(true)}
-          />
-        )}
-        {isFilterable && isWide && <ExportButton {...exportRequest} />}
+        {isFilterable && !isWide && filterButton}
       </>
     ),
     headerContent: (
       <>
+        {/* A wide header is right-aligned, so tab-specific buttons after the tabs would shift them. */}
+        {isFilterable && isWide && filterButton}
+        {isFilterable && isWide && <ExportButton {...exportRequest} />}
         <SegmentedControl
           variant="header"
           label={t('tabs.label')}
