@@ -57,7 +57,7 @@ async function expectText(text: string | RegExp) {
 async function openDraftFromForecast() {
   const app = await openApp((mugId) => `products/${mugId}?tab=forecast`);
   await app.pressButton('Add 60 to purchase plan');
-  await expectText('1 SKU · 60 units');
+  await expectText('1 line · 60 units');
   return app;
 }
 
@@ -66,7 +66,7 @@ test('a seller goes from the inventory to a received order with a new cost', asy
 
   await user.press(await screen.findByText('Plan restock'));
   await pressButton('Create purchase plan');
-  await expectText('2 SKUs · 120 units');
+  await expectText('2 lines · 120 units');
 
   await pressButton(/Mug/);
   await enterText('Units in a case', '25');
@@ -97,7 +97,7 @@ test('a budget funds the best return and lists the rest', async () => {
   await expectText(/Over budget/);
   await pressButton('Create purchase plan');
 
-  await expectText('2 SKUs · 70 units');
+  await expectText('2 lines · 70 units');
 });
 
 test('a budget that is not a number gets an inline error and blocks the plan', async () => {
@@ -117,7 +117,7 @@ test('a negative quantity gets an inline error and is not saved', async () => {
   await pressButton('Save changes');
 
   await expectText('Enter 1 or more.');
-  expect(screen.getByText('1 SKU · 60 units', { includeHiddenElements: true })).toBeOnTheScreen();
+  expect(screen.getByText('1 line · 60 units', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 test('lines can be added and removed', async () => {
@@ -125,12 +125,12 @@ test('lines can be added and removed', async () => {
 
   await user.press(await screen.findByText('Add SKU'));
   await pressButton(/Cup/);
-  await expectText('2 SKUs · 120 units');
+  await expectText('2 lines · 120 units');
   await pressButton(/Mug/);
   await pressButton('Remove from plan');
   await pressButton('Remove');
 
-  await expectText('1 SKU · 60 units');
+  await expectText('1 line · 60 units');
 });
 
 test('the forecast of a SKU in a draft opens that draft', async () => {
@@ -150,10 +150,10 @@ test('a supplier’s restock lists only its SKUs until the filter is removed', a
   await user.press(await screen.findByText('Acme'));
 
   await user.press(await screen.findByText('Plan restock'));
-  await expectText('1 SKU · 1 plan');
+  await expectText('1 line · 1 plan');
   await user.press(screen.getByRole('button', { name: 'Remove filter: Acme' }));
 
-  await expectText('2 SKUs · 2 plans');
+  await expectText('2 lines · 2 plans');
 });
 
 test('a plan created offline waits in the list, and is saved on reconnection', async () => {
@@ -165,7 +165,7 @@ test('a plan created offline waits in the list, and is saved on reconnection', a
   await expectText('Create the purchase plan for Acme');
   await app.setAirplaneMode(false);
 
-  await expectText('2 SKUs · 120 units');
+  await expectText('2 lines · 120 units');
   expect(screen.queryByText('Create the purchase plan for Acme')).not.toBeOnTheScreen();
 });
 
@@ -173,7 +173,7 @@ test('a line added offline waits in its plan, and is saved on reconnection', asy
   const account = await createSeller();
   const app = await launchAppBehindProxy(account, `products/${account.product_ids.MUG}`);
   await app.pressButton('Add 60 to purchase plan');
-  await expectText('1 SKU · 60 units');
+  await expectText('1 line · 60 units');
   await app.setAirplaneMode(true);
 
   await app.user.press(screen.getByText('Add SKU'));
@@ -181,7 +181,7 @@ test('a line added offline waits in its plan, and is saved on reconnection', asy
   await expectText('Add 60 × Cup to a purchase plan');
   await app.setAirplaneMode(false);
 
-  await expectText('2 SKUs · 120 units');
+  await expectText('2 lines · 120 units');
 });
 
 test('a viewer sees the suggestions but cannot create a plan', async () => {

@@ -13,7 +13,7 @@ test('from the inventory to a received plan', async ({ app, page }) => {
   await app.expectNoAccessibilityViolations();
 
   await clickButton(page, 'All suppliers');
-  await app.capture('plans-restock-suppliers', /^\d+ SKUs? · \$/);
+  await app.capture('plans-restock-suppliers', /^\d+ \w+ · \$/);
   await clickButton(page, 'Close');
 
   const budgetField = page.getByLabel('Budget (optional)');

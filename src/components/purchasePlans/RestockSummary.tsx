@@ -9,9 +9,9 @@ import { Stack } from '@/components/common/Stack';
 import { Headline } from '@/components/inventory/Headline';
 import type { RestockSuggestions } from '@/lib/api/generated';
 import { UNKNOWN_VALUE } from '@/lib/format/numbers';
-import { formatCount, getCountValues } from '@/lib/inventory/format';
+import { getCountValues } from '@/lib/inventory/format';
 import { formatMoney } from '@/lib/money/format';
-import { formatTotal } from '@/lib/purchasePlans/format';
+import { formatLineCount, formatTotal } from '@/lib/purchasePlans/format';
 
 import { MissingCostNote } from './MissingCostNote';
 
@@ -34,7 +34,7 @@ export function RestockSummary({ suggestions, currency, isForSupplier, budgetFie
           <Headline
             label={budget === null ? totalLabel : t('budgetTotal')}
             value={formatTotal(suggestions, currency)}
-            detail={`${formatCount('skus', lineCount)} · ${t('suppliers', getCountValues(plans.length))}`}
+            detail={`${formatLineCount(lineCount)} · ${t('suppliers', getCountValues(plans.length))}`}
           />
           <MissingCostNote count={suggestions.missing_cost_count} />
         </Stack>

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/common/Chip';
 import { OptionSheet } from '@/components/common/OptionSheet';
 import { type SuggestedPlan, useListSuppliersQuery } from '@/lib/api/generated';
-import { formatCount } from '@/lib/inventory/format';
-import { formatSupplierName, formatTotal } from '@/lib/purchasePlans/format';
+import { formatLineCount, formatSupplierName, formatTotal } from '@/lib/purchasePlans/format';
 import { navigationRef } from '@/navigation/navigate';
 
 type Props = { supplierId: string | undefined; plans: SuggestedPlan[]; currency: string };
@@ -37,7 +36,7 @@ export function SupplierScopeChip({ supplierId, plans, currency }: Props) {
     .map((plan) => ({
       value: plan.supplier_id,
       label: formatSupplierName(plan),
-      description: `${formatCount('skus', plan.line_count)} · ${formatTotal(plan, currency)}`,
+      description: `${formatLineCount(plan.line_count)} · ${formatTotal(plan, currency)}`,
     }));
   return (
     <>

@@ -40,8 +40,13 @@ export function formatTotal(
     : `${formatMoney(total_amount, currency)}+`;
 }
 
+/** A SKU that is ordered for several stock pools has one line for each. */
+export function formatLineCount(lineCount: number): string {
+  return i18n.t('purchasePlans:lines', getCountValues(lineCount));
+}
+
 export function formatContents(plan: PlanSummary): string {
-  return `${formatCount('skus', plan.line_count)} · ${formatCount('units', plan.unit_count)}`;
+  return `${formatLineCount(plan.line_count)} · ${formatCount('units', plan.unit_count)}`;
 }
 
 /** The date that matters most in the plan's status. */

@@ -25,9 +25,9 @@ import { useCanEdit, useIsDemo } from '@/hooks/useAccess';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useMarketplaceScope } from '@/hooks/useMarketplaceScope';
 import type { SuggestedLine } from '@/lib/api/generated';
-import { formatCount, getCountValues, getStockKey } from '@/lib/inventory/format';
+import { getCountValues, getStockKey } from '@/lib/inventory/format';
 import { getCurrencySymbol } from '@/lib/money/format';
-import { formatSupplierName, formatTotal } from '@/lib/purchasePlans/format';
+import { formatLineCount, formatSupplierName, formatTotal } from '@/lib/purchasePlans/format';
 import { navigate } from '@/navigation/navigate';
 import { useRouteParams } from '@/navigation/useRouteParams';
 
@@ -92,7 +92,7 @@ function RestockPlanner({ supplierId }: { supplierId?: string }) {
     {
       key: OMITTED_SECTION_KEY,
       title: t('restock.omitted'),
-      detail: formatCount('skus', suggestions?.omitted_count ?? 0),
+      detail: formatLineCount(suggestions?.omitted_count ?? 0),
       items: linesBySection.get(OMITTED_SECTION_KEY) ?? [],
     },
   ];
