@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 
-import { MIN_TOUCH_SIZE } from '@/constants/spacing';
+import { MIN_TOUCH_SIZE, spacing } from '@/constants/spacing';
 import { formatInteger } from '@/lib/format/numbers';
 
 import { AppText } from './AppText';
@@ -59,4 +59,6 @@ export function QuantityStepper({
   );
 }
 
-const styles = StyleSheet.create({ value: { minWidth: MIN_TOUCH_SIZE } });
+const styles = StyleSheet.create({
+  value: { minWidth: MIN_TOUCH_SIZE, paddingHorizontal: spacing.xs },
+});

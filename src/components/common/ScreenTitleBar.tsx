@@ -1,10 +1,11 @@
 import { NavigationContext, useLinkTo } from '@react-navigation/native';
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MAX_CHROME_FONT_SCALE } from '@/constants/fonts';
-import { MAX_COMPACT_WINDOW_WIDTH, MIN_TOUCH_SIZE } from '@/constants/spacing';
+import { MIN_TOUCH_SIZE } from '@/constants/spacing';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useIsWide } from '@/hooks/useIsWide';
 
 import { AppText } from './AppText';
@@ -40,7 +41,7 @@ export function ScreenTitleBar({
   headerContent,
 }: ScreenProps) {
   const isWide = useIsWide();
-  const isCompact = useWindowDimensions().width <= MAX_COMPACT_WINDOW_WIDTH;
+  const isCompact = useIsCompact();
   const phoneVariant = isCompact ? 'subheading' : 'heading';
   const focusProps = useTitleFocus();
   const hasBackButton = level === 'detail' || (level === 'section' && !isWide);

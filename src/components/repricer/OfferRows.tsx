@@ -25,7 +25,7 @@ export function OfferRows({ offers, currency }: Props) {
       <Fill>
         <SplitRow
           trailing={
-            <Row wrap>
+            <Row justify="end" wrap>
               {offer.is_buy_box_winner && <Badge label={t('offers.buyBox')} tone="positive" />}
               <AppText weight="semibold">{formatMoney(offer.landed_amount, currency)}</AppText>
             </Row>

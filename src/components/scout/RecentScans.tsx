@@ -1,6 +1,7 @@
 import { useIsWide } from '@/hooks/useIsWide';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 import { ProductTile } from '@/components/common/ProductTile';
@@ -41,7 +42,11 @@ export function RecentScans() {
               }
               title={product.title}
               subtitle={formatDateTime(item.scanned_at)}
-              value={formatPrice(product)}
+              footer={
+                <AppText variant="label" weight="semibold">
+                  {formatPrice(product)}
+                </AppText>
+              }
               hasChevron={false}
               control={
                 <Icon

@@ -1,9 +1,11 @@
 import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useAnnouncement } from '@/components/common/useAnnouncement';
 import { useState } from 'react';
 import { ExplanationSheet } from '@/components/common/ExplanationSheet';
 import { explainEstimate } from '@/lib/scout/explainEstimate';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
@@ -31,7 +33,9 @@ export function VerdictCard({ inputs, estimate, currency }: Props) {
   const verdict = outcome?.verdict ?? (maxCost === null ? 'loss' : 'noCost');
   const { tone, icon } = APPEARANCES[verdict];
   const isProfitShown = verdict !== 'noCost';
-  const align = useHasLargeText() ? 'left' : 'right';
+  const hasLargeText = useHasLargeText();
+  const isCompact = useIsCompact();
+  const align = hasLargeText || isCompact ? 'left' : 'right';
   const returnRatio = outcome?.returnRatio ?? null;
 
   useAnnouncement(t(verdict));
@@ -47,7 +51,7 @@ export function VerdictCard({ inputs, estimate, currency }: Props) {
     <>
       <Card tone={tone} onPress={() => setIsExplaining(true)}>
         <Row justify="between" wrap aria-live="polite">
-          <Stack gap="xs">
+          <Stack gap="xs" style={styles.headline}>
             <Row gap="xs">
               <Icon name={icon} size={16} color={tone} />
               <AppText variant="label" weight="semibold" color={tone}>
@@ -90,3 +94,5 @@ export function VerdictCard({ inputs, estimate, currency }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ headline: { maxWidth: '100%' } });
