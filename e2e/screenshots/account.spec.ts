@@ -78,7 +78,9 @@ test('team', async ({ app, page }) => {
   await app.signIn(owner);
   await app.transformResponses<Team>('/team', (team) => ({
     ...team,
-    invitations: team.invitations.map((item, index) => ({ ...item, is_expired: index === 0 })),
+    invitations: team.invitations.map((item, index) =>
+      index === 0 ? { ...item, is_expired: true, expires_at: new Date().toISOString() } : item,
+    ),
   }));
   await app.open('account/team');
   await app.capture('team', 'Priya Raman');
