@@ -15,7 +15,7 @@ import { LegendDot } from './ChartLegend';
 const SIZE = 168;
 const RADIUS = SIZE / 2;
 // Excludes violet, which is close to both brand and info in the dark theme.
-const DEFAULT_TONES: Tone[] = ['brand', 'accent', 'positive', 'warning', 'info', 'negative'];
+const DEFAULT_TONES: Tone[] = ['brand', 'accent', 'info', 'positive', 'warning', 'negative'];
 
 type Segment = { key: string; label: string; value: number; valueLabel: string; tone?: Tone };
 

@@ -78,7 +78,7 @@ export function ScreenTitleBar({
 }
 
 const styles = StyleSheet.create({
-  bar: { minHeight: MIN_TOUCH_SIZE },
+  bar: { minHeight: MIN_TOUCH_SIZE, alignContent: 'center' },
   title: { ...NO_FOCUS_RING, flex: 1, minWidth: 0 },
   wideTitle: { minWidth: 200 },
 });

@@ -27,7 +27,8 @@ export function Touchable({ style, disabled, isSelected, ...pressableProps }: Pr
       {...pressableProps}
       style={({ pressed }) => [
         style,
-        isHovered && styles.hovered,
+        // A dimmed selected tab would blend into its track.
+        isHovered && !pressableProps['aria-selected'] && styles.hovered,
         pressed && styles.pressed,
         disabled && styles.disabled,
       ]}

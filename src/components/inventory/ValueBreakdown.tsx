@@ -100,6 +100,7 @@ export function ValueTable({ value, groups }: Props) {
           key: 'amount',
           isSortable: true,
           title: t('columns.amount'),
+          flex: 1.3,
           align: 'right',
           render: formatValue,
         },

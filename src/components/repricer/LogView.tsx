@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { ChipGroup } from '@/components/common/ChipGroup';
@@ -112,12 +113,16 @@ export function LogView({ screenProps }: { screenProps: ScreenProps }) {
     >
       <Columns>
         <PeriodPicker value={period} onChange={setPeriod} today={today} isCustomDisabled={isDemo} />
-        <ChipGroup
-          options={RESULT_FILTERS.map((value) => ({ value, label: t(`log.results.${value}`) }))}
-          value={result}
-          onChange={setResult}
-        />
+        <View style={styles.resultFilter}>
+          <ChipGroup
+            options={RESULT_FILTERS.map((value) => ({ value, label: t(`log.results.${value}`) }))}
+            value={result}
+            onChange={setResult}
+          />
+        </View>
       </Columns>
     </ListScreen>
   );
 }
+
+const styles = StyleSheet.create({ resultFilter: { flexGrow: 1, justifyContent: 'center' } });
