@@ -45,7 +45,7 @@ test('cost keypad', async ({ app, page }) => {
   await page.getByRole('button', { name: 'Try again' }).click();
 
   await saveCost();
-  await page.getByRole('button', { name: 'Skip' }).click();
+  await page.getByRole('button', { name: 'Skip', exact: true }).click();
   await app.capture('costs-keypad-done', '2 costs saved');
 });
 

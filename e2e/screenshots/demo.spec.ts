@@ -70,7 +70,12 @@ test('demo screens', async ({ app, page }) => {
   for (const [name, path, ...pressedTexts] of SCREENS) {
     await openPath(page, path);
     for (const text of pressedTexts) {
-      await page.getByText(text, { exact: true }).filter({ visible: true }).first().click();
+      await page
+        .getByRole('main')
+        .getByText(text, { exact: true })
+        .filter({ visible: true })
+        .first()
+        .click();
     }
     await expect(page.getByLabel('Loading').filter({ visible: true })).toHaveCount(0);
     await app.capture(`demo-${name}`, 'Sign up');

@@ -32,6 +32,7 @@ test('offline edits', async ({ app, page }) => {
   await app.failRequests(/^\/products\/\d+$/, 403, 'role_required');
   await page.clock.setSystemTime(Date.now() + TWO_DAYS_MS);
   await app.open('products');
+  await page.getByText('BLK-100').filter({ visible: true }).first().waitFor();
   await app.capture('offline-stale', 'needs your go-ahead');
   await pressButton('Review');
   await app.capture('offline-stale-changes', 'Send changes');
