@@ -68,7 +68,8 @@ test('the rows of a re-sorted table are in the document in their visible order',
   page,
 }) => {
   await app.open('analytics');
-  const rows = page.getByTestId('item-row');
+  // The Dashboard stays mounted below every screen, with hidden rows of its own.
+  const rows = page.getByTestId('item-row').filter({ visible: true });
   const firstRowText = await rows.first().innerText();
 
   await page.getByRole('button', { name: 'Sort by Revenue' }).press('Enter');

@@ -53,7 +53,7 @@ test('a detail screen survives a reload, and the browser’s Back returns to its
   page,
 }) => {
   await app.open('orders');
-  await page.getByTestId('item-row').first().click();
+  await page.getByTestId('item-row').filter({ visible: true }).first().click();
   await expectScreen(page, 'Order');
 
   await page.reload();
