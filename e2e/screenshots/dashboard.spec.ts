@@ -41,17 +41,18 @@ test('the Dashboard with very large amounts', async ({ app }) => {
 test('the Dashboard of a store fed by uploads', async ({ app, page }) => {
   await app.signIn(await createAccount({ scenario: 'small', tier: 'none' }));
   const withoutFees = { profit_amount: 0, covered_revenue_amount: 0, known_fee_revenue_amount: 0 };
-  await app.transformResponses<SyncResponse>('/sync', (body) => ({
-    ...body,
-    stores: body.stores.map((store) => ({ ...store, status: 'uploaded' })),
-    marketplaces: body.marketplaces.map((marketplace) => ({
-      ...marketplace,
-      history_gaps: [
-        { start_date: addDays(marketplace.today, -20), end_date: addDays(marketplace.today, -15) },
-      ],
-    })),
-    daily_totals: body.daily_totals.map((row) => ({ ...row, ...withoutFees })),
-  }));
+  await app.transformResponses<SyncResponse>('/sync', (body) => {
+    const serverDate = body.server_time.slice(0, 10);
+    const gap = { start_date: addDays(serverDate, -20), end_date: addDays(serverDate, -15) };
+    return {
+      ...body,
+      stores: body.stores.map((store) => ({ ...store, status: 'uploaded' })),
+      marketplaces: body.marketplaces.map((entry) => ({ ...entry, history_gaps: [gap] })),
+      daily_totals: body.daily_totals
+        .filter(({ date }) => date < gap.start_date || date >= gap.end_date)
+        .map((row) => ({ ...row, ...withoutFees })),
+    };
+  });
   await app.open('dashboard');
   await app.capture('dashboard-uploaded', 'Not in uploads');
 
