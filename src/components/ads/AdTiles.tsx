@@ -28,6 +28,9 @@ const TILES: { metric: AdMetric; icon: IconName; tone: Tone; isOnPhone?: boolean
   { metric: 'share', icon: 'pie-chart-outline', tone: 'violet', isOnPhone: true },
 ];
 
+// A longer value wraps inside its digits when a phone shows three tiles in a row.
+const MAX_SHORT_VALUE_LENGTH = 10;
+
 type Props = { summary: AdSummary; period: AdPeriod; currency: string };
 
 export function AdTiles({ summary, period, currency }: Props) {
@@ -37,10 +40,17 @@ export function AdTiles({ summary, period, currency }: Props) {
   const [explainedMetric, setExplainedMetric] = useState<AdMetric>();
   const tiles = TILES.filter(({ isOnPhone }) => isWide || isOnPhone);
   const figures = getPeriodFigures(period);
+  const hasLongValue = tiles.some(
+    ({ metric }) => formatAdMetric(metric, figures, currency).length > MAX_SHORT_VALUE_LENGTH,
+  );
 
   return (
     <>
-      <Grid minItemWidth={96} maxColumns={tiles.length} gap={isWide ? 'md' : 'sm'}>
+      <Grid
+        minItemWidth={hasLongValue ? 136 : 96}
+        maxColumns={tiles.length}
+        gap={isWide ? 'md' : 'sm'}
+      >
         {tiles.map(({ metric, icon, tone }) => (
           <StatTile
             key={metric}
