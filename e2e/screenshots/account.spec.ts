@@ -56,6 +56,8 @@ test('account of an owner', async ({ app, page }) => {
 test('account of an invitee', async ({ app, page }) => {
   await app.signIn(await inviteUser(await createOwner(), 'sam', 'operator'));
   await app.open('account');
+  // A trial click waits until the sheet's opening animation ends.
+  await page.getByRole('button', { name: 'Close' }).last().click({ trial: true });
   await app.capture('account-join', 'Join Cedar & Stone Goods?');
   await page.getByRole('button', { name: 'Close', exact: true }).last().click();
   await app.capture('account-invited', 'You’re invited to join');
