@@ -47,7 +47,7 @@ test('a cancelled purchase leaves the feature locked', async () => {
 
   await user.press(await findButton('Get Starter'));
 
-  expect(await screen.findByText('Purchase cancelled. You weren’t charged.')).toBeOnTheScreen();
+  expect(await screen.findByText('Purchase canceled. You weren’t charged.')).toBeOnTheScreen();
   expect(await findButton('Get Starter')).toBeEnabled();
   expect((await callApi<Entitlement>('GET', '/billing/entitlement', account)).tier).toBe('none');
 });

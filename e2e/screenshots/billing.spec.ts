@@ -18,7 +18,7 @@ test('locked feature', async ({ app, page }) => {
   await app.capture('billing-locked', 'Get Starter');
   await app.expectNoAccessibilityViolations();
   await purchaseStarter(page, 'cancelled');
-  await app.capture('billing-cancelled', 'Purchase cancelled');
+  await app.capture('billing-cancelled', 'Purchase canceled');
   await purchaseStarter(page, 'delayed');
   await app.capture('billing-waiting', 'Waiting for the store');
   await page.getByRole('button', { name: 'Enter order number' }).click();
