@@ -20,6 +20,7 @@ from tallyport.models.finances import OrderTransaction, ProductReturn
 from tallyport.models.orders import OrderLine
 from tallyport.models.sql import get_table, sum_integers
 from tallyport.models.totals import DailyTotal
+from tallyport.rollups.corrections import read_correction_version
 from tallyport.rollups.lines import cap_refunded_units, select_refunded_lines
 
 MIN_RISING_UNIT_COUNT = 3
@@ -126,16 +127,17 @@ def _load_sold_units(reader: SalesReader, date_range: DateRange) -> dict[int | N
 def _get_refunds(
     reader: SalesReader, date_range: DateRange, last_posted_date: date
 ) -> dict[int | None, _Refunds]:
-    """Cache `_load_refunds` until a refund or a return changes, which new orders do not cause."""
+    """Cache `_load_refunds` until a refund, a return or a stored line changes."""
     posting_range = DateRange(date_range.start_date, last_posted_date + timedelta(days=1))
     parameters = reader.scope.get_parameters(posting_range)
     connection = reader.session.connection()
+    sums = tuple(
+        tuple(connection.execute(statement, parameters))
+        for statement in (_DAILY_REFUND_SUMS, _RETURNED_UNIT_SUM)
+    )
     return reader.cache.get_or_compute(
         ("refunds", reader.scope, date_range, last_posted_date),
-        tuple(
-            tuple(connection.execute(statement, parameters))
-            for statement in (_DAILY_REFUND_SUMS, _RETURNED_UNIT_SUM)
-        ),
+        (sums, read_correction_version(reader.session, reader.scope.organization_id)),
         lambda: _load_refunds(reader, date_range, last_posted_date),
     )
 

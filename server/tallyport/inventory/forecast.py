@@ -120,10 +120,8 @@ def _get_calibration(
         history = reader.load_history(sample_ids, end_date, CALIBRATION_WINDOW_DAYS)
         return calibrate_range(history)
 
-    # The weekday ratios change when an import fills in complete days, but not with new orders.
-    version = (pool.history_start_date, pool.history_end_date, pool.weekday_ratios.tobytes())
     key = ("calibration", pool.organization_id, pool.store_id, pool.id)
-    return services.cache.get_or_compute(key, version, load_calibration)
+    return services.cache.get_or_compute(key, pool.history_fingerprint, load_calibration)
 
 
 def _forecast_demand_range(

@@ -4,6 +4,8 @@ from collections import defaultdict
 from collections.abc import Collection, Hashable, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
+from functools import cached_property
+from itertools import chain
 
 import numpy as np
 from sqlalchemy import select
@@ -15,6 +17,7 @@ from tallyport.inventory.demand import BoolArray, FloatArray, compute_weekday_ra
 from tallyport.marketplaces import MARKETPLACES_BY_ID, Marketplace, get_inventory_pool
 from tallyport.models.stores import StoreMarketplace, load_history_gaps
 from tallyport.models.totals import DailyTotal
+from tallyport.rollups.corrections import read_correction_version
 
 
 @dataclass(frozen=True, eq=False)
@@ -35,7 +38,21 @@ class Pool:
     weekday_ratios: FloatArray
     daily_sales: Sequence[tuple[int, ...]]
     """Each marketplace's units and revenue, for each day from `history_start_date`."""
+    correction_version: int
+    """Changes with the corrections of orders, which can leave `daily_sales` equal."""
     availability: Availability
+
+    @cached_property
+    def history_fingerprint(self) -> Hashable:
+        """A value that changes with the sales and the stock-outs of the complete days."""
+        end_date = self.history_end_date
+        stockouts = frozenset(
+            stockout._replace(end_date=min(stockout.end_date or end_date, end_date))
+            for stockout in chain.from_iterable(self.availability.stockouts.values())
+            if stockout.start_date < end_date
+        )
+        ratios = self.weekday_ratios.tobytes()
+        return self.history_start_date, end_date, ratios, self.correction_version, stockouts
 
     def get_sales_fingerprint(self, start_date: date, end_date: date) -> Hashable:
         """Return a value that changes when orders from `start_date` to `end_date` change."""
@@ -151,6 +168,7 @@ def _load_pool(
             np.array(daily_unit_counts), end_date, is_history_gap
         ),
         daily_sales=daily_sales,
+        correction_version=read_correction_version(session, organization_id),
         availability=load_availability(
             session,
             organization_id,

@@ -71,7 +71,8 @@ class PoolSalesReader:
         self._session = session
         self._pool = pool
         key = ("sales_windows", pool.organization_id, pool.store_id, pool.id)
-        self._windows = cache.get_or_compute(key, pool.today, VersionedCache)
+        version = (pool.today, pool.correction_version)
+        self._windows = cache.get_or_compute(key, version, VersionedCache)
 
     def load_history(
         self, product_ids: Sequence[int], end_date: date, day_count: int

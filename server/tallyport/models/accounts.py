@@ -51,6 +51,8 @@ class Organization(Base):
     """Incremented by every transaction that changes the organization's data."""
     catalog_version: Mapped[int] = mapped_column(default=0)
     """Incremented by the transactions that change products, costs, stock, suppliers or plans."""
+    correction_version: Mapped[int] = mapped_column(default=0, server_default="0")
+    """Incremented when a re-import changes a line's product, quantity, date or channel."""
     totals_reset_version: Mapped[int] = mapped_column(default=0)
     """The latest `data_version` at which rows of `daily_totals` were deleted."""
 

@@ -94,8 +94,9 @@ def _get_fees(
         return {price: estimate for price, estimate in estimates if estimate is not None}
 
     key = ("repricer_fees", caller.organization_id, listing.product_id, listing.marketplace_id)
+    version = (prices, listing.channel, caller.now.date())
     try:
-        return caller.services.cache.get_or_compute(key, (prices, caller.now.date()), fetch_fees)
+        return caller.services.cache.get_or_compute(key, version, fetch_fees)
     except AmazonError:
         return {}
 

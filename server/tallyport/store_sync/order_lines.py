@@ -51,6 +51,13 @@ def build_line_values(
     return sorted(values, key=lambda line: line.kind is not LineKind.SALE)
 
 
+def collect_counted_units(lines: list[LineValues]) -> set[tuple[int, int]]:
+    """Return the product id and the quantity of each line that is not canceled."""
+    return {
+        (line.product_id, line.quantity) for line in lines if line.kind is not LineKind.CANCELED
+    }
+
+
 def _cancel_lines(stored_lines: list[LineValues]) -> list[LineValues]:
     """Return one canceled line per product, without amounts."""
     quantities: Counter[int] = Counter()

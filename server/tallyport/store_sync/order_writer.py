@@ -15,8 +15,9 @@ from tallyport.marketplaces import MARKETPLACES_BY_ID
 from tallyport.models.orders import Order, OrderLine
 from tallyport.models.sql import build_upsert, get_table, insert_rows
 from tallyport.models.stores import Store
+from tallyport.rollups.corrections import increment_correction_version
 from tallyport.rollups.rebuild import find_refund_dates, rebuild_daily_totals
-from tallyport.store_sync.order_lines import LineValues, build_line_values
+from tallyport.store_sync.order_lines import LineValues, build_line_values, collect_counted_units
 from tallyport.store_sync.order_products import add_order_products
 from tallyport.store_sync.pending_prices import estimate_pending_prices
 
@@ -171,6 +172,7 @@ def _replace_lines(
     changed_ids: dict[str, int] = {}
     changed_product_ids: set[int] = set()
     rows: list[dict[str, Any]] = []
+    has_correction = False
     for order in orders:
         stored = stored_orders.get(order.amazon_order_id)
         stored_lines = stored.lines if stored else []
@@ -179,11 +181,14 @@ def _replace_lines(
         line_key = (order.marketplace_id, order.channel, order.purchased_at)
         if not lines or (stored and (stored.line_key, stored_lines) == (line_key, lines)):
             continue
+        has_correction |= stored is not None and _is_correction(stored, order, lines)
         order_id = changed_ids[order.amazon_order_id] = order_ids[order.amazon_order_id]
         changed_product_ids.update(line.product_id for line in stored_lines + lines)
         rows += _build_line_rows(store, order, order_id, lines)
     if not rows:
         return
+    if has_correction:
+        increment_correction_version(session, store.organization_id)
     dates = {row["purchase_date"] for row in rows}
     dates |= find_refund_dates(session, store.id, list(changed_ids))
     if replaced_ids := [changed_ids[key] for key in changed_ids.keys() & stored_orders.keys()]:
@@ -197,6 +202,17 @@ def _replace_lines(
         store.organization_id,
         dates=dates,
         product_ids=None if is_large else changed_product_ids,
+    )
+
+
+def _is_correction(stored: _StoredOrder, order: OrderRecord, lines: list[LineValues]) -> bool:
+    """A new price or a canceled line is routine, and changes the sums of the daily totals."""
+    marketplace_id, channel, purchased_at = stored.line_key
+    get_local_date = MARKETPLACES_BY_ID[marketplace_id].get_local_date
+    return (
+        (marketplace_id, channel) != (order.marketplace_id, order.channel)
+        or get_local_date(purchased_at) != get_local_date(order.purchased_at)
+        or not collect_counted_units(lines) <= collect_counted_units(stored.lines)
     )
 
 

@@ -1,11 +1,19 @@
 from datetime import timedelta
+from unittest.mock import Mock
 
 import pytest
 
+from tallyport.inventory import forecast
 from tallyport.inventory.positions import get_inventory
 from tallyport.models.products import Product
 from tests.factories import Line
-from tests.inventory.stock_factories import add_sales, add_stocked_product, set_stock
+from tests.inventory.stock_factories import (
+    add_sales,
+    add_stocked_product,
+    add_stockout,
+    get_json,
+    set_stock,
+)
 
 
 @pytest.fixture
@@ -50,3 +58,17 @@ def test_an_edit_that_is_flushed_at_commit_shows_on_the_next_read(owner, product
         session.get_one(Product, product.id).lead_days = 40
 
     assert [position.lead_time.lead_days for position in read_inventory().positions] == [40]
+
+
+@pytest.mark.parametrize(("start_offset", "expected_count"), [(-9, 2), (0, 1)])
+def test_only_a_stockout_of_complete_days_repeats_the_calibration(
+    owner, product, monkeypatch, start_offset, expected_count
+):
+    calibrate_range = Mock(wraps=forecast.calibrate_range)
+    monkeypatch.setattr(forecast, "calibrate_range", calibrate_range)
+    get_json(owner, f"/products/{product.id}/forecast")
+
+    add_stockout(owner, product, start_offset)
+    get_json(owner, f"/products/{product.id}/forecast")
+
+    assert calibrate_range.call_count == expected_count
