@@ -15,7 +15,7 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from tallyport.account_sync.history import find_history_end
-from tallyport.analytics.entries import load_cost_history, sum_entries
+from tallyport.analytics.entries import sum_entries
 from tallyport.analytics.keyed_totals import KeyedTotals, convert_rows, merge_totals
 from tallyport.analytics.scope import DateRange, SalesScope, build_scope_condition
 from tallyport.analytics.statements import BUYER_MEASURE_NAMES, TOTALS_OF_BUYERS
@@ -26,6 +26,7 @@ from tallyport.models.accounts import Organization
 from tallyport.models.sql import get_table
 from tallyport.models.stores import Store, StoreMarketplace
 from tallyport.models.totals import DailyTotal
+from tallyport.rollups.costed_blocks import load_cost_history
 
 _LAST_MINUTE_OF_DAY = 24 * 60 - 1
 _RANGE_VERSION = select(func.max(DailyTotal.version), func.count()).where(
@@ -123,6 +124,6 @@ class SalesReader:
         costs = self.cache.get_or_compute(
             ("cost_history", organization_id, self.scope.currency),
             read_catalog_version(self.session, organization_id),
-            partial(load_cost_history, self.session, self.scope),
+            partial(load_cost_history, self.session, organization_id, self.scope.currency),
         )
         return sum_entries(self.session, self.scope, costs, date_range, key, last_minutes)

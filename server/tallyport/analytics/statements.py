@@ -10,7 +10,7 @@ from tallyport.models.orders import Order, OrderLine
 from tallyport.models.sql import get_table
 from tallyport.models.totals import ProductDailyTotal
 from tallyport.rollups.entry_blocks import NO_BUYER_KEY
-from tallyport.rollups.measures import select_costed_entries, sum_measures
+from tallyport.rollups.measures import select_costed_entries, select_costed_totals, sum_measures
 
 UNKNOWN_KEY = NO_BUYER_KEY
 """The key of the sales that have no brand, supplier or buyer key."""
@@ -60,14 +60,7 @@ def _sum_by_column(
 
 
 _BUYER_ENTRIES = _select_buyer_entries()
-
-TOTALS_OF_BUYERS = _sum_by_column(_BUYER_ENTRIES, "buyer_key", BUYER_MEASURE_NAMES).where(
-    (_BUYER_ENTRIES.c.date != bindparam("cutoff_date"))
-    | (_BUYER_ENTRIES.c.minute <= bindparam("last_minute"))
-)
-"""Excludes the entries on the parameter `cutoff_date` that are later than `last_minute`."""
-BUYER_TOTALS_BY_DATE = _sum_by_column(_BUYER_ENTRIES, "date", FIGURE_MEASURE_NAMES)
-PRODUCT_TOTALS_BY_DATE = _sum_by_column(_PRODUCT_TOTALS, "date", FIGURE_MEASURE_NAMES).where(
+_COSTED_PRODUCT_TOTALS = select_costed_totals(
     # Without a condition on `organization_id`, the product index applies.
     _PRODUCT_TOTALS.c.product_id.in_(
         bindparam("product_ids", expanding=True, literal_execute=True)
@@ -75,3 +68,11 @@ PRODUCT_TOTALS_BY_DATE = _sum_by_column(_PRODUCT_TOTALS, "date", FIGURE_MEASURE_
     build_date_condition(_PRODUCT_TOTALS.c.date),
     build_market_condition(_PRODUCT_TOTALS),
 )
+
+TOTALS_OF_BUYERS = _sum_by_column(_BUYER_ENTRIES, "buyer_key", BUYER_MEASURE_NAMES).where(
+    (_BUYER_ENTRIES.c.date != bindparam("cutoff_date"))
+    | (_BUYER_ENTRIES.c.minute <= bindparam("last_minute"))
+)
+"""Excludes the entries on the parameter `cutoff_date` that are later than `last_minute`."""
+BUYER_TOTALS_BY_DATE = _sum_by_column(_BUYER_ENTRIES, "date", FIGURE_MEASURE_NAMES)
+PRODUCT_TOTALS_BY_DATE = _sum_by_column(_COSTED_PRODUCT_TOTALS, "date", FIGURE_MEASURE_NAMES)

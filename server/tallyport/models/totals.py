@@ -47,6 +47,8 @@ class CostMeasures:
 
 
 class ProductDailyTotal(BaseMeasures, Base):
+    """It holds no cost, so a cost edit leaves it alone. `select_costed_totals` adds the cost."""
+
     __tablename__ = "product_daily_totals"
     __table_args__ = (
         PrimaryKeyConstraint("organization_id", "date", "product_id", "marketplace_id", "channel"),
@@ -61,8 +63,6 @@ class ProductDailyTotal(BaseMeasures, Base):
     marketplace_id: Mapped[str]
     channel: Mapped[Channel]
     currency: Mapped[str]
-    unit_cost: Mapped[int | None]
-    """The cost in effect on `date`."""
 
 
 class DailyTotal(BaseMeasures, CostMeasures, Base):

@@ -12,8 +12,7 @@ from sqlalchemy.orm import Session
 from tallyport.marketplaces import MARKETPLACES
 from tallyport.models.products import EARLIEST_COST_DATE, ProductCost
 from tallyport.models.sql import get_table
-from tallyport.models.totals import DailyTotal
-from tallyport.rollups.rebuild import rebuild_daily_totals
+from tallyport.rollups.cost_changes import update_cost_totals
 
 CostHistory = dict[date, int]
 """Unit costs by effective date."""
@@ -96,16 +95,24 @@ def apply_cost_edits(
 def replace_cost_histories(
     session: Session, organization_id: int, histories: Mapping[CostKey, CostHistory]
 ) -> None:
-    """Store `histories` and rebuild the totals that depend on them."""
+    """Store `histories` and update the totals that depend on them."""
     if not histories:
         return
     product_ids = {product_id for product_id, _ in histories}
-    dates = _find_affected_dates(
-        session,
-        organization_id,
-        load_cost_histories(session, organization_id, product_ids),
-        histories,
+    stored = load_cost_histories(session, organization_id, product_ids)
+    changed_dates = (
+        effective_date
+        for key, history in histories.items()
+        for effective_date, _ in history.items() ^ stored.get(key, {}).items()
     )
+    start_date = min(changed_dates, default=date.max)
+    with update_cost_totals(session, organization_id, product_ids, start_date):
+        _write_cost_histories(session, organization_id, histories)
+
+
+def _write_cost_histories(
+    session: Session, organization_id: int, histories: Mapping[CostKey, CostHistory]
+) -> None:
     session.execute(
         delete(_COSTS).where(
             _COSTS.c.product_id == bindparam("product_id"),
@@ -126,28 +133,3 @@ def replace_cost_histories(
     ]
     if rows:
         session.execute(insert(_COSTS), rows)
-    rebuild_daily_totals(
-        session, organization_id, dates=dates, product_ids=product_ids, is_cost_change=True
-    )
-
-
-def _find_affected_dates(
-    session: Session,
-    organization_id: int,
-    stored: Mapping[CostKey, CostHistory],
-    histories: Mapping[CostKey, CostHistory],
-) -> Sequence[date] | None:
-    """Return the dates with totals from the first changed entry on, or None for all dates."""
-    changed_dates = (
-        effective_date
-        for key, history in histories.items()
-        for effective_date, _ in history.items() ^ stored.get(key, {}).items()
-    )
-    start_date = min(changed_dates, default=date.max)
-    if start_date == EARLIEST_COST_DATE:
-        return None
-    return session.scalars(
-        select(DailyTotal.date)
-        .where(DailyTotal.organization_id == organization_id, DailyTotal.date >= start_date)
-        .distinct()
-    ).all()

@@ -46,7 +46,7 @@ def load_missing_costs(
             _TOTALS.c.organization_id == organization_id,
             _TOTALS.c.date >= start_date,
             _TOTALS.c.currency == currency,
-            _TOTALS.c.unit_cost.is_(None),
+            _TOTALS.c.product_id.in_(select(listings.c.product_id)),
         )
         .group_by(_TOTALS.c.product_id)
         .subquery()

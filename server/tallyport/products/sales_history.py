@@ -13,23 +13,23 @@ from tallyport.models.totals import ProductDailyTotal
 from tallyport.products.costs import get_currency_date
 from tallyport.products.queries import list_currencies, load_listings
 from tallyport.products.schemas import ProductSalesDay, ProductSalesHistory, ProductSalesSeries
-from tallyport.rollups.measures import sum_measures
+from tallyport.rollups.measures import select_costed_totals, sum_measures
 
 HISTORY_DAY_COUNT = 365
 
 _TOTALS = get_table(ProductDailyTotal)
 _MEASURE_NAMES = [name for name in ProductSalesDay.model_fields if name != "date"]
 _DAY_NAMES = ("date", *_MEASURE_NAMES)
+_COSTED_TOTALS = select_costed_totals(
+    _TOTALS.c.product_id == bindparam("product_id"),
+    _TOTALS.c.currency == bindparam("currency"),
+    _TOTALS.c.date >= bindparam("start_date"),
+    _TOTALS.c.date < bindparam("end_date"),
+)
 _SALES_DAYS = (
-    select(_TOTALS.c.date, *sum_measures(_TOTALS, _MEASURE_NAMES))
-    .where(
-        _TOTALS.c.product_id == bindparam("product_id"),
-        _TOTALS.c.currency == bindparam("currency"),
-        _TOTALS.c.date >= bindparam("start_date"),
-        _TOTALS.c.date < bindparam("end_date"),
-    )
-    .group_by(_TOTALS.c.date)
-    .order_by(_TOTALS.c.date)
+    select(_COSTED_TOTALS.c.date, *sum_measures(_COSTED_TOTALS, _MEASURE_NAMES))
+    .group_by(_COSTED_TOTALS.c.date)
+    .order_by(_COSTED_TOTALS.c.date)
 )
 
 

@@ -13,7 +13,7 @@ from tallyport.inventory.sales_history import MAX_PRODUCT_FILTER_SIZE
 from tallyport.marketplaces import get_inventory_pool
 from tallyport.models.sql import get_table
 from tallyport.models.totals import ProductDailyTotal
-from tallyport.rollups.measures import sum_measures
+from tallyport.rollups.measures import select_costed_totals, sum_measures
 
 StockKey = tuple[int, str]
 """A product id and a pool id."""
@@ -46,20 +46,17 @@ def _load_unit_proceeds(
     session: Session, organization_id: int, currency: str, product_ids: set[int], end_date: date
 ) -> dict[StockKey, int]:
     """Return the profit per unit before the unit cost, for at least `product_ids`."""
-    group_columns = (_TOTALS.c.product_id, _TOTALS.c.marketplace_id, _TOTALS.c.channel)
-    measures = sum_measures(_TOTALS, ["profit_amount", "cost_amount", "covered_unit_count"])
-    statement = (
-        select(*group_columns, *measures)
-        .where(
-            _TOTALS.c.product_id.in_(product_ids)
-            if len(product_ids) <= MAX_PRODUCT_FILTER_SIZE
-            else _TOTALS.c.organization_id == organization_id,
-            _TOTALS.c.date >= end_date - timedelta(days=AVERAGE_WINDOW_DAYS),
-            _TOTALS.c.date < end_date,
-            _TOTALS.c.currency == currency,
-        )
-        .group_by(*group_columns)
+    totals = select_costed_totals(
+        _TOTALS.c.product_id.in_(product_ids)
+        if len(product_ids) <= MAX_PRODUCT_FILTER_SIZE
+        else _TOTALS.c.organization_id == organization_id,
+        _TOTALS.c.date >= end_date - timedelta(days=AVERAGE_WINDOW_DAYS),
+        _TOTALS.c.date < end_date,
+        _TOTALS.c.currency == currency,
     )
+    group_columns = (totals.c.product_id, totals.c.marketplace_id, totals.c.channel)
+    measures = sum_measures(totals, ["profit_amount", "cost_amount", "covered_unit_count"])
+    statement = select(*group_columns, *measures).group_by(*group_columns)
     amounts: Counter[StockKey] = Counter()
     unit_counts: Counter[StockKey] = Counter()
     for row in session.execute(statement):

@@ -1,4 +1,4 @@
-"""The profit formula, over `product_daily_totals` or over entries with a cost."""
+"""The profit formula, over product totals or entries, with the costs in effect."""
 
 from collections.abc import Callable, Iterable, Mapping
 from typing import Any
@@ -7,8 +7,8 @@ import numpy as np
 from numpy.typing import NDArray
 from sqlalchemy import ColumnElement, FromClause, Label, Subquery, case, literal_column, select
 
-from tallyport.models.sql import sum_integers
-from tallyport.models.totals import BaseMeasures
+from tallyport.models.sql import get_table, sum_integers
+from tallyport.models.totals import BaseMeasures, ProductDailyTotal
 from tallyport.rollups.lines import select_entries, select_unit_cost
 
 _VALUES_WITH_COST: dict[str, Callable[[Any], Any]] = {
@@ -59,7 +59,15 @@ def select_costed_entries(
     line_condition: ColumnElement[bool], refund_condition: ColumnElement[bool]
 ) -> Subquery:
     """Return `select_entries` with each row's `unit_cost`, as a source for `sum_measures`."""
-    entries = select_entries(line_condition, refund_condition)
-    unit_cost = select_unit_cost(entries.c.product_id, entries.c.currency, entries.c.date)
+    return _add_unit_cost(select_entries(line_condition, refund_condition), "costed_entries")
+
+
+def select_costed_totals(*conditions: ColumnElement[bool]) -> Subquery:
+    """Return the product totals that meet `conditions`, as a source for `sum_measures`."""
+    return _add_unit_cost(get_table(ProductDailyTotal), "costed_totals", *conditions)
+
+
+def _add_unit_cost(source: FromClause, name: str, *conditions: ColumnElement[bool]) -> Subquery:
+    unit_cost = select_unit_cost(source.c.product_id, source.c.currency, source.c.date)
     # The OFFSET stops both planners from inlining the cost lookup into every measure.
-    return select(entries, unit_cost.label("unit_cost")).offset(0).subquery("costed_entries")
+    return select(source, unit_cost.label("unit_cost")).where(*conditions).offset(0).subquery(name)

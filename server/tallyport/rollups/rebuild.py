@@ -4,9 +4,10 @@ Call these functions inside `Database.write_organization`, after changing an inp
 """
 
 import operator
-from collections.abc import Callable, Collection, Sequence
+from collections.abc import Callable, Collection, Iterator, Sequence
+from contextlib import contextmanager
 from datetime import date
-from functools import cache, partial
+from functools import cache
 from typing import Any
 
 from sqlalchemy import (
@@ -32,21 +33,23 @@ from tallyport.models.orders import Order, OrderLine
 from tallyport.models.sql import get_table
 from tallyport.models.totals import DailyTotal, EntryBlock, ProductDailyTotal
 from tallyport.rollups.entry_blocks import replace_entries, select_block_rows
-from tallyport.rollups.lines import select_entries, select_unit_cost
+from tallyport.rollups.lines import select_entries
 from tallyport.rollups.measures import (
     BASE_MEASURE_NAMES,
     COST_MEASURE_NAMES,
     MEASURE_NAMES,
+    select_costed_totals,
     sum_measures,
 )
+
+BLOCK_BATCH_DAY_COUNT = 31
+"""Bounds the entries that are in memory at once."""
 
 _PRODUCT_TOTALS = get_table(ProductDailyTotal)
 _DAILY_TOTALS = get_table(DailyTotal)
 _DAILY_KEY_NAMES = ("organization_id", "date", "marketplace_id", "channel")
 _MAX_FILTERED_PRODUCT_COUNT = 2000
 """With more products than this, a statement covers all of the organization's products."""
-_BLOCK_BATCH_DAY_COUNT = 31
-"""Bounds the entries that are in memory at once."""
 
 
 def rebuild_daily_totals(
@@ -55,19 +58,15 @@ def rebuild_daily_totals(
     *,
     dates: Collection[date] | None = None,
     product_ids: Collection[int] | None = None,
-    is_cost_change: bool = False,
 ) -> None:
-    """Recompute the totals of `product_ids` on `dates`. None means all.
-
-    With `is_cost_change`, only costs are looked up again, and no order line is read.
-    """
+    """Recompute the totals of `product_ids` on `dates`. None means all."""
     if any(scope is not None and not scope for scope in (dates, product_ids)):
         return
     if product_ids is not None and len(product_ids) > _MAX_FILTERED_PRODUCT_COUNT:
         product_ids = None
     session.flush()
     statements = _build_statements(
-        session.get_bind().dialect.name, dates is not None, product_ids is not None, is_cost_change
+        session.get_bind().dialect.name, dates is not None, product_ids is not None
     )
     parameters: dict[str, object] = {"scope_organization_id": organization_id}
     if dates is not None:
@@ -76,8 +75,24 @@ def rebuild_daily_totals(
         parameters["scope_product_ids"] = list(product_ids)
     for statement in statements:
         session.connection().execute(statement, parameters)
-    if not is_cost_change:
-        _rebuild_entry_blocks(session, organization_id, dates, product_ids)
+    _rebuild_entry_blocks(session, organization_id, dates, product_ids)
+
+
+@contextmanager
+def exclude_products(
+    session: Session, organization_id: int, product_ids: Collection[int], start_date: date
+) -> Iterator[None]:
+    """Subtract the products from the daily cost measures, and add them at the new costs on exit."""
+    subtraction, addition = _build_cost_statements(session.get_bind().dialect.name)
+    parameters = {
+        "scope_organization_id": organization_id,
+        "scope_product_ids": list(product_ids),
+        "scope_start_date": start_date,
+    }
+    session.connection().execute(subtraction, parameters)
+    yield
+    session.flush()
+    session.connection().execute(addition, parameters)
 
 
 def find_order_dates(
@@ -168,8 +183,8 @@ def _rebuild_entry_blocks(
         "scope_product_ids": list(product_ids or ()),
     }
     sorted_dates = sorted(dates)
-    for start in range(0, len(sorted_dates), _BLOCK_BATCH_DAY_COUNT):
-        batch = sorted_dates[start : start + _BLOCK_BATCH_DAY_COUNT]
+    for start in range(0, len(sorted_dates), BLOCK_BATCH_DAY_COUNT):
+        batch = sorted_dates[start : start + BLOCK_BATCH_DAY_COUNT]
         rows = session.connection().execute(statement, parameters | {"scope_dates": batch}).all()
         replace_entries(session, organization_id, batch, product_ids, rows)
 
@@ -182,29 +197,27 @@ def _select_block_rows(has_product_ids: bool) -> Executable:
 
 @cache
 def _build_statements(
-    dialect_name: str, has_dates: bool, has_product_ids: bool, is_cost_change: bool
+    dialect_name: str, has_dates: bool, has_product_ids: bool
 ) -> list[Executable]:
     """Subtract the scope from `daily_totals`, recompute its product rows, and add them back."""
     scope = _Scope(has_dates, has_product_ids)
-    totals = ProductDailyTotal
-    in_scope = scope.build_condition(totals, totals.date)
-    write_sums = partial(_write_daily_totals, dialect_name, in_scope)
-    if not is_cost_change:
-        return [
-            write_sums(MEASURE_NAMES, operator.sub),
-            delete(_PRODUCT_TOTALS).where(in_scope),
-            _insert_product_totals(scope),
-            write_sums(MEASURE_NAMES, operator.add),
-        ]
-    unit_cost = select_unit_cost(totals.product_id, totals.currency, totals.date)
-    update_costs = update(_PRODUCT_TOTALS).where(in_scope).values(unit_cost=unit_cost)
-    if not has_product_ids:
-        # The scope covers whole days, so its sums replace the stored ones.
-        return [update_costs, write_sums(COST_MEASURE_NAMES, lambda _stored, new: new)]
+    in_scope = scope.build_condition(ProductDailyTotal, ProductDailyTotal.date)
     return [
-        write_sums(COST_MEASURE_NAMES, operator.sub),
-        update_costs,
-        write_sums(COST_MEASURE_NAMES, operator.add),
+        _write_daily_totals(dialect_name, in_scope, MEASURE_NAMES, operator.sub),
+        delete(_PRODUCT_TOTALS).where(in_scope),
+        _insert_product_totals(scope),
+        _write_daily_totals(dialect_name, in_scope, MEASURE_NAMES, operator.add),
+    ]
+
+
+@cache
+def _build_cost_statements(dialect_name: str) -> list[Executable]:
+    totals = ProductDailyTotal
+    in_scope = _Scope(has_dates=False, has_product_ids=True).build_condition(totals, totals.date)
+    in_scope &= totals.date >= bindparam("scope_start_date")
+    return [
+        _write_daily_totals(dialect_name, in_scope, COST_MEASURE_NAMES, combine)
+        for combine in (operator.sub, operator.add)
     ]
 
 
@@ -212,13 +225,9 @@ def _insert_product_totals(scope: _Scope) -> Executable:
     entries = scope.select_entries()
     group_names = [*_DAILY_KEY_NAMES, "product_id", "currency"]
     group_columns = [entries.c[name] for name in group_names]
-    rows = select(
-        *group_columns,
-        select_unit_cost(entries.c.product_id, entries.c.currency, entries.c.date),
-        *sum_measures(entries, BASE_MEASURE_NAMES),
-    ).group_by(*group_columns)
+    rows = select(*group_columns, *sum_measures(entries, BASE_MEASURE_NAMES))
     return insert(_PRODUCT_TOTALS).from_select(
-        [*group_names, "unit_cost", *BASE_MEASURE_NAMES], rows
+        [*group_names, *BASE_MEASURE_NAMES], rows.group_by(*group_columns)
     )
 
 
@@ -233,23 +242,20 @@ def _write_daily_totals(
     Every product row has its daily row, so only the sums of new product rows are ever inserted.
     """
     group_names = [*_DAILY_KEY_NAMES, "currency"]
-    group_columns = [_PRODUCT_TOTALS.c[name] for name in group_names]
+    totals = select_costed_totals(in_scope)
+    group_columns = [totals.c[name] for name in group_names]
     other_names = [name for name in MEASURE_NAMES if name not in measure_names]
     data_version = (
         select(Organization.data_version)
         .where(Organization.id == bindparam("scope_organization_id"))
         .scalar_subquery()
     )
-    rows = (
-        select(
-            *group_columns,
-            data_version,
-            *sum_measures(_PRODUCT_TOTALS, measure_names),
-            *(literal(0) for _ in other_names),
-        )
-        .where(in_scope)
-        .group_by(*group_columns)
-    )
+    rows = select(
+        *group_columns,
+        data_version,
+        *sum_measures(totals, measure_names),
+        *(literal(0) for _ in other_names),
+    ).group_by(*group_columns)
     dialect: Any = sqlite if dialect_name == "sqlite" else postgresql
     statement = dialect.insert(_DAILY_TOTALS).from_select(
         [*group_names, "version", *measure_names, *other_names], rows

@@ -3,6 +3,7 @@
 from collections import Counter, defaultdict
 from datetime import date
 
+import pytest
 from hypothesis import HealthCheck, given, settings
 from sqlalchemy import select
 
@@ -13,7 +14,8 @@ from tallyport.cache import VersionedCache
 from tallyport.models.accounts import Tier
 from tallyport.models.sql import get_table
 from tallyport.models.totals import DailyTotal, ProductDailyTotal
-from tallyport.rollups.measures import sum_measures
+from tallyport.rollups import cost_changes
+from tallyport.rollups.measures import select_costed_totals, sum_measures
 from tests.analytics.queries import NOW, PERIOD, fetch_all_items, fetch_ranking, fetch_report
 from tests.analytics.reference_model import MEASURE_NAMES, GeneratedStore, operation_lists
 
@@ -55,11 +57,15 @@ def sum_dashboard(account, name):
     )
 
 
+@pytest.mark.parametrize("max_incremental_count", [0, 50], ids=["from blocks", "incremental"])
 @property_settings
 @given(operations=operation_lists)
-def test_rollups_equal_a_recomputation_from_order_lines(account_factory, operations):
+def test_rollups_equal_a_recomputation_from_order_lines(
+    account_factory, monkeypatch, max_incremental_count, operations
+):
+    monkeypatch.setattr(cost_changes, "MAX_INCREMENTAL_PRODUCT_COUNT", max_incremental_count)
     store = GeneratedStore(account_factory(Tier.STARTER))
-    daily, by_product = get_table(DailyTotal), get_table(ProductDailyTotal)
+    daily, by_product = get_table(DailyTotal), select_costed_totals()
     keys = by_product.c["date", "marketplace_id", "channel", "product_id"]
     product_statement = select(*keys, *sum_measures(by_product, MEASURE_NAMES)).group_by(*keys)
     daily_statement = select(*daily.c["date", "marketplace_id", "channel", *MEASURE_NAMES])
@@ -81,12 +87,9 @@ def test_entry_blocks_sum_to_the_product_totals(account_factory, operations):
     store = GeneratedStore(account_factory(Tier.STARTER))
     scope = create_scope(store.account.organization_id, "USD")
     date_range = DateRange(date(2026, 6, 1), date(2026, 8, 1))
-    totals = get_table(ProductDailyTotal)
-    statement = (
-        select(totals.c.product_id, *sum_measures(totals, PRODUCT_MEASURE_NAMES))
-        .where(build_scope_condition(totals))
-        .group_by(totals.c.product_id)
-    )
+    totals = select_costed_totals(build_scope_condition(get_table(ProductDailyTotal)))
+    measures = sum_measures(totals, PRODUCT_MEASURE_NAMES)
+    statement = select(totals.c.product_id, *measures).group_by(totals.c.product_id)
 
     for operation in operations:
         store.apply_operation(operation)

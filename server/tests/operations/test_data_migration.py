@@ -17,6 +17,9 @@ from tests.analytics.queries import NOW, fetch_ranking, fetch_report, get_past_t
 from tests.analytics.reference_model import GeneratedStore
 from tests.factories import CANADA, Line
 
+DROPPED_VALUES_BY_TABLE_NAME = {"listings": {"is_active": True}}
+"""Values for the required columns that later revisions drop."""
+
 
 def add_sales(account):
     """Add a line or a refund for each branch of the fee and price rules."""
@@ -59,10 +62,12 @@ def revert_to_first_revision(database):
                 names = [
                     entry["name"]
                     for entry in inspector.get_columns(source.name)
-                    if "computed" not in entry
+                    if "computed" not in entry and entry["name"] in source.c
                 ]
-                target = table(source.name, *(column(name, source.c[name].type) for name in names))
-                values = [{name: row[name] for name in names} for row in rows]
+                dropped = DROPPED_VALUES_BY_TABLE_NAME.get(source.name, {})
+                columns = [column(name, source.c[name].type) for name in names]
+                target = table(source.name, *columns, *map(column, dropped))
+                values = [{name: row[name] for name in names} | dropped for row in rows]
                 connection.execute(insert(target), values)
 
 

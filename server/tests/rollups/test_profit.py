@@ -4,7 +4,8 @@ import pytest
 
 from tallyport.enums import Channel, OrderStatus, OrderTransactionType
 from tallyport.models.finances import OrderTransaction
-from tallyport.models.products import EARLIEST_COST_DATE, ProductCost
+from tallyport.models.products import EARLIEST_COST_DATE
+from tallyport.products.costs import CostEdit, apply_cost_edits
 from tallyport.rollups.rebuild import rebuild_daily_totals
 from tests.factories import CANADA, Line
 
@@ -19,18 +20,8 @@ def sum_totals(account, name):
 
 def add_cost(account, product, unit_cost, effective_date):
     with account.write() as session:
-        session.add(
-            ProductCost(
-                organization_id=account.organization_id,
-                product_id=product.id,
-                currency="USD",
-                effective_date=effective_date,
-                unit_cost=unit_cost,
-            )
-        )
-        rebuild_daily_totals(
-            session, account.organization_id, product_ids=[product.id], is_cost_change=True
-        )
+        edit = CostEdit(product.id, "USD", unit_cost, effective_date)
+        apply_cost_edits(session, account.organization_id, [edit])
 
 
 def test_profit_is_revenue_minus_fees_and_cost(owner):
