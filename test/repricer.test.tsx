@@ -73,11 +73,13 @@ test('acceptance check 5: a price below the minimum is previewed, clamped and lo
   const preview = 'With these offers your price would be $10.00, held at your minimum';
   expect(await screen.findAllByText(preview)).not.toHaveLength(0);
   await user.press(await screen.findByRole('button', { name: 'Switch on', disabled: false }));
-  await screen.findByText('Repricing is on');
+  await screen.findByRole('switch', { name: 'Reprice MUG', checked: true });
+  // The worker may already have run this cycle. Either way, it is complete when the call returns.
   await callApi('POST', `/dev/organizations/${account.organization_id}/jobs`, {
     body: { names: ['reprice_store'] },
   });
-  await user.press(await findSwitch());
+  // Switching off refetches the listing, since this app has no live updates.
+  await user.press(await screen.findByRole('switch', { name: 'Reprice MUG', disabled: false }));
 
   expect(await screen.findByText('$12.00 → $10.00')).toBeOnTheScreen();
   expect(screen.getByText('At limit')).toBeOnTheScreen();

@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import type { ConnectStoreResponse, StoreListResponse } from '@/lib/api/generated';
+import { navigationRef } from '@/navigation/navigate';
 
 import { answerConsent, stubBrowser } from './support/amazonConsent';
 import { callApi, createAccount, type TestAccount } from './support/devApi';
@@ -34,13 +35,19 @@ test('approving on Amazon connects the store and lands on the Dashboard', async 
   const account = await createAccount();
   stubBrowser((url) => answerConsent(url, 'allow'));
   const { user } = await renderApp({ account, path: 'connect-store' });
+  // First sync closes by itself, possibly before a query can find it.
+  const routeNames = new Set<string | undefined>();
+  const removeListener = navigationRef.addListener('state', () =>
+    routeNames.add(navigationRef.getCurrentRoute()?.name),
+  );
 
   await pressContinue(user);
 
-  expect(await screen.findByText('First sync')).toBeOnTheScreen();
   expect(await screen.findByText('Units', {}, { timeout: 90_000 })).toBeOnTheScreen();
+  removeListener();
+  expect(routeNames).toContain('FirstSync');
   expect(await listStores(account)).toMatchObject([{ region: 'na', status: 'active' }]);
-}, 120_000);
+});
 
 test('declining on Amazon connects nothing and says so', async () => {
   const account = await createAccount();
@@ -58,7 +65,9 @@ test('a return link that starts the app completes the connection', async () => {
 
   await renderApp({ account, path: await createReturnPath(account) });
 
-  expect(await screen.findByText('First sync')).toBeOnTheScreen();
+  await waitFor(async () =>
+    expect(await listStores(account)).toMatchObject([{ region: 'na', status: 'active' }]),
+  );
 });
 
 test('a return link of another login connects nothing', async () => {

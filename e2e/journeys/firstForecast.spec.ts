@@ -10,8 +10,9 @@ test('a new seller signs in, connects a store and reads a forecast', async ({ ap
   await page.getByLabel('Six-digit code').fill('123456');
 
   await page.getByRole('button', { name: 'Continue to Amazon' }).click();
+  const firstSyncNavigation = page.waitForURL(/first-sync/);
   await page.getByRole('button', { name: 'Authorize' }).click();
-  await expect(page.getByText('First sync')).toBeVisible();
+  await firstSyncNavigation;
   await expect(page).toHaveURL(/\/app\/dashboard/, { timeout: 120_000 });
   await expect(page.getByText('Units', { exact: true })).toBeVisible();
 
