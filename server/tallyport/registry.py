@@ -3,6 +3,7 @@
 from fastapi import APIRouter
 
 from tallyport.account_sync.router import router as account_sync_router
+from tallyport.ads.disconnection import PURGE_ADS_JOB
 from tallyport.ads.profile_sync import AD_PROFILES_JOB
 from tallyport.ads.report_sync import AD_REPORTS_JOB
 from tallyport.ads.router import router as ads_router
@@ -13,6 +14,7 @@ from tallyport.auth.router import router as auth_router
 from tallyport.billing.router import router as billing_router
 from tallyport.billing.verification import VERIFY_SUBSCRIPTIONS_JOB
 from tallyport.exports.router import router as exports_router
+from tallyport.feedback.deletion import PURGE_CAMPAIGNS_JOB
 from tallyport.feedback.jobs import FEEDBACK_JOBS
 from tallyport.feedback.router import router as feedback_router
 from tallyport.imports.jobs import IMPORT_JOBS
@@ -72,6 +74,8 @@ ROUTERS: list[APIRouter] = [
 JOB_DEFINITIONS: list[JobDefinition] = [
     PURGE_ORGANIZATION_JOB,
     PURGE_STORE_JOB,
+    PURGE_ADS_JOB,
+    PURGE_CAMPAIGNS_JOB,
     VERIFY_SUBSCRIPTIONS_JOB,
     *FEEDBACK_JOBS,
     *IMPORT_JOBS,

@@ -12,6 +12,7 @@ from tallyport.ads.connection import (
     load_advertiser,
     record_failure,
 )
+from tallyport.ads.disconnection import is_purge_running
 from tallyport.amazon.ads.accounts import SellerProfile, fetch_seller_profiles
 from tallyport.amazon.errors import AmazonError
 from tallyport.enums import AdLevel
@@ -20,6 +21,7 @@ from tallyport.jobs.scheduling import schedule_job
 from tallyport.models.ads import AdAccount, AdConnection, AdProfile, AdReportCursor
 
 _INTERVAL = timedelta(days=1)
+_PURGE_POLL_INTERVAL = timedelta(seconds=10)
 _FAILURE_COUNT_KEY = "amazon_failure_count"
 
 
@@ -38,6 +40,9 @@ def sync_profiles(job: JobContext) -> datetime | None:
         return record_failure(services, advertiser.connection, error, failure_count)
     with job.write() as session:
         job.state.pop(_FAILURE_COUNT_KEY, None)
+        # The purge of an earlier connection would also delete the new profiles and figures.
+        if is_purge_running(session, job.store_id):
+            return now + _PURGE_POLL_INTERVAL
         if connection := session.get(AdConnection, job.store_id):
             for profile in profiles:
                 _save_profile(session, connection, profile, now)

@@ -7,7 +7,7 @@ from fastapi import APIRouter, Query, Response
 from sqlalchemy.orm import Session
 
 from tallyport.ads import authorization
-from tallyport.ads.disconnection import delete_connection
+from tallyport.ads.disconnection import start_ads_purge
 from tallyport.ads.export import create_ads_csv
 from tallyport.ads.overview import describe_connections
 from tallyport.ads.rows import load_all_rows, load_row_page
@@ -26,6 +26,7 @@ from tallyport.analytics.scope import create_scope
 from tallyport.api.dependencies import ServicesDependency
 from tallyport.api.fields import RecordId
 from tallyport.auth.access import AllInclusiveOwner, AllInclusiveViewer, Caller, Owner
+from tallyport.models.stores import Store
 from tallyport.stores.schemas import ConfirmStoreRequest, ConnectStoreResponse, UrlText
 from tallyport.tabular.csv_writer import CsvResponse
 
@@ -62,7 +63,8 @@ def list_ad_connections(caller: AllInclusiveViewer) -> AdConnectionList:
 
 @router.delete("/ads/connections/{store_id}", status_code=HTTPStatus.NO_CONTENT)
 def disconnect_ads(caller: Owner, store_id: RecordId) -> None:
-    delete_connection(caller, store_id)
+    with caller.write() as session:
+        start_ads_purge(session, caller.get_record(session, Store, store_id), caller.now)
 
 
 @router.get("/ads/summary")

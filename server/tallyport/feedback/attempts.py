@@ -111,7 +111,7 @@ class SendAttempt:
         self, session: Session, status: FeedbackStatus, reason: FeedbackReason | None, now: datetime
     ) -> None:
         campaign = session.get(FeedbackCampaign, self.send.campaign_id)
-        if campaign is None:
+        if campaign is None or campaign.is_deleted:
             return
         failure_kind = f"{status}/{reason}"
         previous_time = campaign.failure_times.get(failure_kind)

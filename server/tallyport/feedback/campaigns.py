@@ -1,11 +1,14 @@
-"""Creates, edits, activates and deletes campaigns."""
+"""Creates, edits and activates campaigns."""
 
 from datetime import datetime, timedelta
+from uuid import UUID
 
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from tallyport.errors import ConflictError, InvalidFieldError
+from tallyport.api.idempotency import find_replayed_record
+from tallyport.auth.access import Caller
+from tallyport.errors import ConflictError, InvalidFieldError, NotFoundError
 from tallyport.feedback.eligibility import choose_campaign
 from tallyport.feedback.jobs import schedule_queueing
 from tallyport.feedback.order_queries import count_eligible_orders, list_connected_stores
@@ -21,16 +24,26 @@ from tallyport.models.feedback import FeedbackCampaign, FeedbackMethod
 MAX_CAMPAIGN_COUNT = 50
 
 
+def get_campaign(session: Session, caller: Caller, campaign_id: UUID) -> FeedbackCampaign:
+    """Return the caller's campaign, or raise 404, also while its deletion is running."""
+    campaign = caller.get_record(session, FeedbackCampaign, campaign_id)
+    if campaign.is_deleted:
+        raise NotFoundError("record", campaign_id)
+    return campaign
+
+
 def add_campaign(
     session: Session, organization_id: int, creation: FeedbackCampaignCreation, now: datetime
 ) -> None:
     """Add the campaign, unless an earlier request with the same id already did."""
-    if existing_campaign := session.get(FeedbackCampaign, creation.id):
-        if existing_campaign.organization_id != organization_id:
-            raise ConflictError("id_in_use", f"id {creation.id} is already in use")
+    if existing := find_replayed_record(session, FeedbackCampaign, organization_id, creation.id):
+        if existing.is_deleted:
+            raise ConflictError("id_in_use", f"campaign {creation.id} is being deleted")
         return
     campaign_count = session.execute(
-        select(func.count()).where(FeedbackCampaign.organization_id == organization_id)
+        select(func.count()).where(
+            FeedbackCampaign.organization_id == organization_id, ~FeedbackCampaign.is_deleted
+        )
     ).scalar_one()
     if campaign_count >= MAX_CAMPAIGN_COUNT:
         raise ConflictError("too_many_campaigns", f"the limit is {MAX_CAMPAIGN_COUNT} campaigns")

@@ -3,10 +3,11 @@
 from collections import defaultdict
 from datetime import datetime
 from operator import attrgetter
+from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import func, select
+from sqlalchemy import SQLColumnExpression, String, cast, func, select
 from sqlalchemy.orm import Session
 
 from tallyport.api.pagination import CursorText, CursorTime, build_page_statement, split_page
@@ -26,13 +27,16 @@ from tallyport.models.orders import Order
 from tallyport.models.stores import Store
 from tallyport.orders.schemas import ReviewRequest
 
-_SORT_KEY_TYPE = TypeAdapter(tuple[CursorTime, CursorText])
+_TIME_KEY_TYPE: TypeAdapter[Any] = TypeAdapter(tuple[CursorTime, CursorText])
+_TEXT_KEY_TYPE: TypeAdapter[Any] = TypeAdapter(tuple[CursorText, CursorText])
 
 
 def load_campaigns(
     session: Session, organization_id: int, campaign_id: UUID | None = None
 ) -> list[FeedbackCampaignDetail]:
-    statement = select(FeedbackCampaign).filter_by(organization_id=organization_id)
+    statement = select(FeedbackCampaign).filter_by(
+        organization_id=organization_id, is_deleted=False
+    )
     if campaign_id is not None:
         statement = statement.filter_by(id=campaign_id)
     campaigns = session.scalars(
@@ -60,16 +64,20 @@ def load_campaigns(
 def load_send_page(
     session: Session, campaign: FeedbackCampaign, query: FeedbackSendQuery, now: datetime
 ) -> FeedbackSendPage:
+    sort_value = _get_sort_value(query)
     statement = build_page_statement(
-        select(FeedbackSend).filter_by(campaign_id=campaign.id, status=query.status),
-        (FeedbackSend.updated_at, FeedbackSend.amazon_order_id),
-        _SORT_KEY_TYPE,
+        select(FeedbackSend, sort_value.label("sort_value")).where(
+            FeedbackSend.campaign_id == campaign.id, FeedbackSend.status == query.status
+        ),
+        (sort_value, FeedbackSend.amazon_order_id),
+        _TIME_KEY_TYPE if query.sort == "date" else _TEXT_KEY_TYPE,
         query.cursor,
         query.limit,
-        is_descending=True,
+        is_descending=query.direction == "desc",
     )
-    rows = session.scalars(statement).all()
-    sends, next_cursor = split_page(rows, query.limit, attrgetter("updated_at", "amazon_order_id"))
+    get_sort_key = attrgetter("sort_value", "FeedbackSend.amazon_order_id")
+    rows, next_cursor = split_page(session.execute(statement).all(), query.limit, get_sort_key)
+    sends = [send for send, _ in rows]
     store_ids = select(Store.id).filter_by(organization_id=campaign.organization_id)
     order_query = select(Order.amazon_order_id, Order.id).where(
         Order.store_id.in_(store_ids),
@@ -117,6 +125,18 @@ def find_review_request(session: Session, order: Order, now: datetime) -> Review
     due_at = max(facts.calculate_due_time(campaign), now)
     due_date = MARKETPLACES_BY_ID[order.marketplace_id].get_local_date(due_at)
     return ReviewRequest(status=FeedbackStatus.QUEUED, reason=None, method=None, date=due_date)
+
+
+def _get_sort_value(query: FeedbackSendQuery) -> SQLColumnExpression[Any]:
+    if query.sort == "order":
+        return FeedbackSend.amazon_order_id
+    if query.sort == "result":
+        return func.coalesce(
+            cast(FeedbackSend.reason, String), cast(FeedbackSend.method, String), ""
+        )
+    if query.status == FeedbackStatus.QUEUED:
+        return func.coalesce(FeedbackSend.next_attempt_at, FeedbackSend.updated_at)
+    return FeedbackSend.updated_at
 
 
 def _describe_send(send: FeedbackSend, now: datetime) -> ReviewRequest:

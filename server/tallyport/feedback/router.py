@@ -11,7 +11,9 @@ from tallyport.feedback.campaigns import (
     calculate_coverage,
     deactivate_campaign,
     edit_campaign,
+    get_campaign,
 )
+from tallyport.feedback.deletion import start_campaign_purge
 from tallyport.feedback.history import load_campaigns, load_send_page
 from tallyport.feedback.previews import EXAMPLE_VALUES, find_preview_values, send_test_mail
 from tallyport.feedback.schemas import (
@@ -62,7 +64,7 @@ def update_feedback_campaign(
     caller: AllInclusiveOperator, campaign_id: UUID, body: FeedbackCampaignUpdate
 ) -> FeedbackCampaignDetail:
     with caller.write() as session:
-        edit_campaign(caller.get_record(session, FeedbackCampaign, campaign_id), body)
+        edit_campaign(get_campaign(session, caller, campaign_id), body)
         return load_campaigns(session, caller.organization_id, campaign_id)[0]
 
 
@@ -72,14 +74,13 @@ def delete_feedback_campaign(caller: AllInclusiveOperator, campaign_id: UUID) ->
     with caller.write() as session:
         if session.get(FeedbackCampaign, campaign_id) is not None:
             campaign = caller.get_record(session, FeedbackCampaign, campaign_id)
-            deactivate_campaign(session, campaign)
-            session.delete(campaign)
+            start_campaign_purge(session, campaign, caller.now)
 
 
 @router.get("/{campaign_id}/coverage")
 def get_feedback_coverage(caller: AllInclusiveViewer, campaign_id: UUID) -> FeedbackCoverage:
     with caller.read() as session:
-        campaign = caller.get_record(session, FeedbackCampaign, campaign_id)
+        campaign = get_campaign(session, caller, campaign_id)
         return calculate_coverage(session, campaign, caller.now)
 
 
@@ -88,7 +89,7 @@ def set_feedback_activation(
     caller: AllInclusiveOperator, campaign_id: UUID, body: FeedbackActivation
 ) -> None:
     with caller.write() as session:
-        campaign = caller.get_record(session, FeedbackCampaign, campaign_id)
+        campaign = get_campaign(session, caller, campaign_id)
         if body.is_active:
             activate_campaign(session, campaign, caller.now)
         else:
@@ -100,5 +101,5 @@ def list_feedback_sends(
     caller: AllInclusiveViewer, campaign_id: UUID, query: Annotated[FeedbackSendQuery, Query()]
 ) -> FeedbackSendPage:
     with caller.read() as session:
-        campaign = caller.get_record(session, FeedbackCampaign, campaign_id)
+        campaign = get_campaign(session, caller, campaign_id)
         return load_send_page(session, campaign, query, caller.now)

@@ -5,7 +5,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tallyport.models.base import Base, OrganizationId
@@ -58,6 +58,8 @@ class FeedbackCampaign(Base):
     method: Mapped[FeedbackMethod]
     is_sender_approved: Mapped[bool]
     is_active: Mapped[bool] = mapped_column(default=False)
+    is_deleted: Mapped[bool] = mapped_column(default=False, server_default=false())
+    """Set from the deletion until a job has detached the campaign's sends."""
     created_at: Mapped[datetime]
     failure_times: Mapped[dict[str, Any]] = mapped_column(default=dict)
     """The ISO time of the latest failure of each kind, which suppresses repeated pushes."""

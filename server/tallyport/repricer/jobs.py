@@ -15,7 +15,8 @@ from tallyport.store_sync.store_jobs import define_store_job, schedule_store_job
 
 REPRICE_JOB_NAME = "reprice_store"
 LOG_RETENTION = timedelta(days=90)
-_PRUNE_BATCH_LENGTH = 5_000
+_PRUNE_BATCH_LENGTH = 500
+"""Small, because each deleted row changes its own page in two indexes by product."""
 
 
 def schedule_cycles(session: Session, now: datetime, organization_id: int | None = None) -> None:
