@@ -7,7 +7,8 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from tallyport.analytics.scope import DateRange
-from tallyport.errors import ConflictError, InvalidFieldError, NotFoundError
+from tallyport.api.idempotency import find_replayed_record
+from tallyport.errors import ConflictError, InvalidFieldError
 from tallyport.marketplaces import MARKETPLACES_BY_ID
 from tallyport.models.expenses import Expense
 from tallyport.models.stores import StoreMarketplace
@@ -43,9 +44,7 @@ def load_expenses(session: Session, organization_id: int) -> Sequence[Expense]:
 
 def add_expense(session: Session, organization_id: int, creation: ExpenseCreation) -> Expense:
     """Create the expense. A repeated request returns the stored one unchanged."""
-    if (stored := session.get(Expense, creation.id)) is not None:
-        if stored.organization_id != organization_id:
-            raise NotFoundError("record", creation.id)
+    if stored := find_replayed_record(session, Expense, organization_id, creation.id):
         return stored
     if session.get(StoreMarketplace, (organization_id, creation.marketplace_id)) is None:
         raise InvalidFieldError(

@@ -14,6 +14,13 @@ from tests.access.routes import build_request
 
 NON_RECORD_PATH_PARAMETERS = {"item_key", "marketplace_id", "pool"}
 SESSION_ENDING_ROUTE_KEYS = {"POST /auth/sign-out"}
+ID_PARAMETERS_BY_CREATION_KEY = {
+    "POST /expenses": "expense_id",
+    "POST /feedback-campaigns": "campaign_id",
+    "POST /purchase-plans": "plan_id",
+    "POST /strategies": "strategy_id",
+    "POST /suppliers": "supplier_id",
+}
 CALLER_SELLER = {"products": [{"sku": "OWN-SKU", "daily_unit_count": 1}]}
 
 ROUTE_KEYS = sorted(set(PRIVATE_ROUTE_KEYS) - SESSION_ENDING_ROUTE_KEYS)
@@ -66,6 +73,17 @@ def test_record_in_the_path_is_not_found(dev_client, caller, other_record_ids, r
 
     assert response.status_code == 404, response.text
     assert response.json()["code"].endswith("_not_found")
+
+
+@pytest.mark.parametrize(("route_key", "parameter"), ID_PARAMETERS_BY_CREATION_KEY.items())
+def test_creation_with_its_id_is_not_found(
+    dev_client, caller, other_record_ids, route_key, parameter
+):
+    request = build_request(route_key, {"id": other_record_ids[parameter]})
+
+    response = request.send(dev_client, caller.token)
+
+    assert (response.status_code, response.json()["code"]) == (404, "record_not_found")
 
 
 @pytest.mark.parametrize("route_key", ROUTE_KEYS)

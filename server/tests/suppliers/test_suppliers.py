@@ -25,7 +25,7 @@ def test_replayed_creation_adds_one_supplier(owner: Account) -> None:
 
 def test_id_of_another_organization_is_refused(owner: Account, other_owner: Account) -> None:
     owner.client.post("/suppliers", json=SUPPLIER)
-    assert other_owner.client.post("/suppliers", json=SUPPLIER).status_code == 409
+    assert other_owner.client.post("/suppliers", json=SUPPLIER).status_code == 404
 
 
 def test_name_is_unique_in_any_letter_case(owner: Account) -> None:
