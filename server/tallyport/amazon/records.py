@@ -78,7 +78,6 @@ class ListingRecord:
     channel: Channel | None = None
     condition: str | None = None
     """Amazon's condition type, for example `new_new` or `used_good`."""
-    is_active: bool | None = None
     listed_on: date | None = None
 
 

@@ -55,9 +55,8 @@ class Listing(Base):
     price_read_at: Mapped[datetime | None]
     """The time of the newest report with a price. An older one keeps `price` and `channel`."""
     condition: Mapped[str | None]
-    is_active: Mapped[bool] = mapped_column(default=True)
-    status_read_at: Mapped[datetime | None]
-    """The time of the newest report with a status. An older one keeps `is_active`."""
+    is_listed: Mapped[bool | None]
+    """Whether the last synced listings report has the SKU. False means deleted at Amazon."""
     listed_on: Mapped[date | None]
     estimated_unit_fee: Mapped[int | None]
     """The latest posted fee per unit, else Amazon's estimate."""
@@ -73,6 +72,11 @@ class Listing(Base):
     """The scheduled start of the last cycle that checked the listing."""
     repricing_failure: Mapped[RepricingFailure | None]
     """The failure that persists, until a price goes live or no change is needed."""
+
+    @property
+    def is_repriced(self) -> bool:
+        """A deleted listing keeps its settings, which apply again if it returns."""
+        return self.is_repricing_on and self.is_listed is not False
 
 
 class ProductCost(Base):

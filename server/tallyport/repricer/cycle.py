@@ -55,6 +55,7 @@ def _select_due_listings(
         PriceChange.is_pending,
     )
     state = load_repricer_state(session, step.store.organization_id, step.now)
+    is_repriced = Listing.is_repricing_on & Listing.is_listed.is_not(False)
     is_running = state == RepricerState.RUNNING
     return (
         select(Listing, Product)
@@ -63,7 +64,7 @@ def _select_due_listings(
             Product.store_id == step.store.id,
             Listing.marketplace_id.in_(step.marketplace_ids),
             or_(Listing.repricing_tick_at.is_(None), Listing.repricing_tick_at < tick_at),
-            or_(Listing.is_repricing_on, has_pending_change) if is_running else has_pending_change,
+            or_(is_repriced, has_pending_change) if is_running else has_pending_change,
         )
         .order_by(Listing.repricing_tick_at.nulls_first(), Listing.product_id)
     )

@@ -77,7 +77,7 @@ class ListingCheck:
             listing.min_price,
             listing.max_price,
         )
-        is_enabled = listing.is_repricing_on and is_new_condition(listing.condition)
+        is_enabled = listing.is_repriced and is_new_condition(listing.condition)
         if state != RepricerState.RUNNING or not is_enabled or rule is None:
             return None
         if market is None:
@@ -162,7 +162,7 @@ class ListingCheck:
     ) -> None:
         change.result, change.failure, change.is_pending = PriceChangeResult.FAILED, failure, False
         self.has_changed_data = True
-        if not listing.is_repricing_on:
+        if not listing.is_repriced:
             return
         if listing.repricing_failure is None:
             self._notify_failure(session)

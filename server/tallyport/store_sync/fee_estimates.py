@@ -32,6 +32,7 @@ def _estimate_listing_batch(step: StoreJob) -> bool:
             Product.store_id == step.store.id,
             Listing.marketplace_id.in_(step.marketplace_ids),
             Listing.estimated_unit_fee.is_(None),
+            Listing.is_listed.is_not(False),
             Listing.price > 0,
             tuple_(Listing.product_id, Listing.marketplace_id) > last_key,
         )

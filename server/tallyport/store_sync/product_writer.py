@@ -18,8 +18,6 @@ from tallyport.store_sync.coverage import add_store_marketplaces
 from tallyport.store_sync.pending_prices import estimate_pending_prices
 
 _MAX_PARAMETER_COUNT = 10_000
-_DATED_COLUMN_NAMES = {"price_read_at": ("price", "channel"), "status_read_at": ("is_active",)}
-"""The listing columns that an older report must not change, by the column that dates the first."""
 
 
 def find_product_ids(session: Session, store: Store, skus: Collection[str]) -> dict[str, int]:
@@ -125,17 +123,16 @@ def _update_listings(
     read_at: datetime,
 ) -> None:
     table = get_table(Listing)
-    names = ("price", "channel", "condition", "is_active", "listed_on")
+    names = ("price", "channel", "condition", "listed_on")
     new = {name: bindparam(f"new_{name}", type_=table.c[name].type) for name in names}
     values: dict[str, Any] = {name: func.coalesce(new[name], table.c[name]) for name in names}
     new_read_at = bindparam("new_read_at", read_at, type_=Listing.price_read_at.type)
-    for time_name, dated_names in _DATED_COLUMN_NAMES.items():
-        stored_read_at = table.c[time_name]
-        is_newest = or_(stored_read_at.is_(None), stored_read_at <= new_read_at)
-        for name in dated_names:
-            values[name] = case((is_newest, values[name]), else_=table.c[name])
-        has_value = new[dated_names[0]].is_not(None)
-        values[time_name] = case((and_(is_newest, has_value), new_read_at), else_=stored_read_at)
+    is_newest = or_(Listing.price_read_at.is_(None), Listing.price_read_at <= new_read_at)
+    for name in ("price", "channel"):
+        values[name] = case((is_newest, values[name]), else_=table.c[name])
+    values["price_read_at"] = case(
+        (and_(is_newest, new["price"].is_not(None)), new_read_at), else_=Listing.price_read_at
+    )
     session.execute(
         update(table)
         .where(
@@ -148,7 +145,6 @@ def _update_listings(
                 "new_price": listing.price_amount,
                 "new_channel": listing.channel,
                 "new_condition": listing.condition,
-                "new_is_active": listing.is_active,
                 "new_listed_on": listing.listed_on,
             }
             for listing in listings

@@ -2,6 +2,7 @@
 
 import logging
 from collections import defaultdict
+from collections.abc import Sequence
 from datetime import datetime, timedelta
 
 from sqlalchemy import select, union
@@ -14,8 +15,13 @@ from tallyport.enums import Channel
 from tallyport.marketplaces import Marketplace, get_inventory_pool
 from tallyport.models.inventory import StockLevel
 from tallyport.models.products import Listing, Product
+from tallyport.store_sync.deleted_listings import find_deleted_skus
 from tallyport.store_sync.report_plan import queue_listings_reports
-from tallyport.store_sync.stock_writer import write_stock_levels
+from tallyport.store_sync.stock_writer import (
+    MIN_STALE_LEVEL_AGE,
+    remove_stock_levels,
+    write_stock_levels,
+)
 from tallyport.store_sync.store_jobs import StoreJob, SyncJobName, schedule_store_job
 
 logger = logging.getLogger(__name__)
@@ -56,18 +62,47 @@ def _sync_pool(step: StoreJob, pool: str, marketplaces: list[Marketplace]) -> No
     largest_readings = {
         level.sku: (marketplace, level) for marketplace, level in reversed(readings)
     }
-    if not largest_readings:
-        return
-    with step.job.write() as session:
+    with step.job.services.database.read() as session:
+        deleted_skus = find_deleted_skus(session, step.store, marketplaces)
         fba_skus = _find_fba_skus(session, step.store.id, pool, marketplaces)
+    if not largest_readings and not deleted_skus & fba_skus:
+        return
+    offered_skus = fba_skus - deleted_skus
+    with step.job.write() as session:
         for marketplace in marketplaces:
             # Amazon keeps listing a SKU, with zeros, after it has moved to FBM or was deleted.
             levels = [
                 level
-                for source, level in largest_readings.values()
-                if source == marketplace and (level.sku in fba_skus or any(_get_quantities(level)))
+                for sku, (source, level) in largest_readings.items()
+                if source == marketplace and (sku in offered_skus or any(_get_quantities(level)))
             ]
             write_stock_levels(session, step.store, marketplace, levels, taken_at)
+        product_ids = [
+            level.product_id
+            for sku, level in _list_older_levels(session, step.store.id, pool, taken_at)
+            if sku in deleted_skus or (largest_readings and _has_stale_units(level, taken_at))
+        ]
+        remove_stock_levels(session, product_ids, pool, marketplaces[0].get_local_date(taken_at))
+
+
+def _list_older_levels(
+    session: Session, store_id: int, pool: str, taken_at: datetime
+) -> Sequence[tuple[str, StockLevel]]:
+    """Return the SKUs and the levels that the read at `taken_at` did not replace."""
+    query = (
+        select(Product.sku, StockLevel)
+        .join(StockLevel, StockLevel.product_id == Product.id)
+        .where(
+            Product.store_id == store_id, StockLevel.pool == pool, StockLevel.taken_at < taken_at
+        )
+    )
+    return session.execute(query).all()
+
+
+def _has_stale_units(level: StockLevel, taken_at: datetime) -> bool:
+    """An omitted SKU without units stays out of stock, so that it stays in the restock list."""
+    has_units = level.available > 0 or level.inbound > 0
+    return has_units and level.taken_at <= taken_at - MIN_STALE_LEVEL_AGE
 
 
 def _get_quantities(level: StockRecord) -> tuple[int, int]:

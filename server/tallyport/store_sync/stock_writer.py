@@ -1,6 +1,6 @@
 """Stores stock levels per inventory pool, and opens and closes stock-out periods."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from datetime import date, datetime, timedelta
 
 from sqlalchemy import delete, exists, or_, select
@@ -16,8 +16,8 @@ from tallyport.models.stores import Store
 from tallyport.store_sync.product_writer import add_listings, add_products
 
 _BATCH_LENGTH = 5_000
-_MIN_STALE_LEVEL_AGE = timedelta(hours=6)
-"""Exceeds the listings sync's interval, so a level that another marketplace reports stays."""
+MIN_STALE_LEVEL_AGE = timedelta(hours=6)
+"""Spans several reads, so a level stays if only one read or one marketplace omits it."""
 
 _StockKey = tuple[int, str]
 """A product id and a pool."""
@@ -60,17 +60,23 @@ def remove_stale_fbm_levels(
         .where(
             Product.store_id == store.id,
             StockLevel.pool == FBM_POOL,
-            StockLevel.taken_at <= taken_at - _MIN_STALE_LEVEL_AGE,
+            StockLevel.taken_at <= taken_at - MIN_STALE_LEVEL_AGE,
             ~exists().where(Listing.product_id == Product.id, Listing.channel == Channel.FBM),
         )
     )
-    for product_id, sku in session.execute(candidates).all():
-        if sku not in fba_only_skus:
-            continue
-        key = {"product_id": product_id, "pool": FBM_POOL}
+    product_ids = [id_ for id_, sku in session.execute(candidates) if sku in fba_only_skus]
+    remove_stock_levels(session, product_ids, FBM_POOL, marketplace.get_local_date(taken_at))
+
+
+def remove_stock_levels(
+    session: Session, product_ids: Iterable[int], pool: str, local_date: date
+) -> None:
+    """Make the stock of `product_ids` in `pool` unknown, and end their stock-outs."""
+    for product_id in product_ids:
+        key = {"product_id": product_id, "pool": pool}
         session.execute(delete(StockLevel).filter_by(**key))
         if period := session.scalar(select(StockoutPeriod).filter_by(**key, end_date=None)):
-            _close_period(session, period, marketplace.get_local_date(taken_at))
+            _close_period(session, period, local_date)
 
 
 def _write_batch(

@@ -32,6 +32,7 @@ LISTING_COLUMNS = (
     Column("product-id-type", is_text=True),
     Column("item-condition", is_text=True),
     Column("fulfillment-channel", ("fulfilment-channel", "配送渠道"), is_text=True),
+    # Only identifies the report: "Inactive" also means out of stock, so it shows no deletion.
     Column("status", is_text=True),
     Column("open-date"),
 )
@@ -104,7 +105,6 @@ def _read_listing(row: Row, marketplace: Marketplace) -> _Item:
     asin = read_asin(row, "asin1")
     if asin is None and _read_code(row, "product-id-type") in (_ASIN_PRODUCT_ID_TYPE, ""):
         asin = read_asin(row, "product-id")
-    status = row.get_text("status").lower()
     listing = ListingRecord(
         sku=sku,
         asin=asin,
@@ -112,7 +112,6 @@ def _read_listing(row: Row, marketplace: Marketplace) -> _Item:
         price_amount=read_price(row, "price", marketplace.currency) or None,
         channel=channel,
         condition=_CONDITIONS_BY_CODE.get(_read_code(row, "item-condition")),
-        is_active=status == "active" if status else None,
         listed_on=_read_open_date(row),
     )
     if channel is Channel.FBM and quantity is not None:
