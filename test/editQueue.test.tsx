@@ -178,6 +178,48 @@ test('a waiting edit can be discarded', async () => {
   await waitFor(() => expect(screen.queryByText('Bolt')).toBeNull());
 });
 
+test.each([
+  ['Keep mine', 700],
+  ['Keep newer', 900],
+])('%s resolves a conflict with a cost that changed meanwhile', async (choice, expectedCost) => {
+  const account = await createSeller();
+  const path = `products/${account.product_ids.MUG}`;
+  const app = await launchAppBehindProxy(account, `${path}?tab=costs`);
+  await screen.findByText('Cost history');
+  await app.setAirplaneMode(true);
+  await app.pressButton('Edit cost');
+  await app.user.paste(await screen.findByLabelText('Unit cost'), '7');
+  await app.pressButton('Save');
+  await screen.findByText(WAITING_BANNER);
+  const body = { costs: [{ currency: 'USD', unit_cost: 900, effective_date: null }] };
+  await callApi('PUT', `/${path}`, { token: account.token, body });
+
+  await app.setAirplaneMode(false);
+  await screen.findByText('1 change needs your decision');
+  await app.pressButton('Review');
+  expect((await screen.findByText('Mine')).parent).toHaveTextContent('Mine$7.00');
+  expect(screen.getByText('Newer').parent).toHaveTextContent('Newer$9.00');
+  await app.pressButton(`${choice}: Set the cost of Mug to $7.00`);
+  await waitUntilSent();
+
+  const { costs } = await callApi<ProductDetail>('GET', `/${path}`, account);
+  expect(costs[0]?.unit_cost).toBe(expectedCost);
+});
+
+test('the Review sheet stays open when its screen finishes loading', async () => {
+  const { account, app } = await queueSupplier();
+  app.proxy.holdRequests();
+  await app.setAirplaneMode(false);
+  await app.restartApp(`products/${account.product_ids.MUG}?tab=costs`);
+  await app.pressButton('Review');
+  await screen.findByText('Your changes');
+
+  app.proxy.releaseRequests();
+
+  await screen.findByText('Cost history', { includeHiddenElements: true });
+  expect(screen.getByText('Your changes')).toBeOnTheScreen();
+});
+
 test('signing out warns about unsent edits, then erases them', async () => {
   const { app } = await queueSupplier();
   await app.restartApp('account');

@@ -11,13 +11,21 @@ type Mode = 'online' | 'offline' | 'dropWriteResponse' | 'dropAfterWrite';
 
 /** A proxy between the app and the dev server, whose connection a test can cut. */
 export async function startFaultProxy() {
+  let releaseRequests = () => {};
+  let release = Promise.resolve();
   const state = {
     mode: 'online' as Mode,
     /** `METHOD /path` of each request that the server has answered. */
     answeredRequests: [] as string[],
+    /** Delays every request until `releaseRequests` is called. */
+    holdRequests: () => {
+      release = new Promise((resolve) => (releaseRequests = resolve));
+    },
+    releaseRequests: () => releaseRequests(),
   };
 
-  const server = await startLoopbackServer((request, response) => {
+  const server = await startLoopbackServer(async (request, response) => {
+    await release;
     if (state.mode === 'offline') return void request.socket.destroy();
     const { method, url = '', headers } = request;
     const upstreamRequest = sendHttpRequest(

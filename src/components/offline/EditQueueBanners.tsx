@@ -1,17 +1,14 @@
-import { useState } from 'react';
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common/Banner';
-import { LazyOverlay } from '@/components/shell/LazyOverlay';
 import { getRejectionMessage } from '@/lib/api/rejectionMessage';
-import { createLazyModule } from '@/lib/async/lazyModule';
-import { formatDateTime } from '@/lib/dates/format';
 import { editsRemoved } from '@/store/editQueue/editQueueSlice';
-import { selectStaleEdit, selectUserEdits } from '@/store/editQueue/selectors';
+import { selectConflictingEdits, selectUserEdits } from '@/store/editQueue/selectors';
 import type { QueuedEdit } from '@/store/editQueue/types';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
-const sheetModule = createLazyModule(() => import('./EditQueueSheet'));
+import { OpenEditReviewContext } from './EditReviewProvider';
 
 function getMessageKey(edits: QueuedEdit[]) {
   const figures = edits.flatMap(({ derivedFigures }) => derivedFigures);
@@ -25,13 +22,12 @@ export function EditQueueBanners() {
   const { t } = useTranslation('offline');
   const dispatch = useAppDispatch();
   const edits = useAppSelector(selectUserEdits);
-  const staleEdit = useAppSelector(selectStaleEdit);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const conflictCount = useAppSelector(selectConflictingEdits).length;
+  const openReview = use(OpenEditReviewContext);
   const pendingEdits = edits.filter(({ status }) => status === 'pending');
   const rejectedEdits = edits.filter(({ status }) => status === 'rejected');
   const [rejectedEdit] = rejectedEdits;
-  const closeSheet = () => setIsSheetOpen(false);
-  const reviewAction = { label: t('unsent.action'), onPress: () => setIsSheetOpen(true) };
+  const reviewAction = { label: t('unsent.action'), onPress: openReview };
 
   return (
     <>
@@ -53,15 +49,14 @@ export function EditQueueBanners() {
           }
         />
       )}
-      {staleEdit && (
+      {conflictCount > 0 && (
         <Banner
-          icon="time-outline"
-          title={t('stale.title', { count: pendingEdits.length })}
-          message={t('stale.message', { time: formatDateTime(staleEdit.createdAt) })}
+          title={t('conflict.title', { count: conflictCount })}
+          message={t('conflict.message')}
           action={reviewAction}
         />
       )}
-      {!staleEdit && pendingEdits.length > 0 && (
+      {conflictCount === 0 && pendingEdits.length > 0 && (
         <Banner
           tone="info"
           icon="time-outline"
@@ -69,11 +64,6 @@ export function EditQueueBanners() {
           message={t(`unsent.figures.${getMessageKey(pendingEdits)}`)}
           action={reviewAction}
         />
-      )}
-      {isSheetOpen && (
-        <LazyOverlay lazyModule={sheetModule} onClose={closeSheet}>
-          {({ default: EditQueueSheet }) => <EditQueueSheet onClose={closeSheet} />}
-        </LazyOverlay>
       )}
     </>
   );

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
-import { Button } from '@/components/common/Button';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { IconButton } from '@/components/common/IconButton';
 import { IconTile } from '@/components/common/IconTile';
@@ -11,16 +10,19 @@ import { Sheet } from '@/components/common/Sheet';
 import { invalidateServerData } from '@/lib/api/baseApi';
 import { getRejectionMessage } from '@/lib/api/rejectionMessage';
 import { formatDateTime } from '@/lib/dates/format';
-import { editsConfirmed, editsRemoved } from '@/store/editQueue/editQueueSlice';
-import { selectStaleEdit, selectUserEdits } from '@/store/editQueue/selectors';
-import type { QueuedEdit } from '@/store/editQueue/types';
+import { type Resolution, resolveConflicts } from '@/store/editQueue/conflicts/resolveConflicts';
+import { editsRemoved } from '@/store/editQueue/editQueueSlice';
+import { selectConflictingEdits, selectUserEdits } from '@/store/editQueue/selectors';
+import type { FieldConflict, QueuedEdit } from '@/store/editQueue/types';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+
+import { ConflictCard } from './ConflictCard';
 
 export default function EditQueueSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('offline', { keyPrefix: 'sheet' });
   const dispatch = useAppDispatch();
   const edits = useAppSelector(selectUserEdits);
-  const hasStaleEdit = useAppSelector(selectStaleEdit) !== undefined;
+  const conflictingEdits = useAppSelector(selectConflictingEdits);
   const [editToDiscard, setEditToDiscard] = useState<QueuedEdit | null>(null);
 
   function removeEdit({ id }: QueuedEdit) {
@@ -30,9 +32,10 @@ export default function EditQueueSheet({ onClose }: { onClose: () => void }) {
     if (edits.length === 1) onClose();
   }
 
-  function confirmEdits() {
-    dispatch(editsConfirmed(Date.now()));
-    onClose();
+  function resolveFields(conflicts: FieldConflict[], resolution: Resolution) {
+    const keys = conflicts.map(({ key }) => key);
+    dispatch(resolveConflicts(keys, resolution));
+    if (conflictingEdits.length === 1) onClose();
   }
 
   function renderRow(edit: QueuedEdit) {
@@ -66,11 +69,20 @@ export default function EditQueueSheet({ onClose }: { onClose: () => void }) {
       isOpen
       onClose={onClose}
       title={t('title')}
-      subtitle={hasStaleEdit ? t('staleSubtitle') : t('subtitle')}
-      footer={hasStaleEdit && <Button label={t('send')} onPress={confirmEdits} />}
+      subtitle={t(conflictingEdits.length > 0 ? 'conflictSubtitle' : 'subtitle')}
     >
       {edits.length === 0 && <AppText color="secondary">{t('empty')}</AppText>}
-      {edits.map(renderRow)}
+      {conflictingEdits.map(({ edit, conflicts }) => (
+        <ConflictCard
+          key={edit.id}
+          edit={edit}
+          conflicts={conflicts}
+          onResolve={(resolution) => resolveFields(conflicts, resolution)}
+        />
+      ))}
+      {edits
+        .filter((edit) => !conflictingEdits.some((entry) => entry.edit === edit))
+        .map(renderRow)}
       {editToDiscard && (
         <ConfirmDialog
           isOpen

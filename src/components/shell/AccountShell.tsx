@@ -4,6 +4,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { InvitationGate } from '@/components/account/InvitationGate';
 import { ScreenBannerContext } from '@/components/common/ScreenBannerContext';
 import { NO_FOCUS_RING } from '@/components/common/surfaces';
+import { EditReviewProvider } from '@/components/offline/EditReviewProvider';
 import { Sidebar } from '@/components/web/Sidebar';
 import { SkipLink } from '@/components/web/SkipLink';
 import { useAccountSync } from '@/hooks/useAccountSync';
@@ -36,7 +37,7 @@ function LoadedAccountShell({ children }: { children: ReactNode }) {
         {hasSkipLink && <SkipLink onPress={() => mainRef.current?.focus()} />}
         {isWide && <Sidebar />}
         <View ref={mainRef} role="main" tabIndex={-1} style={styles.content}>
-          {children}
+          <EditReviewProvider>{children}</EditReviewProvider>
         </View>
       </View>
       <InvitationGate>

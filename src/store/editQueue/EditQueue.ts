@@ -1,6 +1,5 @@
 import { nanoid } from '@reduxjs/toolkit';
 
-import { isTransientError } from '@/lib/api/apiError';
 import { invalidateServerData } from '@/lib/api/baseApi';
 import type { ApiRequest, ApiResult } from '@/lib/api/transport';
 import { getBackoffDelayMs } from '@/lib/async/backoff';
@@ -17,21 +16,18 @@ import {
   applyEditToStoredResponses,
   createEditContext,
 } from './applyEdits';
+import { detectConflicts } from './conflicts/detectConflicts';
+import { collectKnownValues } from './conflicts/knownValues';
 import { editsAdded, editsRemoved, editUpdated, selectAllEdits } from './editQueueSlice';
-import { isEditRemoved, readEdits, removeEdit, writeEdit } from './editStorage';
+import { isEditRemoved, readEdits, updateStoredEdits, writeEdit } from './editStorage';
+import { isRetryableError } from './isRetryableError';
 import { runWithQueueLock } from './queueLock';
-import { selectNextEdit, selectPendingEdits, selectStaleEdit, selectUserId } from './selectors';
+import { selectNextEdit, selectPendingEdits, selectUnsentEdits, selectUserId } from './selectors';
 import type { EditDefinition, QueuedEdit } from './types';
 
 /** How long a form waits for the server, so that it can show a rejection beside its field. */
 const RESPONSE_WAIT_MS = 5_000;
-/** An older edit may overwrite what was changed on another device since. */
-const MAX_UNCONFIRMED_AGE_MS = 24 * 60 * 60 * 1000;
 const STORAGE_FAILURE: ApiResult = { error: { status: null, code: 'device_storage_full' } };
-
-function needsConfirmation({ createdAt, confirmedAt = createdAt }: QueuedEdit): boolean {
-  return Date.now() - confirmedAt > MAX_UNCONFIRMED_AGE_MS;
-}
 
 /** Stores each edit before sending it, and sends one edit at a time, in order. */
 export class EditQueue {
@@ -61,16 +57,19 @@ export class EditQueue {
   start(): () => void {
     const { store } = this;
     let previousEdits = selectAllEdits(store.getState());
-    const removeStoredEdits = (edits: QueuedEdit[]) => {
-      const ids = new Set(edits.map(({ id }) => id));
-      previousEdits.filter(({ id }) => !ids.has(id)).forEach(({ id }) => void removeEdit(id));
+    const storeChanges = (edits: QueuedEdit[]) => {
+      updateStoredEdits(previousEdits, edits);
       previousEdits = edits;
     };
     const subscriptions = [
-      watchState(store, selectAllEdits, removeStoredEdits),
+      watchState(store, selectAllEdits, storeChanges),
       watchState(store, selectUserId, () => this.resumeForUser()),
       watchState(store, selectIsOnline, () => this.sendEdits()),
-      watchState(store, selectStaleEdit, () => this.sendEdits()),
+      watchState(
+        store,
+        (state) => selectNextEdit(state)?.conflicts,
+        () => this.sendEdits(),
+      ),
     ];
     this.isStarted = true;
     this.resumeForUser();
@@ -104,6 +103,7 @@ export class EditQueue {
       description: definition.describe(editArguments, context),
       recordKeys: definition.listRecordKeys(editArguments),
       derivedFigures: definition.listDerivedFigures?.(editArguments) ?? [],
+      knownValues: collectKnownValues({ endpointName, editArguments }, this.store, context),
       status: 'awaited',
     };
     this.knownEditIds.add(edit.id);
@@ -148,19 +148,21 @@ export class EditQueue {
   private async drainQueue(): Promise<void> {
     // An edit left by a closed tab must precede the newer ones of this tab, or it would undo them.
     await this.restoreEdits();
+    const checkedIds = new Set<string>();
     let hasSettledPendingEdit = false;
 
     for (let edit = this.findNextEdit(); edit; edit = this.findNextEdit()) {
       if (!this.isStarted || !selectIsOnline(this.store.getState())) break;
-      if (needsConfirmation(edit) && !(await isEditRemoved(edit.id))) {
-        this.store.dispatch(editUpdated({ id: edit.id, changes: { isStale: true } }));
+      if (edit.status === 'pending' && !checkedIds.has(edit.id)) {
+        if (await this.checkPendingEdits(checkedIds)) continue;
+        this.scheduleRetry();
         break;
       }
+      if (edit.conflicts) break;
       const result = await this.sendEdit(edit);
       if (!this.isStarted) break;
-      if (result.error && (isTransientError(result.error) || result.error.status === 401)) {
-        const delayMs = getBackoffDelayMs(this.failureCount++);
-        this.retryTimer = setTimeout(() => void this.sendEdits(), delayMs);
+      if (result.error && isRetryableError(result.error)) {
+        this.scheduleRetry();
         break;
       }
       this.failureCount = 0;
@@ -171,6 +173,21 @@ export class EditQueue {
     this.isSending = false;
     [...this.waitingForms.keys()].forEach((editId) => this.deferEdit(editId));
     if (hasSettledPendingEdit) this.store.dispatch(invalidateServerData());
+  }
+
+  /** Detects conflicts and adds the edits to `checkedIds`. Resolves to false if a request failed. */
+  private checkPendingEdits(checkedIds: Set<string>): Promise<boolean> {
+    const edits = selectUnsentEdits(this.store.getState()).filter(
+      ({ status }) => status === 'pending',
+    );
+    edits.forEach(({ id }) => checkedIds.add(id));
+    return detectConflicts(edits, this.store);
+  }
+
+  private scheduleRetry(): void {
+    if (!this.isStarted) return;
+    const delayMs = getBackoffDelayMs(this.failureCount++);
+    this.retryTimer = setTimeout(() => void this.sendEdits(), delayMs);
   }
 
   private async sendEdit(edit: QueuedEdit): Promise<ApiResult> {
@@ -192,7 +209,6 @@ export class EditQueue {
     if (result.error && !resolveForm) {
       const changes = { status: 'rejected', error: result.error } as const;
       this.store.dispatch(editUpdated({ id: edit.id, changes }));
-      void writeEdit({ ...edit, ...changes });
       return;
     }
     const { session } = this.store.getState();

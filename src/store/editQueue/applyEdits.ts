@@ -5,19 +5,20 @@ import { baseApi } from '@/lib/api/baseApi';
 import { selectSync } from '../accountSync';
 import type { AppStore } from '../createStore';
 import type { ResponseCache } from '../persistence/ResponseCache';
+import { listLoadedQueries } from './loadedQueries';
 import { findEditDefinition } from './queueableEndpoints';
 import type { EditContext, QueuedEdit } from './types';
 
 interface Sources {
   store: AppStore;
-  cache: ResponseCache;
+  cache: Pick<ResponseCache, 'listResponses'>;
 }
 
 type Patch = (response: unknown, editArguments: unknown, context: EditContext) => void;
 type UpdateQueryData = (
   endpointName: string,
   queryArguments: unknown,
-  updateData: (data: { pages: unknown[] }) => void,
+  updateData: (data: unknown) => void,
 ) => UnknownAction;
 
 function getPatches(edit: QueuedEdit): Record<string, Patch | undefined> {
@@ -29,8 +30,8 @@ export function createEditContext(sources: Sources, earlierEdits: QueuedEdit[]):
   const marketplaces = selectSync(store.getState())?.marketplaces ?? [];
   const listResponses = (endpointName: string) =>
     cache
-      .listKeys(endpointName)
-      .map((key) => applyEdits(cache.getResponse(key), endpointName, earlierEdits, sources));
+      .listResponses(endpointName)
+      .map((response) => applyEdits(response, endpointName, earlierEdits, sources));
   return { marketplaces, listResponses } as EditContext;
 }
 
@@ -49,7 +50,11 @@ export function applyEdits(
 }
 
 /** Keeps an accepted edit visible if the connection is lost before its queries are refetched. */
-export function applyEditToStoredResponses(edit: QueuedEdit, sources: Sources, scope: string) {
+export function applyEditToStoredResponses(
+  edit: QueuedEdit,
+  sources: Sources & { cache: ResponseCache },
+  scope: string,
+) {
   const { cache } = sources;
   for (const endpointName of Object.keys(getPatches(edit))) {
     for (const key of cache.listKeys(endpointName)) {
@@ -62,15 +67,13 @@ export function applyEditToStoredResponses(edit: QueuedEdit, sources: Sources, s
 /** Shows a pending edit at once, without waiting for the refetch that follows a mutation. */
 export function applyEditToLoadedQueries(edit: QueuedEdit, store: AppStore, context: EditContext) {
   const updateQueryData = baseApi.util.updateQueryData as unknown as UpdateQueryData;
-  for (const query of Object.values(store.getState().api.queries)) {
-    if (!query?.endpointName || query.data === undefined) continue;
-    const isPaged = query.endpointName === 'getPagedList';
-    const source = isPaged ? (query.originalArgs as { endpointName: string }) : query;
-    const patch = getPatches(edit)[source.endpointName ?? ''];
+  for (const query of listLoadedQueries(store.getState())) {
+    const patch = getPatches(edit)[query.sourceEndpointName];
     if (!patch) continue;
     store.dispatch(
-      updateQueryData(query.endpointName, query.originalArgs, (data) => {
-        for (const page of isPaged ? data.pages : [data]) patch(page, edit.editArguments, context);
+      updateQueryData(query.endpointName, query.queryArguments, (data) => {
+        for (const response of query.getResponses(data))
+          patch(response, edit.editArguments, context);
       }),
     );
   }

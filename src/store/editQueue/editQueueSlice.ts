@@ -1,4 +1,4 @@
-import { createEntityAdapter, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createEntityAdapter, createSlice } from '@reduxjs/toolkit';
 
 import { signedOut } from '../sessionSlice';
 import type { QueuedEdit } from './types';
@@ -14,13 +14,8 @@ export const editQueueSlice = createSlice({
   reducers: {
     editsAdded: adapter.addMany,
     editUpdated: adapter.updateOne,
+    editsUpdated: adapter.updateMany,
     editsRemoved: adapter.removeMany,
-    editsConfirmed: (state, { payload: confirmedAt }: PayloadAction<number>) => {
-      for (const edit of Object.values(state.entities)) {
-        edit.isStale = false;
-        edit.confirmedAt = confirmedAt;
-      }
-    },
   },
   extraReducers: (builder) => {
     builder.addCase(signedOut, () => adapter.getInitialState());
@@ -28,5 +23,5 @@ export const editQueueSlice = createSlice({
   selectors: { selectAllEdits: adapter.getSelectors().selectAll },
 });
 
-export const { editsAdded, editUpdated, editsRemoved, editsConfirmed } = editQueueSlice.actions;
+export const { editsAdded, editUpdated, editsUpdated, editsRemoved } = editQueueSlice.actions;
 export const { selectAllEdits } = editQueueSlice.selectors;

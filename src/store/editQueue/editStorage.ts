@@ -2,6 +2,7 @@ import {
   isRecordAbsent,
   readRecords,
   removeRecord,
+  replaceRecord,
   writeRecord,
 } from '../persistence/recordStorage';
 import type { QueuedEdit } from './types';
@@ -10,11 +11,15 @@ import type { QueuedEdit } from './types';
 const KEY_PREFIX = 'edit/';
 const FORMAT_VERSION = '1';
 
+/** After a restart, no form waits for the response, and conflicts are detected again. */
+function encodeEdit(edit: QueuedEdit): string {
+  const status = edit.status === 'awaited' ? 'pending' : edit.status;
+  return JSON.stringify({ ...edit, status, conflicts: undefined });
+}
+
 /** Resolves to false when the device cannot store the edit. */
 export function writeEdit(edit: QueuedEdit): Promise<boolean> {
-  // After a restart, no form waits for the response.
-  const status = edit.status === 'awaited' ? 'pending' : edit.status;
-  return writeRecord(KEY_PREFIX + edit.id, FORMAT_VERSION, JSON.stringify({ ...edit, status }));
+  return writeRecord(KEY_PREFIX + edit.id, FORMAT_VERSION, encodeEdit(edit));
 }
 
 export async function readEdits(excludedIds: ReadonlySet<string>): Promise<QueuedEdit[]> {
@@ -28,6 +33,15 @@ export function isEditRemoved(editId: string): Promise<boolean> {
   return isRecordAbsent(KEY_PREFIX + editId);
 }
 
-export function removeEdit(editId: string): Promise<void> {
-  return removeRecord(KEY_PREFIX + editId);
+/** Removes or rewrites the records of the `previousEdits` that `edits` lacks or has changed. */
+export function updateStoredEdits(previousEdits: QueuedEdit[], edits: QueuedEdit[]): void {
+  const editsById = new Map(edits.map((edit) => [edit.id, edit]));
+  for (const previousEdit of previousEdits) {
+    const key = KEY_PREFIX + previousEdit.id;
+    const edit = editsById.get(previousEdit.id);
+    if (!edit) void removeRecord(key);
+    else if (edit !== previousEdit && encodeEdit(edit) !== encodeEdit(previousEdit)) {
+      void replaceRecord(key, FORMAT_VERSION, encodeEdit(edit));
+    }
+  }
 }

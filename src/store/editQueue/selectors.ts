@@ -3,7 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { selectSync } from '../accountSync';
 import type { RootState } from '../rootReducer';
 import { selectAllEdits } from './editQueueSlice';
-import type { QueuedEdit } from './types';
+import type { FieldConflict, QueuedEdit } from './types';
 
 export function selectUserId(state: RootState): string | undefined {
   return selectSync(state)?.account.user_id;
@@ -14,15 +14,28 @@ export const selectUserEdits = createSelector(selectAllEdits, selectUserId, (edi
   edits.filter((edit) => edit.userId === userId),
 );
 
+export const selectUnsentEdits = createSelector(selectUserEdits, (edits) =>
+  edits.filter(({ status }) => status !== 'rejected'),
+);
+
 export function selectNextEdit(state: RootState): QueuedEdit | undefined {
-  return selectUserEdits(state).find(({ status }) => status !== 'rejected');
+  return selectUnsentEdits(state)[0];
 }
 
-/** The edit that blocks the queue until the user confirms or discards it. */
-export function selectStaleEdit(state: RootState): QueuedEdit | undefined {
-  const edit = selectNextEdit(state);
-  return edit?.isStale ? edit : undefined;
-}
+/** The decisions that the user has to make. A field edited twice is listed with its last edit. */
+export const selectConflictingEdits = createSelector(selectUnsentEdits, (edits) => {
+  const lastConflicts = new Map<string, FieldConflict>(
+    edits.flatMap(({ conflicts = [] }) =>
+      conflicts.map((conflict) => [conflict.key, conflict] as const),
+    ),
+  );
+  return edits.flatMap((edit) => {
+    const conflicts = edit.conflicts?.filter(
+      (conflict) => lastConflicts.get(conflict.key) === conflict,
+    );
+    return conflicts?.length ? { edit, conflicts } : [];
+  });
+});
 
 /** The edits that the screens show ahead of the server. */
 export const selectPendingEdits = createSelector(

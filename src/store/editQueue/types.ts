@@ -4,7 +4,7 @@ import type { ApiRequest } from '@/lib/api/transport';
 
 type Endpoints = typeof api.endpoints;
 export type EndpointName = keyof Endpoints;
-type ArgumentsOf<Name extends EndpointName> = Endpoints[Name]['Types']['QueryArg'];
+export type ArgumentsOf<Name extends EndpointName> = Endpoints[Name]['Types']['QueryArg'];
 type ResponseOf<Name extends EndpointName> = Endpoints[Name]['Types']['ResultType'];
 
 /** A group of figures that only the server can recompute after an edit. */
@@ -34,6 +34,19 @@ export interface EditDefinition<Arguments> {
 
 export type EditDefinitions = { [Name in EndpointName]?: EditDefinition<ArgumentsOf<Name>> };
 
+export type FieldValue = string | number | null;
+
+/** A field that an edit overwrites, and that has another value on the server by now. */
+export interface FieldConflict {
+  key: string;
+  label: string;
+  editedText: string;
+  serverText: string;
+  serverValue: FieldValue;
+  /** False if the edit has no `knownValues` for the field, so `serverValue` may predate it. */
+  isServerValueNewer: boolean;
+}
+
 export interface QueuedEdit {
   id: string;
   /** Milliseconds since the epoch, made strictly increasing. It orders the queue. */
@@ -49,8 +62,11 @@ export interface QueuedEdit {
   /** `awaited`: its form still waits for the response. `rejected`: kept only to be explained. */
   status: 'awaited' | 'pending' | 'rejected';
   error?: ApiError;
-  /** Too old to be sent without the user's confirmation. It blocks the edits behind it. */
-  isStale?: boolean;
-  /** When the user last confirmed it, in milliseconds since the epoch. */
-  confirmedAt?: number;
+  /**
+   * By field key: the values that the edit may overwrite, because the user saw or entered them.
+   * Absent in the edits that versions 1.0.0 and 1.1.0 stored.
+   */
+  knownValues?: Record<string, FieldValue[]>;
+  /** Present until the user resolves them. They block this edit and the edits behind it. */
+  conflicts?: FieldConflict[];
 }

@@ -50,6 +50,11 @@ export class ResponseCache {
       .map(({ key }) => key);
   }
 
+  /** Returns copies, which the caller may mutate. */
+  listResponses(endpointName: string): unknown[] {
+    return this.listKeys(endpointName).map((key) => this.getResponse(key));
+  }
+
   setResponse(scope: string, key: string, endpointName: string, response: unknown): void {
     const json = JSON.stringify(response ?? null);
     if (json.length > MAX_ENTRY_CHARACTER_COUNT) return this.removeResponse(key);

@@ -43,6 +43,14 @@ export function writeRecord(key: string, scope: string, json: string): Promise<b
   );
 }
 
+/** Writes the record only if it exists, so that another browser tab's removal is not undone. */
+export function replaceRecord(key: string, scope: string, json: string): Promise<void> {
+  return runInOrder(async () => {
+    if ((await AsyncStorage.getItem(key)) === null) return;
+    await AsyncStorage.setItem(key, encodeRecord(scope, json));
+  }).catch(() => {});
+}
+
 /** Resolves to the record's JSON. A record with another scope or a wrong checksum is removed. */
 export function readRecord(key: string, scope: string): Promise<string | null> {
   return runInOrder(() => readValidJson(key, scope)).catch(() => null);

@@ -1,12 +1,16 @@
 import type { PlanDetail, PlanLine, PlanLineCreation } from '@/lib/api/generated';
+import { roundUpToCases } from '@/lib/purchasePlans/format';
 import { i18n } from '@/locales';
 
 import type { EditContext, EditDefinition, EditDefinitions } from '../types';
 import { findName, removeItem, updateItem } from './listPatches';
 
-type LineKey = { planId: string; productId: number; pool: string };
+export type LineKey = { planId: string; productId: number; pool: string };
 
-function findLine(plan: PlanDetail, { planId, productId, pool }: LineKey): PlanLine | undefined {
+export function findLine(
+  plan: PlanDetail,
+  { planId, productId, pool }: LineKey,
+): PlanLine | undefined {
   if (plan.id !== planId) return undefined;
   return plan.lines.find((line) => line.product_id === productId && line.pool === pool);
 }
@@ -107,7 +111,10 @@ export const purchasePlanEdits: EditDefinitions = {
     patches: {
       getPurchasePlan: (plan, editArguments) => {
         const line = findLine(plan, editArguments);
-        if (line) Object.assign(line, editArguments.planLineUpdate);
+        if (!line) return;
+        const { quantity, case_size: caseSize } = editArguments.planLineUpdate;
+        Object.assign(line, editArguments.planLineUpdate);
+        if (quantity || caseSize) line.quantity = roundUpToCases(line.quantity, line.case_size);
       },
     },
   },

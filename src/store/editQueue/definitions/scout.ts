@@ -5,7 +5,7 @@ import type { EditContext, EditDefinitions } from '../types';
 
 type Entry = Pick<ScoutProductDetail, 'product' | 'item'>;
 
-function findEntry(context: EditContext, scoutProductId: number): Entry | undefined {
+export function findEntry(context: EditContext, scoutProductId: number): Entry | undefined {
   return [
     ...context.listResponses('getScoutProduct'),
     ...context.listResponses('listScoutItems').flatMap(({ items }) => items),

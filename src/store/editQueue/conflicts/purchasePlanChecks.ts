@@ -1,0 +1,111 @@
+import type { PlanLineUpdate, PurchasePlanStatus } from '@/lib/api/generated';
+import { roundUpToCases } from '@/lib/purchasePlans/format';
+import { i18n } from '@/locales';
+
+import { findName } from '../definitions/listPatches';
+import { findLine, type LineKey } from '../definitions/purchasePlans';
+import type { EditContext } from '../types';
+import {
+  addSkuToLabels,
+  createMoneyFormat,
+  DELETION,
+  formatCountValue,
+  formatDateValue,
+  getFieldName,
+  listRecordFields,
+  omitFromBody,
+} from './fields';
+import { listCostFields } from './productChecks';
+import type { ConflictChecks, EndpointCall } from './types';
+
+function listQueries({ planId }: { planId: string }): EndpointCall[] {
+  return [
+    ['getPurchasePlan', { planId }],
+    ['listSuppliers', undefined],
+  ];
+}
+
+function findPlan(context: EditContext, planId: string) {
+  return context.listResponses('getPurchasePlan').find(({ id }) => id === planId);
+}
+
+function listPlanFields(planId: string, changes: object | typeof DELETION, context: EditContext) {
+  return listRecordFields(`plan:${planId}`, findPlan(context, planId), changes, {
+    status: ['status', (status) => i18n.t(`purchasePlans:status.${status as PurchasePlanStatus}`)],
+    supplier_id: ['supplier', (id) => findName(context, 'listSuppliers', id)],
+    expected_arrival_date: ['arrivalDate', formatDateValue],
+    unit_count: ['unitCount', formatCountValue],
+  });
+}
+
+function listLineFields(
+  lineKey: LineKey,
+  update: PlanLineUpdate | typeof DELETION,
+  context: EditContext,
+) {
+  const { planId, productId, pool } = lineKey;
+  const plan = findPlan(context, planId);
+  const line = plan && findLine(plan, lineKey);
+  const { case_size: caseSize = null } = { ...line, ...update };
+  const changes = update?.quantity
+    ? { ...update, quantity: roundUpToCases(update.quantity, caseSize) }
+    : update;
+  const fields = [
+    ...listRecordFields(`line:${planId}:${productId}:${pool}`, line, changes, {
+      quantity: ['quantity', formatCountValue],
+    }),
+    // The lines of one product share their cost, and the case size belongs to the product.
+    ...listRecordFields(`line:${planId}:${productId}`, line, changes, {
+      unit_cost: ['unitCost', createMoneyFormat(plan?.currency)],
+    }),
+    ...listRecordFields(`product:${productId}`, line, changes ?? {}, {
+      case_size: ['caseSize', formatCountValue],
+    }),
+  ];
+  return addSkuToLabels(fields, line?.sku);
+}
+
+export const purchasePlanChecks: ConflictChecks = {
+  updatePurchasePlan: {
+    listQueries,
+    listFields: ({ planId, planUpdate }, context) => listPlanFields(planId, planUpdate, context),
+    omitField: (editArguments, key) =>
+      omitFromBody(editArguments, 'planUpdate', [getFieldName(key)]),
+  },
+  deletePurchasePlan: {
+    listQueries,
+    listFields: ({ planId }, context) => listPlanFields(planId, DELETION, context),
+    omitField: () => null,
+  },
+  updatePlanLine: {
+    listQueries,
+    listFields: ({ planLineUpdate, ...lineKey }, context) =>
+      listLineFields(lineKey, planLineUpdate, context),
+    omitField: (editArguments, key) =>
+      omitFromBody(editArguments, 'planLineUpdate', [getFieldName(key)]),
+  },
+  deletePlanLine: {
+    listQueries,
+    listFields: (lineKey, context) => listLineFields(lineKey, DELETION, context),
+    omitField: () => null,
+  },
+  receivePurchasePlan: {
+    listQueries,
+    listFields: ({ planId, planReceipt }, context) => {
+      const plan = findPlan(context, planId);
+      // The server ignores a repeated receipt.
+      if (!plan || plan.status === 'received') return [];
+      return planReceipt.cost_product_ids.flatMap((productId) => {
+        const line = plan.lines.find((candidate) => candidate.product_id === productId);
+        if (!line) return [];
+        const costKey = { productId, currency: plan.currency };
+        const fields = listCostFields(costKey, line.current_unit_cost, line.unit_cost);
+        return addSkuToLabels(fields, line.sku);
+      });
+    },
+    omitField: ({ planId, planReceipt }, key) => {
+      const ids = planReceipt.cost_product_ids.filter((id) => !key.startsWith(`cost:${id}/`));
+      return { planId, planReceipt: { ...planReceipt, cost_product_ids: ids } };
+    },
+  },
+};
