@@ -114,7 +114,7 @@ test('extreme values, offline, and a draft until it is deleted', async ({ app, p
   await context.setOffline(true);
   await app.capture('plans-restock-offline', 'A budget needs a connection.');
   await clickButton(page, /^Create (\d+ )?purchase plan/);
-  await app.capture('plans-list-queued', 'Waiting for a connection');
+  await app.capture('plans-list-queued', 'Not sent yet');
   await context.setOffline(false);
 
   await clickButton(page, /No supplier.*Draft/s);

@@ -20,13 +20,14 @@ export function QueuedAdditions({ edits, recordKey }: ReturnType<typeof useQueue
   const { t } = useTranslation('purchasePlans');
   if (edits.length === 0) return null;
   return (
-    <RowGroup title={t('queued')}>
+    <RowGroup title={t('queued.title')}>
       {edits.map(({ id, description }) => (
         <ListRow
           key={id}
           leading={<IconTile icon="clipboard-outline" tone="info" size={44} />}
           title={description}
           titleLines={3}
+          subtitle={t(recordKey === 'plans' ? 'queued.plan' : 'queued.line')}
           footer={<PendingMark recordKey={recordKey} />}
         />
       ))}
