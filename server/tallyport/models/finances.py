@@ -35,6 +35,7 @@ class OrderTransaction(Base):
     posted_minute: Mapped[int]
     """The marketplace's wall-clock minute of the day."""
     quantity: Mapped[int]
+    """0 for a service fee, which is stored as a shipment, and where Amazon omits the quantity."""
     fee_amount: Mapped[int]
     """All fees, including `commission_amount` and `fulfillment_fee_amount`."""
     commission_amount: Mapped[int] = mapped_column(default=0)

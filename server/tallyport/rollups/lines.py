@@ -4,6 +4,7 @@ from datetime import date
 from typing import Any
 
 from sqlalchemy import (
+    BigInteger,
     ColumnElement,
     Select,
     SQLColumnExpression,
@@ -88,6 +89,13 @@ def cap_refunded_units(unit_count: ColumnElement[int]) -> ColumnElement[int]:
     return case((unit_count > OrderLine.quantity, OrderLine.quantity), else_=unit_count)
 
 
+def build_shipment_condition() -> ColumnElement[bool]:
+    """Return the condition that the fees of a shipment have posted for `OrderLine` of `Order`."""
+    shipment = aliased(OrderTransaction)
+    is_shipment = and_(_match_shipments(shipment), _ships_units(shipment))
+    return exists().where(is_shipment).correlate(OrderLine, Order)
+
+
 def _list_dimensions(buyer_key: SQLColumnExpression[str | None]) -> list[Any]:
     return [
         OrderLine.organization_id,
@@ -108,17 +116,25 @@ def _match_shipments(shipment: type[OrderTransaction]) -> ColumnElement[bool]:
     )
 
 
+def _ships_units(shipment: type[OrderTransaction]) -> ColumnElement[bool]:
+    """False for a service fee. Amazon can omit the quantity, but only a sale has a commission."""
+    return or_(shipment.quantity > _ZERO, shipment.commission_amount > _ZERO)
+
+
 def _select_line_entries(condition: ColumnElement[bool]) -> Select[*tuple[Any, ...]]:
     shipment = aliased(OrderTransaction)
     posted_fee = sum_integers(shipment.fee_amount)
-    posted_quantity = sum_integers(shipment.quantity)
-    has_posted_fee = func.count(shipment.fee_amount) > _ZERO
+    shipped_quantity = sum_integers(shipment.quantity)
+    shipped_unit_fees = func.sum(case((_ships_units(shipment), shipment.fee_amount)))
+    has_shipped = shipped_unit_fees.is_not(None)
     # Until all units have shipped, the posted fee per unit is the estimate for the others.
     estimated_fee = case(
-        (~has_posted_fee, func.coalesce(OrderLine.estimated_fee_amount, _ZERO)),
+        (~has_shipped, func.coalesce(OrderLine.estimated_fee_amount, _ZERO)),
         (
-            and_(posted_quantity > _ZERO, posted_quantity < OrderLine.quantity),
-            posted_fee * (OrderLine.quantity - posted_quantity) // posted_quantity,
+            and_(shipped_quantity > _ZERO, shipped_quantity < OrderLine.quantity),
+            shipped_unit_fees.cast(BigInteger)
+            * (OrderLine.quantity - shipped_quantity)
+            // shipped_quantity,
         ),
         else_=_ZERO,
     )
@@ -126,7 +142,7 @@ def _select_line_entries(condition: ColumnElement[bool]) -> Select[*tuple[Any, .
     has_fee = and_(
         is_sale,
         OrderLine.revenue_amount.is_not(None),
-        or_(has_posted_fee, OrderLine.estimated_fee_amount.is_not(None)),
+        or_(has_shipped, OrderLine.estimated_fee_amount.is_not(None)),
     )
     is_price_estimated = or_(OrderLine.is_price_estimated, OrderLine.revenue_amount.is_(None))
     revenue = func.coalesce(OrderLine.revenue_amount, _ZERO)
@@ -166,10 +182,7 @@ def _select_refund_entries(condition: ColumnElement[bool]) -> Select[*tuple[Any,
     refund = OrderTransaction
     has_fee = and_(
         OrderLine.revenue_amount.is_not(None),
-        or_(
-            OrderLine.estimated_fee_amount.is_not(None),
-            exists().where(_match_shipments(aliased(OrderTransaction))).correlate(OrderLine, Order),
-        ),
+        or_(OrderLine.estimated_fee_amount.is_not(None), build_shipment_condition()),
     )
     return select_refunded_lines(
         *_list_dimensions(Order.buyer_key),

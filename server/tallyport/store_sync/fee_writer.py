@@ -4,17 +4,17 @@ from collections.abc import Iterable
 from datetime import date, datetime
 from typing import NamedTuple
 
-from sqlalchemy import ColumnElement, bindparam, exists, or_, select, update
+from sqlalchemy import ColumnElement, bindparam, or_, select, update
 from sqlalchemy.orm import Session
 
 from tallyport.amazon.finances import TransactionItem
-from tallyport.enums import Channel, OrderTransactionType
+from tallyport.enums import Channel
 from tallyport.marketplaces import Marketplace
-from tallyport.models.finances import OrderTransaction
 from tallyport.models.orders import LineKind, Order, OrderLine
 from tallyport.models.products import Listing
 from tallyport.models.sql import get_table
 from tallyport.models.stores import Store
+from tallyport.rollups.lines import build_shipment_condition
 from tallyport.rollups.rebuild import find_order_dates, rebuild_daily_totals
 from tallyport.store_sync.product_writer import add_listings
 
@@ -73,7 +73,7 @@ def write_posted_unit_fees(session: Session, store: Store, fees: Iterable[Posted
 def find_line_estimates(
     session: Session, store: Store, start_date: date, *, should_replace: bool, limit: int
 ) -> list[LineEstimate]:
-    """Return the sales since `start_date` that have neither posted fees nor an estimate.
+    """Return the sales since `start_date` that have neither a posted shipment nor an estimate.
 
     With `should_replace`, also return those whose estimate differs from their listing's.
     """
@@ -81,11 +81,6 @@ def find_line_estimates(
     is_outdated: ColumnElement[bool] = OrderLine.estimated_fee_amount.is_(None)
     if should_replace:
         is_outdated |= OrderLine.estimated_fee_amount != estimate
-    has_posted_fee = exists().where(
-        OrderTransaction.product_id == OrderLine.product_id,
-        OrderTransaction.amazon_order_id == Order.amazon_order_id,
-        OrderTransaction.type == OrderTransactionType.SHIPMENT,
-    )
     query = (
         select(Order.amazon_order_id, OrderLine.order_id, OrderLine.product_id, estimate)
         .select_from(OrderLine)
@@ -104,7 +99,7 @@ def find_line_estimates(
             ~Order.is_replacement,
             Listing.estimated_unit_fee.is_not(None),
             is_outdated,
-            ~has_posted_fee,
+            ~build_shipment_condition(),
         )
         .limit(limit)
     )

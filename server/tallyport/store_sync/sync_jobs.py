@@ -12,6 +12,7 @@ from tallyport.store_sync.pruning import prune_sync_records
 from tallyport.store_sync.report_sync import process_reports
 from tallyport.store_sync.stock_sync import sync_fba_stock, sync_listings
 from tallyport.store_sync.store_jobs import SyncJobName, define_store_job
+from tallyport.store_sync.totals_rebuild import REBUILD_TOTALS_JOB
 
 SYNC_JOBS = [
     define_store_job(
@@ -24,5 +25,6 @@ SYNC_JOBS = [
     define_store_job(SyncJobName.FBA_STOCK, sync_fba_stock),
     define_store_job(SyncJobName.CATALOG, sync_catalog),
     define_store_job(SyncJobName.FEE_ESTIMATES, estimate_fees),
+    REBUILD_TOTALS_JOB,
     JobDefinition("prune_sync_records", prune_sync_records, JobQueue.BULK, timedelta(days=1)),
 ]

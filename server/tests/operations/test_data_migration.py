@@ -4,12 +4,13 @@ from datetime import timedelta
 
 import pytest
 from alembic import command
-from sqlalchemy import column, insert, inspect, select, table
+from sqlalchemy import column, insert, inspect, select, table, update
 
 from tallyport.cache import VersionedCache
 from tallyport.enums import Channel, OrderStatus, OrderTransactionType
 from tallyport.migrations.upgrade import create_alembic_config, upgrade_database
 from tallyport.models.base import Base
+from tallyport.models.finances import OrderTransaction
 from tallyport.models.sql import get_table
 from tallyport.models.totals import EntryBlock
 from tallyport.rollups.entry_blocks import unpack_buyer_keys, unpack_numbers
@@ -117,3 +118,17 @@ def test_figures_are_the_same_after_migrating(migrated_database, owner, other_ow
     assert len(expected_entries) == 11
     assert read_entries(migrated_database) == expected_entries
     assert fetch_figures(owner) == expected_figures
+
+
+def test_a_stored_service_fee_gets_its_estimate_back(migrated_database, owner, worker):
+    owner.add_order(Line(owner.add_product(), posted_fee=50, estimated_fee=700))
+    with owner.write() as session:
+        # The totals keep the fee of 50 alone, as the earlier formula computed it.
+        session.execute(update(OrderTransaction).values(quantity=0, commission_amount=0))
+    revert_to_first_revision(migrated_database)
+
+    upgrade_database(migrated_database)
+    worker.run_due_jobs()
+
+    [totals] = owner.client.get("/sync").json()["daily_totals"]
+    assert (totals["fee_amount"], totals["estimated_fee_amount"]) == (750, 700)
