@@ -7,7 +7,7 @@ test('feedback campaigns', async ({ app, page }) => {
   await app.capture('feedback-list', 'One week after delivery');
   await app.expectNoAccessibilityViolations();
 
-  await page.getByRole('switch', { name: 'Run Late reminder' }).click();
+  await page.getByRole('switch', { name: 'Run Three weeks after delivery' }).click();
   await app.capture('feedback-activation-preceded', 'Due now');
   await pressButton('Cancel');
 

@@ -2,12 +2,16 @@
 
 from datetime import UTC, datetime
 
+from sqlalchemy import delete, exists
+
 from dev.context import DevContext
 from dev.fake_amazon.generator.options import StoreOptions
 from dev.fake_amazon.records import US
 from dev.seed.accounts import create_member, create_organization, sign_in_user
 from dev.seed.stores import seed_store
 from tallyport.models.accounts import Role, Tier, User
+from tallyport.models.products import Product
+from tallyport.models.suppliers import Supplier
 
 RECORDING_TIME = datetime(2026, 11, 17, 5, 40, tzinfo=UTC)
 """21:40 on a Monday in Los Angeles, so that Today has most of its orders."""
@@ -36,4 +40,11 @@ def seed_demo_store(context: DevContext) -> str:
         for user in session.query(User):
             user.name = _NAMES_BY_EMAIL[user.email]
     seed_store(context, organization_id, STORE_OPTIONS)
+    _delete_unused_suppliers(context)
     return sign_in_user(services, _OWNER_EMAIL)[1]
+
+
+def _delete_unused_suppliers(context: DevContext) -> None:
+    """The seed has a supplier for every brand, and the demo's few SKUs do not cover them all."""
+    with context.services.database.write() as session:
+        session.execute(delete(Supplier).where(~exists().where(Product.supplier_id == Supplier.id)))

@@ -4,9 +4,12 @@ from datetime import timedelta
 from typing import Any
 from uuid import uuid4
 
+from sqlalchemy import select
+
 from dev.context import DevContext
 from dev.fake_amazon.generator.products import GeneratedProduct
 from dev.seed.synced_store import SyncedStore
+from tallyport.enums import Channel
 from tallyport.feedback.jobs import QUEUE_INTERVAL, schedule_queueing
 from tallyport.feedback.queue import build_due_sends, insert_sends
 from tallyport.models.feedback import (
@@ -15,6 +18,7 @@ from tallyport.models.feedback import (
     FeedbackReason,
     FeedbackStatus,
 )
+from tallyport.models.orders import Order
 from tallyport.models.stores import Store
 
 _SUBJECT = "How is your {product_name}?"
@@ -22,11 +26,11 @@ _BODY = (
     "Hi {buyer_first_name},\n\nThank you for your order {order_id}. Would you share an honest "
     "review of {product_name}? You can write one under Your Orders on Amazon.\n\nThank you"
 )
-_FAILURE_REASONS_BY_INDEX = {
-    3: FeedbackReason.MAIL_REFUSED,
-    11: FeedbackReason.OUTCOME_UNKNOWN,
-    19: FeedbackReason.MAIL_REFUSED,
-}
+_FAILURE_REASONS = (
+    FeedbackReason.MAIL_REFUSED,
+    FeedbackReason.OUTCOME_UNKNOWN,
+    FeedbackReason.MAIL_REFUSED,
+)
 
 
 def seed_feedback(
@@ -35,7 +39,7 @@ def seed_feedback(
     now = context.services.clock.get_time()
     settings = [
         ("One week after delivery", 7, FeedbackMethod.CUSTOM_EMAIL),
-        ("Late reminder", 21, FeedbackMethod.AMAZON_REQUEST),
+        ("Three weeks after delivery", 21, FeedbackMethod.AMAZON_REQUEST),
     ]
     campaigns = [
         FeedbackCampaign(
@@ -56,22 +60,27 @@ def seed_feedback(
     with context.services.database.write_organization(store.organization_id) as session:
         session.add_all(campaigns)
         rows = build_due_sends(session, session.get_one(Store, store.store_id), campaigns[:1], now)
-        rows = [row | _create_result(row, index) for index, row in enumerate(rows)]
-        insert_sends(session, store.organization_id, rows)
+        fbm_order_ids = session.scalars(
+            select(Order.amazon_order_id).filter_by(store_id=store.store_id, channel=Channel.FBM)
+        )
+        insert_sends(session, store.organization_id, _add_results(rows, set(fbm_order_ids)))
         schedule_queueing(session, store.organization_id, now + QUEUE_INTERVAL)
 
 
-def _create_result(row: dict[str, Any], index: int) -> dict[str, Any]:
-    if row["status"] == FeedbackStatus.SKIPPED:
-        return {"method": None}
-    result = {"next_attempt_at": None, "updated_at": row["next_attempt_at"]}
-    email, reason = FeedbackMethod.CUSTOM_EMAIL, _FAILURE_REASONS_BY_INDEX.get(index)
-    if reason:
-        return result | {"status": FeedbackStatus.FAILED, "reason": reason, "method": email}
-    if index % 4 == 0:
-        return result | {"status": FeedbackStatus.SENT, "method": email}
-    return result | {
-        "status": FeedbackStatus.SENT,
-        "reason": FeedbackReason.NO_ADDRESS,
-        "method": FeedbackMethod.AMAZON_REQUEST,
-    }
+def _add_results(rows: list[dict[str, Any]], fbm_order_ids: set[str]) -> list[dict[str, Any]]:
+    """Only a seller-fulfilled order has an address, so only its email can go out or fail."""
+    failure_reasons = iter(_FAILURE_REASONS)
+    results: list[dict[str, Any]] = []
+    for row in rows:
+        if row["status"] == FeedbackStatus.SKIPPED:
+            results.append(row | {"method": None})
+            continue
+        if row["amazon_order_id"] in fbm_order_ids:
+            method, reason = FeedbackMethod.CUSTOM_EMAIL, next(failure_reasons, None)
+            status = FeedbackStatus.FAILED if reason else FeedbackStatus.SENT
+        else:
+            method, reason = FeedbackMethod.AMAZON_REQUEST, FeedbackReason.NO_ADDRESS
+            status = FeedbackStatus.SENT
+        times = {"next_attempt_at": None, "updated_at": row["next_attempt_at"]}
+        results.append(row | times | {"status": status, "reason": reason, "method": method})
+    return results

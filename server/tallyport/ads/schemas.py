@@ -85,6 +85,11 @@ class AdDay(AdFigures):
     date: datetime.date
 
 
+class SpendShareOperands(BaseModel):
+    spend_amount: int
+    store_sales_amount: int
+
+
 class AdPeriod(BaseModel):
     start_date: datetime.date
     end_date: datetime.date
@@ -92,6 +97,7 @@ class AdPeriod(BaseModel):
     days: list[AdDay]
     spend_share: float | None
     """Spend divided by all sales, over the days that the order history also covers."""
+    spend_share_operands: SpendShareOperands | None
 
 
 class AdComparison(BaseModel):

@@ -14,6 +14,7 @@ from tallyport.ads.schemas import (
     AdPeriod,
     AdSummary,
     AdSummaryQuery,
+    SpendShareOperands,
 )
 from tallyport.ads.scope import METRIC_NAMES, AdScope, intersect_ranges, load_ad_scope, sum_metrics
 from tallyport.analytics.scope import DateRange, SalesScope, build_scope_condition
@@ -88,17 +89,21 @@ def _load_period(
     days = [
         days_by_date.get(day) or AdDay(date=day, **no_activity) for day in date_range.list_dates()
     ]
+    operands = _load_share_operands(session, sales_scope, date_range, days)
     return AdPeriod(
         **date_range._asdict(),
         totals=AdFigures(**session.execute(sums).one()._asdict()),
         days=days,
-        spend_share=_load_spend_share(session, sales_scope, date_range, days),
+        spend_share=_calculate_ratio(operands.spend_amount, operands.store_sales_amount)
+        if operands
+        else None,
+        spend_share_operands=operands,
     )
 
 
-def _load_spend_share(
+def _load_share_operands(
     session: Session, sales_scope: SalesScope, date_range: DateRange, days: list[AdDay]
-) -> float | None:
+) -> SpendShareOperands | None:
     history_start_date = session.scalar(
         select(func.min(StoreMarketplace.history_start_date)).where(
             StoreMarketplace.organization_id == sales_scope.organization_id,
@@ -110,7 +115,7 @@ def _load_spend_share(
         return None
     store = session.execute(_STORE_TOTALS, sales_scope.get_parameters(shared_range)).one()
     spend_amount = sum(day.spend_amount or 0 for day in days if shared_range.includes(day.date))
-    return _calculate_ratio(spend_amount, store.sales_amount)
+    return SpendShareOperands(spend_amount=spend_amount, store_sales_amount=store.sales_amount)
 
 
 def _calculate_ratio(numerator: int, denominator: int) -> float | None:

@@ -1,4 +1,4 @@
-from typing import Annotated
+from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import BaseModel, Field, StringConstraints
@@ -94,6 +94,8 @@ class FeedbackCoverage(BaseModel):
 
 class FeedbackSendQuery(RequestModel, PageQuery):
     status: FeedbackStatus
+    sort: Literal["date", "order", "result"] = "date"
+    direction: Literal["asc", "desc"] = "desc"
 
 
 class FeedbackSendItem(ReviewRequest):

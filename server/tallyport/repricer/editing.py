@@ -25,13 +25,14 @@ _BEST_SELLER_PERIOD = timedelta(days=30)
 
 
 def load_selection(session: Session, caller: Caller, keys: Sequence[ListingKey]) -> list[Listing]:
-    selected_keys = {(key.product_id, key.marketplace_id) for key in keys}
+    """Return each listing once, in the order of `keys`."""
+    selected_keys = dict.fromkeys((key.product_id, key.marketplace_id) for key in keys)
     statement = select(Listing).where(
         Listing.organization_id == caller.organization_id,
         Listing.product_id.in_({key.product_id for key in keys}),
     )
     listings = {(row.product_id, row.marketplace_id): row for row in session.scalars(statement)}
-    if missing_keys := selected_keys - listings.keys():
+    if missing_keys := selected_keys.keys() - listings.keys():
         raise NotFoundError("record", min(missing_keys))
     return [listings[key] for key in selected_keys]
 

@@ -35,7 +35,7 @@ def build_preview(
         strategy_id = query.strategy_id
         strategy = caller.get_record(session, Strategy, strategy_id) if strategy_id else None
         histories = load_cost_histories(session, caller.organization_id, [product_id])
-        net_share = _load_net_share(session, listing)
+        net_share = load_net_share(session, listing)
     unit_cost = get_latest_cost(histories.get((product_id, listing.currency), {}))
 
     client = create_store_client(caller.services, store)
@@ -101,7 +101,7 @@ def _get_fees(
         return {}
 
 
-def _load_net_share(session: Session, listing: Listing) -> Fraction | None:
+def load_net_share(session: Session, listing: Listing) -> Fraction | None:
     """Return the share of the price that is not tax, from the latest sale. None: unknown."""
     if not MARKETPLACES_BY_ID[listing.marketplace_id].prices_include_tax:
         return Fraction(1)

@@ -7,10 +7,13 @@ from tallyport.api.fields import MarketplaceId, RecordId
 from tallyport.auth.access import StarterOperator, StarterViewer
 from tallyport.models.products import Listing
 from tallyport.models.repricer import RepricerSettings, Strategy
-from tallyport.repricer import editing, queries, strategies
+from tallyport.repricer import bulk_limits, editing, queries, strategies
 from tallyport.repricer.jobs import schedule_cycles
 from tallyport.repricer.preview import build_preview
 from tallyport.repricer.schemas import (
+    LimitAssignment,
+    LimitPreview,
+    LimitPreviewQuery,
     ListingPricing,
     ListingPricingUpdate,
     PriceChangeQuery,
@@ -97,6 +100,19 @@ def assign_strategy(caller: StarterOperator, body: StrategyAssignment) -> None:
     with caller.write() as session:
         listings = editing.load_selection(session, caller, body.listings)
         editing.set_strategy(session, caller, listings, body.strategy_id)
+
+
+@router.post("/repricer/limits/preview")
+def preview_price_limits(caller: StarterOperator, body: LimitPreviewQuery) -> LimitPreview:
+    with caller.read() as session:
+        return bulk_limits.build_limit_preview(session, caller, body)
+
+
+@router.put("/repricer/limits", status_code=204)
+def set_price_limits(caller: StarterOperator, body: LimitAssignment) -> None:
+    """Saves all of the limits, or none if one is refused."""
+    with caller.write() as session:
+        bulk_limits.set_limits(session, caller, body.listings)
 
 
 @router.get("/repricer/changes")

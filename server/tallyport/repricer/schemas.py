@@ -96,6 +96,43 @@ class StrategyAssignment(_ListingSelection):
     strategy_id: UUID | None
 
 
+class LimitPreviewQuery(_ListingSelection):
+    """The percents apply to each listing's current price."""
+
+    percent_below: int = Field(ge=0, le=90)
+    percent_above: int = Field(ge=0, le=500)
+    replaces_limits: bool = False
+    """False keeps every limit that is already set."""
+
+
+class ProposedLimits(BaseModel):
+    product_id: int
+    marketplace_id: str
+    price: int
+    min_price: int
+    max_price: int
+    profit_at_min: int | None
+
+
+class LimitPreview(BaseModel):
+    """The counts are of the selected listings that `items` leaves out."""
+
+    items: list[ProposedLimits]
+    kept_count: int
+    unpriced_count: int
+    conflict_count: int
+    """Listings whose one kept limit would put the min price above the max price."""
+
+
+class ListingLimits(ListingKey):
+    min_price: UnitAmount
+    max_price: UnitAmount
+
+
+class LimitAssignment(RequestModel):
+    listings: list[ListingLimits] = Field(min_length=1, max_length=MAX_SELECTION_LENGTH)
+
+
 class ListingPricingUpdate(RequestModel):
     """An omitted field stays, and null clears it."""
 

@@ -23,7 +23,7 @@ class StarterPlanSettings(PlanSettings):
     benefits: list[str] = [
         "Restock dates, forecasts and lost sales",
         "Brand, supplier, customer and refund analytics",
-        "Profit and loss, cost import and exports",
+        "Product costs, profit and loss, exports",
         "Repricer for up to 100 SKUs",
     ]
     apple_product_id: str = "tallyport.starter.monthly"

@@ -119,6 +119,8 @@ _ROUTE_KEYS_BY_MINIMUM_ACCESS = {
         "POST /purchase-plans/{plan_id}/receipt",
         "PUT /repricer/assignments",
         "POST /repricer/keep-best-sellers",
+        "PUT /repricer/limits",
+        "POST /repricer/limits/preview",
         "PUT /repricer/listings/{product_id}/{marketplace_id}",
         "PUT /repricer/pause",
         "PUT /repricer/toggles",

@@ -112,6 +112,8 @@ def test_spend_is_set_against_all_sales_and_the_margin(owner, campaigns, clock):
 
     assert summary["break_even_acos"] == 0.35
     assert summary["period"]["spend_share"] == 0.185
+    operands = summary["period"]["spend_share_operands"]
+    assert operands["spend_amount"] / operands["store_sales_amount"] == 0.185
 
 
 def test_another_organization_sees_nothing(other_owner, campaigns):

@@ -1,6 +1,10 @@
+from datetime import timedelta
+
 import pytest
+from sqlalchemy import select
 
 from tallyport.mail import Mail, MailError
+from tallyport.models.feedback import FeedbackSend, FeedbackStatus
 from tests.feedback.scenario import build_campaign_body
 
 TEST_MAIL_PATH = "/feedback-campaigns/test-mails"
@@ -97,18 +101,41 @@ def test_coverage_of_a_later_campaign_is_the_refunded_orders_that_it_accepts(sce
     assert coverage == {"due_count": 1, "upcoming_count": 0, "preceding_campaign_name": "First"}
 
 
-def test_sends_are_paged_without_gaps(scenario):
+@pytest.mark.parametrize("sort", ["date", "order", "result"])
+def test_sends_are_paged_without_gaps(scenario, sort):
     order_ids = [scenario.add_order().id for _ in range(3)]
     path = scenario.add_campaign()
     scenario.run_jobs()
 
-    query = {"status": "sent", "limit": 2}
+    query = {"status": "sent", "limit": 2, "sort": sort}
     first = scenario.client.get(f"{path}/sends", params=query).json()
     query["cursor"] = first["next_cursor"]
     second = scenario.client.get(f"{path}/sends", params=query).json()
 
     assert sorted(item["order_id"] for item in first["items"] + second["items"]) == order_ids
     assert second["next_cursor"] is None
+
+
+@pytest.mark.parametrize("direction", ["asc", "desc"])
+def test_queued_sends_are_sorted_and_paged_by_their_planned_date(scenario, owner, direction):
+    for _ in range(3):
+        scenario.add_order()
+    path = scenario.add_campaign()
+    scenario.run_jobs()
+    with owner.write() as session:
+        sends = session.scalars(select(FeedbackSend).order_by(FeedbackSend.amazon_order_id))
+        for send, day_count in zip(sends.all(), (2, 3, 1), strict=True):
+            send.status = FeedbackStatus.QUEUED
+            send.next_attempt_at = send.updated_at + timedelta(days=day_count)
+
+    query = {"status": "queued", "limit": 2, "direction": direction}
+    first = scenario.client.get(f"{path}/sends", params=query).json()
+    query["cursor"] = first["next_cursor"]
+    second = scenario.client.get(f"{path}/sends", params=query).json()
+
+    dates = [item["date"] for item in first["items"] + second["items"]]
+    assert len(dates) == 3
+    assert dates == sorted(set(dates), reverse=direction == "desc")
 
 
 def test_order_shows_its_planned_and_then_its_sent_request(scenario):
