@@ -1,7 +1,8 @@
 """Totals for parts of a day, cached until that day changes."""
 
 from dataclasses import dataclass
-from datetime import date, datetime, timedelta
+from datetime import datetime, timedelta
+from functools import cached_property, partial
 from typing import Any
 
 import numpy as np
@@ -12,33 +13,33 @@ from sqlalchemy.orm import Session
 
 from tallyport.account_sync.schemas import TOTAL_NAMES, HourlyTotals, Totals
 from tallyport.cache import VersionedCache
+from tallyport.cost_cache import get_cost_index
 from tallyport.enums import Channel
 from tallyport.marketplaces import MARKETPLACES_BY_ID, Marketplace
 from tallyport.models.totals import DailyTotal
-from tallyport.rollups.intraday import (
-    MINUTES_PER_HOUR,
-    MarketplaceDay,
-    compute_bucket_totals,
-    load_hourly_totals,
-)
-from tallyport.rollups.measures import MEASURE_NAMES
+from tallyport.rollups.intraday import MarketplaceDay, TimedEntries, load_day_entries
 
 PRESET_RANGE_DAYS = (1, 7, 30)
 
-_TOTAL_INDEXES = [MEASURE_NAMES.index(name) for name in TOTAL_NAMES]
+_MINUTES_PER_HOUR = 60
 
 
 @dataclass(frozen=True)
 class _ChannelDay:
-    """One channel's totals of a day, by hour and by buckets that start at `minutes`."""
-
     identity: dict[str, Any]
-    minutes: NDArray[np.int64]
-    totals: NDArray[np.int64]
-    hourly_totals: list[HourlyTotals]
+    entries: TimedEntries
+
+    @cached_property
+    def hourly_totals(self) -> list[HourlyTotals]:
+        hours, measures = self.entries.minutes // _MINUTES_PER_HOUR, self.entries.measures
+        return [
+            HourlyTotals(**self.identity, hour=hour, **_sum_rows(measures[hours == hour]))
+            for hour in np.unique(hours).tolist()
+        ]
 
     def sum_through_minute(self, last_minute: int) -> Totals:
-        return Totals(**self.identity, **_sum_rows(self.totals[self.minutes <= last_minute]))
+        minutes, measures = self.entries
+        return Totals(**self.identity, **_sum_rows(measures[minutes <= last_minute]))
 
 
 _DAY_VERSIONS = (
@@ -79,20 +80,12 @@ def load_intraday_totals(
         .execute(_DAY_VERSIONS, {**parameters, "dates": list(partial_dates | hourly_dates)})
         .all()
     )
-
-    def get_channel_days(local_date: date, version: int) -> list[_ChannelDay]:
-        day = MarketplaceDay(organization_id, marketplace.id, local_date)
-        is_partial = local_date in partial_dates
-        return cache.get_or_compute(
-            ("intraday", day, is_partial),
-            version,
-            lambda: _load_channel_days(session, day, version, is_partial=is_partial),
-        )
-
     partial_totals: list[Totals] = []
     hourly_totals: list[HourlyTotals] = []
     for local_date, version in day_versions:
-        for channel_day in get_channel_days(local_date, version):
+        day = MarketplaceDay(organization_id, marketplace.id, local_date)
+        load_channel_days = partial(_load_channel_days, session, cache, day)
+        for channel_day in cache.get_or_compute(("intraday", day), version, load_channel_days):
             if local_date in partial_dates:
                 partial_totals.append(channel_day.sum_through_minute(end_minute))
             if local_date in hourly_dates:
@@ -101,32 +94,17 @@ def load_intraday_totals(
 
 
 def _load_channel_days(
-    session: Session, day: MarketplaceDay, version: int, *, is_partial: bool
+    session: Session, cache: VersionedCache, day: MarketplaceDay
 ) -> list[_ChannelDay]:
-    """Only a day that is cut at a time of day needs buckets of one minute."""
-    if is_partial:
-        bucket_minutes, rows = 1, compute_bucket_totals(session, day, 1)
-    else:
-        bucket_minutes, rows = MINUTES_PER_HOUR, load_hourly_totals(session, day, version)
-    channel_days = []
-    for channel in Channel:
-        matrix = np.array([row[1:] for row in rows if row[0] == channel], dtype=np.int64)
-        if matrix.size == 0:
-            continue
-        identity: dict[str, Any] = {
-            "date": day.date,
-            "marketplace_id": day.marketplace_id,
-            "currency": MARKETPLACES_BY_ID[day.marketplace_id].currency,
-            "channel": channel,
-        }
-        minutes, totals = matrix[:, 0] * bucket_minutes, matrix[:, 1:][:, _TOTAL_INDEXES]
-        hours = minutes // MINUTES_PER_HOUR
-        hourly_totals = [
-            HourlyTotals(**identity, hour=hour, **_sum_rows(totals[hours == hour]))
-            for hour in np.unique(hours).tolist()
-        ]
-        channel_days.append(_ChannelDay(identity, minutes, totals, hourly_totals))
-    return channel_days
+    currency = MARKETPLACES_BY_ID[day.marketplace_id].currency
+    costs = get_cost_index(session, cache, day.organization_id, currency)
+    entries_by_channel = load_day_entries(session, day, costs, TOTAL_NAMES)
+    identity = {"date": day.date, "marketplace_id": day.marketplace_id, "currency": currency}
+    return [
+        _ChannelDay(identity | {"channel": channel}, entries_by_channel[channel])
+        for channel in Channel
+        if channel in entries_by_channel
+    ]
 
 
 def _sum_rows(totals: NDArray[np.int64]) -> dict[str, Any]:

@@ -12,7 +12,7 @@ from tallyport.analytics.scope import DateRange, SalesScope, build_scope_conditi
 from tallyport.analytics.statements import BUYER_MEASURE_NAMES, PRODUCT_MEASURE_NAMES
 from tallyport.models.sql import get_table
 from tallyport.models.totals import EntryBlock
-from tallyport.rollups.costed_blocks import CostHistory, unpack_costed_entries
+from tallyport.rollups.costed_blocks import CostIndex, unpack_costed_entries
 from tallyport.rollups.entry_blocks import unpack_buyer_keys
 from tallyport.rollups.measures import compute_measure
 
@@ -26,7 +26,7 @@ _BLOCKS_WITH_BUYERS = _BLOCK_NUMBERS.add_columns(_BLOCKS.c.buyer_keys)
 def sum_entries(
     session: Session,
     scope: SalesScope,
-    costs: CostHistory,
+    costs: CostIndex,
     date_range: DateRange,
     key: Literal["product", "buyer"],
     last_minutes: Mapping[str, int] | None = None,

@@ -20,13 +20,12 @@ from tallyport.analytics.keyed_totals import KeyedTotals, convert_rows, merge_to
 from tallyport.analytics.scope import DateRange, SalesScope, build_scope_condition
 from tallyport.analytics.statements import BUYER_MEASURE_NAMES, TOTALS_OF_BUYERS
 from tallyport.cache import VersionedCache
-from tallyport.catalog_version import read_catalog_version
+from tallyport.cost_cache import get_cost_index
 from tallyport.marketplaces import MARKETPLACES_BY_ID
 from tallyport.models.accounts import Organization
 from tallyport.models.sql import get_table
 from tallyport.models.stores import Store, StoreMarketplace
 from tallyport.models.totals import DailyTotal
-from tallyport.rollups.costed_blocks import load_cost_history
 
 _LAST_MINUTE_OF_DAY = 24 * 60 - 1
 _RANGE_VERSION = select(func.max(DailyTotal.version), func.count()).where(
@@ -120,10 +119,6 @@ class SalesReader:
         key: Literal["product", "buyer"],
         last_minutes: dict[str, int] | None = None,
     ) -> KeyedTotals:
-        organization_id = self.scope.organization_id
-        costs = self.cache.get_or_compute(
-            ("cost_history", organization_id, self.scope.currency),
-            read_catalog_version(self.session, organization_id),
-            partial(load_cost_history, self.session, organization_id, self.scope.currency),
-        )
-        return sum_entries(self.session, self.scope, costs, date_range, key, last_minutes)
+        scope = self.scope
+        costs = get_cost_index(self.session, self.cache, scope.organization_id, scope.currency)
+        return sum_entries(self.session, scope, costs, date_range, key, last_minutes)

@@ -3,10 +3,10 @@
 import datetime
 
 from sqlalchemy import Index, PrimaryKeyConstraint
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped
 
 from tallyport.enums import Channel
-from tallyport.models.base import Base, OrganizationId, ProductId, StoreId
+from tallyport.models.base import Base, OrganizationId, ProductId
 
 
 class BaseMeasures:
@@ -81,21 +81,6 @@ class DailyTotal(BaseMeasures, CostMeasures, Base):
     currency: Mapped[str]
     version: Mapped[int]
     """The organization's `data_version` when the row last changed."""
-
-
-class HourlyTotal(BaseMeasures, CostMeasures, Base):
-    """The hours of a marketplace's last imported day, valid while that day keeps `version`."""
-
-    __tablename__ = "hourly_totals"
-    __table_args__ = (PrimaryKeyConstraint("organization_id", "marketplace_id", "channel", "hour"),)
-
-    organization_id: Mapped[OrganizationId]
-    store_id: Mapped[StoreId] = mapped_column(index=True)
-    marketplace_id: Mapped[str]
-    channel: Mapped[Channel]
-    hour: Mapped[int]
-    date: Mapped[datetime.date]
-    version: Mapped[int]
 
 
 class EntryBlock(Base):

@@ -11,7 +11,7 @@ from sqlalchemy.orm import Session
 
 from tallyport.models.accounts import Organization
 from tallyport.models.totals import DailyTotal, EntryBlock
-from tallyport.rollups.costed_blocks import CostHistory, load_cost_history, unpack_costed_entries
+from tallyport.rollups.costed_blocks import CostIndex, load_cost_index, unpack_costed_entries
 from tallyport.rollups.measures import COST_MEASURE_NAMES, compute_measure
 from tallyport.rollups.rebuild import BLOCK_BATCH_DAY_COUNT, exclude_products
 
@@ -47,7 +47,7 @@ def _recompute_days(session: Session, organization_id: int, start_date: date) ->
     version = session.scalar(select(Organization.data_version).filter_by(id=organization_id))
     rows = []
     for currency, dates in dates_by_currency.items():
-        costs = load_cost_history(session, organization_id, currency)
+        costs = load_cost_index(session, organization_id, currency)
         for start in range(0, len(dates), BLOCK_BATCH_DAY_COUNT):
             batch = dates[start : start + BLOCK_BATCH_DAY_COUNT]
             rows += _sum_blocks(session, organization_id, currency, batch, costs)
@@ -55,7 +55,7 @@ def _recompute_days(session: Session, organization_id: int, start_date: date) ->
 
 
 def _sum_blocks(
-    session: Session, organization_id: int, currency: str, dates: Sequence[date], costs: CostHistory
+    session: Session, organization_id: int, currency: str, dates: Sequence[date], costs: CostIndex
 ) -> list[dict[str, object]]:
     """Return the key and the cost measures of each daily total on `dates` that has entries."""
     has_same_key = (getattr(EntryBlock, name) == getattr(DailyTotal, name) for name in _KEY_NAMES)

@@ -17,7 +17,7 @@ _DATE_BIT_COUNT = 22
 
 
 @dataclass(frozen=True)
-class CostHistory:
+class CostIndex:
     """All costs in one currency. The ascending `keys` combine product id and effective date."""
 
     keys: NDArray[np.int64]
@@ -32,7 +32,7 @@ class CostHistory:
         return self.unit_costs[indexes], self.keys[indexes] >> _DATE_BIT_COUNT == product_ids
 
 
-def load_cost_history(session: Session, organization_id: int, currency: str) -> CostHistory:
+def load_cost_index(session: Session, organization_id: int, currency: str) -> CostIndex:
     rows = session.connection().execute(
         select(ProductCost.product_id, ProductCost.effective_date, ProductCost.unit_cost).filter_by(
             organization_id=organization_id, currency=currency
@@ -44,11 +44,11 @@ def load_cost_history(session: Session, organization_id: int, currency: str) -> 
     )
     # The first entry belongs to no product, and gives every search a result.
     keys, unit_costs = zip((0, 0), *costs, strict=True)
-    return CostHistory(np.array(keys, np.int64), np.array(unit_costs, np.int64))
+    return CostIndex(np.array(keys, np.int64), np.array(unit_costs, np.int64))
 
 
 def unpack_costed_entries(
-    blocks: Sequence[Any], costs: CostHistory
+    blocks: Sequence[Any], costs: CostIndex
 ) -> tuple[dict[str, NDArray[np.int64]], NDArray[np.bool_]]:
     """Return the `columns` and `has_cost` of `compute_measure`, for the entries of `blocks`.
 

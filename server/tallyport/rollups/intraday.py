@@ -1,26 +1,22 @@
-"""One day's totals by channel and time of day."""
+"""One day's entries by channel, each with its time of day."""
 
 from collections.abc import Sequence
 from datetime import date
 from typing import Any, NamedTuple
 
-from sqlalchemy import Integer, Row, Select, and_, bindparam, delete, func, insert, select
+import numpy as np
+from numpy.typing import NDArray
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.orm import Session
 
-from tallyport.models.accounts import Organization
+from tallyport.enums import Channel
 from tallyport.models.finances import OrderTransaction
 from tallyport.models.orders import OrderLine
 from tallyport.models.sql import get_table
-from tallyport.models.totals import DailyTotal, HourlyTotal
-from tallyport.rollups.measures import MEASURE_NAMES, select_costed_entries, sum_measures
-
-MINUTES_PER_HOUR = 60
-
-BucketRows = Sequence[Row[*tuple[Any, ...]]]
-"""Each row has a channel, the index of a bucket of minutes, and `MEASURE_NAMES`."""
-
-_HOURLY_TOTALS = get_table(HourlyTotal)
-_HOURLY_COLUMN_NAMES = ("channel", "hour", *MEASURE_NAMES)
+from tallyport.models.totals import EntryBlock
+from tallyport.rollups.costed_blocks import CostIndex, unpack_costed_entries
+from tallyport.rollups.lines import select_refunded_lines
+from tallyport.rollups.measures import compute_measure
 
 
 class MarketplaceDay(NamedTuple):
@@ -29,65 +25,44 @@ class MarketplaceDay(NamedTuple):
     date: date
 
 
-def _select_bucket_totals() -> Select[*tuple[Any, ...]]:
-    in_marketplace = OrderLine.marketplace_id == bindparam("marketplace_id")
-    entries = select_costed_entries(
-        and_(
-            OrderLine.organization_id == bindparam("organization_id"),
-            OrderLine.purchase_date == bindparam("date"),
-            in_marketplace,
-        ),
-        and_(
-            OrderTransaction.organization_id == bindparam("organization_id"),
-            OrderTransaction.posted_date == bindparam("date"),
-            in_marketplace,
-        ),
-    )
-    bucket = entries.c.minute // bindparam("bucket_minutes", type_=Integer)
-    group_columns = (entries.c.channel, bucket.label("bucket"))
-    return select(*group_columns, *sum_measures(entries)).group_by(*group_columns)
+class TimedEntries(NamedTuple):
+    minutes: NDArray[np.int64]
+    """Each entry's local minute of the day."""
+    measures: NDArray[np.int64]
+    """One row for each entry, and one column for each requested measure."""
 
 
-_BUCKET_TOTALS = _select_bucket_totals()
-_STORED_TOTALS = select(*(_HOURLY_TOTALS.c[name] for name in _HOURLY_COLUMN_NAMES)).where(
-    *(_HOURLY_TOTALS.c[name] == bindparam(name) for name in (*MarketplaceDay._fields, "version"))
+_BLOCKS = get_table(EntryBlock)
+_DAY_BLOCKS = select(*_BLOCKS.c["date", "channel", "entry_count", "numbers"]).where(
+    *(_BLOCKS.c[name] == bindparam(name) for name in MarketplaceDay._fields)
+)
+_DAY_REFUNDS: Select[*tuple[Any, ...]] = select_refunded_lines(
+    OrderLine.channel, OrderTransaction.posted_minute, OrderTransaction.refund_amount
+).where(
+    OrderTransaction.organization_id == bindparam("organization_id"),
+    OrderTransaction.posted_date == bindparam("date"),
+    OrderLine.marketplace_id == bindparam("marketplace_id"),
 )
 
 
-def compute_bucket_totals(session: Session, day: MarketplaceDay, bucket_minutes: int) -> BucketRows:
-    """Sum the day's order lines and refunds."""
-    parameters = {**day._asdict(), "bucket_minutes": bucket_minutes}
-    return session.connection().execute(_BUCKET_TOTALS, parameters).all()
-
-
-def load_hourly_totals(session: Session, day: MarketplaceDay, version: int) -> BucketRows:
-    """Return the stored hours if they have `version`, the day's highest `DailyTotal.version`."""
-    stored_rows = _read_stored_totals(session, day, version)
-    return stored_rows or compute_bucket_totals(session, day, MINUTES_PER_HOUR)
-
-
-def store_hourly_totals(session: Session, store_id: int, day: MarketplaceDay) -> None:
-    """Replace the marketplace's stored hours with those of `day`, so no request has to sum them."""
-    version = session.scalar(select(func.max(DailyTotal.version)).filter_by(**day._asdict()))
-    data_version = session.scalar(
-        select(Organization.data_version).filter_by(id=day.organization_id)
-    )
-    # If this transaction has changed the day, it could do so again under the same version.
-    if version is None or version == data_version or _read_stored_totals(session, day, version):
-        return
-    session.execute(
-        delete(_HOURLY_TOTALS).filter_by(
-            organization_id=day.organization_id, marketplace_id=day.marketplace_id
+def load_day_entries(
+    session: Session, day: MarketplaceDay, costs: CostIndex, measure_names: Sequence[str]
+) -> dict[Channel, TimedEntries]:
+    """Blocks do not store `refund_amount`, so each refund adds an entry with that measure alone."""
+    connection, parameters = session.connection(), day._asdict()
+    refunds = connection.execute(_DAY_REFUNDS, parameters).all()
+    is_refund_amount = [name == "refund_amount" for name in measure_names]
+    entries_by_channel = {}
+    for block in connection.execute(_DAY_BLOCKS, parameters).all():
+        columns, has_cost = unpack_costed_entries([block], costs)
+        columns["refund_amount"] = np.zeros(block.entry_count, np.int64)
+        measures = np.column_stack(
+            [compute_measure(columns, has_cost, name) for name in measure_names]
         )
-    )
-    shared_values = {**day._asdict(), "store_id": store_id, "version": version}
-    rows = [
-        shared_values | dict(zip(_HOURLY_COLUMN_NAMES, row, strict=True))
-        for row in compute_bucket_totals(session, day, MINUTES_PER_HOUR)
-    ]
-    if rows:
-        session.execute(insert(_HOURLY_TOTALS), rows)
-
-
-def _read_stored_totals(session: Session, day: MarketplaceDay, version: int) -> BucketRows:
-    return session.connection().execute(_STORED_TOTALS, {**day._asdict(), "version": version}).all()
+        channel_refunds = [row[1:] for row in refunds if row[0] == block.channel]
+        refund_minutes, amounts = np.array(channel_refunds, np.int64).reshape(-1, 2).T
+        entries_by_channel[block.channel] = TimedEntries(
+            np.concatenate([columns["minute"], refund_minutes]),
+            np.concatenate([measures, np.outer(amounts, is_refund_amount)]),
+        )
+    return entries_by_channel

@@ -17,7 +17,6 @@ from tallyport.models.stores import (
     load_history_gaps,
 )
 from tallyport.models.totals import DailyTotal
-from tallyport.rollups.intraday import MarketplaceDay, store_hourly_totals
 
 
 def add_store_marketplaces(session: Session, store: Store, marketplace_ids: Iterable[str]) -> None:
@@ -36,10 +35,7 @@ def add_store_marketplaces(session: Session, store: Store, marketplace_ids: Iter
 def record_order_coverage(
     session: Session, store: Store, marketplace_id: str, start: datetime, end: datetime
 ) -> None:
-    """Add `start` to `end` to the marketplace's history. Days that it skips become a gap.
-
-    This ends each poll and import, so it also stores the last day's hourly totals.
-    """
+    """Add `start` to `end` to the marketplace's history. Days that it skips become a gap."""
     add_store_marketplaces(session, store, [marketplace_id])
     coverage = session.get_one(StoreMarketplace, (store.organization_id, marketplace_id))
     marketplace = MARKETPLACES_BY_ID[marketplace_id]
@@ -61,10 +57,6 @@ def record_order_coverage(
         _replace_gaps(session, store, marketplace_id, gaps)
     coverage.history_start_date = min(coverage.history_start_date or start_date, start_date)
     coverage.orders_covered_until = max(coverage.orders_covered_until or end, end)
-    last_date = marketplace.get_local_date(coverage.orders_covered_until)
-    store_hourly_totals(
-        session, store.id, MarketplaceDay(store.organization_id, marketplace_id, last_date)
-    )
 
 
 def close_short_gaps(session: Session, store: Store, marketplace_id: str) -> None:

@@ -1,5 +1,6 @@
 from datetime import timedelta
 
+from tallyport.enums import Channel
 from tallyport.rollups.rebuild import delete_marketplace_totals
 from tests.factories import US, Line
 
@@ -58,6 +59,30 @@ def test_hourly_totals_follow_a_new_order(owner, clock):
     profits = {row["hour"]: row["profit_amount"] for row in get_sync(owner)["hourly_totals"]}
 
     assert profits == {9: 1500, 11: 1200}
+
+
+def test_hourly_totals_follow_a_cost_edit(owner):
+    product = owner.add_product(unit_cost=500)
+    owner.add_order(Line(product, 3, 4000, posted_fee=600))
+    get_sync(owner)
+
+    cost = {"currency": "USD", "unit_cost": 700, "effective_date": None}
+    owner.client.put(f"/products/{product.id}", json={"costs": [cost]}).raise_for_status()
+
+    assert [row["cost_amount"] for row in get_sync(owner)["hourly_totals"]] == [2100]
+
+
+def test_refund_counts_in_its_hour_and_channel_without_a_known_fee(owner, clock):
+    product = owner.add_product(unit_cost=500)
+    purchased_at = clock.get_time() - timedelta(hours=3)
+    owner.add_order(Line(product), purchased_at=purchased_at)
+    order = owner.add_order(Line(product, channel=Channel.FBM), purchased_at=purchased_at)
+    owner.add_refund(order, product, 700)
+
+    rows = get_sync(owner)["hourly_totals"]
+
+    refunds = [(row["channel"], row["hour"], row["refund_amount"]) for row in rows]
+    assert refunds == [("FBA", 9, 0), ("FBM", 9, 0), ("FBM", 11, 700)]
 
 
 def test_counts_skus_without_a_cost(owner):

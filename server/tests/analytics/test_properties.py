@@ -7,6 +7,7 @@ import pytest
 from hypothesis import HealthCheck, given, settings
 from sqlalchemy import select
 
+from tallyport.account_sync.schemas import TOTAL_NAMES
 from tallyport.analytics.reader import SalesReader
 from tallyport.analytics.scope import DateRange, build_scope_condition, create_scope
 from tallyport.analytics.statements import PRODUCT_MEASURE_NAMES
@@ -99,6 +100,26 @@ def test_entry_blocks_sum_to_the_product_totals(account_factory, operations):
             expected = session.execute(statement, scope.get_parameters(date_range)).all()
         rows = zip(sums.keys.tolist(), *sums.values.T.tolist(), strict=True)
         assert set(rows) == set(map(tuple, expected))
+
+
+@property_settings
+@given(operations=operation_lists)
+def test_hourly_totals_sum_to_the_daily_totals(account_factory, operations):
+    store = GeneratedStore(account_factory(Tier.STARTER))
+
+    def sum_by_day(rows):
+        sums = Counter()
+        for row in rows:
+            if row["date"] >= "2026-07-13":
+                key = (row["date"], row["marketplace_id"], row["channel"])
+                sums.update({(*key, name): row[name] for name in TOTAL_NAMES})
+        return sums
+
+    for operation in operations:
+        store.apply_operation(operation)
+
+        sync = store.account.client.get("/sync").json()
+        assert sum_by_day(sync["hourly_totals"]) == sum_by_day(sync["daily_totals"])
 
 
 @property_settings
