@@ -6,7 +6,7 @@ Writes are detected from the executed statements, so no writer has to declare th
 from collections.abc import Iterator
 from contextlib import contextmanager
 
-from sqlalchemy import Delete, UpdateBase, event, select, update
+from sqlalchemy import Delete, UpdateBase, bindparam, event, select, update
 from sqlalchemy.orm import Session
 
 from tallyport.models.accounts import Organization
@@ -29,11 +29,11 @@ _CATALOG_TABLE_NAMES = frozenset(
         PurchasePlanLine,
     )
 )
+_CATALOG_VERSION = select(Organization.catalog_version).filter_by(id=bindparam("id"))
 
 
 def read_catalog_version(session: Session, organization_id: int) -> int:
-    statement = select(Organization.catalog_version).where(Organization.id == organization_id)
-    return session.connection().execute(statement).scalar_one()
+    return session.connection().execute(_CATALOG_VERSION, {"id": organization_id}).scalar_one()
 
 
 @contextmanager

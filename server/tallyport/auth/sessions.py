@@ -4,6 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from tallyport.errors import UnauthenticatedError
@@ -12,6 +13,8 @@ from tallyport.services import Services
 
 SESSION_LIFETIME = timedelta(days=180)
 _ALGORITHM = "HS256"
+# `Session.get` builds its statement anew, which takes longer than running it.
+_SESSION = select(AuthSession).filter_by(id=bindparam("id"))
 
 
 def create_session_token(services: Services, session: Session, user_id: UUID) -> str:
@@ -30,7 +33,7 @@ def resolve_session_token(services: Services, session: Session, token: str) -> A
         claims = jwt.decode(token, secret, [_ALGORITHM], options={"require": ["sid"]})
     except jwt.InvalidTokenError as error:
         raise UnauthenticatedError("unauthenticated", "bearer token is invalid") from error
-    auth_session = session.get(AuthSession, UUID(claims["sid"]))
+    auth_session = session.scalar(_SESSION, {"id": UUID(claims["sid"])})
     if auth_session is None or auth_session.expires_at <= services.clock.get_time():
         raise UnauthenticatedError("unauthenticated", "session is revoked or expired")
     return auth_session

@@ -59,18 +59,13 @@ def load_availability(
 ) -> Availability:
     """`listing_dates` has the pool's marketplaces only."""
     stockouts = defaultdict(list)
-    for row in (
-        session.connection()
-        .execute(
-            select(StockoutPeriod.product_id, StockoutPeriod.start_date, StockoutPeriod.end_date)
-            .where(
-                StockoutPeriod.organization_id == organization_id, StockoutPeriod.pool == pool_id
-            )
-            .order_by(StockoutPeriod.start_date)
-        )
-        .all()
-    ):
-        stockouts[row[0]].append(StockoutRange(*row))
+    rows = session.connection().execute(
+        select(StockoutPeriod.product_id, StockoutPeriod.start_date, StockoutPeriod.end_date)
+        .where(StockoutPeriod.organization_id == organization_id, StockoutPeriod.pool == pool_id)
+        .order_by(StockoutPeriod.start_date)
+    )
+    for stockout in map(StockoutRange._make, rows.all()):
+        stockouts[stockout.product_id].append(stockout)
     first_dates: dict[int, date] = {}
     for dates in listing_dates.values():
         for product_id, day in dates.items():

@@ -119,7 +119,8 @@ class PoolSalesReader:
         for stockout in stockouts:
             stockouts_by_date[stockout.start_date].append(stockout)
         results = {}
-        for start_date, group in stockouts_by_date.items():
+        # Consecutive windows overlap, so in date order they find their pages in the cache.
+        for start_date, group in sorted(stockouts_by_date.items()):
             product_ids = sorted(stockout.product_id for stockout in group)
             baselines = self.load_baselines(product_ids, start_date)
             results.update({stockout: baselines[stockout.product_id] for stockout in group})

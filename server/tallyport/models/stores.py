@@ -3,7 +3,7 @@
 from datetime import date, datetime
 from enum import StrEnum
 
-from sqlalchemy import UniqueConstraint, select
+from sqlalchemy import UniqueConstraint, bindparam, select
 from sqlalchemy.orm import Mapped, Session, mapped_column
 
 from tallyport.enums import Region
@@ -78,13 +78,17 @@ class OrderHistoryGap(Base):
     store_id: Mapped[StoreId] = mapped_column(index=True)
 
 
+_HISTORY_GAPS = (
+    select(OrderHistoryGap.marketplace_id, OrderHistoryGap.start_date, OrderHistoryGap.end_date)
+    .filter_by(organization_id=bindparam("organization_id"))
+    .order_by(OrderHistoryGap.start_date)
+)
+
+
 def load_history_gaps(session: Session, organization_id: int) -> dict[str, list[DateRange]]:
     """Return the gaps by marketplace id, oldest first."""
     gaps: dict[str, list[DateRange]] = {}
-    for marketplace_id, start_date, end_date in session.execute(
-        select(OrderHistoryGap.marketplace_id, OrderHistoryGap.start_date, OrderHistoryGap.end_date)
-        .filter_by(organization_id=organization_id)
-        .order_by(OrderHistoryGap.start_date)
-    ):
+    rows = session.execute(_HISTORY_GAPS, {"organization_id": organization_id})
+    for marketplace_id, start_date, end_date in rows:
         gaps.setdefault(marketplace_id, []).append((start_date, end_date))
     return gaps

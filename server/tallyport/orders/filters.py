@@ -20,7 +20,7 @@ from tallyport.models.products import Product
 from tallyport.models.stores import Store, StoreMarketplace
 from tallyport.orders.schemas import OrderFilters
 
-MAX_SPARSE_MATCH_COUNT = 1000
+MAX_SPARSE_MATCH_COUNT = 2000
 """Fewer matches are fetched by id. More are dense enough to meet while scanning by time."""
 
 _ORDER_ID_PREFIX_PATTERN = re.compile(r"[0-9A-Z]{3}-[0-9-]+")
@@ -87,9 +87,8 @@ class _Matches:
 def _find_matches(
     session: Session, id_statement: Select[int], equivalent_condition: ColumnElement[bool]
 ) -> _Matches:
-    order_ids = list(session.scalars(id_statement.limit(MAX_SPARSE_MATCH_COUNT)))
-    if len(order_ids) < MAX_SPARSE_MATCH_COUNT:
-        return _Matches(order_ids, [])
+    if session.scalar(id_statement.offset(MAX_SPARSE_MATCH_COUNT - 1).limit(1)) is None:
+        return _Matches(list(session.scalars(id_statement)), [])
     return _Matches([], [equivalent_condition])
 
 
