@@ -6,6 +6,7 @@ import {
   type RepricerListing,
   type ScoutItemList,
 } from '@/lib/api/generated';
+import { addDays } from '@/lib/dates/calendar';
 import { selectSync } from '@/store/accountSync';
 import type { EndpointCall } from '@/store/editQueue/conflicts/types';
 import { createRequest } from '@/store/editQueue/createRequest';
@@ -171,6 +172,29 @@ test('a plan line’s quantity conflicts, rounded to cases as the server would s
   );
 
   expect(conflicts).toEqual([['Quantity of MUG', '60', '30']]);
+});
+
+test('a cleared arrival date that has reached the server is no conflict', async () => {
+  const { planId, productId } = await createPlan('MUG');
+  await callDirectly(['updateProduct', { productId, productUpdate: { lead_days: 5 } }]);
+  const arrivalDate = addDays(getMarketplace().today, 30);
+  const planUpdate = { status: 'ordered', expected_arrival_date: arrivalDate } as const;
+  await callDirectly(['updatePurchasePlan', { planId, planUpdate }]);
+  await callThroughStore(['getPurchasePlan', { planId }]);
+  device.setIsOnline(false);
+  const edit: EndpointCall = [
+    'updatePurchasePlan',
+    { planId, planUpdate: { expected_arrival_date: null } },
+  ];
+  await callThroughStore(edit);
+  await callDirectly(edit);
+
+  device.setIsOnline(true);
+  await device.waitUntilSent();
+
+  expect(await callDirectly(['getPurchasePlan', { planId }])).toMatchObject({
+    expected_arrival_date: expect.not.stringContaining(arrivalDate),
+  });
 });
 
 test('a plan is received without replacing a cost that changed meanwhile', async () => {

@@ -1,4 +1,10 @@
-import type { PlanLineUpdate, PurchasePlanStatus } from '@/lib/api/generated';
+import type {
+  PlanDetail,
+  PlanLineUpdate,
+  PlanUpdate,
+  PurchasePlanStatus,
+} from '@/lib/api/generated';
+import { addDays } from '@/lib/dates/calendar';
 import { roundUpToCases } from '@/lib/purchasePlans/format';
 import { i18n } from '@/locales';
 
@@ -29,8 +35,20 @@ function findPlan(context: EditContext, planId: string) {
   return context.listResponses('getPurchasePlan').find(({ id }) => id === planId);
 }
 
-function listPlanFields(planId: string, changes: object | typeof DELETION, context: EditContext) {
-  return listRecordFields(`plan:${planId}`, findPlan(context, planId), changes, {
+/** The server replaces a cleared arrival date with the promised one. */
+function addPromisedDate(update: PlanUpdate, plan: PlanDetail | undefined): PlanUpdate {
+  const { ordered_on: orderDate, promised_days: dayCount = null } = plan ?? {};
+  if (update.expected_arrival_date !== null || !orderDate || dayCount === null) return update;
+  return { ...update, expected_arrival_date: addDays(orderDate, dayCount) };
+}
+
+function listPlanFields(
+  planId: string,
+  update: PlanUpdate | typeof DELETION,
+  context: EditContext,
+) {
+  const plan = findPlan(context, planId);
+  return listRecordFields(`plan:${planId}`, plan, update && addPromisedDate(update, plan), {
     status: ['status', (status) => i18n.t(`purchasePlans:status.${status as PurchasePlanStatus}`)],
     supplier_id: ['supplier', (id) => findName(context, 'listSuppliers', id)],
     expected_arrival_date: ['arrivalDate', formatDateValue],
