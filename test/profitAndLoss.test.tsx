@@ -21,6 +21,16 @@ test('the Dashboard shows net profit and says that costs are incomplete', async 
   expect(screen.getByText('−$8.50')).toBeOnTheScreen();
 });
 
+test('a fee in a currency that the store does not use is listed outside net profit', async () => {
+  const canadianFee = { amount: 2999, marketplace_id: 'A2EUQ1WTGCTBG2' };
+  const seller = { ...SELLER, subscription_fees: [canadianFee] };
+  const account = await createAccount({ tier: 'starter', seller });
+  await renderApp({ account, path: 'profit-and-loss' });
+
+  expect(await screen.findByText('In CAD, so not part of net profit')).toBeOnTheScreen();
+  expect(screen.getByText('−CA$29.99')).toBeOnTheScreen();
+});
+
 test('an expense is created, edited and deleted', async () => {
   const account = await createAccount({ tier: 'starter', seller: SELLER });
   const { user } = await renderApp({ account, path: 'profit-and-loss' });

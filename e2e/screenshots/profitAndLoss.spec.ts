@@ -1,3 +1,5 @@
+import type { ProfitAndLoss } from '@/lib/api/generated';
+
 import { test } from '../support/fixtures';
 
 test('the statement and the expenses', async ({ app, page }) => {
@@ -16,6 +18,20 @@ test('the statement and the expenses', async ({ app, page }) => {
   await app.capture('profit-and-loss-expenses', 'Prep center');
   await page.getByText('Prep center').click();
   await app.capture('profit-and-loss-expense-form', 'Last month');
+});
+
+test('the statement with a fee in another currency', async ({ app, page }) => {
+  await app.signIn();
+  await app.transformResponses<ProfitAndLoss>('/profit-and-loss', (report) => ({
+    ...report,
+    total: {
+      ...report.total,
+      other_currency_lines: [{ name: 'subscription_fees', currency: 'MXN', amount: -60000 }],
+    },
+  }));
+  await app.open('profit-and-loss');
+  await page.getByText('In MXN, so not part of net profit').first().scrollIntoViewIfNeeded();
+  await app.capture('profit-and-loss-other-currency');
 });
 
 test('the expenses of a viewer, when there are none', async ({ app }) => {

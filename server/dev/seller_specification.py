@@ -5,7 +5,15 @@ from datetime import datetime, timedelta
 from pydantic import BaseModel, ConfigDict, Field
 
 from dev.fake_amazon.generator.unlisted_items import create_unlisted_items
-from dev.fake_amazon.records import US, FulfillmentStatus, Offer, Order, OrderLine, Refund
+from dev.fake_amazon.records import (
+    US,
+    AccountTransaction,
+    FulfillmentStatus,
+    Offer,
+    Order,
+    OrderLine,
+    Refund,
+)
 from dev.fake_amazon.seller import Seller
 from tallyport.amazon.orders import UPPER_BOUND_MIN_AGE
 from tallyport.api.fields import MarketplaceId
@@ -59,11 +67,19 @@ class OrderSpecification(Specification):
     lines: list[LineSpecification] = Field(min_length=1)
 
 
+class SubscriptionFeeSpecification(Specification):
+    """A charge that posted yesterday, in the currency of `marketplace_id`."""
+
+    amount: int
+    marketplace_id: MarketplaceId = US
+
+
 class SellerSpecification(Specification):
     name: str = "Test Store"
     marketplace_id: MarketplaceId = US
     products: list[ProductSpecification] = []
     orders: list[OrderSpecification] = []
+    subscription_fees: list[SubscriptionFeeSpecification] = []
 
 
 def build_seller(specification: SellerSpecification, seller_id: str, now: datetime) -> Seller:
@@ -75,6 +91,10 @@ def build_seller(specification: SellerSpecification, seller_id: str, now: dateti
         _add_product(seller, product, now)
     for order in specification.orders:
         add_specified_order(seller, order, now)
+    seller.account_transactions += [
+        AccountTransaction(now - timedelta(days=1), -fee.amount, marketplace_id=fee.marketplace_id)
+        for fee in specification.subscription_fees
+    ]
     return seller
 
 

@@ -19,8 +19,18 @@ def compute_ad_spend(
     spend: Counter[date] = Counter()
     for (_, spend_date), amount in reported_spend.items():
         spend[spend_date] += amount
-    for entry in account_amounts:
-        is_reported = (entry.marketplace_id, entry.posted_date) in reported_spend
-        if entry.category == AccountTransactionCategory.ADVERTISING and not is_reported:
+    for entry in exclude_reported_charges(account_amounts, reported_spend):
+        if entry.category == AccountTransactionCategory.ADVERTISING:
             spend[entry.posted_date] -= entry.amount
     return spend
+
+
+def exclude_reported_charges(
+    account_amounts: Iterable[AccountAmount], reported_spend: Mapping[tuple[str, date], int]
+) -> list[AccountAmount]:
+    return [
+        entry
+        for entry in account_amounts
+        if entry.category != AccountTransactionCategory.ADVERTISING
+        or (entry.marketplace_id, entry.posted_date) not in reported_spend
+    ]

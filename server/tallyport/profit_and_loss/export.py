@@ -1,6 +1,8 @@
 """The statement as CSV, with one column per month."""
 
-from tallyport.profit_and_loss.schemas import ProfitAndLoss, ProfitStatement
+from collections.abc import Sequence
+
+from tallyport.profit_and_loss.schemas import OtherCurrencyLine, ProfitAndLoss, ProfitStatement
 from tallyport.profit_and_loss.schemas import StatementLineName as Line
 from tallyport.tabular.csv_writer import (
     CsvCell,
@@ -45,10 +47,32 @@ def create_statement_csv(report: ProfitAndLoss) -> CsvResponse:
         ]
         for title in columns[0]
     ]
+    rows += [
+        _build_other_currency_row(line, statements) for line in report.total.other_currency_lines
+    ]
     if report.total.unknown_day_count:
         day_counts = (statement.unknown_day_count for statement in statements)
         rows.append(["Days without order history", None, *day_counts])
     return create_csv_response("profit-and-loss.csv", header, rows)
+
+
+def _build_other_currency_row(
+    total_line: OtherCurrencyLine, statements: Sequence[ProfitStatement]
+) -> list[CsvCell]:
+    name, currency = total_line.name, total_line.currency
+    row: list[CsvCell] = [f"{_LINE_TITLES[name]} (not in net profit)", currency]
+    for statement in statements:
+        amount = sum(
+            line.amount
+            for line in statement.other_currency_lines
+            if (line.name, line.currency) == (name, currency)
+        )
+        row.append(convert_amount_to_cell(None if _is_unknown(statement) else amount, currency))
+    return row
+
+
+def _is_unknown(statement: ProfitStatement) -> bool:
+    return statement.unknown_day_count == (statement.end_date - statement.start_date).days
 
 
 def _list_amounts(statement: ProfitStatement) -> dict[str, int | None]:
@@ -58,5 +82,4 @@ def _list_amounts(statement: ProfitStatement) -> dict[str, int | None]:
         **{_LINE_TITLES[line.name]: line.amount for line in statement.account_lines},
         "Net profit": statement.net_profit_amount,
     }
-    is_unknown = statement.unknown_day_count == (statement.end_date - statement.start_date).days
-    return dict.fromkeys(amounts) if is_unknown else amounts
+    return dict.fromkeys(amounts) if _is_unknown(statement) else amounts

@@ -38,6 +38,12 @@ class StatementLine(BaseModel):
     amount: int
 
 
+class OtherCurrencyLine(StatementLine):
+    """An account amount in a currency that no marketplace of its store uses."""
+
+    currency: str
+
+
 class ProfitStatement(BaseModel):
     """`order_lines` sum to `profit_amount`. Adding `account_lines` gives `net_profit_amount`.
 
@@ -49,6 +55,7 @@ class ProfitStatement(BaseModel):
     end_date: datetime.date
     order_lines: list[StatementLine]
     account_lines: list[StatementLine]
+    other_currency_lines: list[OtherCurrencyLine] = Field([], description="Not in net profit.")
     revenue_amount: int
     covered_revenue_amount: int
     costed_revenue_amount: int

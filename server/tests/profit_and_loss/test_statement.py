@@ -1,42 +1,19 @@
 import csv
 import io
 from datetime import date
-from uuid import uuid4
 
 from tallyport.enums import AccountTransactionCategory as Category
-from tallyport.models.finances import AccountTransaction, ProductReturn
+from tallyport.models.finances import ProductReturn
 from tallyport.profit_and_loss.account_amounts import AccountAmount
 from tallyport.profit_and_loss.advertising import compute_ad_spend
 from tests.analytics.queries import get_past_time
 from tests.factories import CANADA, US, Line
-
-RANGE = {"currency": "USD", "start_date": "2026-06-01", "end_date": "2026-08-01"}
-
-
-def fetch_statement(owner):
-    return owner.client.get("/profit-and-loss", params=RANGE).json()
-
-
-def get_lines(statement):
-    lines = statement["order_lines"] + statement["account_lines"]
-    return {line["name"]: line["amount"] for line in lines if line["amount"]}
-
-
-def add_account_transaction(owner, category, amount, marketplace=US):
-    store = owner.add_store(marketplace)
-    with owner.write() as session:
-        session.add(
-            AccountTransaction(
-                organization_id=owner.organization_id,
-                store_id=store.id,
-                transaction_id=uuid4().hex,
-                marketplace_id=marketplace.id,
-                currency=marketplace.currency,
-                posted_date=date(2026, 7, 7),
-                category=category,
-                amount=amount,
-            )
-        )
+from tests.profit_and_loss.statements import (
+    RANGE,
+    add_account_transaction,
+    fetch_statement,
+    get_lines,
+)
 
 
 def test_net_profit_follows_from_profit_and_the_account_lines(owner):

@@ -52,6 +52,14 @@ export function StatementLines({ statement, report }: Props) {
         value={formatStatementAmount(statement, 'netProfit', currency)}
         tone={(statement.net_profit_amount ?? 0) < 0 ? 'negative' : undefined}
       />
+      {statement.other_currency_lines?.map((line) => (
+        <KeyValueRow
+          key={`${line.currency} ${line.name}`}
+          label={t(`lines.${line.name}`)}
+          detail={t('otherCurrency', { currency: line.currency })}
+          value={formatMoney(line.amount, line.currency)}
+        />
+      ))}
       {statement.unknown_day_count > 0 && (
         <Banner
           icon="calendar-outline"
