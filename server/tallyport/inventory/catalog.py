@@ -1,7 +1,7 @@
 """The product, supplier and cost data that stock positions refer to."""
 
 from collections import defaultdict
-from collections.abc import Mapping, Sequence
+from collections.abc import Mapping, Sequence, Set
 from dataclasses import dataclass
 from datetime import date
 from typing import NamedTuple
@@ -41,6 +41,8 @@ class Catalog:
     products: Mapping[int, StockedProduct]
     suppliers: Mapping[UUID, Supplier]
     listing_dates: ListingDates
+    deleted_listing_keys: Set[tuple[int, str]]
+    """The product id and the marketplace id of each listing that was deleted at Amazon."""
 
     def get_lead_time(self, product: StockedProduct) -> LeadTime:
         supplier = self.suppliers.get(product.supplier_id) if product.supplier_id else None
@@ -52,13 +54,18 @@ class Catalog:
         )
 
     def get_marketplaces(self, product_id: int, pool: Pool) -> Sequence[Marketplace]:
-        """Return the pool's marketplaces that list the product, or all of them if none does."""
+        """Return the pool's marketplaces that list the product, else that did, else all."""
         listed = [
             marketplace
             for marketplace in pool.marketplaces
             if product_id in self.listing_dates.get(marketplace.id, ())
         ]
-        return listed or pool.marketplaces
+        current = [
+            marketplace
+            for marketplace in listed
+            if (product_id, marketplace.id) not in self.deleted_listing_keys
+        ]
+        return current or listed or pool.marketplaces
 
 
 def load_catalog(session: Session, organization_id: int) -> Catalog:
@@ -68,18 +75,22 @@ def load_catalog(session: Session, organization_id: int) -> Catalog:
     )
     products_by_id = {product.id: product for product in map(StockedProduct._make, products.all())}
     listings = session.connection().execute(
-        select(Listing.product_id, Listing.marketplace_id, Listing.listed_on).where(
-            Listing.organization_id == organization_id
-        )
+        select(
+            Listing.product_id, Listing.marketplace_id, Listing.listed_on, Listing.is_listed
+        ).where(Listing.organization_id == organization_id)
     )
     listing_dates: dict[str, dict[int, date | None]] = defaultdict(dict)
-    for product_id, marketplace_id, listed_on in listings.all():
+    deleted_listing_keys = set()
+    for product_id, marketplace_id, listed_on, is_listed in listings.all():
         listing_dates[marketplace_id][product_id] = listed_on
+        if is_listed is False:
+            deleted_listing_keys.add((product_id, marketplace_id))
     suppliers = session.scalars(select(Supplier).where(Supplier.organization_id == organization_id))
     return Catalog(
         products=products_by_id,
         suppliers={supplier.id: supplier for supplier in suppliers},
         listing_dates=dict(listing_dates),
+        deleted_listing_keys=deleted_listing_keys,
     )
 
 

@@ -135,3 +135,19 @@ def test_upload_that_omits_a_sku_deletes_nothing(seller, sync_seller, owner):
     import_report(owner, b"seller-sku\tprice\tquantity\nA\t9.00\t5\n", marketplace_id=US)
 
     assert dict(store.read_rows(STOCK)) == {"A": 5, "B": 3}
+
+
+def test_shared_stock_leaves_the_marketplace_that_deleted_it(
+    seller, sync_seller, sync_again, owner
+):
+    seller.marketplace_ids = [US, CANADA]
+    seller.add_listing("KEPT", available_quantity=3, is_fba=False)
+    for marketplace_id in seller.marketplace_ids:
+        seller.add_listing("A", available_quantity=5, is_fba=False, marketplace_id=marketplace_id)
+    sync_seller()
+
+    del seller.listings[US, "A"]
+    sync_again()
+
+    rows = owner.client.get("/inventory").json()["items"]
+    assert {row["sku"]: row["marketplace_ids"] for row in rows} == {"KEPT": [US], "A": [CANADA]}
