@@ -6,9 +6,10 @@ import { pagedListApi } from '@/lib/api/pagedListApi';
 import type { ApiResult, Transport } from '@/lib/api/transport';
 import { createTestServices } from '@test/support/createTestServices';
 
-import { accountSyncApi, refreshAccount, selectSync } from './accountSync';
+import { accountSyncApi, refreshAccount, selectSync, syncAccount } from './accountSync';
 import { selectIsOnline } from './connectivitySlice';
 import { createStore, type AppStore } from './createStore';
+import { prefetchFirstPages } from './prefetch';
 import { sessionExpired, signedIn, signedOut } from './sessionSlice';
 
 const transport = jest.fn<ReturnType<Transport>, Parameters<Transport>>();
@@ -143,4 +144,19 @@ test('a paged list requests each page with the previous page’s cursor', async 
 
   expect(data?.pages.map(({ items }) => items)).toEqual([[1], [2]]);
   expect(hasNextPage).toBe(false);
+});
+
+test('a sign-out ends a running prefetch', async () => {
+  const account = { organization_id: 7, tier: 'all_inclusive', role: 'owner' };
+  const stores = [{ status: 'active' }];
+  syncResult = { data: { version: 2, account, stores, marketplaces: [], daily_totals: [] } };
+  await store.dispatch(syncAccount());
+  transport.mockClear().mockImplementation(async () => {
+    store.dispatch(signedOut());
+    return { data: {} };
+  });
+
+  await store.dispatch(prefetchFirstPages(undefined));
+
+  expect(transport.mock.calls.map(([{ url }]) => url)).toEqual(['/orders']);
 });
