@@ -89,9 +89,21 @@ describe('with imported campaigns', () => {
   test('a tile explains its figure', async () => {
     const { user } = await openAds();
 
-    await user.press(await screen.findByText('Spend ÷ all sales'));
+    await user.press(await screen.findByText('TACoS'));
 
     expect(await screen.findByText(/^Spend ÷ all your store’s sales/)).toBeOnTheScreen();
+    expect(screen.getByText('All your store’s sales')).toBeOnTheScreen();
+  });
+
+  test('all marketplaces show a group for each currency, and one group opens alone', async () => {
+    const { user } = await openAds();
+    await user.press(await screen.findByRole('button', { name: 'Choose a marketplace' }));
+    await user.press(await screen.findByRole('radio', { name: /^All marketplaces/ }));
+    expect(await screen.findByRole('button', { name: 'Campaigns, CAD' })).toBeOnTheScreen();
+
+    await user.press(screen.getByRole('button', { name: 'Campaigns, USD' }));
+
+    expect(await screen.findByText('Steel bottles')).toBeOnTheScreen();
   });
 
   test('a search term without sales is copied for its campaign', async () => {

@@ -9,11 +9,11 @@ beforeAll(async () => {
   account = await createAccount({ tier: 'starter', scenario: 'small' });
 });
 
-async function openAllMarketplaces(path: string) {
+async function openAllMarketplaces(path: string, expectedText = 'Canada · CAD') {
   const { user } = await renderApp({ account, path });
   await user.press(await screen.findByRole('button', { name: 'Choose a marketplace' }));
   await user.press(await screen.findByRole('radio', { name: /^All marketplaces/ }));
-  await screen.findByText('Canada · CAD');
+  await screen.findByText(expectedText);
   return user;
 }
 
@@ -46,6 +46,39 @@ test('Needs attention shows a group for each currency, and one group opens alone
 
   expect(await screen.findByText('Ranked by the money at stake.')).toBeOnTheScreen();
   expect(screen.queryAllByText(/^[≈ ]*\$\d/)).toEqual([]);
+});
+
+test('Why it changed shows a group for each currency, and one group opens alone', async () => {
+  const user = await openAllMarketplaces('dashboard/profit-change');
+  expect(screen.getByText('United States · USD')).toBeOnTheScreen();
+
+  await user.press(screen.getByRole('button', { name: 'CAD' }));
+
+  expect(await screen.findByText(/^Why profit .*CA\$/)).toBeOnTheScreen();
+  expect(screen.queryByText('United States · USD')).toBeNull();
+});
+
+test('an expense takes its marketplace’s currency, and each currency has its group', async () => {
+  const user = await openAllMarketplaces('profit-and-loss/expenses', 'Monthly · USD');
+
+  await user.press(screen.getByRole('button', { name: 'Add an expense' }));
+  await user.paste(await screen.findByLabelText('Name'), 'Customs broker');
+  await user.press(screen.getByRole('button', { name: /^Marketplace/ }));
+  await user.press(await screen.findByRole('radio', { name: /^Canada/ }));
+  await user.paste(screen.getByLabelText('Amount'), '12.34');
+  await user.press(screen.getByRole('button', { name: 'Save expense' }));
+
+  expect(
+    await screen.findByRole('button', { name: /Customs broker.*CA\$12\.34/ }),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('Monthly · CAD')).toBeOnTheScreen();
+  expect(screen.getByText('Monthly · USD')).toBeOnTheScreen();
+});
+
+test('the stock value shows a group for each currency', async () => {
+  await openAllMarketplaces('inventory?tab=value', 'CAD');
+
+  expect(screen.getAllByText('Stock value at cost')).toHaveLength(2);
 });
 
 test('the order list can be limited to one currency', async () => {

@@ -31,7 +31,7 @@ test('campaigns, keywords and search terms', async ({ app, page }) => {
   await selectTab(page, '30 days');
   await app.capture('ads-overview', 'Steel bottles');
   await app.expectNoAccessibilityViolations();
-  await clickButton(page, /Spend ÷ all sales/);
+  await clickButton(page, /TACoS/);
   await app.capture('ads-explanation', 'Also called TACoS');
   await clickButton(page, 'Close');
   await scrollToList(page);
@@ -106,13 +106,14 @@ test('all marketplaces, an unreported period, no profile and a pending confirmat
   await app.open('ads');
   await page.getByRole('button', { name: /marketplace/i }).click();
   await findText(page, /^All marketplaces/).click();
-  await app.capture('ads-all-marketplaces', 'Campaigns');
+  await app.capture('ads-all-marketplaces', 'Ad sales');
+  await clickButton(page, 'Campaigns, USD');
   await app.transformResponses<object>('/ads/summary', (body) => ({ ...body, period: null }));
   await selectTab(page, 'Today');
   await app.capture('ads-unreported', 'No ad reports for these days');
 
   await app.transformResponses('/ads/connections', overrideConnection({ marketplace_ids: [] }));
-  await app.open('ads');
+  await app.open('ads?currency=USD');
   await app.capture('ads-no-profile', 'No ads in this marketplace');
   await app.stallRequests(/^\/ads\/.*confirm/);
   await app.open('ads?code=pending');

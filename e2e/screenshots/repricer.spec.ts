@@ -16,6 +16,11 @@ test('repricer with a price war and a failure', async ({ app, page }) => {
   await app.capture('repricer-assign', 'Follow the Buy Box');
   await closeSheet();
   await page.getByText('Select all shown').click();
+  await pressButton('Set limits');
+  await app.capture('repricer-limits', /^Now \$/);
+  await page.getByRole('switch', { name: 'Replace existing limits' }).click();
+  await app.capture('repricer-limits-replace', /use their new limits/);
+  await closeSheet();
   await pressButton('Switch on');
   await app.capture('repricer-switch-on-selection', /stay off until/);
   await pressButton('Cancel');

@@ -6,6 +6,7 @@ import { Card } from '@/components/common/Card';
 import { Fill } from '@/components/common/Fill';
 import { IconButton } from '@/components/common/IconButton';
 import { Row } from '@/components/common/Row';
+import { RowTile } from '@/components/common/RowTile';
 import { useIsDemo } from '@/hooks/useAccess';
 import { useAccount } from '@/hooks/useAccount';
 import { useUpdateProfileMutation } from '@/lib/api/generated';
@@ -23,7 +24,9 @@ export function ProfileCard() {
   return (
     <Card>
       <Row gap="md">
-        <Avatar name={user.name ?? user.email} tone="accent" size={56} />
+        <RowTile>
+          <Avatar name={user.name ?? user.email} tone="accent" size={56} />
+        </RowTile>
         <Fill>
           <AppText variant="subheading" weight="semibold" numberOfLines={2}>
             {user.name ?? user.email}

@@ -9,9 +9,10 @@ import { KeyValueRow } from '@/components/common/KeyValueRow';
 import { Sheet } from '@/components/common/Sheet';
 import { showToast } from '@/components/common/toast';
 import { ErrorBanner } from '@/components/shell/ErrorBanner';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import type { AdsAuthorization } from '@/hooks/useAdsAuthorization';
 import { type AdConnectionState, useDisconnectAdsMutation } from '@/lib/api/generated';
-import { formatDateTime } from '@/lib/dates/format';
+import { formatAge } from '@/lib/dates/formatAge';
 import { formatInstantDate } from '@/lib/dates/formatInstantDate';
 
 type Props = { connection: AdConnectionState; authorization: AdsAuthorization };
@@ -19,6 +20,7 @@ type Props = { connection: AdConnectionState; authorization: AdsAuthorization };
 /** The header action that shows the connection, and lets the owner renew or remove it. */
 export function AdConnectionButton({ connection, authorization }: Props) {
   const { t } = useTranslation(['ads', 'stores']);
+  const currentTime = useCurrentTime();
   const [isOpen, setIsOpen] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
   const [disconnectAds, { error, isLoading }] = useDisconnectAdsMutation();
@@ -60,7 +62,7 @@ export function AdConnectionButton({ connection, authorization }: Props) {
         />
         <KeyValueRow
           label={t('stores:card.lastSync')}
-          value={lastSyncAt ? formatDateTime(lastSyncAt) : t('stores:card.never')}
+          value={lastSyncAt ? formatAge(lastSyncAt, currentTime) : t('stores:card.never')}
         />
         {dueAt && status !== 'revoked' && (
           <KeyValueRow label={t('stores:card.renewBy')} value={formatInstantDate(dueAt)} />

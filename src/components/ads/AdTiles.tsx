@@ -14,7 +14,7 @@ import {
   getPeriodFigures,
   getPeriodRange,
 } from '@/lib/ads/adMetrics';
-import { explainAdMetric } from '@/lib/ads/explainAdMetric';
+import { explainAdMetric, explainSpendShare } from '@/lib/ads/explainAdMetric';
 import type { AdPeriod, AdSummary } from '@/lib/api/generated';
 import { formatDateRange } from '@/lib/dates/format';
 
@@ -73,7 +73,11 @@ export function AdTiles({ summary, period, currency }: Props) {
           subtitle={formatDateRange(getPeriodRange(period), today)}
           value={formatAdMetric(explainedMetric, figures, currency)}
           description={t(`explanations.${explainedMetric}`)}
-          rows={explainAdMetric(explainedMetric, figures, currency)}
+          rows={
+            explainedMetric === 'share'
+              ? explainSpendShare(period, currency)
+              : explainAdMetric(explainedMetric, figures, currency)
+          }
         />
       )}
     </>

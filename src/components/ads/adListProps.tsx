@@ -3,6 +3,7 @@ import { Badge } from '@/components/common/Badge';
 import type { IconName } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
+import { RowTile } from '@/components/common/RowTile';
 import type { TableColumn } from '@/components/common/tableTypes';
 import type { Tone } from '@/constants/colors';
 import { formatAdMetric, getAcosTone, getAdMetricValue } from '@/lib/ads/adMetrics';
@@ -37,9 +38,11 @@ export function getAdListProps({ level, currency, breakEvenAcos }: Options) {
   const isPressable = level !== 'search_term';
   const getName = (row: AdRow) => row.name || t('unnamed');
   const renderIcon = (row: AdRow) => (
-    <IconTile
-      {...(level === 'campaign' && row.is_automatic ? AUTOMATIC_ICON : LEVEL_ICONS[level])}
-    />
+    <RowTile>
+      <IconTile
+        {...(level === 'campaign' && row.is_automatic ? AUTOMATIC_ICON : LEVEL_ICONS[level])}
+      />
+    </RowTile>
   );
   const renderAcos = (row: AdRow, hasLabel: boolean) => {
     const value = formatAdMetric('acos', row, currency);

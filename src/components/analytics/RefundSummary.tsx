@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
 import { Card } from '@/components/common/Card';
 import { ChangeIndicator } from '@/components/common/ChangeIndicator';
@@ -51,6 +52,9 @@ export function RefundSummary({ page, currency, onExplain }: Props) {
     <Columns>
       <Stack>
         <RefundTiles page={page} currency={currency} onExplain={onExplain} />
+        <AppText variant="caption" color="secondary">
+          {t('refunds.basis')}
+        </AppText>
         {risingCount > 0 && (
           <Banner icon="trending-up" message={t('refunds.risingCount', { count: risingCount })} />
         )}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
+import { RowTile } from '@/components/common/RowTile';
 import type { AttentionItem } from '@/lib/api/generated';
 import { describeAttentionItem } from '@/lib/attention/describeAttentionItem';
 import { formatDateTime } from '@/lib/dates/format';
@@ -16,7 +17,11 @@ export function AttentionRow({ item }: { item: AttentionItem }) {
     item.snoozed_until && t('attention.snoozedUntil', { time: formatDateTime(item.snoozed_until) });
   return (
     <ListRow
-      leading={<IconTile icon={icon} tone={tone} size={40} />}
+      leading={
+        <RowTile>
+          <IconTile icon={icon} tone={tone} size={40} />
+        </RowTile>
+      }
       title={title}
       titleLines={2}
       subtitle={snoozeText ? `${subtitle}\n${snoozeText}` : subtitle}

@@ -10,6 +10,7 @@ import { Stack } from '@/components/common/Stack';
 import { brandColors } from '@/constants/colors';
 import { MAX_CHROME_FONT_SCALE } from '@/constants/fonts';
 import { spacing } from '@/constants/spacing';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useIsWide } from '@/hooks/useIsWide';
 
 import { WelcomeIllustration } from './WelcomeIllustration';
@@ -19,6 +20,7 @@ export function WelcomeHero({ hasIllustration = true }: { hasIllustration?: bool
   const { t } = useTranslation('auth');
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  const headlineVariant = useIsCompact() ? 'title' : 'hero';
 
   return (
     <View style={isWide ? styles.wideHero : styles.hero}>
@@ -28,14 +30,14 @@ export function WelcomeHero({ hasIllustration = true }: { hasIllustration?: bool
           <Stack gap="sm">
             <AppText
               role="heading"
-              variant="hero"
+              variant={headlineVariant}
               color="onHeader"
               maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
             >
               {t('welcome.headline')}
               {'\n'}
               <AppText
-                variant="hero"
+                variant={headlineVariant}
                 maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
                 style={styles.accent}
               >

@@ -10,6 +10,7 @@ import { Fill } from '@/components/common/Fill';
 import { Icon } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
 import { Row } from '@/components/common/Row';
+import { RowTile } from '@/components/common/RowTile';
 import { Stack } from '@/components/common/Stack';
 import type { Theme } from '@/constants/theme';
 import { useCanEdit } from '@/hooks/useAccess';
@@ -52,7 +53,9 @@ export function PlanCard({
     <Card style={[styles.growing, isSuggested && styles.suggested]}>
       <Row justify="between" wrap>
         <Row gap="md">
-          <IconTile icon={TIER_ICONS[plan.tier]} tone={isSuggested ? 'accent' : 'brand'} />
+          <RowTile>
+            <IconTile icon={TIER_ICONS[plan.tier]} tone={isSuggested ? 'accent' : 'brand'} />
+          </RowTile>
           <AppText role="heading" variant="heading">
             {tierName}
           </AppText>

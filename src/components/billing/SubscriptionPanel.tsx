@@ -27,8 +27,15 @@ import { RestoreSheet } from './RestoreSheet';
 
 const PLAN_SKELETON_HEIGHT = 280;
 
-/** The owner's subscription content. `requiredTier` is the tier of the locked feature, if any. */
-export default function SubscriptionPanel({ requiredTier }: { requiredTier?: Tier }) {
+type Props = {
+  /** The tier of the locked feature, if any. */
+  requiredTier?: Tier;
+  /** Whether that feature would still lack a connection to Amazon after the upgrade. */
+  needsAmazon?: boolean;
+};
+
+/** The owner's subscription content. */
+export default function SubscriptionPanel({ requiredTier, needsAmazon }: Props) {
   const { t } = useTranslation('billing');
   const { tier } = useAccount();
   const isWide = useIsWide();
@@ -46,7 +53,11 @@ export default function SubscriptionPanel({ requiredTier }: { requiredTier?: Tie
 
   return (
     <Stack>
-      <CurrentPlanCard entitlement={entitlement} requiredTier={requiredTier} />
+      <CurrentPlanCard
+        entitlement={entitlement}
+        requiredTier={requiredTier}
+        needsAmazon={needsAmazon}
+      />
       <ScreenState
         query={plansQuery}
         skeleton={

@@ -1,6 +1,7 @@
 import { area } from 'd3-shape';
 import { Circle, G, Line, Path, Rect } from 'react-native-svg';
 
+import { MAX_CHROME_FONT_SCALE } from '@/constants/fonts';
 import { useTheme } from '@/hooks/useTheme';
 
 import { ChartLabel } from './ChartLabel';
@@ -8,6 +9,11 @@ import type { ChartLayout, Scale } from './chartLayout';
 import type { BandPoint, ChartAnnotations } from './chartTypes';
 
 type Props = ChartAnnotations & { layout: ChartLayout; xScale: Scale };
+
+/** A label inside the plot grows less than the axes, or it would cover the series. */
+function getLabelProps(layout: ChartLayout) {
+  return { bounds: layout, fontScale: Math.min(layout.fontScale, MAX_CHROME_FONT_SCALE) };
+}
 
 /** Spans, bands and reference lines, drawn under the series. */
 export function BackgroundAnnotations({
@@ -46,7 +52,7 @@ export function BackgroundAnnotations({
                 y={top - 8}
                 text={label}
                 tone={tone}
-                bounds={layout}
+                {...getLabelProps(layout)}
               />
             )}
           </G>
@@ -72,7 +78,13 @@ export function BackgroundAnnotations({
             strokeDasharray="6 4"
           />
           {label !== undefined && (
-            <ChartLabel x={right} y={yScale(y) - 6} text={label} tone={tone} bounds={layout} />
+            <ChartLabel
+              x={right}
+              y={yScale(y) - 6}
+              text={label}
+              tone={tone}
+              {...getLabelProps(layout)}
+            />
           )}
         </G>
       ))}
@@ -103,7 +115,7 @@ export function Markers({ markers = [], layout, xScale }: Props) {
               text={label}
               tone={tone}
               anchor="start"
-              bounds={layout}
+              {...getLabelProps(layout)}
             />
           )}
         </G>

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Rect } from 'react-native-svg';
 
 import type { Tone } from '@/constants/colors';
@@ -33,6 +34,7 @@ export function BarChart({
   onSelect,
 }: Props) {
   const { tones, track } = useTheme().colors;
+  const { fontScale } = useWindowDimensions();
   const [width, handleLayout] = useLayoutWidth(320);
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const activeIndex = selectedIndex !== null && selectedIndex < bars.length ? selectedIndex : null;
@@ -40,6 +42,7 @@ export function BarChart({
   const layout = computeChartLayout({
     width,
     height,
+    fontScale,
     values: bars.flatMap(({ value }) => value ?? []),
     formatY,
     hasIntegerValues,
@@ -48,7 +51,7 @@ export function BarChart({
   const step = plotWidth / Math.max(1, bars.length);
   const barWidth = Math.min(MAX_BAR_WIDTH, step * 0.66);
   const getCenter = (index: number) => layout.left + step * (index + 0.5);
-  const tickIndexes = selectTickIndexes(bars.length, plotWidth, bars.at(-1)?.label.length ?? 0);
+  const tickIndexes = selectTickIndexes(bars.length, layout, bars.at(-1)?.label.length ?? 0);
 
   return (
     <ChartFrame

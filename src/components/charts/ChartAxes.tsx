@@ -3,13 +3,18 @@ import { G, Line } from 'react-native-svg';
 import { useTheme } from '@/hooks/useTheme';
 
 import { ChartLabel } from './ChartLabel';
-import type { ChartLayout } from './chartLayout';
+import {
+  type AxisLabel,
+  type ChartLayout,
+  getXLabelBounds,
+  omitOverlappingLabels,
+} from './chartLayout';
 
-type Props = { layout: ChartLayout; xLabels: { position: number; label: string }[] };
+type Props = { layout: ChartLayout; xLabels: AxisLabel[] };
 
 export function ChartAxes({ layout, xLabels }: Props) {
   const { colors } = useTheme();
-  const { left, right, width, height, yScale, yTicks } = layout;
+  const { left, right, height, fontScale, yScale, yTicks } = layout;
   return (
     <G>
       {yTicks.map(({ value, label }) => (
@@ -24,20 +29,22 @@ export function ChartAxes({ layout, xLabels }: Props) {
           />
           <ChartLabel
             x={0}
-            y={yScale(value) + 4}
+            y={yScale(value) + 4 * fontScale}
+            fontScale={fontScale}
             text={label}
             anchor="start"
             bounds={{ left: 0, right }}
           />
         </G>
       ))}
-      {xLabels.map(({ position, label }, index) => (
+      {omitOverlappingLabels(xLabels, layout).map(({ position, label }, index) => (
         <ChartLabel
           key={index}
           x={position}
-          y={height - 4}
+          y={height - 4 * fontScale}
+          fontScale={fontScale}
           text={label}
-          bounds={{ left: left - 8, right: width }}
+          bounds={getXLabelBounds(layout)}
         />
       ))}
     </G>

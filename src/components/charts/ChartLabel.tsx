@@ -12,13 +12,14 @@ type Props = {
   text: string;
   /** The label moves horizontally to stay between these coordinates. */
   bounds: { left: number; right: number };
+  fontScale: number;
   anchor?: 'start' | 'middle';
   tone?: Tone;
 };
 
-export function ChartLabel({ x, y, text, bounds, anchor = 'middle', tone }: Props) {
+export function ChartLabel({ x, y, text, bounds, fontScale, anchor = 'middle', tone }: Props) {
   const { colors } = useTheme();
-  const textWidth = text.length * CHARACTER_WIDTH;
+  const textWidth = text.length * CHARACTER_WIDTH * fontScale;
   const start = anchor === 'middle' ? x - textWidth / 2 : x;
   let position: { x: number; textAnchor: 'start' | 'middle' | 'end' } = { x, textAnchor: anchor };
   if (start < bounds.left) position = { x: bounds.left, textAnchor: 'start' };
@@ -28,7 +29,7 @@ export function ChartLabel({ x, y, text, bounds, anchor = 'middle', tone }: Prop
     <SvgText
       {...position}
       y={y}
-      fontSize={typography.micro.fontSize}
+      fontSize={typography.micro.fontSize * fontScale}
       fontFamily={tone ? fontFamilies.semibold : fontFamilies.regular}
       fill={tone ? colors.tones[tone].text : colors.textSecondary}
     >

@@ -1,6 +1,7 @@
 import { extent } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Line } from 'react-native-svg';
 
 import { useLayoutWidth } from '@/hooks/useLayoutWidth';
@@ -50,12 +51,14 @@ export function LineChart(props: Props) {
     markers = [],
   } = props;
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const [width, handleLayout] = useLayoutWidth(320);
   const [selectedX, setSelectedX] = useState<number>();
 
   const layout = computeChartLayout({
     width,
     height,
+    fontScale,
     values: collectYValues(props),
     formatY,
     includesZero,
@@ -65,11 +68,9 @@ export function LineChart(props: Props) {
   const xScale = scaleLinear([minX, maxX], [layout.left, layout.right]);
   const xTicks =
     props.xTicks ??
-    selectTickIndexes(
-      Math.floor(maxX - minX) + 1,
-      layout.right - layout.left,
-      formatX(maxX).length,
-    ).map((index) => minX + index);
+    selectTickIndexes(Math.floor(maxX - minX) + 1, layout, formatX(maxX).length).map(
+      (index) => minX + index,
+    );
 
   const points = series[0]?.points ?? [];
   const activePoint =

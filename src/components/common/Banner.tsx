@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Tone } from '@/constants/colors';
 import { radius, spacing } from '@/constants/spacing';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -19,10 +20,14 @@ const DEFAULT_ICONS: Partial<Record<Tone, IconName>> = {
   positive: 'checkmark-circle-outline',
 };
 
+/** On the narrowest phones, a longer message beside an action would be a column of single words. */
+const MAX_COMPACT_INLINE_LENGTH = 50;
+
 type Props = { message: string; title?: string; tone?: Tone; icon?: IconName; action?: Action };
 
 export function Banner({ message, title, tone = 'warning', icon, action }: Props) {
   const { colors } = useTheme();
+  const isCompact = useIsCompact();
   useAnnouncement(tone === 'negative' ? message : undefined);
   return (
     <Row
@@ -33,7 +38,10 @@ export function Banner({ message, title, tone = 'warning', icon, action }: Props
     >
       <Icon name={icon ?? DEFAULT_ICONS[tone] ?? 'information-circle-outline'} color={tone} />
       <Fill>
-        <SplitRow trailing={action && <TextLink {...action} color={tone} />}>
+        <SplitRow
+          isStacked={isCompact && message.length > MAX_COMPACT_INLINE_LENGTH}
+          trailing={action && <TextLink {...action} color={tone} />}
+        >
           {title !== undefined && (
             <AppText variant="label" weight="semibold" color={tone}>
               {title}

@@ -52,7 +52,8 @@ export function SegmentedControl<Value extends string | number>({
             >
               <AppText
                 variant="label"
-                weight={isSelected ? 'semibold' : 'medium'}
+                // A wide control is as wide as its labels, so a change of weight would move them.
+                weight={isSelected || isWide ? 'semibold' : 'medium'}
                 color={isOnHeader ? 'onHeaderSecondary' : 'secondary'}
                 numberOfLines={1}
                 adjustsFontSizeToFit

@@ -12,12 +12,14 @@ type Props<Values extends FieldValues, Output> = FieldBinding<Values, Output> & 
   placeholder?: string;
   hint?: string;
   disabled?: boolean;
+  onChange?: (value: string | number | null) => void;
 };
 
 export function SelectField<Values extends FieldValues, Output>({
   control,
   name,
   options,
+  onChange,
   ...buttonProps
 }: Props<Values, Output>) {
   const { field, fieldState } = useController({ control, name });
@@ -37,7 +39,10 @@ export function SelectField<Values extends FieldValues, Output>({
         title={buttonProps.label}
         options={options}
         value={field.value}
-        onChange={field.onChange}
+        onChange={(value) => {
+          field.onChange(value);
+          onChange?.(value);
+        }}
       />
     </>
   );

@@ -7,11 +7,17 @@ import { Fill } from './Fill';
 import { Row } from './Row';
 import { Stack } from './Stack';
 
-type Props = { trailing: ReactNode; align?: 'center' | 'start'; children: ReactNode };
+type Props = {
+  trailing: ReactNode;
+  align?: 'center' | 'start';
+  /** Moves `trailing` below at every text size. */
+  isStacked?: boolean;
+  children: ReactNode;
+};
 
 /** `children` with a figure or an action on their right, which moves below them at large text sizes. */
-export function SplitRow({ trailing, align, children }: Props) {
-  if (useHasLargeText()) {
+export function SplitRow({ trailing, align, isStacked, children }: Props) {
+  if (useHasLargeText() || isStacked) {
     return (
       <Stack gap="xs">
         <View>{children}</View>

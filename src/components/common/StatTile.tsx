@@ -2,19 +2,17 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/constants/colors';
-import { typography } from '@/constants/fonts';
 import { spacing } from '@/constants/spacing';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
 import { Fill } from './Fill';
+import { FittedFigure } from './FittedFigure';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Row } from './Row';
 import { getCardSurface } from './surfaces';
 import { Touchable } from './Touchable';
-
-const LONG_VALUE_LENGTH = 8;
 
 type Props = {
   label: string;
@@ -48,15 +46,7 @@ export function StatTile({
       {label}
     </AppText>
   );
-  const valueText = (
-    <AppText
-      variant={value.length > LONG_VALUE_LENGTH ? 'subheading' : 'heading'}
-      weight="bold"
-      style={styles.value}
-    >
-      {value}
-    </AppText>
-  );
+  const valueText = <FittedFigure text={value} />;
 
   return (
     <Container
@@ -98,6 +88,5 @@ export function StatTile({
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, padding: spacing.md },
   label: { flexShrink: 1 },
-  value: { lineHeight: typography.heading.lineHeight },
   iconRow: { marginBottom: spacing.sm },
 });

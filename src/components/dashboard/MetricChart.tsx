@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { ChartSeries } from '@/components/charts/chartTypes';
 import { LineChart } from '@/components/charts/LineChart';
 import { useIsWide } from '@/hooks/useIsWide';
-import { addDays } from '@/lib/dates/calendar';
+import { addDays, type IsoDate } from '@/lib/dates/calendar';
 import { formatDate, formatDateRange, formatHour } from '@/lib/dates/format';
+import { appendZoneName } from '@/lib/dates/zoneName';
 import {
   formatMetricFigure,
   formatMetricValue,
@@ -14,16 +15,29 @@ import {
   METRIC_UNITS,
 } from '@/lib/sales/metrics';
 import type { PeriodReport, SalesReport } from '@/lib/sales/salesReport';
+import { i18n } from '@/locales';
 
 const WEEK_LENGTH = 7;
 const YEAR_LENGTH = 366;
 
+/** Marketplaces that share a currency but not a time zone each count their own hours. */
+function formatZonedHour(hour: number, date: IsoDate, marketplaces: SalesReport['marketplaces']) {
+  const [timeZone] = marketplaces.map((marketplace) => marketplace.time_zone);
+  const offsets = new Set(marketplaces.map((marketplace) => marketplace.utc_offset_minutes));
+  if (offsets.size > 1) return i18n.t('dashboard:chart.localHour', { hour: formatHour(hour) });
+  return appendZoneName(formatHour(hour), `${date}T12:00:00Z`, timeZone);
+}
+
 function formatBucket(
-  { bucketUnit, current }: SalesReport,
+  { bucketUnit, current, marketplaces }: SalesReport,
   index: number,
   isAxisLabel: boolean,
 ): string {
-  if (bucketUnit === 'hour') return formatHour(index);
+  if (bucketUnit === 'hour') {
+    return isAxisLabel
+      ? formatHour(index)
+      : formatZonedHour(index, current.range.start, marketplaces);
+  }
   const date = addDays(current.range.start, index);
   const dayCount = current.buckets.length;
   if (dayCount > YEAR_LENGTH) return formatDate(date, isAxisLabel ? 'month' : 'medium');

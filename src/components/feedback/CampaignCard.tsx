@@ -1,3 +1,4 @@
+import { RowTile } from '@/components/common/RowTile';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -32,7 +33,11 @@ export function CampaignCard({ campaign }: { campaign: FeedbackCampaignDetail })
       <Row>
         <Fill>
           <ListRow
-            leading={<IconTile {...METHOD_STYLES[campaign.method]} size={44} />}
+            leading={
+              <RowTile>
+                <IconTile {...METHOD_STYLES[campaign.method]} size={44} />
+              </RowTile>
+            }
             title={campaign.name}
             subtitle={describeCampaign(campaign)}
             hasChevron={false}

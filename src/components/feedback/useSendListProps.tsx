@@ -16,7 +16,9 @@ export function useSendListProps() {
 
   const renderOrder = (send: FeedbackSendItem, value?: string) => (
     <ListRow
-      leading={<ProductTile imageUrl={send.image_url} category={send.category} />}
+      leading={
+        <ProductTile imageUrl={send.image_url} category={send.category} title={send.title} />
+      }
       title={send.title ?? t('sends.deletedOrder')}
       titleLines={1}
       subtitle={send.amazon_order_id}
@@ -29,9 +31,21 @@ export function useSendListProps() {
     </AppText>
   );
   const columns: TableColumn<FeedbackSendItem>[] = [
-    { key: 'order', title: t('sends.order'), flex: 3, render: (send) => renderOrder(send) },
-    { key: 'result', title: t('sends.result'), flex: 4, render: renderResult },
-    { key: 'date', title: t('sends.date'), align: 'right', render: ({ date }) => formatDate(date) },
+    {
+      key: 'order',
+      title: t('sends.order'),
+      flex: 3,
+      isSortable: true,
+      render: (send) => renderOrder(send),
+    },
+    { key: 'result', title: t('sends.result'), flex: 4, isSortable: true, render: renderResult },
+    {
+      key: 'date',
+      title: t('sends.date'),
+      align: 'right',
+      isSortable: true,
+      render: ({ date }) => formatDate(date),
+    },
   ];
 
   return {

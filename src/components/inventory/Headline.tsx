@@ -19,9 +19,11 @@ export function Headline({ label, value, detail, badge }: Props) {
         </AppText>
         {badge}
       </Row>
-      <AppText variant="caption" color="secondary">
-        {detail}
-      </AppText>
+      {detail !== '' && (
+        <AppText variant="caption" color="secondary">
+          {detail}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -13,7 +13,7 @@ import { useServerToday } from '@/hooks/useServerToday';
 import { api, type LostSalesPeriod, type StockoutRow } from '@/lib/api/generated';
 import { getCountValues, getStockKey } from '@/lib/inventory/format';
 
-import { LostSalesCard } from './LostSalesCard';
+import { LostSalesCards } from './LostSalesCards';
 import { STOCKOUT_SORTS, StockoutListRow, useStockoutColumns } from './StockoutRows';
 import { StockoutSheet } from './StockoutSheet';
 import type { InventoryViewProps } from './viewTypes';
@@ -93,7 +93,7 @@ export function LostSalesView({ frame, marketplaceId }: InventoryViewProps) {
           value={dayCount}
           onChange={setDayCount}
         />
-        {page && rows.length > 0 && <LostSalesCard page={page} dayCount={dayCount} />}
+        {page && rows.length > 0 && <LostSalesCards page={page} dayCount={dayCount} />}
       </ListScreen>
       {explainedRow && (
         <StockoutSheet row={explainedRow} today={today} onClose={() => setExplainedRow(null)} />

@@ -4,6 +4,7 @@ import { AppText } from '@/components/common/AppText';
 import { Fill } from '@/components/common/Fill';
 import { ProductTile } from '@/components/common/ProductTile';
 import { Row } from '@/components/common/Row';
+import { RowTile } from '@/components/common/RowTile';
 import { SplitRow } from '@/components/common/SplitRow';
 import { Stack } from '@/components/common/Stack';
 import type { StockIdentity } from '@/lib/inventory/format';
@@ -15,7 +16,9 @@ type Props = { item: StockIdentity; trailing?: ReactNode; children?: ReactNode }
 export function StockItem({ item, trailing, children }: Props) {
   return (
     <Row gap="md" align="start">
-      <ProductTile imageUrl={item.image_url} category={item.category} title={item.title} />
+      <RowTile>
+        <ProductTile imageUrl={item.image_url} category={item.category} title={item.title} />
+      </RowTile>
       <Fill>
         <Stack gap="xs">
           <SplitRow align="start" trailing={trailing}>

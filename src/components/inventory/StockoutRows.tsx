@@ -45,7 +45,7 @@ export function StockoutListRow({ row, today }: Props & { today: string }) {
   const rate =
     row.daily_units === null
       ? t('lost.rateUnknown')
-      : t('perDay', { rate: formatDailyUnits(row.daily_units) });
+      : t('lost.previousRate', { rate: formatDailyUnits(row.daily_units) });
   return (
     <StockItem item={row} trailing={<LostAmount row={row} />}>
       <AppText variant="caption" color="secondary">

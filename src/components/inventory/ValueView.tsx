@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common/Banner';
 import { Card } from '@/components/common/Card';
 import { Columns } from '@/components/common/Columns';
 import { Screen } from '@/components/common/Screen';
+import { SectionHeader } from '@/components/common/SectionHeader';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { SkeletonCard } from '@/components/common/SkeletonCard';
 import { ScreenState } from '@/components/shell/ScreenState';
@@ -14,23 +15,19 @@ import { formatCount, getCountValues } from '@/lib/inventory/format';
 import { navigate } from '@/navigation/navigate';
 
 import { Headline } from './Headline';
-import { useCurrencyChoice } from './useCurrencyChoice';
 import { formatAssetValue, ValueChart, ValueTable } from './ValueBreakdown';
 import type { InventoryViewProps } from './viewTypes';
 
 const GROUPINGS = ['categories', 'locations'] as const;
 
-function AssetValues({ values }: { values: AssetValue[] }) {
+function CurrencyValue({ value }: { value: AssetValue }) {
   const { t } = useTranslation('inventory', { keyPrefix: 'value' });
   const canEdit = useCanEdit();
-  const { entry: value, chips } = useCurrencyChoice(values);
   const [grouping, setGrouping] = useState<(typeof GROUPINGS)[number]>('categories');
-  if (!value) return null;
 
   const addCosts = () => navigate('MissingCosts', { currency: value.currency });
   return (
     <>
-      {chips}
       {value.missing_cost_count > 0 && (
         <Banner
           message={t('missingCosts', getCountValues(value.missing_cost_count))}
@@ -74,7 +71,14 @@ export function ValueView({ frame, marketplaceId }: InventoryViewProps) {
         isEmpty={({ currencies }) => currencies.length === 0}
         empty={{ icon: 'wallet-outline', title: t('empty.title'), message: t('empty.message') }}
       >
-        {({ currencies }) => <AssetValues values={currencies} />}
+        {({ currencies }) =>
+          currencies.map((value) => (
+            <Fragment key={value.currency}>
+              {currencies.length > 1 && <SectionHeader title={value.currency} />}
+              <CurrencyValue value={value} />
+            </Fragment>
+          ))
+        }
       </ScreenState>
     </Screen>
   );

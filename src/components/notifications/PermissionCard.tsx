@@ -5,6 +5,8 @@ import { Card } from '@/components/common/Card';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { Row } from '@/components/common/Row';
+import { Stack } from '@/components/common/Stack';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useServices } from '@/services/ServicesContext';
 import { useAppDispatch } from '@/store/hooks';
 import { pushPermissionChanged } from '@/store/pushSlice';
@@ -13,12 +15,20 @@ import { pushPermissionChanged } from '@/store/pushSlice';
 export function PermissionCard({ onDismiss }: { onDismiss?: () => void }) {
   const { t } = useTranslation('notifications', { keyPrefix: 'prompt' });
   const { push } = useServices();
+  const isCompact = useIsCompact();
   const dispatch = useAppDispatch();
 
   async function requestPermission() {
     dispatch(pushPermissionChanged(await push.requestPermission()));
     onDismiss?.();
   }
+
+  const acceptButton = (
+    <Button size="small" label={t('accept')} onPress={() => void requestPermission()} />
+  );
+  const dismissButton = onDismiss && (
+    <Button size="small" variant="ghost" label={t('dismiss')} onPress={onDismiss} />
+  );
 
   return (
     <Card>
@@ -27,12 +37,17 @@ export function PermissionCard({ onDismiss }: { onDismiss?: () => void }) {
         title={t('title')}
         subtitle={t('message')}
       />
-      <Row justify="end" wrap>
-        {onDismiss && (
-          <Button size="small" variant="ghost" label={t('dismiss')} onPress={onDismiss} />
-        )}
-        <Button size="small" label={t('accept')} onPress={() => void requestPermission()} />
-      </Row>
+      {isCompact ? (
+        <Stack gap="xs">
+          {acceptButton}
+          {dismissButton}
+        </Stack>
+      ) : (
+        <Row justify="end" wrap>
+          {dismissButton}
+          {acceptButton}
+        </Row>
+      )}
     </Card>
   );
 }

@@ -6,7 +6,7 @@ import { ReviewRequestRow } from '@/components/feedback/ReviewRequestRow';
 import { useAccount } from '@/hooks/useAccount';
 import { getMarketplaceName } from '@/lib/account/marketplaceName';
 import type { OrderDetail } from '@/lib/api/generated';
-import { formatOrderTotal, formatPurchaseTime } from '@/lib/orders/orderText';
+import { formatOrderTotal, formatPurchaseDateTime } from '@/lib/orders/orderText';
 
 export function OrderFactsCard({ order }: { order: OrderDetail }) {
   const { t } = useTranslation('orders');
@@ -14,7 +14,10 @@ export function OrderFactsCard({ order }: { order: OrderDetail }) {
   return (
     <Card style={{ flexGrow: 1 }}>
       <KeyValueRow label={t('facts.total')} value={formatOrderTotal(order)} />
-      <KeyValueRow label={t('steps.placed')} value={formatPurchaseTime(order)} />
+      <KeyValueRow
+        label={t('steps.placed')}
+        value={formatPurchaseDateTime(order, marketplace?.time_zone)}
+      />
       <KeyValueRow label={t('facts.fulfilledBy')} value={t(`facts.${order.channel}`)} />
       {marketplace && (
         <KeyValueRow

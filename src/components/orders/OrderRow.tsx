@@ -1,3 +1,4 @@
+import { RowTile } from '@/components/common/RowTile';
 import { SplitRow } from '@/components/common/SplitRow';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import { Fill } from '@/components/common/Fill';
 import { ProductTile } from '@/components/common/ProductTile';
 import { Row } from '@/components/common/Row';
 import { spacing } from '@/constants/spacing';
+import { useTimeZone } from '@/hooks/useTimeZone';
 import type { OrderSummary } from '@/lib/api/generated';
 import {
   describeOrderProfit,
@@ -21,10 +23,13 @@ import { OrderStatusBadge } from './OrderStatusBadge';
 export function OrderRow({ order }: { order: OrderSummary }) {
   const { t } = useTranslation('orders');
   const hasLargeText = useHasLargeText();
+  const timeZone = useTimeZone(order.marketplace_id);
   const profit = describeOrderProfit(order);
   return (
     <Row gap="md">
-      <ProductTile imageUrl={order.image_url} category={order.category} title={order.title} />
+      <RowTile>
+        <ProductTile imageUrl={order.image_url} category={order.category} title={order.title} />
+      </RowTile>
       <Fill>
         <SplitRow trailing={<AppText weight="semibold">{formatOrderTotal(order)}</AppText>}>
           <Row gap="xs" wrap={hasLargeText}>
@@ -45,7 +50,7 @@ export function OrderRow({ order }: { order: OrderSummary }) {
         </SplitRow>
         <View style={styles.line}>
           <AppText variant="caption" color="secondary">
-            {formatOrderFacts(order)}
+            {formatOrderFacts(order, timeZone)}
           </AppText>
           <AppText variant="caption" weight="semibold" color={profit.color}>
             {profit.text}

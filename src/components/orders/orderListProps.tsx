@@ -2,13 +2,14 @@ import { AppText } from '@/components/common/AppText';
 import { ListRow } from '@/components/common/ListRow';
 import { ProductTile } from '@/components/common/ProductTile';
 import type { TableColumn } from '@/components/common/tableTypes';
+import { useTimeZone } from '@/hooks/useTimeZone';
 import type { OrderSummary } from '@/lib/api/generated';
-import { formatMinuteOfDay } from '@/lib/dates/format';
 import { formatInteger } from '@/lib/format/numbers';
 import {
   describeOrderProfit,
   formatOrderTitle,
   formatOrderTotal,
+  formatPurchaseDateTime,
   formatPurchaseTime,
 } from '@/lib/orders/orderText';
 import { i18n } from '@/locales';
@@ -24,6 +25,12 @@ function renderProfitCell(order: OrderSummary) {
       {text}
     </AppText>
   );
+}
+
+function TimeCell({ order, hasDate }: { order: OrderSummary; hasDate: boolean }) {
+  const timeZone = useTimeZone(order.marketplace_id);
+  const formatTime = hasDate ? formatPurchaseDateTime : formatPurchaseTime;
+  return <AppText variant="label">{formatTime(order, timeZone)}</AppText>;
 }
 
 type Options = {
@@ -61,10 +68,9 @@ function listColumns({
     {
       key: 'time',
       title: t(hasDates ? 'placed' : 'time'),
-      flex: hasDates ? 2 : 1,
+      flex: hasDates ? 2.2 : 1.3,
       isSortable: sortableKeys.includes('time'),
-      render: (order) =>
-        hasDates ? formatPurchaseTime(order) : formatMinuteOfDay(order.purchase_minute),
+      render: (order) => <TimeCell order={order} hasDate={hasDates} />,
     },
     { key: 'channel', title: t('channel'), width: 60, render: (order) => order.channel },
     {

@@ -33,20 +33,21 @@ import { DeleteExpenseButton } from './DeleteExpenseButton';
 type Props = {
   /** The expense to edit. Without one, the sheet creates an expense. */
   expense?: ExpenseDetail;
-  currency: string;
-  /** The marketplaces in `currency` to which a new expense can belong. */
+  defaultMarketplace: MarketplaceState;
+  /** The marketplaces to which a new expense can belong. Its currency is that marketplace's. */
   marketplaces: MarketplaceState[];
   onClose: () => void;
 };
 
-export function ExpenseSheet({ expense, currency, marketplaces, onClose }: Props) {
+export function ExpenseSheet({ expense, defaultMarketplace, marketplaces, onClose }: Props) {
   const { t } = useTranslation('profitAndLoss', { keyPrefix: 'expenses' });
   const today = useServerToday();
   const [newId] = useState(randomUUID);
+  const [currency, setCurrency] = useState((expense ?? defaultMarketplace).currency);
   const [createExpense, creation] = useCreateExpenseMutation();
   const [updateExpense, update] = useUpdateExpenseMutation();
   const { error, isLoading } = expense ? update : creation;
-  const defaults = getExpenseDefaults(expense, marketplaces[0]?.id ?? '', today);
+  const defaults = getExpenseDefaults(expense, defaultMarketplace.id, today);
   const { control, handleSubmit, formState } = useZodForm(createExpenseSchema(currency), defaults);
   const isMonthly = useWatch({ control, name: 'is_monthly' });
   const monthOptions = listMonthOptions(today, [defaults.firstMonth, defaults.lastMonth]);
@@ -81,7 +82,6 @@ export function ExpenseSheet({ expense, currency, marketplaces, onClose }: Props
         )}
       />
       <TextField control={control} name="name" label={t('name')} />
-      <MoneyField control={control} name="amount" label={t('amount')} currency={currency} />
       {!expense && marketplaces.length > 1 && (
         <SelectField
           control={control}
@@ -91,8 +91,12 @@ export function ExpenseSheet({ expense, currency, marketplaces, onClose }: Props
             value: id,
             label: getMarketplaceName(country_code),
           }))}
+          onChange={(marketplaceId) =>
+            setCurrency(marketplaces.find(({ id }) => id === marketplaceId)?.currency ?? currency)
+          }
         />
       )}
+      <MoneyField control={control} name="amount" label={t('amount')} currency={currency} />
       {isMonthly ? (
         <>
           <Grid minItemWidth={140} maxColumns={2}>

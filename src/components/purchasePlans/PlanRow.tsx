@@ -4,6 +4,7 @@ import { AppText } from '@/components/common/AppText';
 import { Fill } from '@/components/common/Fill';
 import { ListRow } from '@/components/common/ListRow';
 import { Row } from '@/components/common/Row';
+import { RowTile } from '@/components/common/RowTile';
 import { SplitRow } from '@/components/common/SplitRow';
 import { Stack } from '@/components/common/Stack';
 import type { TableColumn } from '@/components/common/tableTypes';
@@ -23,7 +24,9 @@ type Props = { plan: PlanSummary; showsSupplier?: boolean };
 export function PlanRow({ plan, showsSupplier = true }: Props) {
   return (
     <Row gap="md" align="start">
-      <PlanStatusTile plan={plan} />
+      <RowTile>
+        <PlanStatusTile plan={plan} />
+      </RowTile>
       <Fill>
         <Stack gap="xs">
           <SplitRow

@@ -4,26 +4,33 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { Sheet } from '@/components/common/Sheet';
-import { showToast } from '@/components/common/toast';
 import { ErrorBanner } from '@/components/shell/ErrorBanner';
-import { type RepricerListing, useAssignStrategyMutation } from '@/lib/api/generated';
+import {
+  type RepricerListing,
+  useAssignStrategyMutation,
+  useListStrategiesQuery,
+} from '@/lib/api/generated';
 import { getListingKey } from '@/lib/repricer/listingKey';
 
 import { StrategyChoices } from './StrategyChoices';
 
-type Props = { listings: RepricerListing[]; onAssigned: () => void; onClose: () => void };
+type Props = {
+  listings: RepricerListing[];
+  onAssigned: (listings: RepricerListing[]) => void;
+  onClose: () => void;
+};
 
 export function AssignSheet({ listings, onAssigned, onClose }: Props) {
   const { t } = useTranslation(['repricer', 'common']);
   const [strategyId, setStrategyId] = useState<string | null>(null);
   const [assignStrategy, { error, isLoading }] = useAssignStrategyMutation();
+  const strategy = useListStrategiesQuery().data?.items.find(({ id }) => id === strategyId);
   const count = listings.length;
 
   const submitAssignment = async () => {
     const strategyAssignment = { listings: listings.map(getListingKey), strategy_id: strategyId };
     if ((await assignStrategy({ strategyAssignment })).error) return;
-    onAssigned();
-    showToast({ message: t('selection.assigned', { count }) });
+    onAssigned(listings.map((listing) => ({ ...listing, strategy: strategy ?? null })));
   };
 
   return (
@@ -35,7 +42,7 @@ export function AssignSheet({ listings, onAssigned, onClose }: Props) {
       footer={
         <Button
           label={t('common:actions.apply')}
-          disabled={strategyId === null}
+          disabled={!strategy}
           isLoading={isLoading}
           onPress={() => void submitAssignment()}
         />

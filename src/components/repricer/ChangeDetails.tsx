@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
 import { Stack } from '@/components/common/Stack';
-import { useAccount } from '@/hooks/useAccount';
+import { useTimeZone } from '@/hooks/useTimeZone';
 import type { PriceChangeEntry } from '@/lib/api/generated';
 import { formatDateTime } from '@/lib/dates/format';
 import { describeReason, formatPriceChange } from '@/lib/repricer/text';
@@ -13,10 +13,10 @@ import { ResultBadge } from './ResultBadge';
 /** The time in the change's marketplace, and whether its price has yet to be read back. */
 export function ChangeTime({ change }: { change: PriceChangeEntry }) {
   const { t } = useTranslation('repricer');
-  const marketplace = useAccount().marketplaces.find(({ id }) => id === change.marketplace_id);
+  const timeZone = useTimeZone(change.marketplace_id);
   return (
     <AppText variant="caption" color="secondary">
-      {formatDateTime(change.created_at, marketplace?.time_zone)}
+      {formatDateTime(change.created_at, timeZone)}
       {change.is_pending && ` · ${t('log.pending')}`}
     </AppText>
   );

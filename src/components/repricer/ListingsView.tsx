@@ -8,7 +8,6 @@ import { Fill } from '@/components/common/Fill';
 import { IconButton } from '@/components/common/IconButton';
 import { ListScreen } from '@/components/common/ListScreen';
 import { Row } from '@/components/common/Row';
-import type { ScreenProps } from '@/components/common/screenTypes';
 import { SearchField } from '@/components/common/SearchField';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { SkeletonCard } from '@/components/common/SkeletonCard';
@@ -26,15 +25,17 @@ import { api, type RepricerListing, useGetRepricerOverviewQuery } from '@/lib/ap
 import { navigate } from '@/navigation/navigate';
 
 import { getListingListProps } from './listingListProps';
+import { SelectAllLink } from './SelectAllLink';
 import { SelectionActions } from './SelectionActions';
 import { StatusCard } from './StatusCard';
 import { SwitchOnFlow } from './SwitchOnFlow';
 import { useListingSelection } from './useListingSelection';
+import type { RepricerViewProps } from './viewTypes';
 
 const STATUS_FILTERS = ['all', 'on', 'off', 'at_min', 'failing'] as const;
 const SORT_KEYS = ['title', 'strategy', 'min_price', 'price'] as const;
 
-export function ListingsView({ screenProps }: { screenProps: ScreenProps }) {
+export function ListingsView({ getScreenProps }: RepricerViewProps) {
   const { t } = useTranslation(['repricer', 'common']);
   const isWide = useIsWide();
   const canEdit = useCanEdit();
@@ -46,13 +47,14 @@ export function ListingsView({ screenProps }: { screenProps: ScreenProps }) {
   const search = useDebouncedValue(searchText.trim()) || undefined;
   const status = filter === 'all' ? undefined : filter;
   const overview = useGetRepricerOverviewQuery();
-  const list = usePagedList(api.endpoints.listRepricerListings, {
+  const filters = {
     marketplaceId,
     search,
     status,
     sort: SORT_KEYS.find((key) => key === sort.key),
     direction: sort.direction,
-  });
+  };
+  const list = usePagedList(api.endpoints.listRepricerListings, filters);
   const selection = useListingSelection();
   const { listings: selectedListings, selectListings, endSelection } = selection;
   useAndroidBack(selectedListings && endSelection);
@@ -78,26 +80,28 @@ export function ListingsView({ screenProps }: { screenProps: ScreenProps }) {
   return (
     <>
       <ListScreen
-        {...screenProps}
+        {...getScreenProps(
+          <IconButton
+            variant="header"
+            icon="cloud-upload-outline"
+            label={t('listings.importLimits')}
+            disabled={!canEdit}
+            onPress={() => navigate('CostImport')}
+          />,
+        )}
         {...list.listProps}
         {...getListingListProps(selection, setListingToSwitchOn)}
         sort={sort}
         onSortChange={setSort}
         onRefresh={() => Promise.all([overview.refetch(), list.refetch()])}
-        actions={
-          <>
-            <IconButton
-              variant="header"
-              icon="cloud-upload-outline"
-              label={t('listings.importLimits')}
-              disabled={!canEdit}
-              onPress={() => navigate('CostImport')}
-            />
-            {screenProps.actions}
-          </>
-        }
         footer={
-          selectedListings && <SelectionActions listings={selectedListings} onDone={endSelection} />
+          selectedListings && (
+            <SelectionActions
+              listings={selectedListings}
+              onChange={selectListings}
+              onDone={endSelection}
+            />
+          )
         }
         listFooter={<RefreshErrorBanner query={list} />}
         placeholder={
@@ -143,9 +147,11 @@ export function ListingsView({ screenProps }: { screenProps: ScreenProps }) {
             <AppText weight="semibold" aria-live="polite">
               {t('selection.count', { count: selectedListings.length })}
             </AppText>
-            <TextLink
-              label={t('selection.all')}
-              onPress={() => selectListings(list.listProps.items)}
+            <SelectAllLink
+              filters={filters}
+              shownListings={list.listProps.items}
+              hasMoreListings={Boolean(list.data?.next_cursor)}
+              onSelect={selectListings}
             />
           </Row>
         )}

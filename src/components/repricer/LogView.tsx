@@ -10,7 +10,6 @@ import { ListScreen } from '@/components/common/ListScreen';
 import { PeriodPicker } from '@/components/common/PeriodPicker';
 import { ProductTile } from '@/components/common/ProductTile';
 import { Row } from '@/components/common/Row';
-import type { ScreenProps } from '@/components/common/screenTypes';
 import type { TableColumn, TableSort } from '@/components/common/tableTypes';
 import { ProductRow } from '@/components/products/ProductRow';
 import { RefreshErrorBanner } from '@/components/shell/RefreshErrorBanner';
@@ -28,10 +27,11 @@ import { useRouteParams } from '@/navigation/useRouteParams';
 import { ChangeDetails, ChangeTime } from './ChangeDetails';
 import { openPricing } from './openPricing';
 import { ResultBadge } from './ResultBadge';
+import type { RepricerViewProps } from './viewTypes';
 
 const RESULT_FILTERS = ['all', 'applied', 'clamped', 'failed'] as const;
 
-export function LogView({ screenProps }: { screenProps: ScreenProps }) {
+export function LogView({ getScreenProps }: RepricerViewProps) {
   const { t } = useTranslation('repricer');
   const today = useServerToday();
   const isDemo = useIsDemo();
@@ -90,7 +90,7 @@ export function LogView({ screenProps }: { screenProps: ScreenProps }) {
 
   return (
     <ListScreen
-      {...screenProps}
+      {...getScreenProps()}
       {...list.listProps}
       columns={columns}
       sort={sort}

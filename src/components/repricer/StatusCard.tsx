@@ -11,11 +11,11 @@ import { SwitchRow } from '@/components/common/SwitchRow';
 import { Headline } from '@/components/inventory/Headline';
 import { ErrorBanner } from '@/components/shell/ErrorBanner';
 import { spacing } from '@/constants/spacing';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useIsWide } from '@/hooks/useIsWide';
-import { useMarketplaceScope } from '@/hooks/useMarketplaceScope';
 import { type RepricerOverview, useSetRepricerPauseMutation } from '@/lib/api/generated';
-import { formatDateTime } from '@/lib/dates/format';
+import { formatAge } from '@/lib/dates/formatAge';
 import { formatInteger } from '@/lib/format/numbers';
 
 import { OverLimitBanner } from './OverLimitBanner';
@@ -27,11 +27,11 @@ type Props = { overview: RepricerOverview; onShowFailing: () => void };
 
 export function StatusCard({ overview, onShowFailing }: Props) {
   const { t } = useTranslation('repricer', { keyPrefix: 'status' });
+  const currentTime = useCurrentTime();
   const canToggle = useCanToggle();
   const isWide = useIsWide();
   const isOnline = useIsOnline();
   const isResumeBlocked = useHasPendingPricingEdit() && overview.is_paused;
-  const timeZone = useMarketplaceScope().marketplaces[0]?.time_zone;
   const [setPause, { error, isLoading }] = useSetRepricerPauseMutation();
   const { state, repriced_product_count: count, product_limit: limit } = overview;
   const { last_checked_at: lastCheckedAt, failing_product_count: failingCount } = overview;
@@ -49,7 +49,7 @@ export function StatusCard({ overview, onShowFailing }: Props) {
             value={limit ? t('countOfLimit', { value, limit }) : t('count', { count, value })}
             detail={
               lastCheckedAt
-                ? t('lastCheck', { time: formatDateTime(lastCheckedAt, timeZone) })
+                ? t('lastCheck', { age: formatAge(lastCheckedAt, currentTime) })
                 : t('schedule')
             }
             badge={<Badge label={t(status)} tone={BADGE_TONES[status]} />}

@@ -5,7 +5,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow, type ListRowProps } from '@/components/common/ListRow';
 import { ListScreen } from '@/components/common/ListScreen';
-import type { ScreenProps } from '@/components/common/screenTypes';
+import { RowTile } from '@/components/common/RowTile';
 import type { TableColumn } from '@/components/common/tableTypes';
 import { PendingMark } from '@/components/offline/PendingMark';
 import { ReadOnlyNotice } from '@/components/shell/ReadOnlyNotice';
@@ -18,6 +18,7 @@ import { formatInteger } from '@/lib/format/numbers';
 import { describeRule, describeStrategy } from '@/lib/repricer/text';
 
 import { StrategySheet } from './StrategySheet';
+import type { RepricerViewProps } from './viewTypes';
 
 const TILES = {
   match_lowest: { icon: 'swap-horizontal-outline', tone: 'info' },
@@ -37,7 +38,11 @@ function StrategyRow({
 }: Partial<ListRowProps> & { strategy: StrategyDetail }) {
   return (
     <ListRow
-      leading={<IconTile {...TILES[strategy.type]} />}
+      leading={
+        <RowTile>
+          <IconTile {...TILES[strategy.type]} />
+        </RowTile>
+      }
       title={strategy.name}
       footer={<PendingMark recordKey={`strategy:${strategy.id}`} />}
       {...rowProps}
@@ -45,7 +50,7 @@ function StrategyRow({
   );
 }
 
-export function StrategiesView({ screenProps }: { screenProps: ScreenProps }) {
+export function StrategiesView({ getScreenProps }: RepricerViewProps) {
   const { t } = useTranslation('repricer', { keyPrefix: 'strategy' });
   const canEdit = useCanEdit();
   const query = useListStrategiesQuery();
@@ -82,17 +87,16 @@ export function StrategiesView({ screenProps }: { screenProps: ScreenProps }) {
   return (
     <>
       <ListScreen
-        {...screenProps}
         {...sortProps}
-        actions={
+        {...getScreenProps(
           <IconButton
             variant="header"
             icon="add"
             label={t('add')}
             disabled={!canEdit}
             onPress={openCreation}
-          />
-        }
+          />,
+        )}
         columns={columns}
         getKey={({ id }) => id}
         renderRow={(strategy) => (

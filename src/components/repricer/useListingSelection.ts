@@ -13,7 +13,7 @@ export function useListingSelection() {
 
   const selectListings = (listings: RepricerListing[]) => {
     const entries = listings.map((listing) => [getListingId(listing), listing] as const);
-    setListingsById(new Map([...(listingsById ?? []), ...entries]));
+    setListingsById((selected) => new Map([...(selected ?? []), ...entries]));
   };
 
   const toggleListing = (listing: RepricerListing) => {

@@ -9,9 +9,10 @@ import { Row } from '@/components/common/Row';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { Stack } from '@/components/common/Stack';
 import { TextLink } from '@/components/common/TextLink';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useIsDemo } from '@/hooks/useAccess';
 import type { Channel, ScoutProductDetail } from '@/lib/api/generated';
-import { formatDateTime } from '@/lib/dates/format';
+import { formatAge } from '@/lib/dates/formatAge';
 import { estimateProfit } from '@/lib/scout/profitEstimate';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { scoutChannelSelected, selectScoutChannel } from '@/store/preferencesSlice';
@@ -29,6 +30,7 @@ type Props = { detail: ScoutProductDetail; onCheckAgain: () => void };
 
 export function ProductResult({ detail, onCheckAgain }: Props) {
   const { t } = useTranslation('scout');
+  const currentTime = useCurrentTime();
   const { product, assumptions } = detail;
   const isDemo = useIsDemo();
   const dispatch = useAppDispatch();
@@ -85,7 +87,7 @@ export function ProductResult({ detail, onCheckAgain }: Props) {
       <PriceHistory points={detail.price_points} currency={product.currency} />
       <Row justify="between" wrap>
         <AppText variant="caption" color="secondary">
-          {t('result.checkedAt', { time: formatDateTime(product.checked_at) })}
+          {t('result.checkedAt', { age: formatAge(product.checked_at, currentTime) })}
         </AppText>
         <TextLink
           hasChevron

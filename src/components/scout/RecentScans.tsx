@@ -1,3 +1,4 @@
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useTranslation } from 'react-i18next';
 
@@ -8,12 +9,13 @@ import { ProductTile } from '@/components/common/ProductTile';
 import { RowGroup } from '@/components/common/RowGroup';
 import { ScreenState } from '@/components/shell/ScreenState';
 import { useListScoutItemsQuery } from '@/lib/api/generated';
-import { formatDateTime } from '@/lib/dates/format';
+import { formatAge } from '@/lib/dates/formatAge';
 import { formatPrice } from '@/lib/scout/format';
 import { navigate } from '@/navigation/navigate';
 
 export function RecentScans() {
   const { t } = useTranslation('scout', { keyPrefix: 'recent' });
+  const currentTime = useCurrentTime();
   const isWide = useIsWide();
   const query = useListScoutItemsQuery({ isFavourite: false });
   return (
@@ -41,7 +43,7 @@ export function RecentScans() {
                 />
               }
               title={product.title}
-              subtitle={formatDateTime(item.scanned_at)}
+              subtitle={formatAge(item.scanned_at, currentTime)}
               footer={
                 <AppText variant="label" weight="semibold">
                   {formatPrice(product)}

@@ -7,21 +7,24 @@ import { DemoBanner } from '@/components/demo/DemoBanner';
 import { EditQueueBanners } from '@/components/offline/EditQueueBanners';
 import { useCanEdit } from '@/hooks/useAccess';
 import { useAccount, useSync } from '@/hooks/useAccount';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { formatDateTime } from '@/lib/dates/format';
+import { formatAge } from '@/lib/dates/formatAge';
 import { navigate } from '@/navigation/navigate';
 
 function OfflineBanner() {
   const { t } = useTranslation('states');
   const { server_time: serverTime } = useSync();
-  const isOnline = useIsOnline();
-
-  if (isOnline) return null;
+  const currentTime = useCurrentTime();
   return (
     <Banner
       tone="neutral"
       icon="cloud-offline-outline"
-      message={t('offline.banner', { time: formatDateTime(serverTime) })}
+      message={t('offline.banner', {
+        time: formatDateTime(serverTime),
+        age: formatAge(serverTime, currentTime),
+      })}
     />
   );
 }
@@ -47,10 +50,11 @@ function RevokedStoreBanner() {
 
 /** The banners that every screen shows above its content. */
 export function AccountBanners() {
+  const isOnline = useIsOnline();
   return (
     <>
       <DemoBanner />
-      <OfflineBanner />
+      {!isOnline && <OfflineBanner />}
       <EditQueueBanners />
       <RevokedStoreBanner />
     </>

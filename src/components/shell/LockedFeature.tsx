@@ -9,8 +9,10 @@ import { LazyContent } from './LazyContent';
 
 const panelModule = createLazyModule(() => import('@/components/billing/SubscriptionPanel'));
 
+type Props = { requiredTier: Tier; needsAmazon?: boolean };
+
 /** Shown in place of a feature that needs `requiredTier`, until the organization has it. */
-export function LockedFeature({ requiredTier }: { requiredTier: Tier }) {
+export function LockedFeature({ requiredTier, needsAmazon }: Props) {
   const { t } = useTranslation(['states', 'navigation']);
   const isOwner = useHasAccess({ role: 'owner' });
 
@@ -19,13 +21,15 @@ export function LockedFeature({ requiredTier }: { requiredTier: Tier }) {
       <EmptyState
         icon="lock-closed-outline"
         title={t('locked.title', { tier: t(`navigation:tiers.${requiredTier}`) })}
-        message={t('locked.staffMessage')}
+        message={t(needsAmazon ? 'locked.staffMessageWithoutAmazon' : 'locked.staffMessage')}
       />
     );
   }
   return (
     <LazyContent lazyModule={panelModule}>
-      {({ default: SubscriptionPanel }) => <SubscriptionPanel requiredTier={requiredTier} />}
+      {({ default: SubscriptionPanel }) => (
+        <SubscriptionPanel requiredTier={requiredTier} needsAmazon={needsAmazon} />
+      )}
     </LazyContent>
   );
 }

@@ -12,7 +12,8 @@ export function RefusalState({ refusal }: { refusal: AccessRefusal }) {
   const { t } = useTranslation('states');
   const canConnectStore = useCanEdit('owner');
 
-  if (refusal.reason === 'tier') return <LockedFeature requiredTier={refusal.tier} />;
+  if (refusal.reason === 'tier')
+    return <LockedFeature requiredTier={refusal.tier} needsAmazon={refusal.needsAmazon} />;
   if (refusal.reason === 'role') {
     return (
       <EmptyState

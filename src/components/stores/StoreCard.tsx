@@ -1,4 +1,5 @@
 import { max, min } from 'd3-array';
+import { RowTile } from '@/components/common/RowTile';
 import { getHistory } from '@/lib/sales/history';
 import { useTranslation } from 'react-i18next';
 
@@ -13,10 +14,12 @@ import { ProgressBar } from '@/components/common/ProgressBar';
 import type { Tone } from '@/constants/colors';
 import { useCanEdit } from '@/hooks/useAccess';
 import { useSync } from '@/hooks/useAccount';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { getMarketplaceName } from '@/lib/account/marketplaceName';
 import type { StoreResponse } from '@/lib/api/generated';
 import { addDays, getZonedDate } from '@/lib/dates/calendar';
-import { formatDate, formatDateRange, formatDateTime } from '@/lib/dates/format';
+import { formatDate, formatDateRange } from '@/lib/dates/format';
+import { formatAge } from '@/lib/dates/formatAge';
 import { formatPercent } from '@/lib/format/numbers';
 import {
   getStoreCondition,
@@ -41,6 +44,7 @@ export function StoreCard({ store, canConnect }: { store: StoreResponse; canConn
   const { t } = useTranslation('stores');
   const sync = useSync();
   const canEdit = useCanEdit('owner');
+  const currentTime = useCurrentTime();
   const condition = getStoreCondition(store, sync.server_time);
   const tone = CONDITION_TONES[condition];
   const name = store.name ?? t(`regions.${store.region}.name`);
@@ -62,7 +66,11 @@ export function StoreCard({ store, canConnect }: { store: StoreResponse; canConn
   return (
     <Card>
       <ListRow
-        leading={<IconTile icon="storefront-outline" tone={tone} />}
+        leading={
+          <RowTile>
+            <IconTile icon="storefront-outline" tone={tone} />
+          </RowTile>
+        }
         title={name}
         subtitle={marketplaces.map((entry) => getMarketplaceName(entry.country_code)).join(', ')}
         trailing={<Badge tone={tone} label={t(`conditions.${condition}`)} />}
@@ -77,7 +85,7 @@ export function StoreCard({ store, canConnect }: { store: StoreResponse; canConn
       )}
       <KeyValueRow
         label={t(store.source === 'amazon' ? 'card.lastSync' : 'card.lastUpdate')}
-        value={lastSyncAt ? formatDateTime(lastSyncAt) : t('card.never')}
+        value={lastSyncAt ? formatAge(lastSyncAt, currentTime) : t('card.never')}
       />
       {historyStart && (
         <KeyValueRow label={t('card.historyStart')} value={formatDate(historyStart, 'medium')} />

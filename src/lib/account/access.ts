@@ -12,7 +12,7 @@ export interface AccessRequirements {
 
 export type AccessRefusal =
   | { reason: 'role'; role: Exclude<Role, 'viewer'> }
-  | { reason: 'tier'; tier: Tier }
+  | { reason: 'tier'; tier: Tier; needsAmazon?: true }
   | { reason: 'noStore' }
   | { reason: 'needsAmazon' };
 
@@ -45,9 +45,10 @@ export function findAccessRefusal(
 
   if (role && role !== 'viewer' && !meetsRole(account.role, role)) return { reason: 'role', role };
   if (store && connectedStores.length === 0) return { reason: 'noStore' };
-  if (tier && !meetsTier(account.tier, tier)) return { reason: 'tier', tier };
-  if (store === 'amazon' && connectedStores.every(({ status }) => status === 'uploaded')) {
-    return { reason: 'needsAmazon' };
+  const needsAmazon =
+    store === 'amazon' && connectedStores.every(({ status }) => status === 'uploaded');
+  if (tier && !meetsTier(account.tier, tier)) {
+    return { reason: 'tier', tier, ...(needsAmazon && { needsAmazon }) };
   }
-  return null;
+  return needsAmazon ? { reason: 'needsAmazon' } : null;
 }

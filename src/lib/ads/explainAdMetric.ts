@@ -1,6 +1,7 @@
 import type { KeyValueRowProps } from '@/components/common/KeyValueRow';
-import type { AdFigures } from '@/lib/api/generated';
+import type { AdFigures, AdPeriod } from '@/lib/api/generated';
 import { divideOrNull, formatInteger, formatPercent } from '@/lib/format/numbers';
+import { formatMoney } from '@/lib/money/format';
 import { i18n } from '@/locales';
 
 import { type AdMetric, formatAdMetric } from './adMetrics';
@@ -42,6 +43,23 @@ export function explainAdMetric(
     {
       label: t('explanations.clickRate'),
       value: formatPercent(divideOrNull(clickCount, impressionCount), 2),
+    },
+  ];
+}
+
+/** The spend and the store's sales, over the days of `period` that both cover. */
+export function explainSpendShare(period: AdPeriod, currency: string): KeyValueRowProps[] {
+  const { spend_share_operands: operands } = period;
+  if (!operands) return explainAdMetric('share', period.totals, currency);
+  const isPartial = operands.spend_amount !== period.totals.spend_amount;
+  return [
+    {
+      label: t(isPartial ? 'explanations.coveredSpend' : 'metrics.spend'),
+      value: formatMoney(operands.spend_amount, currency),
+    },
+    {
+      label: t('explanations.storeSales'),
+      value: formatMoney(operands.store_sales_amount, currency),
     },
   ];
 }

@@ -10,6 +10,7 @@ export type IsoDate = string;
 /** An ISO 8601 timestamp with an offset, or epoch milliseconds. */
 export type Instant = string | number;
 
+export const MILLISECONDS_PER_MINUTE = 60_000;
 const MILLISECONDS_PER_DAY = 86_400_000;
 
 export function toLocalDate(date: IsoDate): Date {
@@ -71,4 +72,11 @@ export function getZonedTime(
 ): { hour: number; minute: number } {
   const { hour, minute } = getZonedFields(instant, timeZone);
   return { hour, minute };
+}
+
+/** How many minutes the clocks of `timeZone` are ahead of UTC at `instant`. */
+export function getUtcOffsetMinutes(instant: Instant, timeZone: string): number {
+  const { date, hour, minute } = getZonedFields(instant, timeZone);
+  const utcMinute = Math.floor(new Date(instant).getTime() / MILLISECONDS_PER_MINUTE);
+  return Date.parse(date) / MILLISECONDS_PER_MINUTE + hour * 60 + minute - utcMinute;
 }

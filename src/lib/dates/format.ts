@@ -9,6 +9,7 @@ import {
   toLocalDate,
 } from './calendar';
 import { type DateRange, getLastDate } from './periods';
+import { appendZoneName } from './zoneName';
 
 const DATE_PATTERNS = {
   short: 'MMM d',
@@ -50,9 +51,10 @@ export function formatMinuteOfDay(minuteOfDay: number): string {
   return format(new Date(2000, 0, 1, 0, minuteOfDay), 'h:mm a');
 }
 
+/** The time in `timeZone` (default: the device's), with the zone's name if the device's differs. */
 export function formatTime(instant: Instant, timeZone?: string): string {
   const { hour, minute } = getZonedTime(instant, timeZone);
-  return formatMinuteOfDay(hour * 60 + minute);
+  return appendZoneName(formatMinuteOfDay(hour * 60 + minute), instant, timeZone);
 }
 
 export function formatDateTime(instant: Instant, timeZone?: string): string {

@@ -1,5 +1,6 @@
 import type { OrderLineDetail, OrderSummary } from '@/lib/api/generated';
 import { formatDate, formatMinuteOfDay } from '@/lib/dates/format';
+import { appendZoneName } from '@/lib/dates/zoneName';
 import { formatInteger } from '@/lib/format/numbers';
 import { formatKnownMoney, formatMoney } from '@/lib/money/format';
 import { i18n } from '@/locales';
@@ -8,8 +9,13 @@ export function formatOrderTotal(order: OrderSummary): string {
   return formatKnownMoney(order.total_amount, order.currency, order.is_total_estimated);
 }
 
-export function formatPurchaseTime(order: OrderSummary): string {
-  return `${formatDate(order.purchase_date, 'medium')}, ${formatMinuteOfDay(order.purchase_minute)}`;
+/** `timeZone` is that of the order's marketplace. */
+export function formatPurchaseTime(order: OrderSummary, timeZone: string | undefined): string {
+  return appendZoneName(formatMinuteOfDay(order.purchase_minute), order.purchased_at, timeZone);
+}
+
+export function formatPurchaseDateTime(order: OrderSummary, timeZone: string | undefined): string {
+  return `${formatDate(order.purchase_date, 'medium')}, ${formatPurchaseTime(order, timeZone)}`;
 }
 
 export function formatOtherLines(lineCount: number): string {
@@ -25,9 +31,9 @@ export function formatItemCount(count: number): string {
   return i18n.t('orders:itemCount', { count, formattedCount: formatInteger(count) });
 }
 
-export function formatOrderFacts(order: OrderSummary): string {
+export function formatOrderFacts(order: OrderSummary, timeZone: string | undefined): string {
   return [
-    formatMinuteOfDay(order.purchase_minute),
+    formatPurchaseTime(order, timeZone),
     order.unit_count > 0 && formatItemCount(order.unit_count),
     order.channel,
   ]

@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 
 import {
+  createIntegerSchema,
   createMoneySchema,
   createOptionalMoneySchema,
   createTextSchema,
@@ -26,6 +27,11 @@ export const strategySchema = z
     context.addIssue({ code: 'custom', path: ['beat_by'], message: error.issues[0]?.message });
     return z.NEVER;
   });
+
+export const limitPercentSchema = z.object({
+  percent_below: createIntegerSchema({ max: 90 }),
+  percent_above: createIntegerSchema({ max: 500 }),
+});
 
 export function createPricingSchema(currency: string, areLimitsRequired: boolean) {
   const createLimitSchema = areLimitsRequired ? createMoneySchema : createOptionalMoneySchema;

@@ -1,7 +1,7 @@
 import type { MarketplaceState, StoreState, Totals } from '@/lib/api/generated';
 
 import { getDefaultPeriod } from './history';
-import { formatLastUpdate } from './lastUpdate';
+import { getLastUpdateTime } from './lastUpdate';
 import { formatMetricFigure, getMetricChange, getPartialCoverage } from './metrics';
 import { buildSalesReports, type ReportFilters, type SalesData } from './salesReport';
 import { sumRows } from './totals';
@@ -238,10 +238,10 @@ test('a disconnected store keeps its profit', () => {
   expect(formatMetricFigure('profit', report)).toBe('$0.40');
 });
 
-test('the last update of a store that stopped syncing is the date of its last sync', () => {
+test('the last update of a store that stopped syncing is its last sync', () => {
   const stores = [{ ...STORE, last_sync_at: '2026-07-03T12:00:00Z' }];
 
-  expect(formatLastUpdate({ server_time: '2026-07-15T16:30:00Z', stores }, [US])).toMatch(
-    /^Jul [34]$/,
+  expect(getLastUpdateTime({ server_time: '2026-07-15T16:30:00Z', stores }, [US])).toBe(
+    Date.parse('2026-07-03T12:00:00Z'),
   );
 });

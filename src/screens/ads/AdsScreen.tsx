@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AdConnectionBanner } from '@/components/ads/AdConnectionBanner';
 import { AdConnectionButton } from '@/components/ads/AdConnectionButton';
+import { AdCurrencyOverview } from '@/components/ads/AdCurrencyOverview';
 import { AdReport } from '@/components/ads/AdReport';
 import { AdsConfirmation } from '@/components/ads/AdsConfirmation';
 import { ConnectAdsPrompt } from '@/components/ads/ConnectAdsPrompt';
@@ -20,6 +21,10 @@ import { useMarketplaceScope } from '@/hooks/useMarketplaceScope';
 import { useListAdConnectionsQuery } from '@/lib/api/generated';
 import { useRouteParams } from '@/navigation/useRouteParams';
 
+function isConnectionBroken({ status }: { status: string | null }): boolean {
+  return status === 'revoked' || status === 'error';
+}
+
 export default function AdsScreen() {
   const { t } = useTranslation('ads');
   const params = useRouteParams('Ads');
@@ -29,11 +34,16 @@ export default function AdsScreen() {
   const query = useListAdConnectionsQuery();
 
   const shownMarketplaces = marketplaces.filter((entry) => entry.currency === currency);
-  const connection = query.data?.connections.find((entry) =>
+  const connections = query.data?.connections ?? [];
+  const connection = connections.find((entry) =>
     shownMarketplaces.some(({ store_id: storeId }) => storeId === entry.store_id),
   );
   const hasProfile = shownMarketplaces.some(({ id }) => connection?.marketplace_ids.includes(id));
-  const isBroken = connection?.status === 'revoked' || connection?.status === 'error';
+  const isBroken = connection !== undefined && isConnectionBroken(connection);
+  // The overview has no banner, so a problem is shown with its currency's report instead.
+  const hasProblem = params?.error !== undefined || connections.some(isConnectionBroken);
+  const hasOverview =
+    currencies.length > 1 && !hasProblem && connections.some((entry) => entry.last_sync_at);
   const hasNotice = isBroken || params?.error || authorization.error || currencies.length > 1;
   const notice = hasNotice ? (
     <>
@@ -42,7 +52,7 @@ export default function AdsScreen() {
         authorization={authorization}
         returnError={params?.error}
       />
-      <CurrencyChips value={currency} />
+      <CurrencyChips hasOverview={hasOverview} value={currency} />
     </>
   ) : undefined;
   const screenProps: ScreenProps = {
@@ -65,6 +75,9 @@ export default function AdsScreen() {
         <AdsConfirmation code={params.code} />
       </Screen>
     );
+  }
+  if (hasOverview && !params?.currency) {
+    return <AdCurrencyOverview screenProps={{ ...screenProps, actions: <MarketplaceButton /> }} />;
   }
   if (connection?.last_sync_at && hasProfile) {
     return <AdReport currency={currency} notice={notice} getScreenProps={() => screenProps} />;

@@ -12,6 +12,7 @@ import { FilterBar } from '@/components/analytics/FilterBar';
 import { ProductLabelRow } from '@/components/analytics/ProductLabelRow';
 import { ProfitChangeArithmetic } from '@/components/analytics/ProfitChangeArithmetic';
 import { ProfitChangeBars } from '@/components/analytics/ProfitChangeBars';
+import { ProfitChangeOverview } from '@/components/analytics/ProfitChangeOverview';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
@@ -22,6 +23,7 @@ import { SectionHeader } from '@/components/common/SectionHeader';
 import { Sheet } from '@/components/common/Sheet';
 import { TextLink } from '@/components/common/TextLink';
 import { SalesHeaderControls } from '@/components/sales/SalesHeaderControls';
+import { MarketplaceButton } from '@/components/shell/MarketplaceButton';
 import { RefreshErrorBanner } from '@/components/shell/RefreshErrorBanner';
 import { ScreenState } from '@/components/shell/ScreenState';
 import { useIsDemo } from '@/hooks/useAccess';
@@ -43,7 +45,12 @@ export default function ProfitChangeScreen() {
   const { t } = useTranslation('analytics');
   const params = useRouteParams('ProfitChange');
   return (
-    <CurrencyScope title={t('change.title')} currency={params?.currency} isComparisonForced>
+    <CurrencyScope
+      title={t('change.title')}
+      currency={params?.currency}
+      isComparisonForced
+      renderOverview={(reports) => <ProfitChangeOverview reports={reports} />}
+    >
       {(report) => <ProfitChangeList report={report} part={params?.part} />}
     </CurrencyScope>
   );
@@ -84,6 +91,7 @@ function ProfitChangeList({ report, part }: { report: SalesReport; part?: Profit
       {...list.listProps}
       title={t('title')}
       subtitle={label}
+      actions={<MarketplaceButton />}
       headerContent={<SalesHeaderControls isCustomDisabled={isDemo} />}
       items={page?.items}
       getKey={(item) => item.product.id}
@@ -104,7 +112,7 @@ function ProfitChangeList({ report, part }: { report: SalesReport; part?: Profit
       }
       listFooter={<RefreshErrorBanner query={list} />}
     >
-      <FilterBar report={report} currencyChips={<CurrencyChips value={currency} />} />
+      <FilterBar report={report} currencyChips={<CurrencyChips hasOverview value={currency} />} />
       {page && (
         <>
           <Columns weights={[2, 1]}>

@@ -15,10 +15,12 @@ import { MarketplaceButton } from '@/components/shell/MarketplaceButton';
 import { RefusalState } from '@/components/shell/RefusalState';
 import { useAccessRefusal } from '@/hooks/useAccess';
 import { useRefreshAccount, useSync } from '@/hooks/useAccount';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useMarketplaceScope } from '@/hooks/useMarketplaceScope';
 import { useSalesFilters } from '@/hooks/useSalesFilters';
-import { formatLastUpdate } from '@/lib/sales/lastUpdate';
+import { formatAge } from '@/lib/dates/formatAge';
+import { getLastUpdateTime } from '@/lib/sales/lastUpdate';
 import { type Metric } from '@/lib/sales/metrics';
 import { buildSalesReports, type SalesReport } from '@/lib/sales/salesReport';
 
@@ -28,6 +30,7 @@ export default function DashboardScreen() {
   const refreshAccount = useRefreshAccount();
   const isWide = useIsWide();
   const sync = useSync();
+  const currentTime = useCurrentTime();
   const scope = useMarketplaceScope();
   const { period, channel, isComparing, comparisonKind } = useSalesFilters();
   const [chartMetric, setChartMetric] = useState<Metric>('revenue');
@@ -77,7 +80,7 @@ export default function DashboardScreen() {
       title={t('title')}
       subtitle={t('subtitle', {
         scope: scope.label,
-        time: formatLastUpdate(sync, scope.marketplaces),
+        age: formatAge(getLastUpdateTime(sync, scope.marketplaces), currentTime),
       })}
       actions={<MarketplaceButton />}
       headerContent={<SalesHeaderControls />}

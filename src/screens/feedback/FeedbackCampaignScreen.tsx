@@ -6,6 +6,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { ListScreen } from '@/components/common/ListScreen';
+import { RowTile } from '@/components/common/RowTile';
 import { StatTile } from '@/components/common/StatTile';
 import { CampaignLoader } from '@/components/feedback/CampaignLoader';
 import { CampaignSwitch } from '@/components/feedback/CampaignSwitch';
@@ -18,6 +19,7 @@ import { RefreshErrorBanner } from '@/components/shell/RefreshErrorBanner';
 import { ScreenState } from '@/components/shell/ScreenState';
 import { useCanEdit } from '@/hooks/useAccess';
 import { usePagedList } from '@/hooks/usePagedList';
+import { useServerSort } from '@/hooks/useServerSort';
 import { api, type FeedbackCampaignDetail, type FeedbackStatus } from '@/lib/api/generated';
 import { describeCampaign } from '@/lib/feedback/feedbackText';
 import { formatInteger } from '@/lib/format/numbers';
@@ -26,6 +28,7 @@ import { useRouteParams } from '@/navigation/useRouteParams';
 
 /** A larger count does not fit beside its icon on a 320-point screen. */
 const MAX_INLINE_COUNT = 9_999;
+const SORT_KEYS = ['date', 'order', 'result'] as const;
 
 export default function FeedbackCampaignScreen() {
   const { campaignId, status } = useRouteParams('FeedbackCampaign');
@@ -50,7 +53,15 @@ function CampaignSends({ campaign, status }: Props) {
   const { t } = useTranslation('feedback');
   const canEdit = useCanEdit();
   const campaignId = campaign.id;
-  const list = usePagedList(api.endpoints.listFeedbackSends, { campaignId, status });
+  const { sortArguments, sortProps } = useServerSort(SORT_KEYS, {
+    sort: 'date',
+    direction: 'desc',
+  });
+  const list = usePagedList(api.endpoints.listFeedbackSends, {
+    campaignId,
+    status,
+    ...sortArguments,
+  });
   const sendListProps = useSendListProps();
   const hasLargeCount = Object.values(campaign.counts).some((count) => count > MAX_INLINE_COUNT);
   const refundRule = t(
@@ -74,6 +85,7 @@ function CampaignSends({ campaign, status }: Props) {
       }
       {...list.listProps}
       {...sendListProps}
+      {...sortProps}
       listFooter={<RefreshErrorBanner query={list} />}
       placeholder={
         <ScreenState
@@ -89,7 +101,11 @@ function CampaignSends({ campaign, status }: Props) {
       <ReadOnlyNotice />
       <Card>
         <ListRow
-          leading={<IconTile {...METHOD_STYLES[campaign.method]} size={44} />}
+          leading={
+            <RowTile>
+              <IconTile {...METHOD_STYLES[campaign.method]} size={44} />
+            </RowTile>
+          }
           title={t(campaign.is_active ? 'campaign.isOn' : 'campaign.isOff')}
           subtitle={`${describeCampaign(campaign)}\n${refundRule}`}
           control={<CampaignSwitch campaign={campaign} />}

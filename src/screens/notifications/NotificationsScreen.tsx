@@ -15,10 +15,10 @@ import { PendingMark } from '@/components/offline/PendingMark';
 import { ReadOnlyNotice } from '@/components/shell/ReadOnlyNotice';
 import { ScreenState } from '@/components/shell/ScreenState';
 import type { Tone } from '@/constants/colors';
-import { useHasAccess, useIsDemo } from '@/hooks/useAccess';
+import { useAccessRefusal, useHasAccess, useIsDemo } from '@/hooks/useAccess';
+import type { AccessRequirements } from '@/lib/account/access';
 import { getErrorMessage } from '@/lib/api/errorMessage';
 import {
-  type Tier,
   useGetNotificationSettingsQuery,
   useUpdateNotificationSettingsMutation,
 } from '@/lib/api/generated';
@@ -33,20 +33,23 @@ const EVENT_ICONS: Record<NotificationEvent, { icon: IconName; tone: Tone }> = {
   feedback_failure: { icon: 'chatbubbles-outline', tone: 'info' },
 };
 
-const EVENT_TIERS: Record<NotificationEvent, Tier> = {
-  new_order: 'none',
-  stock_risk: 'starter',
-  repricer_error: 'starter',
-  feedback_failure: 'all_inclusive',
+const EVENT_REQUIREMENTS: Record<NotificationEvent, AccessRequirements> = {
+  new_order: { store: 'amazon' },
+  stock_risk: { tier: 'starter' },
+  repricer_error: { tier: 'starter', store: 'amazon' },
+  feedback_failure: { tier: 'all_inclusive', store: 'amazon' },
 };
 
 /** The switch stays usable, because it also applies to the user's other organizations. */
-function MissingTierNote({ tier }: { tier: Tier }) {
+function RequirementNote({ requirements }: { requirements: AccessRequirements }) {
   const { t } = useTranslation(['notifications', 'navigation']);
-  if (useHasAccess({ tier })) return null;
+  const tierRefusal = useAccessRefusal({ tier: requirements.tier });
+  if (useHasAccess(requirements)) return null;
   return (
     <AppText variant="caption" weight="medium" color="warning">
-      {t('missingTier', { tier: t(`navigation:tiers.${tier}`) })}
+      {tierRefusal?.reason === 'tier'
+        ? t('missingTier', { tier: t(`navigation:tiers.${tierRefusal.tier}`) })
+        : t('missingConnection')}
     </AppText>
   );
 }
@@ -75,7 +78,7 @@ function EventRow({ event, isEnabled, disabled }: EventRowProps) {
       subtitle={t(`${event}.subtitle`)}
       footer={
         <>
-          <MissingTierNote tier={EVENT_TIERS[event]} />
+          <RequirementNote requirements={EVENT_REQUIREMENTS[event]} />
           <PendingMark recordKey={`notification:${event}`} />
         </>
       }

@@ -3,8 +3,6 @@ import { sumMonthlyExpenses } from '@/lib/profitAndLoss/monthlyExpenses';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CurrencyChips } from '@/components/analytics/CurrencyChips';
-import { CurrencyScope } from '@/components/analytics/CurrencyScope';
 import { Button } from '@/components/common/Button';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
@@ -20,38 +18,31 @@ import { useMarketplaceScope } from '@/hooks/useMarketplaceScope';
 import { type ExpenseDetail, useListExpensesQuery } from '@/lib/api/generated';
 import { formatDate } from '@/lib/dates/format';
 import { formatMoney } from '@/lib/money/format';
-import type { SalesReport } from '@/lib/sales/salesReport';
 import { useRouteParams } from '@/navigation/useRouteParams';
 
 export default function ExpensesScreen() {
-  const { t } = useTranslation('profitAndLoss');
-  const params = useRouteParams('Expenses');
-  return (
-    <CurrencyScope title={t('expenses.title')} currency={params?.currency}>
-      {(report) => <ExpenseList report={report} />}
-    </CurrencyScope>
-  );
-}
-
-function ExpenseList({ report: { currency, marketplaces } }: { report: SalesReport }) {
   const { t } = useTranslation('profitAndLoss', { keyPrefix: 'expenses' });
-  const { label } = useMarketplaceScope();
+  const params = useRouteParams('Expenses');
+  const { label, marketplaces, currencies } = useMarketplaceScope();
+  const today = useServerToday();
   const canEdit = useCanEdit();
   const query = useListExpensesQuery();
   const [form, setForm] = useState<{ expense?: ExpenseDetail } | null>(null);
-  const expenses = (query.data?.items ?? []).filter((expense) =>
+  const defaultMarketplace =
+    marketplaces.find(({ currency }) => currency === params?.currency) ?? marketplaces[0];
+  const scopedExpenses = (query.data?.items ?? []).filter((expense) =>
     marketplaces.some(({ id }) => id === expense.marketplace_id),
   );
-  const monthlyAmount = sumMonthlyExpenses(expenses, useServerToday());
-  const sections = (['monthly', 'oneOff'] as const).map((key) => ({
-    key,
-    title: t(key),
-    detail:
-      key === 'monthly'
-        ? t('thisMonth', { amount: formatMoney(monthlyAmount, currency) })
-        : undefined,
-    items: expenses.filter((expense) => expense.is_monthly === (key === 'monthly')),
-  }));
+  const sections = currencies.flatMap((currency) => {
+    const expenses = scopedExpenses.filter((expense) => expense.currency === currency);
+    const amount = formatMoney(sumMonthlyExpenses(expenses, today), currency);
+    return (['monthly', 'oneOff'] as const).map((kind) => ({
+      key: `${currency}:${kind}`,
+      title: currencies.length > 1 ? `${t(kind)} · ${currency}` : t(kind),
+      detail: kind === 'monthly' ? t('thisMonth', { amount }) : undefined,
+      items: expenses.filter((expense) => expense.is_monthly === (kind === 'monthly')),
+    }));
+  });
 
   const formatDates = ({ is_monthly, first_date, last_date }: ExpenseDetail) => {
     if (!is_monthly) return formatDate(first_date, 'medium');
@@ -82,7 +73,7 @@ function ExpenseList({ report: { currency, marketplaces } }: { report: SalesRepo
           title={expense.name}
           subtitle={formatDates(expense)}
           footer={<PendingMark recordKey={`expense:${expense.id}`} />}
-          value={formatMoney(expense.amount, currency)}
+          value={formatMoney(expense.amount, expense.currency)}
           hasChevron={canEdit}
         />
       )}
@@ -94,15 +85,19 @@ function ExpenseList({ report: { currency, marketplaces } }: { report: SalesRepo
       }
       listFooter={<RefreshErrorBanner query={query} />}
       footer={
-        <Button icon="add" label={t('add')} disabled={!canEdit} onPress={() => setForm({})} />
+        <Button
+          icon="add"
+          label={t('add')}
+          disabled={!canEdit || !defaultMarketplace}
+          onPress={() => setForm({})}
+        />
       }
     >
       <ReadOnlyNotice />
-      <CurrencyChips value={currency} />
-      {form && (
+      {form && defaultMarketplace && (
         <ExpenseSheet
           expense={form.expense}
-          currency={currency}
+          defaultMarketplace={defaultMarketplace}
           marketplaces={marketplaces}
           onClose={() => setForm(null)}
         />

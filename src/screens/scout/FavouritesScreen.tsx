@@ -1,4 +1,5 @@
 import { createFavouriteColumns, FAVOURITE_SORT_VALUES } from '@/components/scout/favouriteColumns';
+import { RefusalState } from '@/components/shell/RefusalState';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useTableSort } from '@/hooks/useTableSort';
 import { useState } from 'react';
@@ -11,12 +12,13 @@ import { FavouriteRow } from '@/components/scout/FavouriteRow';
 import { useSaveItem } from '@/components/scout/useSaveItem';
 import { RefreshErrorBanner } from '@/components/shell/RefreshErrorBanner';
 import { ScreenState } from '@/components/shell/ScreenState';
-import { useCanEdit } from '@/hooks/useAccess';
+import { useAccessRefusal, useCanEdit } from '@/hooks/useAccess';
 import { type ScoutListEntry, useListScoutItemsQuery } from '@/lib/api/generated';
 import { navigate } from '@/navigation/navigate';
 
 export default function FavouritesScreen() {
   const { t } = useTranslation('scout', { keyPrefix: 'favourites' });
+  const scoutRefusal = useAccessRefusal({ store: 'amazon' });
   const query = useListScoutItemsQuery({ isFavourite: true });
   const isWide = useIsWide();
   const saveItem = useSaveItem();
@@ -56,15 +58,19 @@ export default function FavouritesScreen() {
         <FavouriteRow entry={entry} canRemove={canEdit} onRemove={() => removeFavourite(entry)} />
       )}
       placeholder={
-        <ScreenState
-          query={query}
-          empty={{
-            icon: 'star-outline',
-            title: t('emptyTitle'),
-            message: t('emptyMessage'),
-            action: { label: t('emptyAction'), onPress: () => navigate('Scout') },
-          }}
-        />
+        scoutRefusal && query.data ? (
+          <RefusalState refusal={scoutRefusal} />
+        ) : (
+          <ScreenState
+            query={query}
+            empty={{
+              icon: 'star-outline',
+              title: t('emptyTitle'),
+              message: t('emptyMessage'),
+              action: { label: t('emptyAction'), onPress: () => navigate('Scout') },
+            }}
+          />
+        )
       }
       listFooter={
         <>

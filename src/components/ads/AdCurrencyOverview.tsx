@@ -1,0 +1,73 @@
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CardState } from '@/components/analytics/CardState';
+import { CurrencyChips } from '@/components/analytics/CurrencyChips';
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { KeyValueRow } from '@/components/common/KeyValueRow';
+import { Screen } from '@/components/common/Screen';
+import type { ScreenProps } from '@/components/common/screenTypes';
+import { SectionHeader } from '@/components/common/SectionHeader';
+import { TextLink } from '@/components/common/TextLink';
+import { useRefreshAccount } from '@/hooks/useAccount';
+import { useAdFilters } from '@/hooks/useAdFilters';
+import { useMarketplaceScope } from '@/hooks/useMarketplaceScope';
+import { MAIN_AD_METRICS } from '@/lib/ads/adMetrics';
+import { createMetricRows } from '@/lib/ads/explainAdMetric';
+import { useGetAdSummaryQuery } from '@/lib/api/generated';
+import { navigationRef } from '@/navigation/navigate';
+
+import { AdPeriodPicker } from './AdPeriodPicker';
+
+function CurrencyTotals({ currency }: { currency: string }) {
+  const { t } = useTranslation('ads');
+  const { rangeArguments, comparisonArguments } = useAdFilters(currency);
+  const query = useGetAdSummaryQuery({ ...rangeArguments, ...comparisonArguments });
+  return (
+    <Card>
+      <CardState query={query} skeletonHeight={120}>
+        {({ period }) =>
+          period ? (
+            createMetricRows([...MAIN_AD_METRICS], period.totals, currency).map((row) => (
+              <KeyValueRow key={row.label} {...row} />
+            ))
+          ) : (
+            <AppText variant="label" color="secondary">
+              {t('period.unreportedTitle')}
+            </AppText>
+          )
+        }
+      </CardState>
+    </Card>
+  );
+}
+
+/** The ad totals of every currency, each with a link to its campaigns. */
+export function AdCurrencyOverview({ screenProps }: { screenProps: ScreenProps }) {
+  const { t } = useTranslation(['ads', 'analytics']);
+  const { currencies } = useMarketplaceScope();
+  const refreshAccount = useRefreshAccount();
+  const label = t('levels.campaign.title');
+  return (
+    <Screen {...screenProps} headerContent={<AdPeriodPicker />} onRefresh={refreshAccount}>
+      <CurrencyChips hasOverview value={null} />
+      {currencies.map((currency) => (
+        <Fragment key={currency}>
+          <SectionHeader
+            title={currency}
+            action={
+              <TextLink
+                hasChevron
+                label={label}
+                accessibilityLabel={t('analytics:inCurrency', { label, currency })}
+                onPress={() => navigationRef.setParams({ currency })}
+              />
+            }
+          />
+          <CurrencyTotals currency={currency} />
+        </Fragment>
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/common/Screen';
+import { CurrencyHeader } from '@/components/sales/CurrencyHeader';
+import { SalesHeaderControls } from '@/components/sales/SalesHeaderControls';
+import { MarketplaceButton } from '@/components/shell/MarketplaceButton';
+import { useRefreshAccount } from '@/hooks/useAccount';
+import { useMarketplaceScope } from '@/hooks/useMarketplaceScope';
+import type { SalesReport } from '@/lib/sales/salesReport';
+
+import { CurrencyChips } from './CurrencyChips';
+import { FilterBar } from './FilterBar';
+import { ProfitChangeCard } from './ProfitChangeCard';
+
+/** The causes of every currency's change in profit. Each card opens its currency's SKUs. */
+export function ProfitChangeOverview({ reports }: { reports: readonly SalesReport[] }) {
+  const { t } = useTranslation('analytics');
+  const { label } = useMarketplaceScope();
+  const refreshAccount = useRefreshAccount();
+  return (
+    <Screen
+      title={t('change.title')}
+      subtitle={label}
+      actions={<MarketplaceButton />}
+      headerContent={<SalesHeaderControls />}
+      onRefresh={refreshAccount}
+    >
+      {reports[0] && (
+        <FilterBar report={reports[0]} currencyChips={<CurrencyChips hasOverview value={null} />} />
+      )}
+      {reports.map((report) => (
+        <Fragment key={report.currency}>
+          <CurrencyHeader report={report} />
+          <ProfitChangeCard report={report} />
+        </Fragment>
+      ))}
+    </Screen>
+  );
+}
