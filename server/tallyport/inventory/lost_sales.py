@@ -34,7 +34,7 @@ class Stockout:
 
     def count_days(self, start_date: date, end_date: date) -> int:
         """Return the complete days without stock from `start_date` to before `end_date`."""
-        end_date = min(end_date, self.end_date or self.position.pool.today)
+        end_date = min(end_date, self.end_date or self.position.known_stock_end_date)
         return max((end_date - max(start_date, self.start_date)).days, 0)
 
     def estimate_loss(self, start_date: date, end_date: date = date.max) -> dict[str, int]:

@@ -59,6 +59,12 @@ class StockPosition:
         return self.sales.rate.daily_units
 
     @property
+    def known_stock_end_date(self) -> date:
+        """The day after the last complete day whose stock is known."""
+        reading_date = self.pool.marketplaces[0].get_local_date(self.taken_at)
+        return min(reading_date + timedelta(days=1), self.pool.today)
+
+    @property
     def value_amount(self) -> int | None:
         return None if self.unit_cost is None else self.available * self.unit_cost
 

@@ -1,8 +1,10 @@
+from datetime import timedelta
 from typing import Any
 
 import pytest
 from sqlalchemy import update
 
+from tallyport.models.inventory import StockLevel
 from tallyport.models.products import Product
 from tallyport.models.stores import Store
 from tests.factories import Account
@@ -54,6 +56,18 @@ def test_open_stock_out_accrues_through_yesterday(owner: Account) -> None:
 
     assert get_lost_amount(owner) == 24_000
     assert row["daily_lost_amounts"] == [{"currency": "USD", "amount": 6000}]
+
+
+def test_open_stock_out_accrues_only_through_the_last_stock_reading(owner: Account) -> None:
+    add_sold_out_product(owner, -20)
+    with owner.write() as session:
+        taken_at = owner.services.clock.get_time() - timedelta(days=19)
+        session.execute(update(StockLevel).values(taken_at=taken_at))
+
+    (row,) = get_json(owner, "/inventory/lost-sales")["items"]
+
+    assert (row["day_count"], row["last_date"]) == (2, None)
+    assert get_lost_amount(owner) == 12_000
 
 
 def test_discontinued_sku_stops_accruing(owner: Account) -> None:
