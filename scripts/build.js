@@ -6,6 +6,7 @@ const path = require('node:path');
 const { gzipSync } = require('node:zlib');
 
 const { copyBarcodeReader } = require('./copy-barcode-reader');
+const { generateServiceWorker } = require('./generate-service-worker');
 
 const DEV_ONLY_STRINGS = [
   'tallyport.test',
@@ -39,12 +40,13 @@ function measureInitialWebBytes(outputDirectory) {
     .reduce((total, byteCount) => total + byteCount, 0);
 }
 
-function buildPlatform(platform) {
+async function buildPlatform(platform) {
   const outputDirectory = path.join('dist', platform);
   if (platform === 'web') copyBarcodeReader('.');
   execFileSync('npx', ['expo', 'export', '--platform', platform, '--output-dir', outputDirectory], {
     stdio: 'inherit',
   });
+  if (platform === 'web') await generateServiceWorker(outputDirectory);
 
   const bundles = listBundles(outputDirectory);
   const [byteCount, maxByteCount] =
@@ -66,6 +68,11 @@ if (!process.env.TALLYPORT_API_URL && platforms.some((platform) => platform !== 
   console.warn('TALLYPORT_API_URL is not set. Set it when you build the phone apps for release.');
 }
 
-const failures = platforms.flatMap(buildPlatform);
-failures.forEach((failure) => console.error(`Build check failed: ${failure}`));
-process.exitCode = failures.length > 0 ? 1 : 0;
+async function buildPlatforms() {
+  const failures = [];
+  for (const platform of platforms) failures.push(...(await buildPlatform(platform)));
+  failures.forEach((failure) => console.error(`Build check failed: ${failure}`));
+  process.exitCode = failures.length > 0 ? 1 : 0;
+}
+
+void buildPlatforms();
