@@ -163,7 +163,7 @@ test('a plan created offline waits in the list, and is saved on reconnection', a
   await app.user.press(await screen.findByText('Plan restock'));
   await app.pressButton('Create purchase plan');
   await expectText('Create the purchase plan for Acme');
-  await expectText('You can open it once it’s sent and Tallyport has priced it.');
+  await expectText('A new plan can be opened once it’s sent.');
   await app.setAirplaneMode(false);
 
   await expectText('2 lines · 120 units');
