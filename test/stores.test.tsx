@@ -43,7 +43,7 @@ test('approving on Amazon connects the store and lands on the Dashboard', async 
 
   await pressContinue(user);
 
-  expect(await screen.findByText('Units', {}, { timeout: 90_000 })).toBeOnTheScreen();
+  expect(await screen.findByText('Units')).toBeOnTheScreen();
   removeListener();
   expect(routeNames).toContain('FirstSync');
   expect(await listStores(account)).toMatchObject([{ region: 'na', status: 'active' }]);
