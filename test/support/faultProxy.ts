@@ -26,7 +26,7 @@ export async function startFaultProxy() {
 
   const server = await startLoopbackServer(async (request, response) => {
     await release;
-    if (state.mode === 'offline') return void request.socket.destroy();
+    if (state.mode === 'offline' || request.socket.destroyed) return void request.socket.destroy();
     const { method, url = '', headers } = request;
     const upstreamRequest = sendHttpRequest(
       getApiUrl() + url,

@@ -11,7 +11,7 @@ import {
   listRecordFields,
   omitFromBody,
 } from './fields';
-import type { ConflictChecks, EditedField } from './types';
+import type { ConflictCheck, ConflictChecks, EditedField, EndpointCall } from './types';
 
 type ListFields<Changes = object> = (
   id: string,
@@ -73,57 +73,62 @@ const listStrategyFields: ListFields<StrategyUpdate> = (id, changes, context) =>
   );
 };
 
-/** The checks of the records that one unpaginated list returns in full. */
-export const listItemChecks: ConflictChecks = {
-  updateSupplier: {
-    listQueries: () => [['listSuppliers', undefined]],
-    listFields: ({ supplierId, supplierUpdate }, context) =>
-      listSupplierFields(supplierId, supplierUpdate, context),
-    omitField: (editArguments, key) =>
-      omitFromBody(editArguments, 'supplierUpdate', [getFieldName(key)]),
-  },
-  deleteSupplier: {
-    listQueries: () => [['listSuppliers', undefined]],
-    listFields: ({ supplierId }, context) => listSupplierFields(supplierId, DELETION, context),
-    omitField: () => null,
-  },
-  updateExpense: {
-    listQueries: () => [['listExpenses', undefined]],
-    listFields: ({ expenseId, expenseUpdate }, context) =>
-      listExpenseFields(expenseId, expenseUpdate, context),
-    omitField: (editArguments, key) =>
-      omitFromBody(editArguments, 'expenseUpdate', [getFieldName(key)]),
-  },
-  deleteExpense: {
-    listQueries: () => [['listExpenses', undefined]],
-    listFields: ({ expenseId }, context) => listExpenseFields(expenseId, DELETION, context),
-    omitField: () => null,
-  },
-  updateFeedbackCampaign: {
-    listQueries: () => [['listFeedbackCampaigns', undefined]],
-    listFields: ({ campaignId, feedbackCampaignUpdate }, context) =>
-      listCampaignFields(campaignId, feedbackCampaignUpdate, context),
-    omitField: (editArguments, key) =>
-      omitFromBody(editArguments, 'feedbackCampaignUpdate', [getFieldName(key)]),
-  },
-  deleteFeedbackCampaign: {
-    listQueries: () => [['listFeedbackCampaigns', undefined]],
-    listFields: ({ campaignId }, context) => listCampaignFields(campaignId, DELETION, context),
-    omitField: () => null,
-  },
-  updateStrategy: {
-    listQueries: () => [['listStrategies', undefined]],
-    listFields: ({ strategyId, strategyUpdate }, context) =>
-      listStrategyFields(strategyId, strategyUpdate, context),
+/** The checks of a record that the unpaginated `query` lists, and whose id is the argument `idKey`. */
+function createItemChecks<IdKey extends string, BodyKey extends string>(
+  query: EndpointCall,
+  idKey: IdKey,
+  bodyKey: BodyKey,
+  listFields: ListFields,
+) {
+  const update: ConflictCheck<Record<IdKey, string> & Record<BodyKey, object>> = {
+    listQueries: () => [query],
+    listFields: (editArguments, context) =>
+      listFields(editArguments[idKey], editArguments[bodyKey], context),
     omitField: (editArguments, key) => {
       const name = getFieldName(key);
-      const names = name === 'rule' ? RULE_FIELD_NAMES : [name];
-      return omitFromBody(editArguments, 'strategyUpdate', names);
+      return omitFromBody(editArguments, bodyKey, name === 'rule' ? RULE_FIELD_NAMES : [name]);
     },
-  },
-  deleteStrategy: {
-    listQueries: () => [['listStrategies', undefined]],
-    listFields: ({ strategyId }, context) => listStrategyFields(strategyId, DELETION, context),
+  };
+  const deletion: ConflictCheck<Record<IdKey, string>> = {
+    listQueries: () => [query],
+    listFields: (editArguments, context) => listFields(editArguments[idKey], DELETION, context),
     omitField: () => null,
-  },
+  };
+  return { update, deletion };
+}
+
+const supplierChecks = createItemChecks(
+  ['listSuppliers', undefined],
+  'supplierId',
+  'supplierUpdate',
+  listSupplierFields,
+);
+const expenseChecks = createItemChecks(
+  ['listExpenses', undefined],
+  'expenseId',
+  'expenseUpdate',
+  listExpenseFields,
+);
+const campaignChecks = createItemChecks(
+  ['listFeedbackCampaigns', undefined],
+  'campaignId',
+  'feedbackCampaignUpdate',
+  listCampaignFields,
+);
+const strategyChecks = createItemChecks(
+  ['listStrategies', undefined],
+  'strategyId',
+  'strategyUpdate',
+  listStrategyFields,
+);
+
+export const listItemChecks: ConflictChecks = {
+  updateSupplier: supplierChecks.update,
+  deleteSupplier: supplierChecks.deletion,
+  updateExpense: expenseChecks.update,
+  deleteExpense: expenseChecks.deletion,
+  updateFeedbackCampaign: campaignChecks.update,
+  deleteFeedbackCampaign: campaignChecks.deletion,
+  updateStrategy: strategyChecks.update,
+  deleteStrategy: strategyChecks.deletion,
 };
