@@ -33,7 +33,7 @@ export const typography = {
 export type TextVariant = keyof typeof typography;
 
 export const MAX_FONT_SCALE = 2;
-/** Limit for text in fixed-height chrome: headers, segments, chart axes. */
+/** Limit for text in fixed-height chrome: headers, segments, labels inside a chart. */
 export const MAX_CHROME_FONT_SCALE = 1.3;
 /** Large figures grow less, so that an amount such as $1,234,567.89 stays on one line. */
 export const MAX_FONT_SCALES_BY_VARIANT: Partial<Record<TextVariant, number>> = {

@@ -7,7 +7,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import SQLColumnExpression, String, cast, func, select
+from sqlalchemy import Select, SQLColumnExpression, String, cast, func, select
 from sqlalchemy.orm import Session
 
 from tallyport.api.pagination import CursorText, CursorTime, build_page_statement, split_page
@@ -65,8 +65,9 @@ def load_send_page(
     session: Session, campaign: FeedbackCampaign, query: FeedbackSendQuery, now: datetime
 ) -> FeedbackSendPage:
     sort_value = _get_sort_value(query)
+    statement: Select[FeedbackSend, Any] = select(FeedbackSend, sort_value.label("sort_value"))
     statement = build_page_statement(
-        select(FeedbackSend, sort_value.label("sort_value")).where(
+        statement.where(
             FeedbackSend.campaign_id == campaign.id, FeedbackSend.status == query.status
         ),
         (sort_value, FeedbackSend.amazon_order_id),

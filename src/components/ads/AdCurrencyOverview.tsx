@@ -4,17 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { CardState } from '@/components/analytics/CardState';
 import { CurrencyChips } from '@/components/analytics/CurrencyChips';
 import { AppText } from '@/components/common/AppText';
-import { Card } from '@/components/common/Card';
-import { KeyValueRow } from '@/components/common/KeyValueRow';
+import { Grid } from '@/components/common/Grid';
 import { Screen } from '@/components/common/Screen';
 import type { ScreenProps } from '@/components/common/screenTypes';
 import { SectionHeader } from '@/components/common/SectionHeader';
+import { StatTile } from '@/components/common/StatTile';
 import { TextLink } from '@/components/common/TextLink';
 import { useRefreshAccount } from '@/hooks/useAccount';
 import { useAdFilters } from '@/hooks/useAdFilters';
 import { useMarketplaceScope } from '@/hooks/useMarketplaceScope';
-import { MAIN_AD_METRICS } from '@/lib/ads/adMetrics';
-import { createMetricRows } from '@/lib/ads/explainAdMetric';
+import { formatAdMetric, MAIN_AD_METRICS } from '@/lib/ads/adMetrics';
 import { useGetAdSummaryQuery } from '@/lib/api/generated';
 import { navigationRef } from '@/navigation/navigate';
 
@@ -25,21 +24,25 @@ function CurrencyTotals({ currency }: { currency: string }) {
   const { rangeArguments, comparisonArguments } = useAdFilters(currency);
   const query = useGetAdSummaryQuery({ ...rangeArguments, ...comparisonArguments });
   return (
-    <Card>
-      <CardState query={query} skeletonHeight={120}>
-        {({ period }) =>
-          period ? (
-            createMetricRows([...MAIN_AD_METRICS], period.totals, currency).map((row) => (
-              <KeyValueRow key={row.label} {...row} />
-            ))
-          ) : (
-            <AppText variant="label" color="secondary">
-              {t('period.unreportedTitle')}
-            </AppText>
-          )
-        }
-      </CardState>
-    </Card>
+    <CardState query={query} skeletonHeight={80}>
+      {({ period }) =>
+        period ? (
+          <Grid minItemWidth={136}>
+            {MAIN_AD_METRICS.map((metric) => (
+              <StatTile
+                key={metric}
+                label={t(`metrics.${metric}`)}
+                value={formatAdMetric(metric, period.totals, currency)}
+              />
+            ))}
+          </Grid>
+        ) : (
+          <AppText variant="label" color="secondary">
+            {t('period.unreportedTitle')}
+          </AppText>
+        )
+      }
+    </CardState>
   );
 }
 
