@@ -32,7 +32,7 @@ test('campaigns, keywords and search terms', async ({ app, page }) => {
   await app.capture('ads-overview', 'Steel bottles');
   await app.expectNoAccessibilityViolations();
   await clickButton(page, /TACoS/);
-  await app.capture('ads-explanation', 'Also called TACoS');
+  await app.capture('ads-explanation', 'All your store’s sales');
   await clickButton(page, 'Close');
   await scrollToList(page);
   await app.capture('ads-campaigns', 'Discovery');
