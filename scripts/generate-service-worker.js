@@ -3,10 +3,18 @@ const { generateSW } = require('workbox-build');
 
 const MAX_FILE_BYTES = 10_000_000;
 
+/** A reverse proxy answers for a stopped server. Workbox copies this function into the worker. */
+async function rejectGatewayError({ response }) {
+  if ([502, 503, 504].includes(response.status)) {
+    throw new Error(`response.status is ${response.status}`);
+  }
+  return response;
+}
+
 /**
  * Adds service-worker.js to the web build in `outputDirectory`. It stores the build's files, and
- * answers a page load with the stored index.html only when the network fails, so that it never
- * hides a new deployment. It handles no API request.
+ * answers a page load with the stored index.html only when the server is unreachable, so that
+ * it never hides a new deployment. It handles no API request.
  */
 async function generateServiceWorker(outputDirectory) {
   const { warnings } = await generateSW({
@@ -26,7 +34,10 @@ async function generateServiceWorker(outputDirectory) {
       {
         urlPattern: ({ request }) => request.mode === 'navigate',
         handler: 'NetworkOnly',
-        options: { precacheFallback: { fallbackURL: '/index.html' } },
+        options: {
+          plugins: [{ fetchDidSucceed: rejectGatewayError }],
+          precacheFallback: { fallbackURL: '/index.html' },
+        },
       },
     ],
   });

@@ -13,13 +13,16 @@ function writeBuild(outputDirectory: string, version: string): void {
   writeFileSync(path.join(outputDirectory, 'index.html'), `<script src="/${scriptPath}"></script>`);
 }
 
-test('the service worker serves the stored build only without a connection', async ({ page }) => {
+test('the service worker serves the stored build only if the server is unreachable', async ({
+  page,
+}) => {
   const outputDirectory = test.info().outputPath('web');
   writeBuild(outputDirectory, 'first');
   await generateServiceWorker(outputDirectory);
-  let isOnline = true;
+  let serverState: 'online' | 'offline' | 'badGateway' = 'online';
   const server = await startLoopbackServer((request, response) => {
-    if (!isOnline) return void request.socket.destroy();
+    if (serverState === 'offline') return void request.socket.destroy();
+    if (serverState === 'badGateway') return void response.writeHead(502).end('Bad Gateway');
     const file = path.join(outputDirectory, request.url ?? '');
     const isScript = file.endsWith('.js') && existsSync(file);
     response.setHeader('Content-Type', isScript ? 'text/javascript' : 'text/html');
@@ -32,12 +35,13 @@ test('the service worker serves the stored build only without a connection', asy
     await navigator.serviceWorker.ready;
   });
 
-  isOnline = false;
-  await page.reload();
-  await expect(page).toHaveTitle('first');
+  for (serverState of ['offline', 'badGateway'] as const) {
+    await page.reload();
+    expect(await page.title()).toBe('first');
+  }
 
   writeBuild(outputDirectory, 'second');
-  isOnline = true;
+  serverState = 'online';
   await page.reload();
   await expect(page).toHaveTitle('second');
   await server.close();
