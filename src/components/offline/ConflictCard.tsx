@@ -16,6 +16,9 @@ const MIN_COLUMN_WIDTH = 120;
 /** A longer value, such as a template, gets the full width. */
 const MAX_COLUMN_CHARACTER_COUNT = 40;
 
+/** A strategy assignment can have thousands of conflicts. */
+const MAX_SHOWN_CONFLICT_COUNT = 10;
+
 function ComparedValue({ label, text, isLong }: { label: string; text: string; isLong: boolean }) {
   return (
     <Stack gap="none" accessible>
@@ -41,6 +44,7 @@ export function ConflictCard({ edit: { description, createdAt }, conflicts, onRe
   const serverSide = conflicts.every(({ isServerValueNewer }) => isServerValueNewer)
     ? 'newer'
     : 'saved';
+  const hiddenCount = conflicts.length - MAX_SHOWN_CONFLICT_COUNT;
 
   function renderConflict({ key, label, editedText, serverText }: FieldConflict) {
     const isLong = Math.max(editedText.length, serverText.length) > MAX_COLUMN_CHARACTER_COUNT;
@@ -78,7 +82,10 @@ export function ConflictCard({ edit: { description, createdAt }, conflicts, onRe
         titleLines={4}
         subtitle={formatDateTime(createdAt)}
       />
-      {conflicts.map(renderConflict)}
+      {conflicts.slice(0, MAX_SHOWN_CONFLICT_COUNT).map(renderConflict)}
+      {hiddenCount > 0 && (
+        <AppText color="secondary">{t('hidden', { count: hiddenCount })}</AppText>
+      )}
       <Grid minItemWidth={MIN_COLUMN_WIDTH}>
         {renderButton(t('keep.mine'), 'keepEditedValues')}
         {renderButton(t(`keep.${serverSide}`), 'keepServerValues')}

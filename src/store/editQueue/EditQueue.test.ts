@@ -8,7 +8,7 @@ import { accountSyncApi } from '../accountSync';
 import { connectivityChanged } from '../connectivitySlice';
 import { createAccountStore } from '../createAccountStore';
 import type { AppStore } from '../createStore';
-import { organizationSelected } from '../sessionSlice';
+import { organizationSelected, signedIn } from '../sessionSlice';
 import { selectAllEdits } from './editQueueSlice';
 
 const sendWrite = jest.fn<Promise<ApiResult>, [ApiRequest, number | null]>();
@@ -16,7 +16,8 @@ const listSuppliers = jest.fn<Promise<ApiResult>, [number | null]>();
 let store: AppStore;
 let stopStore: () => void;
 
-const transport: Transport = async (request, { organizationId }) => {
+const transport: Transport = async (request, { token, organizationId }) => {
+  if (!token) return { error: { status: 401, code: 'unknown_error' } };
   if (request.method) return sendWrite(request, organizationId);
   if (request.url === '/suppliers') return listSuppliers(organizationId);
   const account = { user_id: 'user', organization_id: organizationId ?? 7 };
@@ -163,6 +164,29 @@ test('a failed conflict check is retried before the edit is sent', async () => {
   await openTab();
   expect(listSentIds()).toEqual([]);
   await jest.advanceTimersByTimeAsync(5_000);
+
+  expect(listSentIds()).toEqual(['a']);
+});
+
+test.each([402, 403, 404])('a conflict check refused with %i blocks no edit', async (status) => {
+  await editOfflineAndCloseTab('a');
+  const refusal = { error: { status, code: 'unknown_error' } };
+  listSuppliers.mockResolvedValue(refusal);
+  sendWrite.mockResolvedValue(refusal);
+
+  await openTab();
+
+  expect(listStatuses()).toEqual(['rejected']);
+});
+
+test('a conflict check refused with 401 keeps the edit for the next sign-in', async () => {
+  await editOfflineAndCloseTab('a');
+  listSuppliers.mockResolvedValueOnce({ error: { status: 401, code: 'unknown_error' } });
+  await openTab();
+  expect(listSentIds()).toEqual([]);
+
+  store.dispatch(signedIn('new token'));
+  await loadAccount();
 
   expect(listSentIds()).toEqual(['a']);
 });

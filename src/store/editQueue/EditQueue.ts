@@ -1,4 +1,5 @@
 import { nanoid } from '@reduxjs/toolkit';
+import { AppState } from 'react-native';
 
 import { invalidateServerData } from '@/lib/api/baseApi';
 import type { ApiRequest, ApiResult } from '@/lib/api/transport';
@@ -71,11 +72,16 @@ export class EditQueue {
         () => this.sendEdits(),
       ),
     ];
+    // Another browser tab may have resolved the conflict, or the server's value may have changed.
+    const appStateSubscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active' && this.findNextEdit()?.conflicts) void this.sendEdits();
+    });
     this.isStarted = true;
     this.resumeForUser();
     return () => {
       this.isStarted = false;
       clearTimeout(this.retryTimer);
+      appStateSubscription.remove();
       subscriptions.forEach((unsubscribe) => unsubscribe());
     };
   }

@@ -1,3 +1,4 @@
+import type { ApiRequest } from '@/lib/api/transport';
 import { i18n } from '@/locales';
 
 import type { AppStore } from '../../createStore';
@@ -15,8 +16,8 @@ import type { EditedField } from './types';
 /** From this age, an edit without known values for a field needs a decision to change that field. */
 const MAX_UNVERIFIED_AGE_MS = 24 * 60 * 60 * 1000;
 
-/** The JSON of the server's responses, by query id. Null if the server refused the query. */
-type ServerResponses = Map<string, string | null>;
+/** By query id: the JSON of each page of the response. A refused query has no pages. */
+type ServerResponses = Map<string, string[]>;
 
 function listQueries({ endpointName, editArguments, organizationId }: QueuedEdit) {
   const queries = findConflictCheck(endpointName)?.listQueries(editArguments) ?? [];
@@ -26,13 +27,27 @@ function listQueries({ endpointName, editArguments, organizationId }: QueuedEdit
   });
 }
 
+/** Resolves to the JSON of each page, or to null if a request has to be retried. */
+async function fetchPages(request: ApiRequest, organizationId: number, store: AppStore) {
+  const pages: string[] = [];
+  let cursor: string | null | undefined;
+  do {
+    const pageRequest = { ...request, params: { ...request.params, cursor } };
+    const { data, error } = await store.dispatch(sendDirectRequest(pageRequest, organizationId));
+    if (error) return isRetryableError(error) ? null : [];
+    pages.push(JSON.stringify(data));
+    cursor = (data as { next_cursor?: string | null }).next_cursor;
+  } while (cursor);
+  return pages;
+}
+
 function formatFieldValue(field: EditedField, value: FieldValue | undefined): string {
   if (value === undefined) return i18n.t('offline:conflict.deleted');
   return value === null ? i18n.t('offline:conflict.notSet') : field.formatValue(value);
 }
 
 function findConflict(edit: QueuedEdit, field: EditedField): FieldConflict | undefined {
-  const { key, label, value, editedValue } = field;
+  const { key, value, editedValue } = field;
   // Without the record there is nothing to overwrite, and the server's rejection says so.
   if (value === undefined || value === editedValue) return undefined;
   const knownValues = edit.knownValues?.[key];
@@ -40,7 +55,7 @@ function findConflict(edit: QueuedEdit, field: EditedField): FieldConflict | und
   if (knownValues ? knownValues.includes(value) : !isOld) return undefined;
   return {
     key,
-    label,
+    label: field.getLabel(),
     editedText: formatFieldValue(field, editedValue),
     serverText: formatFieldValue(field, value),
     serverValue: value,
@@ -56,10 +71,10 @@ function findConflicts(edits: QueuedEdit[], responses: ServerResponses, store: A
   for (const edit of edits) {
     const queries = listQueries(edit);
     const listResponses = (endpointName: string) =>
-      queries.flatMap(({ name, id }) => {
-        const json = name === endpointName && responses.get(id);
-        return json ? [JSON.parse(json)] : [];
-      });
+      queries
+        .filter(({ name }) => name === endpointName)
+        .flatMap(({ id }) => responses.get(id) ?? [])
+        .map((json) => JSON.parse(json));
     const context = createEditContext({ store, cache: { listResponses } }, [...sendableEdits]);
     const fields =
       findConflictCheck(edit.endpointName)?.listFields(edit.editArguments, context) ?? [];
@@ -89,9 +104,9 @@ export async function detectConflicts(edits: QueuedEdit[], store: AppStore): Pro
     storedIds.add(edit.id);
     for (const { id, request } of listQueries(edit)) {
       if (responses.has(id)) continue;
-      const { data, error } = await store.dispatch(sendDirectRequest(request, edit.organizationId));
-      if (error && isRetryableError(error)) return false;
-      responses.set(id, error ? null : JSON.stringify(data));
+      const pages = await fetchPages(request, edit.organizationId, store);
+      if (!pages) return false;
+      responses.set(id, pages);
     }
   }
 

@@ -36,7 +36,7 @@ export function listRecordFields(
     .filter(([name]) => changes === DELETION || getValue(changes, name) !== undefined)
     .map(([name, [label, formatValue = String]]) => ({
       key: `${recordKey}/${name}`,
-      label: i18n.t(`offline:fields.${label}`),
+      getLabel: () => i18n.t(`offline:fields.${label}`),
       value: getValue(record, name),
       editedValue: getValue(changes, name),
       formatValue,
@@ -47,8 +47,12 @@ export function listRecordFields(
 export function addSkuToLabels(fields: EditedField[], sku: string | undefined): EditedField[] {
   return fields.map((field) => ({
     ...field,
-    label: i18n.t('offline:fields.ofProduct', { label: field.label, sku }),
+    getLabel: () => i18n.t('offline:fields.ofProduct', { label: field.getLabel(), sku }),
   }));
+}
+
+export function getRecordKey(key: string): string {
+  return key.slice(0, key.lastIndexOf('/'));
 }
 
 export function getFieldName(key: string): string {

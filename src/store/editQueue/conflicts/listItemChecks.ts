@@ -84,15 +84,17 @@ function createItemChecks<IdKey extends string, BodyKey extends string>(
     listQueries: () => [query],
     listFields: (editArguments, context) =>
       listFields(editArguments[idKey], editArguments[bodyKey], context),
-    omitField: (editArguments, key) => {
-      const name = getFieldName(key);
-      return omitFromBody(editArguments, bodyKey, name === 'rule' ? RULE_FIELD_NAMES : [name]);
+    omitFields: (editArguments, keys) => {
+      const names = keys
+        .map(getFieldName)
+        .flatMap((name) => (name === 'rule' ? RULE_FIELD_NAMES : name));
+      return omitFromBody(editArguments, bodyKey, names);
     },
   };
   const deletion: ConflictCheck<Record<IdKey, string>> = {
     listQueries: () => [query],
     listFields: (editArguments, context) => listFields(editArguments[idKey], DELETION, context),
-    omitField: () => null,
+    omitFields: () => null,
   };
   return { update, deletion };
 }

@@ -1,28 +1,35 @@
-import type { ListingKey, ListingPricingUpdate } from '@/lib/api/generated';
+import type { CostUpdate } from '@/lib/api/generated';
 
 import { findName } from '../definitions/listPatches';
-import { matchesKey } from '../definitions/repricer';
+import { listLaterCosts } from '../definitions/products';
 import { findEntry } from '../definitions/scout';
 import type { EditContext } from '../types';
 import {
-  addSkuToLabels,
   createMoneyFormat,
   formatCountValue,
   getFieldName,
   listRecordFields,
   omitFromBody,
 } from './fields';
-import type { ConflictChecks, EndpointCall } from './types';
+import type { ConflictChecks } from './types';
 
+/** Empty if a cost with a later date stays in effect, so that `update` only adds to the history. */
 export function listCostFields(
-  { productId, currency }: { productId: number; currency: string },
-  unitCost: number | null | undefined,
-  editedUnitCost: number | null,
+  productId: number,
+  update: CostUpdate,
+  currentUnitCost: number | null | undefined,
+  context: EditContext,
 ) {
+  const { currency, unit_cost: unitCost, effective_date: date } = update;
+  const cost = context
+    .listResponses('getProduct')
+    .find(({ id }) => id === productId)
+    ?.costs.find((candidate) => candidate.currency === currency);
+  if (cost && unitCost !== null && listLaterCosts(cost, date).length > 0) return [];
   return listRecordFields(
     `cost:${productId}`,
+    { [currency]: currentUnitCost },
     { [currency]: unitCost },
-    { [currency]: editedUnitCost },
     { [currency]: ['unitCost', createMoneyFormat(currency)] },
   );
 }
@@ -43,31 +50,6 @@ function findUnitCost(context: EditContext, productId: number, currency: string)
   return !cost && isMissing ? null : cost?.unit_cost;
 }
 
-function listListings(context: EditContext) {
-  return [
-    ...context.listResponses('getListingPricing'),
-    ...context.listResponses('listRepricerListings').flatMap(({ items }) => items),
-  ];
-}
-
-function getListingRecordKey({ product_id, marketplace_id }: ListingKey): string {
-  return `listing:${product_id}:${marketplace_id}`;
-}
-
-function listPricingFields(keys: ListingKey[], update: ListingPricingUpdate, context: EditContext) {
-  const listings = listListings(context);
-  return keys.flatMap((key) => {
-    const listing = listings.find((candidate) => matchesKey(candidate, key));
-    const record = listing && { ...listing, strategy_id: listing.strategy?.id ?? null };
-    const fields = listRecordFields(getListingRecordKey(key), record, update, {
-      min_price: ['minPrice', createMoneyFormat(listing?.currency)],
-      max_price: ['maxPrice', createMoneyFormat(listing?.currency)],
-      strategy_id: ['strategy', (id) => findName(context, 'listStrategies', id)],
-    });
-    return addSkuToLabels(fields, listing?.product.sku);
-  });
-}
-
 export const productChecks: ConflictChecks = {
   updateProduct: {
     listQueries: ({ productId }) => [
@@ -75,11 +57,12 @@ export const productChecks: ConflictChecks = {
       ['listSuppliers', undefined],
     ],
     listFields: ({ productId, productUpdate }, context) => [
-      ...(productUpdate.costs ?? []).flatMap(({ currency, unit_cost: unitCost }) =>
+      ...(productUpdate.costs ?? []).flatMap((update) =>
         listCostFields(
-          { productId, currency },
-          findUnitCost(context, productId, currency),
-          unitCost,
+          productId,
+          update,
+          findUnitCost(context, productId, update.currency),
+          context,
         ),
       ),
       ...listRecordFields(`product:${productId}`, findProduct(context, productId), productUpdate, {
@@ -89,42 +72,16 @@ export const productChecks: ConflictChecks = {
         case_size: ['caseSize', formatCountValue],
       }),
     ],
-    omitField: ({ productId, productUpdate }, key) => {
-      const name = getFieldName(key);
-      const costs = productUpdate.costs?.filter(({ currency }) => currency !== name);
+    omitFields: ({ productId, productUpdate }, keys) => {
+      // A cost's field name is its currency.
+      const names = keys.map(getFieldName);
+      const costs = productUpdate.costs?.filter(({ currency }) => !names.includes(currency));
       const editArguments = { productId, productUpdate: { ...productUpdate, costs } };
-      return omitFromBody(editArguments, 'productUpdate', costs?.length ? [name] : [name, 'costs']);
-    },
-  },
-  updateListingPricing: {
-    listQueries: ({ productId, marketplaceId }) => [
-      ['getListingPricing', { productId, marketplaceId }],
-      ['listStrategies', undefined],
-    ],
-    listFields: ({ productId, marketplaceId, listingPricingUpdate }, context) => {
-      const key = { product_id: productId, marketplace_id: marketplaceId };
-      return listPricingFields([key], listingPricingUpdate, context);
-    },
-    omitField: (editArguments, key) =>
-      omitFromBody(editArguments, 'listingPricingUpdate', [getFieldName(key)]),
-  },
-  assignStrategy: {
-    listQueries: ({ strategyAssignment: { listings } }) => [
-      ['listStrategies', undefined],
-      ...listings.map(({ product_id: productId, marketplace_id: marketplaceId }): EndpointCall => [
-        'getListingPricing',
-        { productId, marketplaceId },
-      ]),
-    ],
-    listFields: ({ strategyAssignment: { listings, ...update } }, context) =>
-      listPricingFields(listings, update, context),
-    omitField: ({ strategyAssignment }, key) => {
-      const listings = strategyAssignment.listings.filter(
-        (listing) => !key.startsWith(`${getListingRecordKey(listing)}/`),
+      return omitFromBody(
+        editArguments,
+        'productUpdate',
+        costs?.length ? names : [...names, 'costs'],
       );
-      return listings.length > 0
-        ? { strategyAssignment: { ...strategyAssignment, listings } }
-        : null;
     },
   },
   saveScoutItem: {
@@ -140,7 +97,7 @@ export const productChecks: ConflictChecks = {
         shipping_cost: ['shippingCost', createMoneyFormat(entry?.product.currency)],
       });
     },
-    omitField: (editArguments, key) =>
-      omitFromBody(editArguments, 'scoutItemUpdate', [getFieldName(key)]),
+    omitFields: (editArguments, keys) =>
+      omitFromBody(editArguments, 'scoutItemUpdate', keys.map(getFieldName)),
   },
 };

@@ -18,6 +18,7 @@ import {
   formatCountValue,
   formatDateValue,
   getFieldName,
+  getRecordKey,
   listRecordFields,
   omitFromBody,
 } from './fields';
@@ -87,28 +88,34 @@ export const purchasePlanChecks: ConflictChecks = {
   updatePurchasePlan: {
     listQueries,
     listFields: ({ planId, planUpdate }, context) => listPlanFields(planId, planUpdate, context),
-    omitField: (editArguments, key) =>
-      omitFromBody(editArguments, 'planUpdate', [getFieldName(key)]),
+    omitFields: (editArguments, keys) =>
+      omitFromBody(editArguments, 'planUpdate', keys.map(getFieldName)),
   },
   deletePurchasePlan: {
     listQueries,
     listFields: ({ planId }, context) => listPlanFields(planId, DELETION, context),
-    omitField: () => null,
+    omitFields: () => null,
   },
   updatePlanLine: {
     listQueries,
     listFields: ({ planLineUpdate, ...lineKey }, context) =>
       listLineFields(lineKey, planLineUpdate, context),
-    omitField: (editArguments, key) =>
-      omitFromBody(editArguments, 'planLineUpdate', [getFieldName(key)]),
+    omitFields: (editArguments, keys) =>
+      omitFromBody(editArguments, 'planLineUpdate', keys.map(getFieldName)),
   },
   deletePlanLine: {
     listQueries,
     listFields: (lineKey, context) => listLineFields(lineKey, DELETION, context),
-    omitField: () => null,
+    omitFields: () => null,
   },
   receivePurchasePlan: {
-    listQueries,
+    listQueries: ({ planId, planReceipt }) => [
+      ['getPurchasePlan', { planId }],
+      ...planReceipt.cost_product_ids.map((productId): EndpointCall => [
+        'getProduct',
+        { productId },
+      ]),
+    ],
     listFields: ({ planId, planReceipt }, context) => {
       const plan = findPlan(context, planId);
       // The server ignores a repeated receipt.
@@ -116,13 +123,18 @@ export const purchasePlanChecks: ConflictChecks = {
       return planReceipt.cost_product_ids.flatMap((productId) => {
         const line = plan.lines.find((candidate) => candidate.product_id === productId);
         if (!line) return [];
-        const costKey = { productId, currency: plan.currency };
-        const fields = listCostFields(costKey, line.current_unit_cost, line.unit_cost);
+        const update = {
+          currency: plan.currency,
+          unit_cost: line.unit_cost,
+          effective_date: planReceipt.received_on,
+        };
+        const fields = listCostFields(productId, update, line.current_unit_cost, context);
         return addSkuToLabels(fields, line.sku);
       });
     },
-    omitField: ({ planId, planReceipt }, key) => {
-      const ids = planReceipt.cost_product_ids.filter((id) => !key.startsWith(`cost:${id}/`));
+    omitFields: ({ planId, planReceipt }, keys) => {
+      const recordKeys = new Set(keys.map(getRecordKey));
+      const ids = planReceipt.cost_product_ids.filter((id) => !recordKeys.has(`cost:${id}`));
       return { planId, planReceipt: { ...planReceipt, cost_product_ids: ids } };
     },
   },

@@ -29,18 +29,27 @@ function patchProduct(
   }
 }
 
+/** The entries that take effect after `date`. The server keeps them when a cost starts on `date`. */
+export function listLaterCosts(cost: ProductCostDetail, date: string | null) {
+  return date === null ? [] : cost.history.filter((entry) => (entry.effective_date ?? '') > date);
+}
+
 /** The history is newest first. A first cost, or one without a date, covers all history. */
 function patchCostHistory(cost: ProductCostDetail, update: CostUpdate): void {
   const { unit_cost: unitCost, effective_date: date } = update;
   const earlierEntries = cost.history.filter(
     (entry) => (entry.effective_date ?? '') < (date ?? ''),
   );
+  const laterEntries = listLaterCosts(cost, date);
   if (unitCost === null) cost.history = [];
-  else if (earlierEntries[0]?.unit_cost === unitCost) cost.history = earlierEntries;
+  else if (earlierEntries[0]?.unit_cost === unitCost)
+    cost.history = [...laterEntries, ...earlierEntries];
   else {
     const effectiveDate = earlierEntries.length > 0 ? date : null;
-    cost.history = [{ effective_date: effectiveDate, unit_cost: unitCost }, ...earlierEntries];
+    const entry = { effective_date: effectiveDate, unit_cost: unitCost };
+    cost.history = [...laterEntries, entry, ...earlierEntries];
   }
+  cost.unit_cost = cost.history[0]?.unit_cost ?? null;
 }
 
 export function findProductTitle(context: EditContext, productId: number): string {

@@ -16,7 +16,7 @@ function createListingPatches<Arguments>(
   };
 }
 
-export function matchesKey(listing: RepricerListing, key: ListingKey): boolean {
+function matchesKey(listing: RepricerListing, key: ListingKey): boolean {
   return listing.product.id === key.product_id && listing.marketplace_id === key.marketplace_id;
 }
 
