@@ -56,7 +56,8 @@ def insert_rows(session: Session, statement: Insert, rows: Sequence[Mapping[str,
 def delete_batch(session: Session, table: Table, condition: ColumnElement[bool], limit: int) -> int:
     """Delete up to `limit` of the rows that meet `condition`, and return their count."""
     connection = session.connection()
-    batch = select(*table.primary_key).where(condition).limit(limit)
+    # The lock keeps another PostgreSQL transaction from changing a row between both statements.
+    batch = select(*table.primary_key).where(condition).limit(limit).with_for_update()
     keys = [dict(key) for key in connection.execute(batch).mappings()]
     if keys:
         # For `(a, b) IN (subquery)`, SQLite can search by the first column alone.

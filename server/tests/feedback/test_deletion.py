@@ -1,10 +1,12 @@
 """A deleted campaign vanishes at once, while a job releases or detaches its sends."""
 
+from concurrent.futures import ThreadPoolExecutor
+
 import pytest
-from sqlalchemy import select
+from sqlalchemy import func, select, table, text, update
 
 from tallyport.feedback import campaigns, deletion
-from tallyport.models.feedback import FeedbackCampaign
+from tallyport.models.feedback import FeedbackCampaign, FeedbackMethod, FeedbackSend
 from tests.feedback.scenario import EMAIL_FIELDS, build_campaign_body
 
 ORDER_COUNT = 5
@@ -86,3 +88,20 @@ def test_next_campaign_repeats_no_send(scenario, campaign_path):
     sends = [(send.status, send.campaign_id) for send in scenario.read_sends()]
     assert sends == [("sent", None)] * ORDER_COUNT
     assert scenario.count_messages() == ORDER_COUNT
+
+
+def test_send_that_is_claimed_during_the_purge_stays(scenario, campaign_path, database):
+    if database.is_sqlite:
+        pytest.skip("SQLite runs one write transaction at a time")
+    blocked_count = select(func.count()).select_from(table("pg_locks"))
+    blocked_count = blocked_count.where(text("pg_backend_pid() = ANY(pg_blocking_pids(pid))"))
+    scenario.client.delete(campaign_path)
+
+    with ThreadPoolExecutor() as executor, database.write() as session:
+        session.execute(update(FeedbackSend).values(method=FeedbackMethod.CUSTOM_EMAIL))
+        purge = executor.submit(scenario.worker.runner.run_next_job, ["purge_campaigns"])
+        while not purge.done() and not session.scalar(blocked_count):
+            pass
+
+    assert purge.result()
+    assert len(scenario.read_sends()) == ORDER_COUNT
