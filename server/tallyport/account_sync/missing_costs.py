@@ -1,6 +1,7 @@
 """Counts the SKUs without a cost."""
 
 from collections import Counter
+from datetime import date
 from typing import NamedTuple
 
 from sqlalchemy import select
@@ -18,12 +19,12 @@ class MissingCostCounts(NamedTuple):
 
 
 def get_missing_cost_counts(
-    session: Session, cache: VersionedCache, organization: Organization
+    session: Session, cache: VersionedCache, organization: Organization, today: date
 ) -> MissingCostCounts:
     def load_counts() -> MissingCostCounts:
         listings = session.execute(
             select(Listing.product_id, Listing.marketplace_id).where(
-                Listing.organization_id == organization.id, build_missing_cost_condition()
+                Listing.organization_id == organization.id, build_missing_cost_condition(today)
             )
         ).all()
         return MissingCostCounts(
@@ -32,4 +33,4 @@ def get_missing_cost_counts(
         )
 
     key = ("missing_cost_counts", organization.id)
-    return cache.get_or_compute(key, organization.catalog_version, load_counts)
+    return cache.get_or_compute(key, (organization.catalog_version, today), load_counts)

@@ -46,7 +46,9 @@ def build_snapshot(session: Session, caller: Caller, since_version: int | None) 
         organization.totals_reset_version <= since_version <= organization.data_version
     ):
         since_version = None
-    missing_costs = get_missing_cost_counts(session, caller.services.cache, organization)
+    missing_costs = get_missing_cost_counts(
+        session, caller.services.cache, organization, caller.now.date()
+    )
     stores = session.scalars(_STORES, {"organization_id": organization.id}).all()
     statuses = {store.id: store.status for store in stores}
     gaps = load_history_gaps(session, organization.id)

@@ -28,7 +28,7 @@ def find_missing_costs(context: AttentionContext) -> Iterator[Finding]:
         select(func.count(distinct(Listing.product_id))).where(
             Listing.organization_id == scope.organization_id,
             Listing.marketplace_id.in_(scope.marketplace_ids),
-            build_missing_cost_condition(),
+            build_missing_cost_condition(context.today),
         )
     ).scalar_one()
     yield Finding(

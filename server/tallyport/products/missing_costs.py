@@ -10,15 +10,13 @@ from tallyport.models.sql import get_table, sum_integers
 from tallyport.models.totals import DailyTotal, ProductDailyTotal
 from tallyport.products.schemas import MissingCostItem, MissingCosts
 from tallyport.rollups.measures import sum_measures
-from tallyport.rollups.missing_costs import build_missing_cost_condition
-
-WINDOW_DAY_COUNT = 90
+from tallyport.rollups.missing_costs import WINDOW_DAY_COUNT, build_missing_cost_condition
 
 _TOTALS = get_table(ProductDailyTotal)
 
 
 def load_missing_costs(
-    session: Session, organization_id: int, currency: str, limit: int
+    session: Session, organization_id: int, currency: str, limit: int, today: date
 ) -> MissingCosts:
     in_currency = (DailyTotal.organization_id == organization_id, DailyTotal.currency == currency)
     last_sale_date = session.scalar(
@@ -35,7 +33,7 @@ def load_missing_costs(
         .where(
             Listing.organization_id == organization_id,
             Listing.currency == currency,
-            build_missing_cost_condition(),
+            build_missing_cost_condition(today),
         )
         .group_by(Listing.product_id)
         .subquery()

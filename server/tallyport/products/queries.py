@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Collection
+from datetime import date
 from typing import Any
 
 from pydantic import TypeAdapter
@@ -50,7 +51,7 @@ def list_currencies(listings: list[Listing]) -> list[str]:
 
 
 def load_product_page(
-    session: Session, organization_id: int, query: ProductListQuery
+    session: Session, organization_id: int, query: ProductListQuery, today: date
 ) -> ProductPage:
     sort_columns = _build_sort_columns(query)
     searched_columns = (Product.sku, Product.title, Product.asin, Product.brand)
@@ -64,7 +65,7 @@ def load_product_page(
         statement = statement.where(Product.supplier_id == query.supplier_id)
     if query.is_cost_missing:
         statement = statement.where(
-            exists().where(Listing.product_id == Product.id, build_missing_cost_condition())
+            exists().where(Listing.product_id == Product.id, build_missing_cost_condition(today))
         )
     statement = build_page_statement(
         statement,

@@ -26,7 +26,7 @@ def list_products(
     caller: StarterViewer, query: Annotated[ProductListQuery, Query()]
 ) -> ProductPage:
     with caller.read() as session:
-        return load_product_page(session, caller.organization_id, query)
+        return load_product_page(session, caller.organization_id, query, caller.now.date())
 
 
 @router.get("/missing-costs")
@@ -34,7 +34,9 @@ def list_missing_costs(
     caller: StarterViewer, currency: Currency, limit: Annotated[int, Query(ge=1, le=10_000)] = 100
 ) -> MissingCosts:
     with caller.read() as session:
-        return load_missing_costs(session, caller.organization_id, currency, limit)
+        return load_missing_costs(
+            session, caller.organization_id, currency, limit, caller.now.date()
+        )
 
 
 @router.get("/products/{product_id}")

@@ -1,8 +1,9 @@
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 
 import pytest
 from sqlalchemy import update
 
+from tallyport.models.products import Listing
 from tallyport.models.stores import StoreMarketplace
 from tests.factories import UK, Account, Line
 from tests.purchase_plans.plan_factories import add_supplier
@@ -63,6 +64,20 @@ def test_missing_costs_are_ordered_by_revenue_with_coverage(owner: Account) -> N
 def test_missing_costs_without_any_sale_are_still_counted(owner: Account) -> None:
     owner.add_product()
     assert owner.client.get("/missing-costs?currency=USD").json()["missing_count"] == 1
+
+
+@pytest.mark.parametrize(("sale_age_days", "expected_count"), [(89, 1), (91, 0)])
+def test_deleted_listing_lacks_a_cost_only_while_it_has_recent_sales(
+    owner: Account, sale_age_days: int, expected_count: int
+) -> None:
+    purchased_at = owner.services.clock.get_time() - timedelta(days=sale_age_days)
+    owner.add_order(Line(owner.add_product()), purchased_at=purchased_at)
+    with owner.write() as session:
+        session.execute(update(Listing).values(is_listed=False))
+
+    assert owner.client.get("/sync").json()["missing_cost_count"] == expected_count
+    assert owner.client.get("/missing-costs?currency=USD").json()["missing_count"] == expected_count
+    assert len(list_skus(owner, is_cost_missing=True)) == expected_count
 
 
 def test_sales_history_has_daily_units_and_profit(owner: Account) -> None:
