@@ -10,7 +10,7 @@ from sqlalchemy import Delete, UpdateBase, bindparam, event, select, update
 from sqlalchemy.orm import Session
 
 from tallyport.models.accounts import Organization
-from tallyport.models.inventory import LocationStock, StockLevel, StockoutPeriod
+from tallyport.models.inventory import LocationStock, RemovedStock, StockLevel, StockoutPeriod
 from tallyport.models.products import Listing, Product, ProductCost
 from tallyport.models.stores import Store
 from tallyport.models.suppliers import PurchasePlan, PurchasePlanLine, Supplier
@@ -22,6 +22,7 @@ _CATALOG_TABLE_NAMES = frozenset(
         Listing,
         ProductCost,
         StockLevel,
+        RemovedStock,
         LocationStock,
         StockoutPeriod,
         Supplier,

@@ -8,7 +8,7 @@ from datetime import date, timedelta
 
 from tallyport.inventory.demand import DAYS_PER_WEEK
 from tallyport.inventory.paging import SortKey, get_title_key, select_page
-from tallyport.inventory.positions import Inventory, StockPosition
+from tallyport.inventory.positions import Inventory, RemovedPosition, StockPosition
 from tallyport.inventory.rows import build_identity, list_amounts
 from tallyport.inventory.sales_history import PoolSalesReader, SalesBaseline
 from tallyport.inventory.schemas import (
@@ -26,10 +26,10 @@ from tallyport.services import Services
 
 @dataclass(frozen=True, slots=True)
 class Stockout:
-    position: StockPosition
+    position: StockPosition | RemovedPosition
     start_date: date
     end_date: date | None
-    """The first day with stock or the day of discontinuation. None while losses accrue."""
+    """The first day that counts no loss. None while losses accrue."""
     sales: SalesBaseline
 
     def count_days(self, start_date: date, end_date: date) -> int:
@@ -82,6 +82,10 @@ def _load_lost_sales(
 ) -> LostSales:
     end_date = max(pool.today for pool in inventory.pools)
     start_date = end_date - timedelta(days=period)
+    all_positions: list[StockPosition | RemovedPosition] = [
+        *inventory.positions,
+        *inventory.removed_positions,
+    ]
     stockouts = []
     first_known_dates: dict[str, date] = {}
     with services.database.read() as session:
@@ -92,9 +96,7 @@ def _load_lost_sales(
                     known_date, first_known_dates.get(currency, date.max)
                 )
             positions = {
-                position.product.id: position
-                for position in inventory.positions
-                if position.pool is pool
+                position.product.id: position for position in all_positions if position.pool is pool
             }
             rows = (
                 row
@@ -104,19 +106,31 @@ def _load_lost_sales(
             reader = PoolSalesReader(session, services.cache, pool)
             for row, sales in reader.load_stockout_baselines(rows).items():
                 position = positions[row.product_id]
-                end_dates = (row.end_date, position.product.discontinued_on)
-                accrual_end_date = min(filter(None, end_dates), default=None)
+                accrual_end_date = _get_accrual_end_date(position, row.end_date)
                 stockout = Stockout(position, row.start_date, accrual_end_date, sales)
-                if _is_listed(stockout, start_date):
+                if _is_in_record(stockout, start_date):
                     stockouts.append(stockout)
     bucket_dates = _list_bucket_dates(start_date, end_date, period)
     return LostSales(start_date, stockouts, _sum_losses(stockouts, bucket_dates, first_known_dates))
 
 
-def _is_listed(stockout: Stockout, start_date: date) -> bool:
+def _get_accrual_end_date(
+    position: StockPosition | RemovedPosition, restock_date: date | None
+) -> date | None:
+    """Losses end with a restock, a discontinuation or the removal of the stock."""
+    discontinued_on = position.product.discontinued_on
+    end_dates = [restock_date, discontinued_on]
+    # The ledger can extend the stock-outs of a removed position past its removal.
+    if isinstance(position, RemovedPosition) or (discontinued_on and restock_date is None):
+        end_dates.append(position.known_stock_end_date)
+    return min(filter(None, end_dates), default=None)
+
+
+def _is_in_record(stockout: Stockout, start_date: date) -> bool:
     """Leave out a SKU that was not selling, and a stock-out with no day in the period."""
-    rate = stockout.sales.rate
-    is_rate_unknown = rate.day_count == 0 and stockout.position.daily_units > 0
+    rate, position = stockout.sales.rate, stockout.position
+    is_selling = isinstance(position, StockPosition) and position.daily_units > 0
+    is_rate_unknown = rate.day_count == 0 and is_selling
     is_in_period = stockout.end_date is None or stockout.count_days(start_date, date.max) > 0
     return is_in_period and (rate.unit_count > 0 or is_rate_unknown)
 

@@ -9,7 +9,7 @@ from functools import cached_property
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 from sqlalchemy.orm import Session
 
 from tallyport.cache import VersionedCache
@@ -26,7 +26,7 @@ from tallyport.inventory.restock import (
 from tallyport.inventory.sales_history import PoolSalesReader, SalesBaseline
 from tallyport.inventory.versions import read_inventory_version
 from tallyport.marketplaces import MARKETPLACES_BY_ID, Marketplace
-from tallyport.models.inventory import StockLevel
+from tallyport.models.inventory import RemovedStock, StockLevel
 from tallyport.services import Services
 
 
@@ -74,12 +74,22 @@ class StockPosition:
         return is_selling and bool(self.stockout_sales and self.stockout_sales.rate.unit_count)
 
 
+class RemovedPosition(NamedTuple):
+    """Stock that is no longer known, and that counts only in the past lost sales."""
+
+    product: StockedProduct
+    pool: Pool
+    marketplaces: Sequence[Marketplace]
+    known_stock_end_date: date
+
+
 @dataclass(frozen=True, eq=False)
 class Inventory:
     """An immutable snapshot that requests share until the data or the date changes."""
 
     pools: Sequence[Pool]
     positions: Sequence[StockPosition]
+    removed_positions: Sequence[RemovedPosition]
     supplier_names: Mapping[UUID, str]
     marketplace_id: str | None = None
     """Set when the snapshot holds only the stock that supplies this marketplace."""
@@ -120,6 +130,9 @@ def _select_marketplace(inventory: Inventory, marketplace: Marketplace) -> Inven
     return Inventory(
         pools=[pool for pool in inventory.pools if marketplace in pool.marketplaces],
         positions=[entry for entry in inventory.positions if marketplace in entry.marketplaces],
+        removed_positions=[
+            entry for entry in inventory.removed_positions if marketplace in entry.marketplaces
+        ],
         supplier_names=inventory.supplier_names,
         marketplace_id=marketplace.id,
     )
@@ -148,7 +161,9 @@ def _load_inventory(
     for product_id, pool_id, available, inbound, taken_at in rows.all():
         store_id = catalog.products[product_id].store_id
         levels[store_id, pool_id][product_id] = _Level(available, inbound, taken_at)
-    pools = load_pools(session, organization_id, now, levels, catalog.listing_dates)
+    removal_dates = _load_removal_dates(session, organization_id, catalog)
+    pool_keys = levels.keys() | removal_dates.keys()
+    pools = load_pools(session, organization_id, now, pool_keys, catalog.listing_dates)
     costs_by_date = {
         today: load_unit_costs(session, organization_id, today)
         for today in {pool.today for pool in pools}
@@ -164,8 +179,28 @@ def _load_inventory(
             catalog,
             costs_by_date[pool.today],
         )
+    removed_positions = [
+        RemovedPosition(catalog.products[id_], pool, catalog.get_marketplaces(id_, pool), day)
+        for pool in pools
+        for id_, day in removal_dates[pool.store_id, pool.id].items()
+    ]
     supplier_names = {supplier.id: supplier.name for supplier in catalog.suppliers.values()}
-    return Inventory(pools, positions, supplier_names)
+    return Inventory(pools, positions, removed_positions, supplier_names)
+
+
+def _load_removal_dates(
+    session: Session, organization_id: int, catalog: Catalog
+) -> defaultdict[tuple[int, str], dict[int, date]]:
+    """Return the dates by store id and pool id, then by product id."""
+    has_level = exists().where(
+        StockLevel.product_id == RemovedStock.product_id, StockLevel.pool == RemovedStock.pool
+    )
+    dates: defaultdict[tuple[int, str], dict[int, date]] = defaultdict(dict)
+    for row in session.scalars(
+        select(RemovedStock).where(RemovedStock.organization_id == organization_id, ~has_level)
+    ):
+        dates[catalog.products[row.product_id].store_id, row.pool][row.product_id] = row.removed_on
+    return dates
 
 
 def _load_positions(

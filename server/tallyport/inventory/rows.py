@@ -6,7 +6,7 @@ from collections.abc import Mapping
 from tallyport.enums import Channel
 from tallyport.inventory.demand import MIN_RELIABLE_DAY_COUNT
 from tallyport.inventory.pools import Pool
-from tallyport.inventory.positions import Inventory, StockPosition
+from tallyport.inventory.positions import Inventory, RemovedPosition, StockPosition
 from tallyport.inventory.schemas import CurrencyAmount, StockIdentity, StockRow
 from tallyport.marketplaces import SHARED_EU_POOL
 
@@ -24,7 +24,9 @@ def get_pool_code(pool: Pool) -> str | None:
     return pool.id if pool.id == SHARED_EU_POOL else pool.marketplaces[0].country_code
 
 
-def build_identity(inventory: Inventory, position: StockPosition) -> StockIdentity:
+def build_identity(
+    inventory: Inventory, position: StockPosition | RemovedPosition
+) -> StockIdentity:
     fba_pool_count = sum(pool.channel == Channel.FBA for pool in inventory.pools)
     return StockIdentity(
         product_id=position.product.id,

@@ -46,3 +46,17 @@ class StockoutPeriod(Base):
     organization_id: Mapped[OrganizationId] = mapped_column(index=True)
     end_date: Mapped[date | None]
     """The first date with stock again, or None while the stock-out lasts."""
+
+
+class RemovedStock(Base):
+    """Marks a deleted `StockLevel`, whose stock-outs before `removed_on` stay in the lost sales.
+
+    It has no effect while the product has a level in the pool again.
+    """
+
+    __tablename__ = "removed_stocks"
+
+    product_id: Mapped[ProductId] = mapped_column(primary_key=True)
+    pool: Mapped[str] = mapped_column(primary_key=True)
+    organization_id: Mapped[OrganizationId] = mapped_column(index=True)
+    removed_on: Mapped[date]

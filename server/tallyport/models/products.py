@@ -56,7 +56,7 @@ class Listing(Base):
     """The time of the newest report with a price. An older one keeps `price` and `channel`."""
     condition: Mapped[str | None]
     is_listed: Mapped[bool | None]
-    """Whether the last synced listings report has the SKU. False means deleted at Amazon."""
+    """False if deleted at Amazon. None while neither a report nor a check confirms the listing."""
     listed_on: Mapped[date | None]
     estimated_unit_fee: Mapped[int | None]
     """The latest posted fee per unit, else Amazon's estimate."""

@@ -12,7 +12,7 @@ from tallyport.amazon.reports.shipments import parse_shipments_report
 from tallyport.enums import Channel
 from tallyport.marketplaces import MARKETPLACES_BY_ID, Marketplace, get_inventory_pool
 from tallyport.models.store_sync import ReportRequest, SyncReportKind
-from tallyport.store_sync.deleted_listings import mark_deleted_listings, remove_deleted_fbm_levels
+from tallyport.store_sync.deleted_listings import mark_reported_listings, remove_deleted_fbm_levels
 from tallyport.store_sync.ledger_writer import summarize_ledger, write_ledger
 from tallyport.store_sync.new_orders import write_polled_orders
 from tallyport.store_sync.order_writer import split_into_batches, write_orders
@@ -24,6 +24,12 @@ from tallyport.store_sync.store_jobs import StoreJob, SyncJobName, schedule_stor
 from tallyport.tabular.table import Table
 
 _BATCH_LENGTH = 2_000
+_JOBS_AFTER_LISTINGS = (
+    SyncJobName.OMITTED_LISTINGS,
+    SyncJobName.FBA_STOCK,
+    SyncJobName.CATALOG,
+    SyncJobName.FEE_ESTIMATES,
+)
 
 
 def import_report(step: StoreJob, request: ReportRequest, table: Table) -> None:
@@ -63,11 +69,11 @@ def _import_listings(
     taken_at = request.requested_at or step.now
     with step.job.write() as session:
         product_ids = write_listings(session, step.store, marketplace, snapshot.listings, taken_at)
-        mark_deleted_listings(session, step.store, marketplace, set(product_ids.values()))
+        mark_reported_listings(session, step.store, marketplace, set(product_ids.values()))
         write_stock_levels(session, step.store, marketplace, snapshot.stock_levels, taken_at)
         remove_stale_fbm_levels(session, step.store, marketplace, snapshot.listings, taken_at)
         remove_deleted_fbm_levels(session, step.store, marketplace, taken_at)
-        for name in (SyncJobName.FBA_STOCK, SyncJobName.CATALOG, SyncJobName.FEE_ESTIMATES):
+        for name in _JOBS_AFTER_LISTINGS:
             schedule_store_job(session, step.store, name, step.now)
 
 

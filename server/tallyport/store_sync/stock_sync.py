@@ -68,33 +68,31 @@ def _sync_pool(step: StoreJob, pool: str, marketplaces: list[Marketplace]) -> No
     if not largest_readings and not deleted_skus & fba_skus:
         return
     offered_skus = fba_skus - deleted_skus
+    # Amazon keeps listing a SKU, with zeros, after it has moved to FBM or was deleted.
+    current_readings = {
+        sku: (source, level)
+        for sku, (source, level) in largest_readings.items()
+        if sku in offered_skus or any(_get_quantities(level))
+    }
     with step.job.write() as session:
         for marketplace in marketplaces:
-            # Amazon keeps listing a SKU, with zeros, after it has moved to FBM or was deleted.
-            levels = [
-                level
-                for sku, (source, level) in largest_readings.items()
-                if source == marketplace and (sku in offered_skus or any(_get_quantities(level)))
-            ]
+            levels = [level for source, level in current_readings.values() if source == marketplace]
             write_stock_levels(session, step.store, marketplace, levels, taken_at)
         product_ids = [
             level.product_id
-            for sku, level in _list_older_levels(session, step.store.id, pool, taken_at)
-            if sku in deleted_skus or (largest_readings and _has_stale_units(level, taken_at))
+            for sku, level in _list_levels(session, step.store.id, pool)
+            if sku not in current_readings
+            and (sku in deleted_skus or (largest_readings and _has_stale_units(level, taken_at)))
         ]
-        remove_stock_levels(session, product_ids, pool, marketplaces[0].get_local_date(taken_at))
+        local_date = marketplaces[0].get_local_date(taken_at)
+        remove_stock_levels(session, step.store, product_ids, pool, local_date)
 
 
-def _list_older_levels(
-    session: Session, store_id: int, pool: str, taken_at: datetime
-) -> Sequence[tuple[str, StockLevel]]:
-    """Return the SKUs and the levels that the read at `taken_at` did not replace."""
+def _list_levels(session: Session, store_id: int, pool: str) -> Sequence[tuple[str, StockLevel]]:
     query = (
         select(Product.sku, StockLevel)
         .join(StockLevel, StockLevel.product_id == Product.id)
-        .where(
-            Product.store_id == store_id, StockLevel.pool == pool, StockLevel.taken_at < taken_at
-        )
+        .where(Product.store_id == store_id, StockLevel.pool == pool)
     )
     return session.execute(query).all()
 

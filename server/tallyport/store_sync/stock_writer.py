@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 from tallyport.amazon.records import ListingRecord, StockRecord
 from tallyport.enums import Channel
 from tallyport.marketplaces import FBM_POOL, Marketplace, get_inventory_pool
-from tallyport.models.inventory import StockLevel, StockoutPeriod
+from tallyport.models.inventory import RemovedStock, StockLevel, StockoutPeriod
 from tallyport.models.products import Listing, Product
 from tallyport.models.sql import build_upsert
 from tallyport.models.stores import Store
@@ -65,11 +65,11 @@ def remove_stale_fbm_levels(
         )
     )
     product_ids = [id_ for id_, sku in session.execute(candidates) if sku in fba_only_skus]
-    remove_stock_levels(session, product_ids, FBM_POOL, marketplace.get_local_date(taken_at))
+    remove_stock_levels(session, store, product_ids, FBM_POOL, marketplace.get_local_date(taken_at))
 
 
 def remove_stock_levels(
-    session: Session, product_ids: Iterable[int], pool: str, local_date: date
+    session: Session, store: Store, product_ids: Iterable[int], pool: str, local_date: date
 ) -> None:
     """Make the stock of `product_ids` in `pool` unknown, and end their stock-outs."""
     for product_id in product_ids:
@@ -77,6 +77,14 @@ def remove_stock_levels(
         session.execute(delete(StockLevel).filter_by(**key))
         if period := session.scalar(select(StockoutPeriod).filter_by(**key, end_date=None)):
             _close_period(session, period, local_date)
+        # A SKU that no report had was deleted on an unknown date, so its losses are unknown too.
+        was_reported = exists().where(
+            Listing.product_id == product_id, Listing.price_read_at.is_not(None)
+        )
+        if session.scalar(select(was_reported)):
+            session.merge(
+                RemovedStock(**key, organization_id=store.organization_id, removed_on=local_date)
+            )
 
 
 def _write_batch(

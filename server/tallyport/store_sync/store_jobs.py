@@ -36,6 +36,7 @@ class SyncJobName(StrEnum):
     ORDERS = "poll_orders"
     FINANCES = "sync_finances"
     LISTINGS = "sync_listings"
+    OMITTED_LISTINGS = "check_omitted_listings"
     FBA_STOCK = "sync_fba_stock"
     CATALOG = "sync_catalog"
     FEE_ESTIMATES = "estimate_fees"

@@ -4,6 +4,7 @@ from datetime import timedelta
 
 from tallyport.jobs.definitions import JobDefinition, JobQueue
 from tallyport.store_sync.catalog_sync import sync_catalog
+from tallyport.store_sync.deleted_listings import check_omitted_listings
 from tallyport.store_sync.fee_estimates import estimate_fees
 from tallyport.store_sync.finance_sync import sync_finances
 from tallyport.store_sync.marketplace_sync import sync_marketplaces
@@ -22,6 +23,7 @@ SYNC_JOBS = [
     define_store_job(SyncJobName.REPORTS, process_reports),
     define_store_job(SyncJobName.FINANCES, sync_finances),
     define_store_job(SyncJobName.LISTINGS, sync_listings),
+    define_store_job(SyncJobName.OMITTED_LISTINGS, check_omitted_listings),
     define_store_job(SyncJobName.FBA_STOCK, sync_fba_stock),
     define_store_job(SyncJobName.CATALOG, sync_catalog),
     define_store_job(SyncJobName.FEE_ESTIMATES, estimate_fees),

@@ -3,12 +3,15 @@
 from datetime import date, timedelta
 
 import pytest
-from sqlalchemy import select
+from sqlalchemy import select, update
 
-from dev.fake_amazon.faults import ScriptedResponse
-from dev.fake_amazon.records import CANADA, GERMANY, US
+from dev.fake_amazon.faults import Fault, ScriptedResponse
+from dev.fake_amazon.records import CANADA, GERMANY, US, OrderLine
+from tallyport.amazon.records import InventorySnapshot
+from tallyport.amazon.reports.listings import parse_listings_report
 from tallyport.models.inventory import StockLevel, StockoutPeriod
-from tallyport.models.products import Product
+from tallyport.models.products import Listing, Product
+from tallyport.store_sync import report_imports
 from tests.factories import FRANCE
 from tests.imports.uploads import import_report
 
@@ -151,3 +154,61 @@ def test_shared_stock_leaves_the_marketplace_that_deleted_it(
 
     rows = owner.client.get("/inventory").json()["items"]
     assert {row["sku"]: row["marketplace_ids"] for row in rows} == {"KEPT": [US], "A": [CANADA]}
+
+
+@pytest.mark.parametrize("is_fba", [True, False])
+@pytest.mark.parametrize("fault", [None, Fault.FORBIDDEN, Fault.UNAVAILABLE])
+def test_partial_report_deletes_nothing(
+    seller, sync_seller, sync_again, fake_amazon, monkeypatch, is_fba, fault
+):
+    seller.add_listing("KEPT", available_quantity=3)
+    seller.add_listing("OMITTED", available_quantity=0, is_fba=is_fba)
+    store = sync_seller()
+
+    monkeypatch.setattr(report_imports, "parse_listings_report", parse_first_listing)
+    fake_amazon.faults.add_script("getListingsItem", *[fault] * 100)
+    sync_again(hours=24)
+
+    assert dict(store.read_rows(STOCK)) == {"KEPT": 3, "OMITTED": 0}
+    assert store.read_rows(PERIODS) == [(date(2026, 7, 15), None)]
+    assert store.read_rows(select(Listing).filter_by(is_listed=False)) == []
+
+
+def parse_first_listing(table, marketplace):
+    return InventorySnapshot(parse_listings_report(table, marketplace).listings[:1], [])
+
+
+@pytest.mark.parametrize("is_fba", [True, False])
+def test_lost_sales_before_the_deletion_stay(seller, sync_seller, sync_again, owner, clock, is_fba):
+    seller.add_listing("KEPT", available_quantity=3)
+    seller.add_listing("DELETED", available_quantity=0, is_fba=is_fba)
+    lines = [OrderLine("DELETED", 30, 2000)]
+    seller.add_order(clock.get_time() - timedelta(days=2), lines, is_fba=is_fba)
+    sync_seller()
+    sync_again(hours=48)
+    [expected_row] = owner.client.get("/inventory/lost-sales").json()["items"]
+
+    del seller.listings[US, "DELETED"]
+    sync_again()
+    sync_again(hours=48)
+
+    lost_sales = owner.client.get("/inventory/lost-sales", params={"marketplace_id": US}).json()
+    assert expected_row["day_count"] == 2
+    assert lost_sales["items"] == [expected_row | {"last_date": "2026-07-16"}]
+    assert lost_sales["open_count"] == 0
+
+
+def test_sku_that_no_report_ever_listed_has_no_lost_sales(
+    seller, sync_seller, sync_again, owner, clock
+):
+    seller.add_listing("KEPT", available_quantity=3)
+    seller.add_listing("DELETED", available_quantity=0)
+    seller.add_order(clock.get_time() - timedelta(days=2), [OrderLine("DELETED", 30, 2000)])
+    sync_seller()
+    with owner.write() as session:
+        session.execute(update(Listing).values(price_read_at=None))
+
+    del seller.listings[US, "DELETED"]
+    sync_again(hours=48)
+
+    assert owner.client.get("/inventory/lost-sales").json()["items"] == []

@@ -1,13 +1,13 @@
-from datetime import timedelta
+from datetime import date, timedelta
 from typing import Any
 
 import pytest
-from sqlalchemy import update
+from sqlalchemy import delete, update
 
-from tallyport.models.inventory import StockLevel
+from tallyport.models.inventory import RemovedStock, StockLevel
 from tallyport.models.products import Product
 from tallyport.models.stores import Store
-from tests.factories import Account
+from tests.factories import US, Account
 from tests.inventory.stock_factories import (
     add_sales,
     add_stocked_product,
@@ -58,15 +58,30 @@ def test_open_stock_out_accrues_through_yesterday(owner: Account) -> None:
     assert row["daily_lost_amounts"] == [{"currency": "USD", "amount": 6000}]
 
 
-def test_open_stock_out_accrues_only_through_the_last_stock_reading(owner: Account) -> None:
-    add_sold_out_product(owner, -20)
+@pytest.mark.parametrize(
+    ("discontinued_on", "expected_last_date"), [(None, None), (get_date(0), str(get_date(-19)))]
+)
+def test_open_stock_out_accrues_only_through_the_last_stock_reading(
+    owner: Account, discontinued_on: date | None, expected_last_date: str | None
+) -> None:
+    add_sold_out_product(owner, -20, discontinued_on=discontinued_on)
     with owner.write() as session:
         taken_at = owner.services.clock.get_time() - timedelta(days=19)
         session.execute(update(StockLevel).values(taken_at=taken_at))
 
     (row,) = get_json(owner, "/inventory/lost-sales")["items"]
 
-    assert (row["day_count"], row["last_date"]) == (2, None)
+    assert (row["day_count"], row["last_date"]) == (2, expected_last_date)
+    assert get_lost_amount(owner) == 12_000
+
+
+def test_ledger_days_after_the_removal_of_the_stock_do_not_count(owner: Account) -> None:
+    product = add_sold_out_product(owner, -10, -1)
+    with owner.write() as session:
+        session.execute(delete(StockLevel))
+        key = {"product_id": product.id, "pool": US.id, "organization_id": owner.organization_id}
+        session.add(RemovedStock(**key, removed_on=get_date(-8)))
+
     assert get_lost_amount(owner) == 12_000
 
 

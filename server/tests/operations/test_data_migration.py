@@ -1,4 +1,4 @@
-"""Data stored at the first revision gives the same figures at the latest."""
+"""Data stored at a released revision gives the same figures at the latest."""
 
 from datetime import timedelta
 
@@ -17,9 +17,15 @@ from tallyport.rollups.entry_blocks import unpack_buyer_keys, unpack_numbers
 from tests.analytics.queries import NOW, fetch_ranking, fetch_report, get_past_time
 from tests.analytics.reference_model import GeneratedStore
 from tests.factories import CANADA, Line
+from tests.feedback.scenario import build_campaign_body
+from tests.inventory.stock_factories import add_stocked_product, add_stockout, get_json
 
-DROPPED_VALUES_BY_TABLE_NAME = {"listings": {"is_active": True}}
-"""Values for the required columns that later revisions drop."""
+RELEASED_REVISIONS = ["0001", "0003"]
+DROPPED_VALUES_BY_TABLE_NAME = {
+    "listings": {"is_active": True},
+    "product_daily_totals": {"unit_cost": 500},
+}
+"""Values for the columns that later revisions drop."""
 
 
 def add_sales(account):
@@ -46,8 +52,8 @@ def add_sales(account):
     account.add_order(Line(costed), is_multi_channel=True)
 
 
-def revert_to_first_revision(database):
-    """Recreate the schema at revision 0001, with the rows and columns that it can hold."""
+def revert_to_revision(database, revision):
+    """Recreate the schema at `revision`, with the rows and columns that it can hold."""
     with database.read() as session:
         rows_by_table = {
             source: session.execute(select(source)).mappings().all()
@@ -56,7 +62,7 @@ def revert_to_first_revision(database):
     with database.write() as session:
         connection = session.connection()
         Base.metadata.drop_all(connection)
-        command.upgrade(create_alembic_config(connection), "0001")
+        command.upgrade(create_alembic_config(connection), revision)
         inspector = inspect(connection)
         for source, rows in rows_by_table.items():
             if rows and inspector.has_table(source.name):
@@ -70,6 +76,16 @@ def revert_to_first_revision(database):
                 target = table(source.name, *columns, *map(column, dropped))
                 values = [{name: row[name] for name in names} | dropped for row in rows]
                 connection.execute(insert(target), values)
+
+
+def read_rows(database):
+    """Return every row except the entry blocks, whose entries have no fixed order."""
+    with database.read() as session:
+        return {
+            source.name: session.execute(select(source).order_by(*source.primary_key)).all()
+            for source in Base.metadata.sorted_tables
+            if source is not get_table(EntryBlock)
+        }
 
 
 def read_entries(database):
@@ -93,6 +109,10 @@ def fetch_figures(account):
         ),
         fetch_report(account, "/analytics/profit-change"),
         fetch_report(account, "/analytics/refunds"),
+        *(
+            get_json(account, path)
+            for path in ("/sync", "/inventory", "/inventory/lost-sales", "/feedback-campaigns")
+        ),
     ]
 
 
@@ -107,25 +127,33 @@ def migrated_database(database, monkeypatch):
         session.connection().exec_driver_sql("DROP TABLE IF EXISTS alembic_version")
 
 
-def test_figures_are_the_same_after_migrating(migrated_database, owner, other_owner):
+@pytest.mark.parametrize("revision", RELEASED_REVISIONS)
+def test_rows_and_figures_are_the_same_after_migrating(
+    migrated_database, owner, other_owner, revision
+):
     add_sales(owner)
+    add_stockout(owner, add_stocked_product(owner, available=5), -2, -1)
+    owner.client.post("/feedback-campaigns", json=build_campaign_body()).raise_for_status()
     other_owner.add_order(Line(other_owner.add_product()))
     expected_entries, expected_figures = read_entries(migrated_database), fetch_figures(owner)
-    revert_to_first_revision(migrated_database)
+    expected_rows = read_rows(migrated_database)
+    revert_to_revision(migrated_database, revision)
 
     upgrade_database(migrated_database)
 
-    assert len(expected_entries) == 11
+    assert len(expected_entries) == 12
+    assert read_rows(migrated_database) == expected_rows
     assert read_entries(migrated_database) == expected_entries
     assert fetch_figures(owner) == expected_figures
 
 
-def test_a_stored_service_fee_gets_its_estimate_back(migrated_database, owner, worker):
+@pytest.mark.parametrize("revision", RELEASED_REVISIONS)
+def test_a_stored_service_fee_gets_its_estimate_back(migrated_database, owner, worker, revision):
     owner.add_order(Line(owner.add_product(), posted_fee=50, estimated_fee=700))
     with owner.write() as session:
         # The totals keep the fee of 50 alone, as the earlier formula computed it.
         session.execute(update(OrderTransaction).values(quantity=0, commission_amount=0))
-    revert_to_first_revision(migrated_database)
+    revert_to_revision(migrated_database, revision)
 
     upgrade_database(migrated_database)
     worker.run_due_jobs()

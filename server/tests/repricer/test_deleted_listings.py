@@ -2,14 +2,18 @@ from sqlalchemy import select
 
 from dev.fake_amazon.records import US
 from tallyport.models.stores import Store
-from tallyport.store_sync.deleted_listings import mark_deleted_listings
+from tallyport.store_sync.deleted_listings import mark_reported_listings
+from tallyport.store_sync.store_jobs import SyncJobName, schedule_store_job
 from tests import factories
 
 
 def import_listed_skus(store, *skus):
     with store.account.write() as session:
         product_ids = {store.product_ids[sku] for sku in skus}
-        mark_deleted_listings(session, session.scalar(select(Store)), factories.US, product_ids)
+        record, now = session.scalar(select(Store)), store.account.services.clock.get_time()
+        mark_reported_listings(session, record, factories.US, product_ids)
+        schedule_store_job(session, record, SyncJobName.OMITTED_LISTINGS, now)
+    store.worker.runner.run_next_job([SyncJobName.OMITTED_LISTINGS], should_raise=True)
 
 
 def test_deleted_listing_stops_failing_and_resumes_when_listed_again(store, fake_amazon):
@@ -42,3 +46,13 @@ def test_price_sent_before_the_deletion_raises_no_alert(store):
 
     assert store.fetch_pricing("A")["failure"] is None
     assert [entry["is_pending"] for entry in store.fetch_log()] == [True]
+
+
+def test_listing_that_a_partial_report_omits_is_still_repriced(store):
+    store.add_listing("KEPT", None)
+    listing = store.add_listing("A", 1320)
+
+    import_listed_skus(store, "KEPT")
+    store.run_cycles()
+
+    assert listing.price == 1270
