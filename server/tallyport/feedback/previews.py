@@ -28,7 +28,7 @@ def find_preview_values(session: Session, organization_id: int) -> PlaceholderVa
         .filter_by(
             organization_id=organization_id, status=OrderStatus.SHIPPED, is_multi_channel=False
         )
-        .order_by(Order.purchased_at.desc())
+        .order_by(Order.purchased_at.desc(), Order.id.desc())
         .limit(1)
     )
     if order is None or not (product := load_first_products(session, [order.id]).get(order.id)):
