@@ -228,7 +228,7 @@ test('an edit of a record that was deleted meanwhile is rejected', async () => {
   );
 });
 
-describe('a queue stored by version 1.0.0 or 1.1.0', () => {
+describe('a queue stored by version 1.0.0', () => {
   /** Stores edits of the lead days in those versions' format, which has no known values. */
   async function launchWithStoredEdits(ageMs: number, leadDays: number[]) {
     for (const [index, days] of leadDays.entries()) {

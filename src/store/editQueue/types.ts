@@ -64,7 +64,7 @@ export interface QueuedEdit {
   error?: ApiError;
   /**
    * By field key: the values that the edit may overwrite, because the user saw or entered them.
-   * Absent in the edits that versions 1.0.0 and 1.1.0 stored.
+   * Absent in the edits that version 1.0.0 stored.
    */
   knownValues?: Record<string, FieldValue[]>;
   /** Present until the user resolves them. They block this edit and the edits behind it. */
