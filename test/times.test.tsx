@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createAccount } from './support/devApi';
-import { launchAppBehindProxy } from './support/offlineApp';
+import { launchAppBehindProxy, waitUntilStored } from './support/offlineApp';
 import { renderApp } from './support/renderApp';
 
 const SELLER = { products: [{ sku: 'MUG', title: 'Mug', daily_unit_count: 1 }] };
@@ -12,6 +12,11 @@ afterEach(() => {
   jest.spyOn(Date.prototype, 'getTimezoneOffset').mockRestore();
   jest.spyOn(Date, 'now').mockRestore();
 });
+
+function advanceDeviceClock(durationMs: number) {
+  const getRealTime = Date.now;
+  jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + durationMs);
+}
 
 test('the Dashboard gives the age of its data, and orders name the store’s time zone', async () => {
   jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(0);
@@ -26,11 +31,21 @@ test('the Dashboard gives the age of its data, and orders name the store’s tim
 test('offline, the age of the data follows the device’s clock', async () => {
   const app = await launchAppBehindProxy(await createAccount({ seller: SELLER }), 'dashboard');
   await app.setAirplaneMode(true);
-  const getRealTime = Date.now;
-  jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + THREE_HOURS_MS);
+  advanceDeviceClock(THREE_HOURS_MS);
 
   await app.restartApp();
 
   expect(await screen.findByText(/Last updated 3 hours ago \(.+ [AP]M\)\.$/)).toBeOnTheScreen();
   expect(await screen.findByText(/· Updated 3 hours ago$/)).toBeOnTheScreen();
+});
+
+test('stored figures show their age while the first sync is unanswered', async () => {
+  const app = await launchAppBehindProxy(await createAccount({ seller: SELLER }), 'dashboard');
+  await waitUntilStored('cache/sync');
+  app.proxy.holdRequests();
+  advanceDeviceClock(THREE_HOURS_MS);
+
+  await app.restartApp();
+
+  expect(await screen.findByText(/· Updated /)).toHaveTextContent(/Updated 3 hours ago$/);
 });
