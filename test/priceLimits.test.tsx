@@ -36,6 +36,7 @@ test('one selection gets its previewed limits and a strategy, and is switched on
 
   await user.paste(await screen.findByLabelText('Min, below price'), '25');
   await screen.findByText('$15.00–$24.00');
+  expect(screen.getByText('MUG · Now $20.00')).toBeOnTheScreen();
   await user.press(await findButton('Save limits for 2 SKUs'));
   expect(await findButton(/Cup.*\$7\.50–\$12\.00/)).toBeOnTheScreen();
   await user.press(await findButton('Assign strategy'));

@@ -17,9 +17,16 @@ test('repricer with a price war and a failure', async ({ app, page }) => {
   await closeSheet();
   await page.getByText('Select all shown').click();
   await pressButton('Set limits');
-  await app.capture('repricer-limits', /^Now \$/);
+  await app.capture('repricer-limits', /· Now \$/);
   await page.getByRole('switch', { name: 'Replace existing limits' }).click();
   await app.capture('repricer-limits-replace', /use their new limits/);
+  await app.failRequests('/repricer/limits');
+  await pressButton(/^Save limits/);
+  await app.capture('repricer-limits-error');
+  await expect(page.getByRole('alert')).toBeInViewport();
+  await app.failRequests('/repricer/limits/preview');
+  await page.getByRole('switch', { name: 'Replace existing limits' }).click();
+  await app.capture('repricer-limits-preview-error', 'Try again');
   await closeSheet();
   await pressButton('Switch on');
   await app.capture('repricer-switch-on-selection', /stay off until/);

@@ -56,6 +56,7 @@ export default function InvitationPrompt({ invitation, onClose }: Props) {
       title={t('join.title')}
       footer={
         <>
+          <ErrorBanner error={accepting.error ?? declining.error} />
           <Button
             label={t('join.accept')}
             isLoading={accepting.isLoading}
@@ -79,7 +80,6 @@ export default function InvitationPrompt({ invitation, onClose }: Props) {
         title={t('join.heading', { name })}
         message={t(`join.message.${role}`, { email })}
       />
-      <ErrorBanner error={accepting.error ?? declining.error} />
     </Sheet>
   );
 }

@@ -39,11 +39,14 @@ export function NameSheet({ title, hint, initialName, isOptional, onSave, onClos
       title={title}
       hasUnsavedChanges={formState.isDirty}
       footer={
-        <Button
-          label={t('save')}
-          isLoading={formState.isSubmitting}
-          onPress={() => void submit()}
-        />
+        <>
+          <ErrorBanner error={error} />
+          <Button
+            label={t('save')}
+            isLoading={formState.isSubmitting}
+            onPress={() => void submit()}
+          />
+        </>
       }
     >
       <TextField
@@ -55,7 +58,6 @@ export function NameSheet({ title, hint, initialName, isOptional, onSave, onClos
         autoFocus
         onSubmitEditing={() => void submit()}
       />
-      <ErrorBanner error={error} />
     </Sheet>
   );
 }

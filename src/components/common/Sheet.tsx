@@ -20,7 +20,7 @@ export type SheetControlProps = { isOpen: boolean; onClose: () => void };
 type Props = SheetControlProps & {
   title: string;
   subtitle?: string;
-  /** Stays in view while `children` scroll. */
+  /** Stays in view while `children` scroll, so it also holds the error of its action. */
   footer?: ReactNode;
   /** Asks for confirmation before the user dismisses the sheet. */
   hasUnsavedChanges?: boolean;

@@ -64,6 +64,7 @@ function CostForm({ product, cost, onClose }: FormProps) {
       hasUnsavedChanges={form.hasUnsavedChanges}
       footer={
         <>
+          <ErrorBanner error={form.error} />
           <Button
             label={t('common:actions.save')}
             disabled={!canEdit || !form.hasUnsavedChanges}
@@ -83,7 +84,6 @@ function CostForm({ product, cost, onClose }: FormProps) {
     >
       <ReadOnlyNotice />
       <CostFields form={form} cost={cost} showsCurrency={product.costs.length > 1} />
-      <ErrorBanner error={form.error} />
       <ClearCostDialog {...form.clearDialogProps} />
     </Sheet>
   );

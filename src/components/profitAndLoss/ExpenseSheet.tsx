@@ -68,7 +68,12 @@ export function ExpenseSheet({ expense, defaultMarketplace, marketplaces, onClos
       onClose={onClose}
       title={t(expense ? 'edit' : 'add')}
       hasUnsavedChanges={formState.isDirty}
-      footer={<Button label={t('save')} isLoading={isLoading} onPress={submitForm} />}
+      footer={
+        <>
+          <ErrorBanner error={error} />
+          <Button label={t('save')} isLoading={isLoading} onPress={submitForm} />
+        </>
+      }
     >
       <Controller
         control={control}
@@ -120,7 +125,6 @@ export function ExpenseSheet({ expense, defaultMarketplace, marketplaces, onClos
       ) : (
         <DateField control={control} name="date" label={t('date')} />
       )}
-      <ErrorBanner error={error} />
       {expense && <DeleteExpenseButton expense={expense} onDeleted={onClose} />}
     </Sheet>
   );

@@ -69,6 +69,7 @@ export function LineEditSheet({ plan, line, onClose }: Props) {
       hasUnsavedChanges={isDirty}
       footer={
         <>
+          <ErrorBanner error={update.error ?? deletion.error} />
           <Button label={t('save')} isLoading={update.isLoading} onPress={submitForm} />
           <Button variant="dangerGhost" label={t('remove')} onPress={() => setIsConfirming(true)} />
         </>
@@ -107,7 +108,6 @@ export function LineEditSheet({ plan, line, onClose }: Props) {
         label={t('unitCost')}
         currency={plan.currency}
       />
-      <ErrorBanner error={update.error ?? deletion.error} />
       <ConfirmDialog
         isOpen={isConfirming}
         isDestructive

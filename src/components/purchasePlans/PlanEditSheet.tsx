@@ -52,7 +52,12 @@ export function PlanEditSheet({ plan, onClose }: { plan: PlanDetail; onClose: ()
       onClose={onClose}
       title={t('edit.title')}
       hasUnsavedChanges={isDirty}
-      footer={<Button label={t('line.save')} isLoading={isLoading} onPress={submitForm} />}
+      footer={
+        <>
+          <ErrorBanner error={formError} />
+          <Button label={t('line.save')} isLoading={isLoading} onPress={submitForm} />
+        </>
+      }
     >
       <SelectField
         control={control}
@@ -69,7 +74,6 @@ export function PlanEditSheet({ plan, onClose }: { plan: PlanDetail; onClose: ()
         label={t('detail.arrival')}
         minDate={plan.ordered_on ?? plan.today}
       />
-      <ErrorBanner error={formError} />
     </Sheet>
   );
 }

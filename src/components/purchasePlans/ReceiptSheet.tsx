@@ -60,12 +60,15 @@ export function ReceiptSheet({ plan, onClose }: { plan: PlanDetail; onClose: () 
       title={t('title')}
       subtitle={formatContents(plan)}
       footer={
-        <Button
-          label={t('confirm')}
-          isLoading={isLoading}
-          disabled={dateError !== undefined}
-          onPress={() => void submitReceipt()}
-        />
+        <>
+          <ErrorBanner error={error} />
+          <Button
+            label={t('confirm')}
+            isLoading={isLoading}
+            disabled={dateError !== undefined}
+            onPress={() => void submitReceipt()}
+          />
+        </>
       }
     >
       <DateInput
@@ -104,7 +107,6 @@ export function ReceiptSheet({ plan, onClose }: { plan: PlanDetail; onClose: () 
         ))}
       </Stack>
       <Banner tone="info" message={t(hasOwnStock ? 'ownStock' : 'amazonStock')} />
-      <ErrorBanner error={error} />
     </Sheet>
   );
 }

@@ -40,12 +40,15 @@ export function AssignSheet({ listings, onAssigned, onClose }: Props) {
       title={t('selection.assign')}
       subtitle={t('selection.count', { count })}
       footer={
-        <Button
-          label={t('common:actions.apply')}
-          disabled={!strategy}
-          isLoading={isLoading}
-          onPress={() => void submitAssignment()}
-        />
+        <>
+          <ErrorBanner error={error} />
+          <Button
+            label={t('common:actions.apply')}
+            disabled={!strategy}
+            isLoading={isLoading}
+            onPress={() => void submitAssignment()}
+          />
+        </>
       }
     >
       <StrategyChoices
@@ -56,7 +59,6 @@ export function AssignSheet({ listings, onAssigned, onClose }: Props) {
       {listings.some(({ is_on: isOn }) => isOn) && (
         <Banner tone="info" message={t('selection.assignNote')} />
       )}
-      <ErrorBanner error={error} />
     </Sheet>
   );
 }

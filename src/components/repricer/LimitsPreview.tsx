@@ -1,39 +1,44 @@
 import { sort } from 'd3-array';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
 import { Divider } from '@/components/common/Divider';
-import { Row } from '@/components/common/Row';
 import { SplitRow } from '@/components/common/SplitRow';
 import { Stack } from '@/components/common/Stack';
+import { useMarketplaceScope } from '@/hooks/useMarketplaceScope';
 import type { LimitPreview } from '@/lib/api/generated';
 import { getListingId } from '@/lib/repricer/listingKey';
 import { isLossAtMin, type ProposedListing } from '@/lib/repricer/proposedLimits';
-import { describeProfit, formatLimits, formatPrice } from '@/lib/repricer/text';
+import { describeProfit, findCountryCode, formatLimits, formatPrice } from '@/lib/repricer/text';
 
 const VISIBLE_ROW_COUNT = 20;
 const OMISSION_NAMES = ['kept_count', 'unpriced_count', 'conflict_count'] as const;
 
 function ProposedLimitsRow({ listing }: { listing: ProposedListing }) {
   const { t } = useTranslation('repricer', { keyPrefix: 'limits' });
+  const { marketplaces } = useMarketplaceScope();
+  const details = [
+    listing.product.sku,
+    findCountryCode(listing, marketplaces),
+    t('currentPrice', { price: formatPrice(listing.price, listing.currency) }),
+  ];
   const profit = describeProfit(listing.profit_at_min, listing.currency);
   return (
-    <Stack gap="xs">
+    <View>
       <SplitRow trailing={<AppText weight="semibold">{formatLimits(listing)}</AppText>}>
         <AppText weight="semibold" numberOfLines={1}>
           {listing.product.title}
         </AppText>
       </SplitRow>
-      <Row wrap justify="between" gap="xs">
-        <AppText variant="caption" color="secondary">
-          {t('currentPrice', { price: formatPrice(listing.price, listing.currency) })}
-        </AppText>
-        <AppText variant="caption" color={isLossAtMin(listing) ? 'negative' : 'secondary'}>
-          {profit ? t('atMin', { profit }) : t('unknownProfit')}
-        </AppText>
-      </Row>
-    </Stack>
+      <AppText variant="caption" color="secondary">
+        {details.filter(Boolean).join(' · ')}
+      </AppText>
+      <AppText variant="caption" color={isLossAtMin(listing) ? 'negative' : 'secondary'}>
+        {profit ? t('atMin', { profit }) : t('unknownProfit')}
+      </AppText>
+    </View>
   );
 }
 

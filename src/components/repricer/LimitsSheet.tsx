@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
+import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { Grid } from '@/components/common/Grid';
 import { IntegerField } from '@/components/common/IntegerField';
@@ -13,6 +14,7 @@ import { SwitchRow } from '@/components/common/SwitchRow';
 import { ErrorBanner } from '@/components/shell/ErrorBanner';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useZodForm } from '@/hooks/useZodForm';
+import { getErrorMessage } from '@/lib/api/errorMessage';
 import {
   type RepricerListing,
   usePreviewPriceLimitsQuery,
@@ -35,7 +37,7 @@ type Props = {
 
 /** Sets the limits of several listings from their prices. It saves exactly what it previews. */
 export function LimitsSheet({ listings, onSaved, onClose }: Props) {
-  const { t } = useTranslation('repricer');
+  const { t } = useTranslation(['repricer', 'states']);
   const [replacesLimits, setReplacesLimits] = useState(false);
   const [setPriceLimits, mutation] = useSetPriceLimitsMutation();
   const { control, formState, trigger } = useZodForm(limitPercentSchema, DEFAULT_PERCENTS);
@@ -76,12 +78,15 @@ export function LimitsSheet({ listings, onSaved, onClose }: Props) {
       subtitle={t('selection.count', { count: listings.length })}
       hasUnsavedChanges={formState.isDirty}
       footer={
-        <Button
-          label={count > 0 ? t('limits.save', { count }) : t('limits.saveNone')}
-          disabled={count === 0 || !isPreviewCurrent}
-          isLoading={mutation.isLoading}
-          onPress={() => void saveLimits()}
-        />
+        <>
+          {preview && <ErrorBanner error={mutation.error} />}
+          <Button
+            label={count > 0 ? t('limits.save', { count }) : t('limits.saveNone')}
+            disabled={count === 0 || !isPreviewCurrent}
+            isLoading={mutation.isLoading}
+            onPress={() => void saveLimits()}
+          />
+        </>
       }
     >
       <AppText variant="label" color="secondary">
@@ -107,9 +112,15 @@ export function LimitsSheet({ listings, onSaved, onClose }: Props) {
           onChange={setReplacesLimits}
         />
       )}
+      {query.error && !query.isFetching && (
+        <Banner
+          tone="negative"
+          message={getErrorMessage(query.error)}
+          action={{ label: t('states:retry'), onPress: () => void query.refetch() }}
+        />
+      )}
       {query.isLoading && <Skeleton height={120} />}
       {preview && <LimitsPreview preview={preview} listings={changedListings} />}
-      <ErrorBanner error={mutation.error ?? query.error} />
     </Sheet>
   );
 }

@@ -72,12 +72,15 @@ export function PricingSheet({ listing, isSwitchingOn = false, onClose }: Props)
       subtitle={listing.product.title}
       hasUnsavedChanges={isDirty}
       footer={
-        <Button
-          label={t(isSwitchingOn ? 'toggle.saveAndSwitchOn' : 'common:actions.save')}
-          disabled={isSwitchingOn && !canSwitchOn}
-          isLoading={formState.isSubmitting}
-          onPress={submitForm}
-        />
+        <>
+          <ErrorBanner error={update.error ?? toggle.error} />
+          <Button
+            label={t(isSwitchingOn ? 'toggle.saveAndSwitchOn' : 'common:actions.save')}
+            disabled={isSwitchingOn && !canSwitchOn}
+            isLoading={formState.isSubmitting}
+            onPress={submitForm}
+          />
+        </>
       }
     >
       {isSwitchingOn && !settings?.strategy_id && (
@@ -106,7 +109,6 @@ export function PricingSheet({ listing, isSwitchingOn = false, onClose }: Props)
         onChange={(strategyId) => setValue('strategy_id', strategyId, { shouldDirty: true })}
       />
       {preview && <PreviewNotices preview={preview} limits={settings} currency={currency} />}
-      <ErrorBanner error={update.error ?? toggle.error} />
     </Sheet>
   );
 }

@@ -84,7 +84,12 @@ export function StrategySheet({ strategy, defaultCurrency, onCreated, onClose }:
       onClose={onClose}
       title={t(strategy ? 'edit' : 'add')}
       hasUnsavedChanges={isDirty}
-      footer={<Button label={t('save')} isLoading={isLoading} onPress={submitForm} />}
+      footer={
+        <>
+          <ErrorBanner error={error} />
+          <Button label={t('save')} isLoading={isLoading} onPress={submitForm} />
+        </>
+      }
     >
       <TextField control={control} name="name" label={t('name')} />
       <Stack gap="sm">
@@ -120,7 +125,6 @@ export function StrategySheet({ strategy, defaultCurrency, onCreated, onClose }:
       {isDirty && liveCount > 0 && (
         <Banner tone="info" message={t('liveNote', { count: liveCount })} />
       )}
-      <ErrorBanner error={error} />
       {strategy && <DeleteStrategyButton strategy={strategy} onDeleted={onClose} />}
     </Sheet>
   );

@@ -39,12 +39,15 @@ export function SwitchOnSheet({ listing, onClose }: Props) {
       title={t('toggle.confirmTitle')}
       subtitle={listing.product.title}
       footer={
-        <Button
-          label={t('toggle.on')}
-          disabled={isLoading || !canSwitchOn}
-          isLoading={mutation.isLoading}
-          onPress={() => void switchOn()}
-        />
+        <>
+          <ErrorBanner error={mutation.error ?? previewError} />
+          <Button
+            label={t('toggle.on')}
+            disabled={isLoading || !canSwitchOn}
+            isLoading={mutation.isLoading}
+            onPress={() => void switchOn()}
+          />
+        </>
       }
     >
       {hasPendingEdit && <Banner tone="info" message={t('status.pendingEdits')} />}
@@ -57,7 +60,6 @@ export function SwitchOnSheet({ listing, onClose }: Props) {
         </>
       )}
       <LimitRows listing={listing} preview={preview} />
-      <ErrorBanner error={mutation.error ?? previewError} />
     </Sheet>
   );
 }

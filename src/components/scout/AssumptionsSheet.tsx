@@ -48,7 +48,12 @@ export function AssumptionsSheet({ marketplaceId, assumptions, onClose }: Props)
       onClose={onClose}
       title={t('title')}
       hasUnsavedChanges={formState.isDirty}
-      footer={<Button label={t('save')} onPress={submitForm} isLoading={isLoading} />}
+      footer={
+        <>
+          <ErrorBanner error={error} />
+          <Button label={t('save')} onPress={submitForm} isLoading={isLoading} />
+        </>
+      }
     >
       <IntegerField
         control={control}
@@ -67,7 +72,6 @@ export function AssumptionsSheet({ marketplaceId, assumptions, onClose }: Props)
           suffix="%"
         />
       )}
-      <ErrorBanner error={error} />
     </Sheet>
   );
 }

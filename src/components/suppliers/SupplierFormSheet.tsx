@@ -74,7 +74,12 @@ function SupplierForm({ supplier, onClose, onCreated }: Props) {
       onClose={onClose}
       title={t(supplier ? 'form.editTitle' : 'form.addTitle')}
       hasUnsavedChanges={isDirty}
-      footer={<Button label={t('form.save')} isLoading={isLoading} onPress={submitForm} />}
+      footer={
+        <>
+          <ErrorBanner error={getErrorCode(error) === NAME_ERROR_CODE ? undefined : error} />
+          <Button label={t('form.save')} isLoading={isLoading} onPress={submitForm} />
+        </>
+      }
     >
       <TextField control={control} name="name" label={t('form.name')} autoCapitalize="words" />
       <Grid minItemWidth={140} maxColumns={2}>
@@ -93,7 +98,6 @@ function SupplierForm({ supplier, onClose, onCreated }: Props) {
       <AppText variant="caption" color="secondary">
         {t('form.daysHint')}
       </AppText>
-      <ErrorBanner error={getErrorCode(error) === NAME_ERROR_CODE ? undefined : error} />
     </Sheet>
   );
 }
