@@ -1,7 +1,6 @@
 """Price limits for many listings at once: a preview from their prices, and its application."""
 
 from collections.abc import Mapping, Sequence
-from fractions import Fraction
 
 from sqlalchemy.orm import Session
 
@@ -22,8 +21,8 @@ from tallyport.repricer.schemas import (
 
 def calculate_limits(price: int, percent_below: int, percent_above: int) -> tuple[int, int]:
     """Return the min and max price, rounded toward `price` so that neither exceeds its percent."""
-    decrease = int(price * Fraction(percent_below, 100))
-    increase = int(price * Fraction(percent_above, 100))
+    decrease = price * percent_below // 100
+    increase = price * percent_above // 100
     return price - decrease, min(price + increase, MAX_UNIT_AMOUNT)
 
 

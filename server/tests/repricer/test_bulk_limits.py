@@ -3,6 +3,7 @@ from sqlalchemy import update
 
 from tallyport.models.products import Listing
 from tallyport.repricer.bulk_limits import calculate_limits
+from tallyport.repricer.schemas import MAX_SELECTION_LENGTH
 
 
 def fetch_preview(store, *skus, **fields):
@@ -111,3 +112,32 @@ def test_one_invalid_entry_saves_no_limits(store, invalid_limits):
 
     assert response.json()["code"] == "invalid_price_limits"
     assert get_limits(store.fetch_pricing("A")) == (1000, 1500)
+
+
+def test_saved_preview_bounds_the_next_price_of_a_repriced_listing(store):
+    store.add_listing("A", 900)
+    [item] = fetch_preview(store, "A", replaces_limits=True).json()["items"]
+
+    save_limits(store, {"A": get_limits(item)}).raise_for_status()
+    store.run_cycles()
+
+    assert [change["new_price"] for change in store.fetch_log()] == [item["min_price"]]
+
+
+def test_another_tenant_can_neither_preview_nor_set_limits(store, other_owner):
+    store.add_listing("A", None)
+    [key] = store.get_keys("A")
+    preview_body = {"listings": [key], "percent_below": 10, "percent_above": 20}
+    limits_body = {"listings": [key | {"min_price": 1, "max_price": 2}]}
+
+    preview_response = other_owner.client.post("/repricer/limits/preview", json=preview_body)
+    save_response = other_owner.client.put("/repricer/limits", json=limits_body)
+
+    assert (preview_response.status_code, save_response.status_code) == (404, 404)
+    assert get_limits(store.fetch_pricing("A")) == (1000, 1500)
+
+
+def test_preview_refuses_an_oversized_selection(store):
+    store.add_listing("A", None)
+
+    assert fetch_preview(store, *["A"] * (MAX_SELECTION_LENGTH + 1)).status_code == 422

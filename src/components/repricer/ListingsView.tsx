@@ -137,7 +137,7 @@ export function ListingsView({ getScreenProps }: RepricerViewProps) {
           <TextLink
             label={t(selectedListings ? 'common:actions.cancel' : 'selection.start')}
             disabled={!canEdit}
-            onPress={selectedListings ? endSelection : () => selectListings([])}
+            onPress={selectedListings ? endSelection : selection.startSelection}
           />
         </Row>
 
@@ -145,7 +145,9 @@ export function ListingsView({ getScreenProps }: RepricerViewProps) {
         {selectedListings && (
           <Row justify="between" wrap>
             <AppText weight="semibold" aria-live="polite">
-              {t('selection.count', { count: selectedListings.length })}
+              {t(selection.isFull ? 'selection.full' : 'selection.count', {
+                count: selectedListings.length,
+              })}
             </AppText>
             <SelectAllLink
               filters={filters}

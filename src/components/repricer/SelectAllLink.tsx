@@ -11,9 +11,10 @@ import {
   useLazyListRepricerListingsQuery,
 } from '@/lib/api/generated';
 
-/** The server's largest page and selection. */
+import { MAX_SELECTION_LENGTH } from './useListingSelection';
+
+/** The server's largest page. */
 const PAGE_SIZE = 200;
-const MAX_SELECTION_LENGTH = 5_000;
 
 type Props = {
   filters: ListRepricerListingsApiArg;
