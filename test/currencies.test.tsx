@@ -76,7 +76,7 @@ test('an expense takes its marketplace’s currency, and each currency has its g
 });
 
 test('the stock value shows a group for each currency', async () => {
-  await openAllMarketplaces('inventory?tab=value', 'CAD');
+  await openAllMarketplaces('inventory?tab=value');
 
   expect(screen.getAllByText('Stock value at cost')).toHaveLength(2);
 });

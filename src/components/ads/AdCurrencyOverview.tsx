@@ -7,9 +7,9 @@ import { AppText } from '@/components/common/AppText';
 import { Grid } from '@/components/common/Grid';
 import { Screen } from '@/components/common/Screen';
 import type { ScreenProps } from '@/components/common/screenTypes';
-import { SectionHeader } from '@/components/common/SectionHeader';
 import { StatTile } from '@/components/common/StatTile';
 import { TextLink } from '@/components/common/TextLink';
+import { CurrencyHeader } from '@/components/sales/CurrencyHeader';
 import { useRefreshAccount } from '@/hooks/useAccount';
 import { useAdFilters } from '@/hooks/useAdFilters';
 import { useMarketplaceScope } from '@/hooks/useMarketplaceScope';
@@ -57,8 +57,8 @@ export function AdCurrencyOverview({ screenProps }: { screenProps: ScreenProps }
       <CurrencyChips hasOverview value={null} />
       {currencies.map((currency) => (
         <Fragment key={currency}>
-          <SectionHeader
-            title={currency}
+          <CurrencyHeader
+            currency={currency}
             action={
               <TextLink
                 hasChevron

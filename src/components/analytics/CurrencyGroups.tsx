@@ -20,7 +20,7 @@ export function CurrencyGroups({ reports, linkLabel, children }: Props) {
   return reports.map((report) => (
     <Stack key={report.currency} style={{ paddingTop: spacing.xs }}>
       <CurrencyHeader
-        report={report}
+        currency={report.currency}
         action={
           <TextLink
             hasChevron

@@ -1,7 +1,8 @@
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Grid } from '@/components/common/Grid';
 import { Screen } from '@/components/common/Screen';
+import { Stack } from '@/components/common/Stack';
 import { CurrencyHeader } from '@/components/sales/CurrencyHeader';
 import { SalesHeaderControls } from '@/components/sales/SalesHeaderControls';
 import { MarketplaceButton } from '@/components/shell/MarketplaceButton';
@@ -29,12 +30,14 @@ export function ProfitChangeOverview({ reports }: { reports: readonly SalesRepor
       {reports[0] && (
         <FilterBar report={reports[0]} currencyChips={<CurrencyChips hasOverview value={null} />} />
       )}
-      {reports.map((report) => (
-        <Fragment key={report.currency}>
-          <CurrencyHeader report={report} />
-          <ProfitChangeCard report={report} />
-        </Fragment>
-      ))}
+      <Grid minItemWidth={400} maxColumns={2} gap="md">
+        {reports.map((report) => (
+          <Stack key={report.currency}>
+            <CurrencyHeader currency={report.currency} />
+            <ProfitChangeCard report={report} />
+          </Stack>
+        ))}
+      </Grid>
     </Screen>
   );
 }

@@ -5,9 +5,9 @@ import { Banner } from '@/components/common/Banner';
 import { Card } from '@/components/common/Card';
 import { Columns } from '@/components/common/Columns';
 import { Screen } from '@/components/common/Screen';
-import { SectionHeader } from '@/components/common/SectionHeader';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { SkeletonCard } from '@/components/common/SkeletonCard';
+import { CurrencyHeader } from '@/components/sales/CurrencyHeader';
 import { ScreenState } from '@/components/shell/ScreenState';
 import { useCanEdit } from '@/hooks/useAccess';
 import { useGetInventoryValueQuery, type AssetValue } from '@/lib/api/generated';
@@ -74,7 +74,7 @@ export function ValueView({ frame, marketplaceId }: InventoryViewProps) {
         {({ currencies }) =>
           currencies.map((value) => (
             <Fragment key={value.currency}>
-              {currencies.length > 1 && <SectionHeader title={value.currency} />}
+              {currencies.length > 1 && <CurrencyHeader currency={value.currency} />}
               <CurrencyValue value={value} />
             </Fragment>
           ))

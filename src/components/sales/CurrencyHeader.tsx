@@ -1,14 +1,17 @@
 import type { ReactNode } from 'react';
 
 import { SectionHeader } from '@/components/common/SectionHeader';
+import { useMarketplaceScope } from '@/hooks/useMarketplaceScope';
 import { formatMarketplaceNames } from '@/lib/sales/reportText';
-import type { SalesReport } from '@/lib/sales/salesReport';
 
 /** The heading of one currency's group under "All marketplaces". */
-export function CurrencyHeader({ report, action }: { report: SalesReport; action?: ReactNode }) {
+export function CurrencyHeader({ currency, action }: { currency: string; action?: ReactNode }) {
+  const marketplaces = useMarketplaceScope().marketplaces.filter(
+    (marketplace) => marketplace.currency === currency,
+  );
   return (
     <SectionHeader
-      title={`${formatMarketplaceNames(report)} · ${report.currency}`}
+      title={`${formatMarketplaceNames({ marketplaces })} · ${currency}`}
       action={action}
     />
   );

@@ -105,7 +105,7 @@ export default function DashboardScreen() {
           <FilterRow />
           {reports.map((report) => (
             <Fragment key={report.currency}>
-              <CurrencyHeader report={report} />
+              <CurrencyHeader currency={report.currency} />
               <ReportSection {...getReportProps(report)} />
             </Fragment>
           ))}
