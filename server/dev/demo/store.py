@@ -32,6 +32,8 @@ def seed_demo_store(context: DevContext) -> str:
     # The app shows these settings, and the development values lead nowhere.
     services.settings.smtp.sender = "Tallyport <reviews@tallyport.example>"
     services.settings.billing.terms_url = services.settings.billing.privacy_url = None
+    # A longer history would start before the first generated order.
+    services.settings.amazon.history_days = STORE_OPTIONS.day_count
     organization_id = create_organization(
         services, _OWNER_EMAIL, STORE_OPTIONS.name, Tier.ALL_INCLUSIVE
     )
