@@ -106,21 +106,24 @@ def switch_off_excess_products(session: Session, caller: Caller) -> None:
     limit = get_product_limit(caller.tier)
     if limit is None:
         return
-    unit_count = (
-        select(sum_integers(ProductDailyTotal.unit_count))
+    unit_count = sum_integers(ProductDailyTotal.unit_count).label("unit_count")
+    # Grouped once: for a correlated subquery, SQLite scans the whole period for each product.
+    sales = (
+        select(ProductDailyTotal.product_id, unit_count)
         .where(
             ProductDailyTotal.organization_id == caller.organization_id,
-            ProductDailyTotal.product_id == Listing.product_id,
             ProductDailyTotal.date >= (caller.now - _BEST_SELLER_PERIOD).date(),
         )
-        .scalar_subquery()
+        .group_by(ProductDailyTotal.product_id)
+        .subquery()
     )
     is_repriced = (Listing.organization_id == caller.organization_id) & Listing.is_repricing_on
     kept_product_ids = session.scalars(
         select(Listing.product_id)
+        .outerjoin(sales, sales.c.product_id == Listing.product_id)
         .where(is_repriced)
-        .group_by(Listing.product_id)
-        .order_by(unit_count.desc().nulls_last(), Listing.product_id)
+        .group_by(Listing.product_id, sales.c.unit_count)
+        .order_by(sales.c.unit_count.desc().nulls_last(), Listing.product_id)
         .limit(limit)
     ).all()
     session.execute(
