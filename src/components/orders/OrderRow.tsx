@@ -49,7 +49,7 @@ export function OrderRow({ order }: { order: OrderSummary }) {
           </Row>
         </SplitRow>
         <View style={styles.line}>
-          <AppText variant="caption" color="secondary">
+          <AppText variant="caption" color="secondary" style={styles.facts}>
             {formatOrderFacts(order, timeZone)}
           </AppText>
           <AppText variant="caption" weight="semibold" color={profit.color}>
@@ -70,6 +70,7 @@ export function OrderRow({ order }: { order: OrderSummary }) {
 const styles = StyleSheet.create({
   title: { flexShrink: 1 },
   otherLines: { flexShrink: 0 },
+  facts: { flexShrink: 1 },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
